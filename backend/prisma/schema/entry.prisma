@@ -1,0 +1,44 @@
+model InviteCode {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  code      String   @unique
+  origin    String
+  createdBy String?  @db.Uuid
+  usedBy    String?  @db.Uuid
+  revoked   Boolean  @default(false)
+  expiresAt DateTime @db.Timestamptz(3)
+  createdAt DateTime @db.Timestamptz(3)
+
+  creator User?           @relation("createdBy", fields: [createdBy], references: [id])
+  guest   User?           @relation("usedBy", fields: [usedBy], references: [id])
+  entries WaitlistEntry[]
+
+  @@map("invite_codes")
+}
+
+model WaitlistEntry {
+  id         String    @id @default(uuid(7)) @db.Uuid
+  arrival    Int       @default(autoincrement())
+  email      String    @unique
+  name       String
+  handle     String?
+  status     String    @default("waiting")
+  ticketHash String    @unique
+  inviteId   String?   @db.Uuid
+  decidedBy  String?   @db.Uuid
+  decidedAt  DateTime? @db.Timestamptz(3)
+  searchText String
+  createdAt  DateTime  @db.Timestamptz(3)
+
+  invite InviteCode? @relation(fields: [inviteId], references: [id])
+
+  @@map("waitlist_entries")
+}
+
+model WaitlistTally {
+  status  String
+  block   Int
+  entries Int
+
+  @@id([status, block])
+  @@map("waitlist_tallies")
+}

@@ -1,0 +1,45 @@
+model User {
+  id           String   @id @default(uuid(7)) @db.Uuid
+  email        String   @unique
+  passwordHash String
+  displayName  String
+  country      String
+  role         String
+  status       String   @default("active")
+  avatarUrl    String?
+  invitedBy    String?  @db.Uuid
+  creditCents  Int      @default(0)
+  payoutEmail  String?
+  searchText   String
+  createdAt    DateTime @db.Timestamptz(3)
+
+  inviter        User?        @relation("invitedBy", fields: [invitedBy], references: [id])
+  guests         User[]       @relation("invitedBy")
+  invitesCreated InviteCode[] @relation("createdBy")
+  invitesUsed    InviteCode[] @relation("usedBy")
+
+  @@map("users")
+}
+
+model Session {
+  id        String   @id @default(uuid()) @db.Uuid
+  userId    String   @db.Uuid
+  createdAt DateTime @db.Timestamptz(3)
+
+  @@map("sessions")
+}
+
+model PasswordReset {
+  userId    String   @id @db.Uuid
+  tokenHash String   @unique
+  expiresAt DateTime @db.Timestamptz(3)
+
+  @@map("password_resets")
+}
+
+model Secret {
+  name  String @id
+  value String
+
+  @@map("secrets")
+}

@@ -1,0 +1,42 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { SessionsService } from '../auth/sessions.service.js';
+import { conflict } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { InvitesService } from '../invites/invites.service.js';
+import { MembersService } from '../members/members.service.js';
+
+/** An admin's changes to a member's standing in the club. */
+@Injectable()
+@Dependencies(Database, MembersService, InvitesService, SessionsService)
+export class StandingService {
+  constructor(db, members, invites, sessions) {
+    this.db = db;
+    this.members = members;
+    this.invites = invites;
+    this.sessions = sessions;
+  }
+
+  suspend(id) {
+    return this.sessions.endAllWith(id, async (tx) => {
+      await this.members.refuseIfLastAdmin(tx, id);
+      await this.members.lock(tx, id);
+      await this.invites.expire(tx, { createdBy: id });
+      return this.members.change(tx, id, { status: 'suspended' });
+    });
+  }
+
+  restore(id) {
+    return this.db.atomically(async (tx) => {
+      await this.members.lock(tx, id);
+      return this.members.change(tx, id, { status: 'active' });
+    });
+  }
+
+  promote(id) {
+    return this.db.atomically(async (tx) => {
+      const { status } = await this.members.lock(tx, id);
+      if (status !== 'active') throw conflict('Restore her membership first.');
+      return this.members.change(tx, id, { role: 'admin' });
+    });
+  }
+}

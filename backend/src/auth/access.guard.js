@@ -1,0 +1,23 @@
+import { Injectable } from '@nestjs/common';
+import { AuthGuard } from '@nestjs/passport';
+import { ACCESS, isAdmin } from '../common/access.js';
+import { forbidden, Refusal } from '../common/refusals.js';
+
+const accessOf = (context) => Reflect.getMetadata(ACCESS, context.getHandler());
+
+/** Stands before every route, so a new one is closed until marked public. */
+@Injectable()
+export class AccessGuard extends AuthGuard('jwt') {
+  canActivate(context) {
+    return accessOf(context) === 'public' || super.canActivate(context);
+  }
+
+  handleRequest(error, member, info, context) {
+    if (error) throw error;
+    if (!member) throw new Refusal(401, 'Please sign in.');
+    if (accessOf(context) === 'admin' && !isAdmin(member)) {
+      throw forbidden('Only an admin can do that.');
+    }
+    return member;
+  }
+}

@@ -1,0 +1,72 @@
+import { Controller, Dependencies, Post } from '@nestjs/common';
+import { AdminsOnly, Public } from '../common/access.js';
+import { clientNetwork } from '../common/client-network.js';
+import { body, caller, pathId, Takes } from '../common/contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { AuthService } from './auth.service.js';
+import {
+  PasswordChangeDto,
+  PasswordResetDto,
+  ResetLink,
+  Session,
+  SignInDto,
+  SignUpDto,
+} from './dto/auth.dto.js';
+import { PasswordsService } from './passwords.service.js';
+import { SessionsService } from './sessions.service.js';
+
+@Controller()
+@Dependencies(AuthService, PasswordsService, SessionsService)
+export class AuthController {
+  constructor(auth, passwords, sessions) {
+    this.auth = auth;
+    this.passwords = passwords;
+    this.sessions = sessions;
+  }
+
+  @Post('auth/signup')
+  @Public()
+  @Takes(body(SignUpDto), clientNetwork)
+  @Creates(Session)
+  signUp(form, network) {
+    return this.auth.signUp(form, network);
+  }
+
+  @Post('auth/signin')
+  @Public()
+  @Takes(body(SignInDto), clientNetwork)
+  @Gives(Session)
+  signIn(form, network) {
+    return this.auth.signIn(form, network);
+  }
+
+  @Post('auth/signout')
+  @Takes(caller)
+  @GivesNothing()
+  signOut(member) {
+    return this.sessions.end(member);
+  }
+
+  @Post('auth/reset')
+  @Public()
+  @Takes(body(PasswordResetDto), clientNetwork)
+  @Gives(Session)
+  resetPassword(form, network) {
+    return this.passwords.reset(form, network);
+  }
+
+  @Post('auth/password')
+  @Takes(caller, body(PasswordChangeDto), clientNetwork)
+  @Gives(Session)
+  changePassword(member, form, network) {
+    return this.passwords.change(member, form, network);
+  }
+
+  @Post('admin/members/:id/reset-link')
+  @AdminsOnly()
+  @Takes(pathId)
+  @Gives(ResetLink)
+  createResetLink(id) {
+    return this.passwords.createResetLink(id);
+  }
+}

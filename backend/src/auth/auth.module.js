@@ -1,0 +1,26 @@
+import { Module } from '@nestjs/common';
+import { InvitesModule } from '../invites/invites.module.js';
+import { MembersModule } from '../members/members.module.js';
+import { WaitlistModule } from '../waitlist/waitlist.module.js';
+import { AuthController } from './auth.controller.js';
+import { AuthService } from './auth.service.js';
+import { BearerStrategy } from './bearer.strategy.js';
+import { PasswordsService } from './passwords.service.js';
+import { SessionsService } from './sessions.service.js';
+import { tokenKeyProvider } from './token-key.js';
+import { Tokens } from './tokens.js';
+
+@Module({
+  imports: [InvitesModule, WaitlistModule, MembersModule],
+  controllers: [AuthController],
+  providers: [
+    AuthService,
+    PasswordsService,
+    SessionsService,
+    BearerStrategy,
+    Tokens,
+    tokenKeyProvider,
+  ],
+  exports: [PasswordsService, SessionsService, Tokens],
+})
+export class AuthModule {}

@@ -1,0 +1,62 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { forbidden, Refusal } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { InvitesService } from '../invites/invites.service.js';
+import { MembersService } from '../members/members.service.js';
+import { WaitlistService } from '../waitlist/waitlist.service.js';
+import { hashPassword } from './password-hash.js';
+import { PasswordsService } from './passwords.service.js';
+import { SessionsService } from './sessions.service.js';
+
+@Injectable()
+@Dependencies(
+  Database,
+  InvitesService,
+  WaitlistService,
+  MembersService,
+  PasswordsService,
+  SessionsService,
+)
+export class AuthService {
+  constructor(db, invites, waitlist, members, passwords, sessions) {
+    this.db = db;
+    this.invites = invites;
+    this.waitlist = waitlist;
+    this.members = members;
+    this.passwords = passwords;
+    this.sessions = sessions;
+  }
+
+  async signUp({ code, password, email, displayName, country }, network) {
+    // First, so that a caller with no code costs no hash and learns nothing.
+    const invite = await this.invites.check(code, network);
+    const passwordHash = await hashPassword(password);
+    return this.db.atomically(async (tx) => {
+      await this.waitlist.markJoined(tx, email);
+      await this.invites.reserve(tx, invite.id);
+      const member = await this.members.create(tx, {
+        email,
+        passwordHash,
+        displayName,
+        country,
+        invitedBy: invite.createdBy,
+        role: invite.origin === 'founder' ? 'admin' : 'member',
+      });
+      await this.invites.spend(tx, invite.id, member.id);
+      return this.sessions.open(tx, member);
+    });
+  }
+
+  async signIn({ email, password }, network) {
+    const member = await this.members.findByEmail(email);
+    if (
+      !(await this.passwords.verify(member ?? { email }, password, network))
+    ) {
+      throw new Refusal(401, 'That email and password do not match.');
+    }
+    if (member.status !== 'active') {
+      throw forbidden('Your membership is suspended. Contact an admin.');
+    }
+    return this.sessions.openIfUnchanged(member);
+  }
+}

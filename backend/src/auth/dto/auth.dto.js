@@ -1,0 +1,51 @@
+import {
+  Country,
+  Email,
+  Password,
+  Text,
+} from '../../common/contract/fields.js';
+import { instant, shape, text } from '../../common/contract/replies.js';
+import { InviteCodeDto } from '../../invites/dto/invite.dto.js';
+import { DisplayName, User } from '../../members/dto/member.dto.js';
+
+export class SignUpDto extends InviteCodeDto {
+  @Email()
+  email;
+
+  @Password('Password')
+  password;
+
+  @DisplayName()
+  displayName;
+
+  @Country()
+  country;
+}
+
+export class SignInDto {
+  @Email()
+  email;
+
+  @Password('Password', { min: 1 })
+  password;
+}
+
+export class PasswordResetDto {
+  @Text('Reset link', { max: 100 })
+  resetToken;
+
+  @Password('New password')
+  password;
+}
+
+export class PasswordChangeDto {
+  @Password('Current password', { min: 1 })
+  currentPassword;
+
+  @Password('New password')
+  password;
+}
+
+export const Session = shape('Session', { token: text, user: User });
+
+export const ResetLink = shape('ResetLink', { link: text, expiresAt: instant });

@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { Refusal } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { Tokens } from './tokens.js';
+
+export const SESSION_AUDIENCE = 'session';
+
+/** A token names a session row, so deleting the row ends it everywhere. */
+@Injectable()
+@Dependencies(Database, Clock, Tokens)
+export class SessionsService {
+  constructor(db, clock, tokens) {
+    this.db = db;
+    this.clock = clock;
+    this.tokens = tokens;
+  }
+
+  async open(tx, user) {
+    const id = randomUUID();
+    await tx.session.createMany({
+      data: { id, userId: user.id, createdAt: this.clock.now() },
+    });
+    return { token: this.tokens.sign(SESSION_AUDIENCE, id), user };
+  }
+
+  async memberOf(sessionId) {
+    const [member] = await this.db.$queryRaw`
+      SELECT u.*, s.id AS "sessionId"
+      FROM sessions s JOIN users u ON u.id = s."userId"
+      WHERE s.id = ${sessionId}::uuid AND u.status = 'active'`;
+    return member;
+  }
+
+  async end({ sessionId }) {
+    await this.db.session.deleteMany({ where: { id: sessionId } });
+  }
+
+  /** Runs `change` in a transaction that also ends all of a member's sessions. */
+  endAllWith(userId, change) {
+    return this.db.atomically(async (tx) => {
+      const user = await change(tx);
+      await tx.session.deleteMany({ where: { userId } });
+      await tx.passwordReset.deleteMany({ where: { userId } });
+      return user;
+    });
+  }
+
+  /** Opens a session unless the account changed while her password was checked. */
+  openIfUnchanged({ id, passwordHash }) {
+    return this.db.atomically(async (tx) => {
+      const [user] = await tx.$queryRaw`
+        SELECT * FROM users WHERE id = ${id}::uuid AND status = 'active'
+          AND "passwordHash" = ${passwordHash} FOR SHARE`;
+      if (!user) throw new Refusal(401, 'Please sign in again.');
+      return this.open(tx, user);
+    });
+  }
+}

@@ -1,0 +1,17 @@
+import { PasswordsService } from '../auth/passwords.service.js';
+import { OperatorError } from '../common/operator-error.js';
+import { MembersService } from '../members/members.service.js';
+import { openClub } from '../server.js';
+
+export async function printResetLink(settings, email) {
+  const { app, close } = await openClub(settings);
+  try {
+    const members = app.get(MembersService);
+    const member = await members.findByEmail(email.trim().toLowerCase());
+    if (!member) throw new OperatorError(`No member has the email ${email}.`);
+    const { link } = await app.get(PasswordsService).createResetLink(member.id);
+    console.log(link);
+  } finally {
+    await close();
+  }
+}

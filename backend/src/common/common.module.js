@@ -1,0 +1,28 @@
+import { Module } from '@nestjs/common';
+import { Connection } from '../database/connection.js';
+import { Database } from '../database/database.js';
+import { EmbeddedUpkeep } from '../database/embedded-upkeep.js';
+import { Clock } from './clock.js';
+import { HealthController } from './health.controller.js';
+import { RateLimits } from './rate-limits.js';
+import { Settings } from './settings.js';
+
+@Module({})
+export class CommonModule {
+  static with(settings, connection) {
+    const shared = [
+      { provide: Settings, useValue: settings },
+      { provide: Connection, useValue: connection },
+      Database,
+      Clock,
+      RateLimits,
+    ];
+    return {
+      module: CommonModule,
+      global: true,
+      controllers: [HealthController],
+      providers: [...shared, EmbeddedUpkeep],
+      exports: shared,
+    };
+  }
+}

@@ -1,0 +1,36 @@
+// What a route takes. Plain JavaScript has no parameter types, so each argument
+// names its own, and a body or query cannot be bound without being checked.
+import { Bind, Body, createParamDecorator, Param, Query } from '@nestjs/common';
+import { isUUID } from 'class-validator';
+import { notFound } from '../refusals.js';
+import { readInput } from './read-input.js';
+
+const checkedAs = (Dto) => ({ transform: (raw) => readInput(Dto, raw) });
+
+const idOrNotFound = {
+  transform(id) {
+    if (!isUUID(id, 'loose')) throw notFound('page');
+    return id.toLowerCase();
+  },
+};
+
+export const fromRequest = (read) => ({
+  bind: createParamDecorator((_, context) =>
+    read(context.switchToHttp().getRequest()),
+  )(),
+  type: Object,
+});
+
+export const body = (Dto) => ({ bind: Body(checkedAs(Dto)), type: Dto });
+export const query = (Dto) => ({ bind: Query(checkedAs(Dto)), type: Dto });
+export const pathText = (name) => ({ bind: Param(name), type: String });
+export const pathId = { bind: Param('id', idOrNotFound), type: String };
+export const caller = fromRequest((request) => request.user);
+
+export const Takes =
+  (...args) =>
+  (prototype, name, descriptor) => {
+    const types = args.map(({ type }) => type);
+    Reflect.defineMetadata('design:paramtypes', types, prototype, name);
+    return Bind(...args.map(({ bind }) => bind))(prototype, name, descriptor);
+  };

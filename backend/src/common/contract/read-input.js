@@ -1,0 +1,26 @@
+import { validateSync } from 'class-validator';
+import { isPlainObject } from 'es-toolkit/predicate';
+import { Refusal } from '../refusals.js';
+import { CLEANERS } from './fields.js';
+
+/**
+ * Cleans and checks `raw` as a `Dto`. It reads only declared fields and never
+ * descends into them, so unknown keys and deep nesting cost nothing.
+ */
+export function readInput(Dto, raw = {}) {
+  if (!isPlainObject(raw)) {
+    throw new Refusal(422, 'The request must be a JSON object.');
+  }
+  const input = new Dto();
+  for (const [name, clean] of Object.entries(Dto.prototype[CLEANERS])) {
+    input[name] = raw[name] === undefined ? undefined : clean(raw[name]);
+  }
+  const problems = validateSync(input, { stopAtFirstError: true }).map(
+    ({ property, constraints }) => [property, Object.values(constraints)[0]],
+  );
+  if (problems.length > 0) {
+    const fields = Object.fromEntries(problems);
+    throw new Refusal(422, problems[0][1], { fields });
+  }
+  return input;
+}

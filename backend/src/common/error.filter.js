@@ -1,0 +1,52 @@
+import { Catch, HttpException, Logger } from '@nestjs/common';
+import { isDatabaseUnreachable } from '../database/database-errors.js';
+import { Refusal } from './refusals.js';
+
+const logger = new Logger('Server');
+
+const FRAMEWORK_REFUSALS = {
+  400: [422, "We couldn't read that request. Check its format."],
+  404: [404, "We couldn't find that page."],
+  413: [413, 'That is too large. Files may be 10 MB, and forms 100 kB.'],
+  415: [422, "We couldn't read that request. Check its content type."],
+};
+
+/** A database error's message can quote a code or a hash, so it is left out. */
+export function logFault(error, doing) {
+  const kind = [error?.name, error?.code, error?.meta?.modelName].join(' ');
+  const mayQuoteData = /Prisma|Driver|^error$/.test(error?.name);
+  const frames = error?.stack?.match(/^\s+at .*$/gm)?.join('\n');
+  logger.error(`${doing}: ${mayQuoteData ? kind : error}`, frames);
+}
+
+export function toRefusal(error, doing) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof HttpException && error.getStatus() < 500) {
+    const known = FRAMEWORK_REFUSALS[error.getStatus()];
+    return new Refusal(...(known ?? [error.getStatus(), error.message]));
+  }
+  if (isDatabaseUnreachable(error)) {
+    return new Refusal(503, 'The club is briefly unavailable. Try again.', {
+      retryAfterSeconds: 2,
+    });
+  }
+  logFault(error, doing);
+  return new Refusal(500, 'Something went wrong on our side. Try again.');
+}
+
+@Catch()
+export class ErrorFilter {
+  catch(error, host) {
+    const request = host.switchToHttp().getRequest();
+    const response = host.switchToHttp().getResponse();
+    // The route's pattern, since its address can hold a code.
+    const doing = `${request.method} ${request.route?.path}`;
+    const refusal = toRefusal(error, doing);
+    if (response.headersSent) return response.destroy();
+    if (refusal.retryAfterSeconds) {
+      response.set('Retry-After', String(refusal.retryAfterSeconds));
+    }
+    const { status, message, fields } = refusal;
+    response.status(status).type('json').json({ message, fields });
+  }
+}

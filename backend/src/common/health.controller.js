@@ -1,0 +1,19 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Database } from '../database/database.js';
+import { Public } from './access.js';
+import { GivesNothing } from './contract/replies.js';
+
+@Controller('health')
+@Dependencies(Database)
+export class HealthController {
+  constructor(db) {
+    this.db = db;
+  }
+
+  @Get()
+  @Public()
+  @GivesNothing()
+  async check() {
+    await this.db.$queryRaw`SELECT 1`;
+  }
+}

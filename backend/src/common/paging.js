@@ -1,0 +1,58 @@
+import { Text, Whole } from './contract/fields.js';
+import { invalid } from './refusals.js';
+
+const DEFAULT_LIMIT = 24;
+const LARGEST_INTEGER = 2 ** 31 - 1;
+const CURSOR = /^(\d{1,13})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
+
+export class PageQuery {
+  @Text('Cursor', { max: 60, optional: true })
+  cursor;
+
+  @Whole('Limit', { min: 1, max: 100, optional: true, inQuery: true })
+  limit;
+}
+
+export class SearchPageQuery extends PageQuery {
+  @Text('Search', { max: 100, optional: true })
+  q;
+}
+
+/** Ids are UUIDv7, so their order is the order of creation. */
+export const NEWEST_FIRST = { direction: 'desc' };
+export const OLDEST_FIRST = { direction: 'asc' };
+
+function beyond(cursor, { key, direction, isInstant }) {
+  const [, digits, id] = CURSOR.exec(cursor) ?? [];
+  if (!id) throw invalid('cursor', 'Cursor must come from the previous page.');
+  const past = direction === 'asc' ? 'gt' : 'lt';
+  if (!key) return { id: { [past]: id } };
+  const value = isInstant
+    ? new Date(Number(digits))
+    : Math.min(Number(digits), LARGEST_INTEGER);
+  return {
+    // The first condition alone is what lets the index skip ahead.
+    [key]: { [`${past}e`]: value },
+    OR: [{ [key]: { [past]: value } }, { id: { [past]: id } }],
+  };
+}
+
+/** Reads one page of `table`, sorted by `order.key` (if any) and then by id. */
+export async function readPage(table, page, { where, order, ...shape }) {
+  const { key, direction, isUnique } = order;
+  const limit = page.limit ?? DEFAULT_LIMIT;
+  const sortKeys = [key, !isUnique && 'id'].filter(Boolean);
+  const rows = await table.findMany({
+    ...shape,
+    where: page.cursor
+      ? { AND: [where ?? {}, beyond(page.cursor, order)] }
+      : where,
+    orderBy: sortKeys.map((name) => ({ [name]: direction })),
+    take: limit + 1,
+  });
+  const last = rows.length > limit && rows[limit - 1];
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: last ? `${key ? Number(last[key]) : 0}_${last.id}` : null,
+  };
+}

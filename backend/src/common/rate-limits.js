@@ -1,0 +1,64 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { mapValues } from 'es-toolkit/object';
+import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
+import { Connection } from '../database/connection.js';
+import { Refusal } from './refusals.js';
+
+/** `points` are allowed in each `duration`, in seconds. */
+const LIMITS = {
+  guesses: { points: 30, duration: 600 },
+  signInsToOneEmail: { points: 10, duration: 900 },
+  signIns: { points: 100, duration: 900 },
+  waitlistJoins: { points: 300, duration: 3600 },
+};
+
+function tooMany({ msBeforeNext }) {
+  const minutes = Math.ceil(msBeforeNext / 60_000);
+  const wait = minutes > 1 ? `${minutes} minutes` : 'a minute';
+  return new Refusal(429, `Too many attempts. Try again in ${wait}.`, {
+    retryAfterSeconds: Math.max(1, Math.ceil(msBeforeNext / 1000)),
+  });
+}
+
+@Injectable()
+@Dependencies(Connection)
+export class RateLimits {
+  constructor({ pool }) {
+    this.limiters = mapValues(
+      LIMITS,
+      (limit, keyPrefix) =>
+        new RateLimiterPostgres({
+          ...limit,
+          keyPrefix,
+          storeClient: pool,
+          storeType: 'pool',
+          tableName: 'rate_limits',
+          tableCreated: true,
+        }),
+    );
+  }
+
+  /** Counts one event, and refuses it if it is past the limit. */
+  async count(limit, key) {
+    const state = await this.limiters[limit].penalty(key);
+    if (state.consumedPoints > LIMITS[limit].points) throw tooMany(state);
+  }
+
+  async refuseIfSpent(limit, key) {
+    const state = await this.limiters[limit].get(key);
+    if (state?.remainingPoints === 0) throw tooMany(state);
+  }
+
+  /**
+   * Gives back what a guess `found`, counting only misses. The limit is applied
+   * after the look-up, so a hit among parallel misses is withheld as well.
+   */
+  async judgeGuess(network, found, refusal) {
+    if (found) {
+      await this.refuseIfSpent('guesses', network);
+      return found;
+    }
+    await this.count('guesses', network);
+    throw refusal();
+  }
+}

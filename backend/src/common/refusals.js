@@ -1,0 +1,20 @@
+/** A request that the club turns down, with a sentence for the person. */
+export class Refusal extends Error {
+  constructor(status, message, { fields, retryAfterSeconds } = {}) {
+    super(message);
+    Object.assign(this, { status, fields, retryAfterSeconds });
+  }
+}
+
+const about = (field, message) => field && { fields: { [field]: message } };
+
+export const forbidden = (message) => new Refusal(403, message);
+
+export const notFound = (thing) =>
+  new Refusal(404, `We couldn't find that ${thing}.`);
+
+export const conflict = (message, field) =>
+  new Refusal(409, message, about(field, message));
+
+export const invalid = (field, message) =>
+  new Refusal(422, message, about(field, message));

@@ -1,0 +1,36 @@
+import { deburr } from 'es-toolkit/string';
+
+// Joiners stay: Persian names and emoji need them.
+const INVISIBLE = /[^\P{Cc}\s]|[\u200b\u2060\ufeff\u202a-\u202e]/gu;
+
+export const cleanParagraphs = (text) =>
+  text
+    .toWellFormed()
+    .replace(INVISIBLE, '')
+    .replace(/\r\n?/g, '\n')
+    .normalize()
+    .trim();
+
+export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
+
+/** Drops case and accents, in JavaScript so that both databases agree. */
+export const fold = (text) =>
+  deburr(text.normalize('NFKC').toLowerCase()).replace(/[‘’]/g, "'");
+
+/** What a row is found by. Every word in it follows a space. */
+export const searchTextOf = (...parts) =>
+  ` ${fold(cleanLine(parts.filter(Boolean).join(' ')))}`;
+
+export const escapeLike = (text) => text.replace(/[\\%_]/g, '\\$&');
+
+/**
+ * Conditions that find rows holding every word of `query`. One or two letters
+ * match only at the start of a word, which the trigram index can serve.
+ */
+export function matchingWords(query) {
+  if (!query) return [];
+  return fold(query)
+    .split(' ')
+    .map((word) => (/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word))
+    .map((word) => ({ searchText: { contains: escapeLike(word) } }));
+}

@@ -1,0 +1,45 @@
+import { createHash } from 'node:crypto';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { PrismaPg } from '@prisma/adapter-pg';
+import { PrismaClient } from '../../prisma/client/index.js';
+import { Connection } from './connection.js';
+import { isDeadlock } from './database-errors.js';
+
+/**
+ * Prepares look-ups by key, whose plan is always the same. A sorted list is
+ * planned afresh, since its best index depends on the values asked for.
+ */
+function statementNameGenerator({ sql, args }) {
+  if (args.length > 30 || /ORDER BY|LIKE| IN \(\$\d+,/.test(sql))
+    return undefined;
+  return createHash('sha1').update(sql).digest('base64url');
+}
+
+@Injectable()
+@Dependencies(Connection)
+export class Database extends PrismaClient {
+  constructor({ pool }) {
+    super({
+      adapter: new PrismaPg(pool, { statementNameGenerator }),
+      transactionOptions: { maxWait: 30_000, timeout: 30_000 },
+    });
+  }
+
+  /**
+   * Runs `work` in a transaction, again if it loses a deadlock. `work` must use
+   * only the client it is given, and do nothing slow: the embedded database has
+   * one connection.
+   */
+  async atomically(work, retries = 2) {
+    try {
+      return await this.$transaction(work);
+    } catch (error) {
+      if (!isDeadlock(error) || retries === 0) throw error;
+      return this.atomically(work, retries - 1);
+    }
+  }
+}
+
+/** Makes transactions that name the same `subject` take turns. */
+export const takeTurn = (tx, subject) =>
+  tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext(${subject}))`;

@@ -1,0 +1,56 @@
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Public } from '../common/access.js';
+import { clientNetwork } from '../common/client-network.js';
+import {
+  body,
+  caller,
+  pathText,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Creates, Gives } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import {
+  Invitation,
+  Invite,
+  InviteCodeDto,
+  InvitePage,
+} from './dto/invite.dto.js';
+import { InvitesService } from './invites.service.js';
+
+@Controller('invites')
+@Dependencies(InvitesService)
+export class InvitesController {
+  constructor(invites) {
+    this.invites = invites;
+  }
+
+  @Post('check')
+  @Public()
+  @Takes(body(InviteCodeDto), clientNetwork)
+  @Gives(Invitation)
+  check({ code }, network) {
+    return this.invites.check(code, network);
+  }
+
+  @Get()
+  @Takes(caller, query(PageQuery))
+  @Gives(InvitePage)
+  list(member, page) {
+    return this.invites.list(member, page);
+  }
+
+  @Post()
+  @Takes(caller)
+  @Creates(Invite)
+  create(member) {
+    return this.invites.create(member);
+  }
+
+  @Post(':code/revoke')
+  @Takes(caller, pathText('code'))
+  @Gives(Invite)
+  revoke(member, code) {
+    return this.invites.revoke(member, code);
+  }
+}

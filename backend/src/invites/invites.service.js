@@ -1,0 +1,144 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
+import { isAdmin } from '../common/access.js';
+import { after, Clock, HOUR_MS } from '../common/clock.js';
+import { NEWEST_FIRST, readPage } from '../common/paging.js';
+import { RateLimits } from '../common/rate-limits.js';
+import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
+import { Settings } from '../common/settings.js';
+import { Database } from '../database/database.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { MembersService } from '../members/members.service.js';
+import { bareCode, inviteStatus, newCode } from './invite-code.js';
+
+const CODES_PER_MEMBER = 3;
+const VALID_MS = 720 * HOUR_MS;
+
+const noLongerValid = () => invalid('code', 'Invite code no longer valid');
+const personalTo = ({ id }) => ({ createdBy: id, origin: 'personal' });
+
+@Injectable()
+@Dependencies(Database, Clock, Settings, RateLimits, MembersService)
+export class InvitesService {
+  constructor(db, clock, settings, limits, members) {
+    this.db = db;
+    this.clock = clock;
+    this.settings = settings;
+    this.limits = limits;
+    this.members = members;
+  }
+
+  describe(invite) {
+    return {
+      ...invite,
+      status: inviteStatus(invite, this.clock.now()),
+      link: this.settings.appLink(`invite/${invite.code}`),
+    };
+  }
+
+  #stillActive() {
+    return {
+      usedBy: null,
+      revoked: false,
+      expiresAt: { gt: this.clock.now() },
+    };
+  }
+
+  /** Finds an active code without spending it. A miss counts as a guess. */
+  async check(code, network) {
+    const [invite] = await this.db.$queryRaw`
+      SELECT i.*, u."displayName" AS "inviterName"
+      FROM invite_codes i LEFT JOIN users u ON u.id = i."createdBy"
+      WHERE i.code = ${code}`;
+    const isActive =
+      invite && inviteStatus(invite, this.clock.now()) === 'active';
+    return this.limits.judgeGuess(network, isActive && invite, noLongerValid);
+  }
+
+  /** Holds an active code until `tx` ends, so that only one sign-up gets it. */
+  async reserve(tx, id) {
+    const [invite] = await tx.$queryRaw`
+      SELECT * FROM invite_codes WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+    if (inviteStatus(invite, this.clock.now()) !== 'active')
+      throw noLongerValid();
+  }
+
+  spend(tx, id, usedBy) {
+    return tx.inviteCode.updateMany({ where: { id }, data: { usedBy } });
+  }
+
+  async issue(tx, { createdBy, origin }, count = 1) {
+    const createdAt = this.clock.now();
+    const expiresAt = after(createdAt, VALID_MS);
+    const data = Array.from({ length: count }, () => ({
+      id: newId(),
+      code: newCode(),
+      usedBy: null,
+      origin,
+      createdBy,
+      createdAt,
+      expiresAt,
+    }));
+    await tx.inviteCode.createMany({ data });
+    return data.map((invite) => this.describe(invite));
+  }
+
+  /** Expires those of the matching codes that are still active. */
+  expire(tx, where) {
+    return tx.inviteCode.updateMany({
+      where: { ...where, ...this.#stillActive() },
+      data: { revoked: true, expiresAt: this.clock.now() },
+    });
+  }
+
+  /** The code that makes the first admin, or null once there is one. */
+  founderInvite() {
+    return this.db.atomically(async (tx) => {
+      if ((await this.members.activeAdminIds(tx)).length > 0) return null;
+      const founder = { createdBy: null, origin: 'founder' };
+      const open = await tx.inviteCode.findFirst({
+        where: { ...founder, ...this.#stillActive() },
+      });
+      return open ? this.describe(open) : (await this.issue(tx, founder))[0];
+    });
+  }
+
+  async #remaining(db, member) {
+    if (isAdmin(member)) return null;
+    const created = await db.inviteCode.count({ where: personalTo(member) });
+    return Math.max(0, CODES_PER_MEMBER - created);
+  }
+
+  create({ id }) {
+    return this.db.atomically(async (tx) => {
+      const member = await this.members.lock(tx, id);
+      if (member.status !== 'active') throw forbidden('You are suspended.');
+      if ((await this.#remaining(tx, member)) === 0) {
+        throw conflict('You have created all three of your invites.');
+      }
+      return (await this.issue(tx, personalTo(member)))[0];
+    });
+  }
+
+  async list(member, page) {
+    const { items, nextCursor } = await readPage(this.db.inviteCode, page, {
+      where: personalTo(member),
+      include: { guest: PERSON_COLUMNS },
+      order: NEWEST_FIRST,
+    });
+    return {
+      items: items.map((invite) => this.describe(invite)),
+      nextCursor,
+      remaining: await this.#remaining(this.db, member),
+    };
+  }
+
+  async revoke(member, typedCode) {
+    const where = { code: bareCode(typedCode), createdBy: member.id };
+    await this.expire(this.db, where);
+    const invite = await this.db.inviteCode.findUnique({ where });
+    if (!invite) throw notFound('invite');
+    if (invite.usedBy) throw conflict('That invite has already been used.');
+    return this.describe(invite);
+  }
+}

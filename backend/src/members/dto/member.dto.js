@@ -1,0 +1,56 @@
+import { Country, Text } from '../../common/contract/fields.js';
+import {
+  enumOf,
+  instant,
+  maybe,
+  pageOf,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+
+export const DisplayName = (options) =>
+  Text('Display name', { max: 60, ...options });
+
+export class ProfileDto {
+  @DisplayName({ optional: true })
+  displayName;
+
+  @Country({ optional: true })
+  country;
+}
+
+/** All that one member may see of another. */
+export const Person = shape('Person', {
+  id: uuid,
+  displayName: text,
+  country: text,
+  avatarUrl: maybe(text),
+});
+
+export const PERSON_COLUMNS = {
+  select: { id: true, displayName: true, country: true, avatarUrl: true },
+};
+
+const accountFields = {
+  ...Person.fields,
+  email: text,
+  role: enumOf('Role', ['member', 'admin']),
+  invitedBy: maybe(uuid),
+  createdAt: instant,
+};
+
+export const User = shape('User', {
+  ...accountFields,
+  creditCents: whole,
+  payoutEmail: maybe(text),
+});
+
+export const Member = shape('Member', {
+  ...accountFields,
+  status: enumOf('MemberStatus', ['active', 'suspended']),
+  inviter: maybe(Person),
+});
+
+export const MemberPage = pageOf(Member);

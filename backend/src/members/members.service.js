@@ -1,0 +1,91 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { NEWEST_FIRST, readPage } from '../common/paging.js';
+import { conflict, notFound } from '../common/refusals.js';
+import { matchingWords, searchTextOf } from '../common/text.js';
+import { isDuplicate } from '../database/database-errors.js';
+import { Database, takeTurn } from '../database/database.js';
+import { PERSON_COLUMNS } from './dto/member.dto.js';
+
+const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
+const WITH_INVITER = { inviter: PERSON_COLUMNS };
+
+@Injectable()
+@Dependencies(Database, Clock)
+export class MembersService {
+  constructor(db, clock) {
+    this.db = db;
+    this.clock = clock;
+  }
+
+  async create(tx, account) {
+    const searchText = searchTextOf(account.displayName, account.email);
+    try {
+      return await tx.user.create({
+        data: { ...account, searchText, createdAt: this.clock.now() },
+      });
+    } catch (error) {
+      if (!isDuplicate(error)) throw error;
+      throw conflict('That email already has an account. Sign in.', 'email');
+    }
+  }
+
+  findByEmail(email) {
+    return this.db.user.findUnique({ where: { email } });
+  }
+
+  async emailsWithAccounts(emails) {
+    const members = await this.db.user.findMany({
+      where: { email: { in: emails } },
+      select: { email: true },
+    });
+    return new Set(members.map(({ email }) => email));
+  }
+
+  /** Reads a member, and holds off other changes to her until `tx` ends. */
+  async lock(tx, id) {
+    const [member] = await tx.$queryRaw`
+      SELECT * FROM users WHERE id = ${id}::uuid AND status <> 'deleted'
+      FOR NO KEY UPDATE`;
+    if (!member) throw notFound('member');
+    return member;
+  }
+
+  change(tx, id, data) {
+    return tx.user.update({ where: { id }, data, include: WITH_INVITER });
+  }
+
+  updateProfile(member, profile) {
+    const displayName = profile.displayName ?? member.displayName;
+    return this.change(this.db, member.id, {
+      displayName,
+      country: profile.country ?? undefined,
+      searchText: searchTextOf(displayName, member.email),
+    });
+  }
+
+  list(page) {
+    return readPage(this.db.user, page, {
+      where: { status: { not: 'deleted' }, AND: matchingWords(page.q) },
+      include: WITH_INVITER,
+      order: NEWEST_FIRST,
+    });
+  }
+
+  /** The answer holds until `tx` ends, as all who ask take turns. */
+  async activeAdminIds(tx) {
+    await takeTurn(tx, 'admins');
+    const admins = await tx.user.findMany({
+      where: ACTIVE_ADMIN,
+      select: { id: true },
+    });
+    return admins.map(({ id }) => id);
+  }
+
+  async refuseIfLastAdmin(tx, id) {
+    const adminIds = await this.activeAdminIds(tx);
+    if (adminIds.length === 1 && adminIds[0] === id) {
+      throw conflict('The club needs an admin. Promote another member first.');
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { AdminsOnly, Public } from '../common/access.js';
+import { clientNetwork } from '../common/client-network.js';
+import { body, caller, query, Takes } from '../common/contract/arguments.js';
+import { Creates, Gives } from '../common/contract/replies.js';
+import {
+  ApplicationDto,
+  Decisions,
+  Place,
+  QueuePage,
+  QueueQuery,
+  SelectionDto,
+  Standing,
+  TicketDto,
+} from './dto/waitlist.dto.js';
+import { QueueService } from './queue.service.js';
+import { WaitlistService } from './waitlist.service.js';
+
+@Controller()
+@Dependencies(WaitlistService, QueueService)
+export class WaitlistController {
+  constructor(waitlist, queue) {
+    this.waitlist = waitlist;
+    this.queue = queue;
+  }
+
+  @Post('waitlist')
+  @Public()
+  @Takes(body(ApplicationDto), clientNetwork)
+  @Creates(Place)
+  join(application, network) {
+    return this.waitlist.join(application, network);
+  }
+
+  @Post('waitlist/status')
+  @Public()
+  @Takes(body(TicketDto), clientNetwork)
+  @Gives(Standing)
+  standing({ ticket }, network) {
+    return this.waitlist.standing(ticket, network);
+  }
+
+  @Get('admin/waitlist')
+  @AdminsOnly()
+  @Takes(query(QueueQuery))
+  @Gives(QueuePage)
+  list(page) {
+    return this.queue.list(page);
+  }
+
+  @Post('admin/waitlist/approve')
+  @AdminsOnly()
+  @Takes(caller, body(SelectionDto))
+  @Gives(Decisions)
+  approve(admin, { ids }) {
+    return this.queue.approve(admin, ids);
+  }
+
+  @Post('admin/waitlist/reject')
+  @AdminsOnly()
+  @Takes(caller, body(SelectionDto))
+  @Gives(Decisions)
+  reject(admin, { ids }) {
+    return this.queue.reject(admin, ids);
+  }
+}

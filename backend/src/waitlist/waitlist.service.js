@@ -1,0 +1,67 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
+import { Clock } from '../common/clock.js';
+import { RateLimits } from '../common/rate-limits.js';
+import { invalid } from '../common/refusals.js';
+import { hashToken, newSecretToken } from '../common/secret-tokens.js';
+import { searchTextOf } from '../common/text.js';
+import { Database } from '../database/database.js';
+import { inviteStatus } from '../invites/invite-code.js';
+
+const unknownTicket = () =>
+  invalid('ticket', "We couldn't find your place on the waitlist.");
+
+/** The waitlist as an applicant meets it. */
+@Injectable()
+@Dependencies(Database, Clock, RateLimits)
+export class WaitlistService {
+  constructor(db, clock, limits) {
+    this.db = db;
+    this.clock = clock;
+    this.limits = limits;
+  }
+
+  async join({ email, name, handle }, network) {
+    await this.limits.count('waitlistJoins', network);
+    const ticket = newSecretToken();
+    // Arrivals take turns, so two at once are never told the same place.
+    const added = await this.db.$executeRaw`
+      WITH turn AS (SELECT pg_advisory_xact_lock(hashtext('waitlist')))
+      INSERT INTO waitlist_entries
+        (id, email, name, handle, "ticketHash", "searchText", "createdAt")
+      SELECT ${newId()}::uuid, ${email}, ${name}, ${handle ?? null},
+        ${hashToken(ticket)}, ${searchTextOf(name, email, handle && `@${handle} ${handle}`)},
+        ${this.clock.now()}::timestamptz
+      FROM turn ON CONFLICT (email) DO NOTHING`;
+    const [{ position }] = await this.db.$queryRaw`
+      SELECT waitlist_position(arrival) AS position
+      FROM waitlist_entries WHERE email = ${email}`;
+    return { position, ticket: added ? ticket : undefined };
+  }
+
+  async standing(ticket, network) {
+    const [found] = await this.db.$queryRaw`
+      SELECT e.status, waitlist_position(e.arrival) AS position,
+        i.code, i."usedBy", i.revoked, i."expiresAt"
+      FROM waitlist_entries e LEFT JOIN invite_codes i ON i.id = e."inviteId"
+      WHERE e."ticketHash" = ${hashToken(ticket)}`;
+    const entry = await this.limits.judgeGuess(network, found, unknownTicket);
+    const { status, position, code } = entry;
+    if (status === 'waiting') return { status, position };
+    if (status === 'rejected' || !code) return { status };
+    const codeStatus = inviteStatus(entry, this.clock.now());
+    return {
+      status,
+      codeStatus,
+      code: codeStatus === 'active' ? code : undefined,
+    };
+  }
+
+  /** Takes a new member out of the queue, whoever's code she came in with. */
+  markJoined(tx, email) {
+    return tx.waitlistEntry.updateMany({
+      where: { email },
+      data: { status: 'invited' },
+    });
+  }
+}

@@ -1,0 +1,138 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  emptyClubEnv,
+  POSTGRES_URL,
+  removeScratchFolders,
+} from '../support/environment.js';
+import {
+  runCommand,
+  startServer,
+  stopAllServers,
+} from '../support/server-process.js';
+import {
+  atOnce,
+  newEmail,
+  PASSWORD,
+  tally,
+  Visitor,
+} from '../support/visitor.js';
+
+afterEach(async () => {
+  await stopAllServers();
+  removeScratchFolders();
+});
+
+test('the founder invite is printed until someone uses it, and makes her admin', async () => {
+  const env = await emptyClubEnv();
+  const first = await startServer(env);
+  expect(first.output).toContain(
+    `/app/invite/${first.founderCode.replace('-', '')}`,
+  );
+  expect(await first.stop()).toBe(0);
+
+  const second = await startServer(env);
+  expect(second.founderCode).toBe(first.founderCode);
+  const founder = await second.found();
+  expect(founder.user).toMatchObject({ role: 'admin', invitedBy: null });
+  const { code } = await founder.send('/invites');
+  const { ticket } = await founder.send('/waitlist', {
+    email: newEmail(),
+    name: 'A',
+  });
+  await second.stop();
+  for (const secret of [PASSWORD, founder.token, code, ticket]) {
+    expect(second.output).not.toContain(secret);
+  }
+
+  const link = await runCommand(env, 'reset-link', founder.user.email);
+  const third = await startServer(env);
+  expect(third.founderCode).toBeUndefined();
+  const returning = new Visitor(third.url, founder);
+  await returning.get('/me').expect(200);
+  const resetToken = link.output.trim().split('/').at(-1);
+  await returning
+    .post('/auth/reset', { resetToken, password: PASSWORD })
+    .expect(200);
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PUBLIC_URL', 'club.example'],
+  ['DATABASE_URL', 'mysql://localhost'],
+  ['TRUST_PROXY', 'sometimes'],
+  ['CLUB_TIME_ZONE', 'Paris'],
+  ['CLUB_CURRENCY', 'dollars'],
+])('a bad %s gives one clear line', async (name, value) => {
+  expect(await runCommand({ [name]: value })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(new RegExp(`^${name} must be .+\\n$`)),
+  });
+});
+
+test('a busy port gives one clear line', async () => {
+  const PORT = new URL((await startServer(await emptyClubEnv())).url).port;
+  expect(await runCommand({ ...(await emptyClubEnv()), PORT })).toEqual({
+    exitCode: 1,
+    output: `Port ${PORT} is in use. Stop what uses it, or set PORT.\n`,
+  });
+});
+
+test('X-Forwarded-For is ignored without TRUST_PROXY', async () => {
+  const { url } = await startServer({
+    ...(await emptyClubEnv()),
+    TRUST_PROXY: '',
+  });
+  const replies = await atOnce(32, () =>
+    new Visitor(url).post('/invites/check', { code: 'K7MP4XQ9' }),
+  );
+  expect(tally(replies)).toEqual({ 422: 30, 429: 2 });
+});
+
+test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', async () => {
+  const env = await emptyClubEnv();
+  const doomed = await startServer(env);
+  const founder = await doomed.found();
+  const invites = await atOnce(80, () => founder.send('/invites'));
+  const acknowledged = [];
+  await Promise.allSettled(
+    invites.map(async ({ code }) => {
+      const { body } = await new Visitor(doomed.url).signUp(code).expect(201);
+      if (acknowledged.push(body.user.id) === 15) await doomed.stop('SIGKILL');
+    }),
+  );
+
+  const admin = new Visitor((await startServer(env)).url, founder);
+  const members = (await admin.readAll('/admin/members')).map(({ id }) => id);
+  const spenders = (await admin.readAll('/invites'))
+    .map(({ usedBy }) => usedBy)
+    .filter(Boolean);
+  expect(acknowledged.length).toBeLessThan(80);
+  expect(members).toEqual(expect.arrayContaining(acknowledged));
+  expect([founder.id, ...spenders].sort()).toEqual(members.sort());
+});
+
+(POSTGRES_URL ? describe.skip : describe)('the embedded database', () => {
+  test('syncs each commit to disk', async () => {
+    const NODE_OPTIONS = `--import=${new URL('../support/count-syncs.js', import.meta.url)}`;
+    const server = await startServer({
+      ...(await emptyClubEnv()),
+      NODE_OPTIONS,
+    });
+    const founder = await server.found();
+    await sleep(200);
+    server.output = '';
+    await atOnce(10, () => founder.send('/invites'));
+    await server.stop('SIGKILL');
+
+    expect(server.output.match(/fsync/g).length).toBeGreaterThanOrEqual(10);
+  });
+
+  test('refuses a second process', async () => {
+    const env = await emptyClubEnv();
+    await startServer(env);
+    expect(await runCommand(env)).toEqual({
+      exitCode: 1,
+      output: expect.stringMatching(/^Another process is using .+\n$/),
+    });
+  });
+});

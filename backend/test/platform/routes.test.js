@@ -1,0 +1,146 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { useClub } from '../support/club.js';
+
+const club = useClub();
+const api = JSON.parse(
+  readFileSync(new URL('../../../openapi/openapi.json', import.meta.url)),
+);
+
+const routes = Object.entries(api.paths).flatMap(([pattern, methods]) =>
+  Object.entries(methods).map(([method, operation]) => ({
+    name: `${method.toUpperCase()} ${pattern}`,
+    method,
+    path: pattern.replace(/{\w+}/g, randomUUID()),
+    operation,
+  })),
+);
+const jsonSchemaOf = ({ operation }) => {
+  const reference =
+    operation.requestBody?.content['application/json']?.schema.$ref;
+  return reference && api.components.schemas[reference.split('/').at(-1)];
+};
+
+const PUBLIC = [
+  'GET /health',
+  'POST /invites/check',
+  'POST /auth/signup',
+  'POST /auth/signin',
+  'POST /auth/reset',
+  'POST /waitlist',
+  'POST /waitlist/status',
+];
+
+let member;
+beforeAll(async () => {
+  member = await club.newMember();
+});
+
+test('the OpenAPI file lists every route that the server answers', () => {
+  const served = club.app
+    .getHttpAdapter()
+    .getInstance()
+    .router.stack.filter(({ route }) => route && route.path !== '/')
+    .map(({ route }) => {
+      const method = Object.keys(route.methods)[0].toUpperCase();
+      return `${method} ${route.path.replace(/:(\w+)/g, '{$1}')}`;
+    });
+  expect(served.sort()).toEqual(routes.map(({ name }) => name).sort());
+});
+
+test.each(routes)('$name describes its reply', ({ operation }) => {
+  expect(Object.keys(operation.responses)).toEqual([
+    expect.stringMatching(/^20/),
+    'default',
+  ]);
+});
+
+test.each(routes.filter(({ name }) => !PUBLIC.includes(name)))(
+  '$name gives 401 without a valid token',
+  async ({ method, path }) => {
+    await club.visitor().call(method, path).expect(401);
+    await club
+      .visitor({ token: `${member.token}x` })
+      .call(method, path)
+      .expect(401);
+  },
+);
+
+test.each(routes.filter(({ path }) => path.startsWith('/admin')))(
+  '$name gives a member 403',
+  ({ method, path }) => member.call(method, path).expect(403),
+);
+
+test.each(routes.filter(jsonSchemaOf))(
+  '$name gives 422 naming each bad field',
+  async (route) => {
+    const { properties, required = [] } = jsonSchemaOf(route);
+    const send = (body) =>
+      club.admin
+        .call(route.method, route.path)
+        .set('Idempotency-Key', 'key')
+        .type('json')
+        .send(body);
+    const fieldsRefusedIn = async (body) =>
+      Object.keys((await send(body).expect(422)).body.fields).sort();
+    const names = Object.keys(properties).sort();
+
+    for (const value of [
+      { constructor: 1 },
+      [[]],
+      1.5,
+      1e30,
+      'x'.repeat(5001),
+    ]) {
+      const body = Object.fromEntries(names.map((name) => [name, value]));
+      expect(await fieldsRefusedIn(body)).toEqual(names);
+    }
+    if (required.length > 0) {
+      expect(await fieldsRefusedIn({})).toEqual([...required].sort());
+    }
+    await send('{"cut off').expect(422);
+    await send('[]').expect(422);
+    await send(
+      `{"${names[0]}":${'['.repeat(40_000)}${']'.repeat(40_000)}}`,
+    ).expect(422);
+    await send({ padding: 'x'.repeat(100_001) }).expect(413);
+  },
+);
+
+const takesCursor = ({ operation }) =>
+  operation.parameters.some(({ name }) => name === 'cursor');
+
+test.each(routes.filter(takesCursor))(
+  '$name refuses a bad page',
+  async ({ path }) => {
+    await club.admin.get(path, { limit: 101 }).expect(422);
+    await club.admin.get(path, { cursor: ['a', 'b'] }).expect(422);
+    const { status } = await club.admin.get(path, {
+      cursor: `9999999999999_${randomUUID()}`,
+      q: '\0%\\',
+    });
+    expect([200, 404]).toContain(status);
+  },
+);
+
+test.each(routes.filter(({ name }) => name.includes('{')))(
+  '$name never fails on an unknown or malformed address',
+  async ({ method, name, path }) => {
+    const malformed = name.split(' ')[1].replace(/{\w+}/g, '%00x');
+    for (const address of [path, malformed]) {
+      const { status } = await club.admin.call(method, address);
+      expect([204, 401, 404, 422]).toContain(status);
+    }
+  },
+);
+
+test('replies carry security headers, and / leads to the app', async () => {
+  const { headers } = await club.visitor().get('/health').expect(204);
+  expect(headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("script-src 'self'"),
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'no-store',
+  });
+  await club.visitor().get('/').expect(302).expect('Location', '/app/');
+});

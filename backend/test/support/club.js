@@ -1,0 +1,42 @@
+import { afterAll, afterEach, beforeAll, jest } from '@jest/globals';
+import { Settings } from '../../src/common/settings.js';
+import { Database } from '../../src/database/database.js';
+import { InvitesService } from '../../src/invites/invites.service.js';
+import { serveClub } from '../../src/server.js';
+import { emptyClubEnv, removeScratchFolders } from './environment.js';
+import { joinWith, Visitor } from './visitor.js';
+
+export const HOUR = 3_600_000;
+export const DAY = 24 * HOUR;
+
+/** A real club for one test file, in this process so that its time can move. */
+export function useClub(env) {
+  let running;
+  const club = {
+    visitor: (options) => new Visitor(club.url, options),
+    newMember: (fields) => club.admin.invite(fields),
+    newCode: async () => (await club.admin.send('/invites')).code,
+    service: (type) => running.app.get(type),
+
+    /** Stops the process's clock at `instant` until the test ends. */
+    setTime: (instant) =>
+      jest.spyOn(Date, 'now').mockReturnValue(new Date(instant).getTime()),
+    wait: (ms) => club.setTime(Date.now() + ms),
+  };
+
+  beforeAll(async () => {
+    club.settings = new Settings({ ...(await emptyClubEnv()), ...env });
+    running = await serveClub(club.settings);
+    club.app = running.app;
+    club.url = `http://127.0.0.1:${club.settings.port}`;
+    club.db = club.service(Database);
+    const { code } = await club.service(InvitesService).founderInvite();
+    club.admin = await joinWith(club.url, code, { displayName: 'Founder' });
+  });
+  afterEach(() => jest.restoreAllMocks());
+  afterAll(async () => {
+    await running.close();
+    removeScratchFolders();
+  });
+  return club;
+}

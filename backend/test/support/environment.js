@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+
+export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+export async function runSql(connectionString, sql, values) {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  try {
+    return await client.query(sql, values);
+  } finally {
+    await client.end();
+  }
+}
+
+const scratchFolders = [];
+
+export function scratchFolder() {
+  scratchFolders.push(mkdtempSync(path.join(tmpdir(), 'peer-peer-test-')));
+  return scratchFolders.at(-1);
+}
+
+export function removeScratchFolders() {
+  for (const folder of scratchFolders.splice(0)) {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}
+
+/** Settings for an empty club: on the PostgreSQL server given, or embedded. */
+export async function emptyClubEnv(server = POSTGRES_URL) {
+  const env = {
+    PORT: '0',
+    DATA_DIR: scratchFolder(),
+    DATABASE_URL: '',
+    TRUST_PROXY: 'loopback',
+  };
+  if (!server) return env;
+  const name = `club_${randomUUID().replaceAll('-', '')}`;
+  await runSql(server, `CREATE DATABASE ${name}`);
+  return { ...env, DATABASE_URL: new URL(name, server).href };
+}

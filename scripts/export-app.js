@@ -1,0 +1,34 @@
+// Bundles the app: `web` into mobile/dist, `phones` into mobile/dist-native.
+import { execSync } from 'node:child_process';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+process.chdir(path.join(import.meta.dirname, '../mobile'));
+
+function expoExport(options) {
+  execSync(`npx expo export ${options}`, {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+function precompress(folder) {
+  for (const name of readdirSync(folder, { recursive: true })) {
+    if (!/\.(js|ttf)$/.test(name)) continue;
+    const file = path.join(folder, name);
+    const content = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(content));
+  }
+}
+
+if (process.argv[2] === 'web') {
+  expoExport('--platform web --output-dir dist');
+  precompress('dist');
+} else {
+  // Hermes ships no compiler for Linux on Arm.
+  const lacksHermes = process.platform === 'linux' && process.arch === 'arm64';
+  const bytecode = lacksHermes ? '--no-bytecode' : '';
+  expoExport(`-p ios -p android --output-dir dist-native ${bytecode}`);
+}
