@@ -1,0 +1,57 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+export const PHONE = { width: 390, height: 844 };
+const DESKTOP = { width: 1280, height: 800 };
+
+const LOOKS = [
+  ['desktop', DESKTOP, 'light'],
+  ['phone', PHONE, 'dark'],
+];
+
+/** One person's browser, driven by what she can see. */
+export class Browsing {
+  constructor(page) {
+    this.page = page;
+  }
+
+  find = (role, name) =>
+    this.page.getByRole(role, { name, exact: typeof name === 'string' });
+  button = (name) => this.find('button', name);
+  field = (label) =>
+    this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  text = (text) => this.page.getByText(text).filter({ visible: true });
+
+  press = (name) => this.button(name).last().click();
+  choose = (name) => this.find('radio', name).click();
+  openTab = (name) => this.find('tab', new RegExp(`^${name}`)).click();
+  sees = (text) => expect(this.text(text).first()).toBeVisible();
+  doesNotSee = (text) => expect(this.text(text)).toHaveCount(0);
+
+  async fill(values) {
+    for (const [label, value] of Object.entries(values)) {
+      await this.field(label).fill(value);
+    }
+  }
+
+  /** Runs axe in both themes and widths. SCREENSHOTS names a folder for pictures. */
+  async audit(name) {
+    const { page } = this;
+    await page.mouse.move(0, 0);
+    for (const [device, viewport, colorScheme] of LOOKS) {
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(250);
+      if (process.env.SCREENSHOTS) {
+        await page.screenshot({
+          path: `${process.env.SCREENSHOTS}/${name}.${device}.png`,
+        });
+      }
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      );
+      expect.soft(found, `${name} on a ${colorScheme} ${device}`).toEqual([]);
+    }
+  }
+}

@@ -1,0 +1,61 @@
+import { test as base, expect } from '@playwright/test';
+import {
+  emptyClubEnv,
+  removeScratchFolders,
+} from '../../backend/test/support/environment.js';
+import {
+  startServer,
+  stopAllServers,
+} from '../../backend/test/support/server-process.js';
+import { Browsing, PHONE } from './browsing.js';
+
+export const test = base.extend({
+  /** The built server on an empty club. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
+  async server({}, use) {
+    const env = await emptyClubEnv();
+    await use(Object.assign(await startServer(env), { env }));
+    await stopAllServers();
+    removeScratchFolders();
+  },
+
+  /** Opens `path` on a device of its own, signed in if `member` is given. */
+  async visit({ browser, server }, use) {
+    const crashes = [];
+    const contexts = [];
+    await use(async (path, member) => {
+      const session = member && {
+        state: { token: member.token, user: member.user },
+        version: 0,
+      };
+      const localStorage = session
+        ? [{ name: 'session', value: JSON.stringify(session) }]
+        : [];
+      const context = await browser.newContext({
+        baseURL: `${server.url}/app/`,
+        viewport: PHONE,
+        locale: 'en-GB',
+        timezoneId: 'America/Los_Angeles',
+        permissions: ['clipboard-read', 'clipboard-write'],
+        storageState: {
+          cookies: [],
+          origins: [{ origin: server.url, localStorage }],
+        },
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => crashes.push(error.stack));
+      // Following the system lets a test switch theme without leaving a screen.
+      await page.addInitScript(() => {
+        const preferences = { state: { appearance: 'system' }, version: 0 };
+        window.localStorage.preferences ??= JSON.stringify(preferences);
+      });
+      await page.goto(path);
+      return new Browsing(page);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };

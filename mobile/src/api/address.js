@@ -1,0 +1,9 @@
+import Constants from 'expo-constants';
+
+const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0];
+const developmentPort = process.env.EXPO_PUBLIC_API_PORT ?? 3000;
+
+/** Set when building for a club. In development it is the computer running Expo. */
+export const SERVER_URL =
+  process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') ??
+  `http://${developmentHost ?? 'localhost'}:${developmentPort}`;

@@ -1,0 +1,37 @@
+import { create } from 'axios';
+import { SERVER_URL } from './address';
+
+const UNREACHABLE = "We couldn't reach the club. Check your connection.";
+
+export class ApiError extends Error {
+  constructor({ status, data } = {}) {
+    super(data?.message ?? UNREACHABLE);
+    this.status = status;
+    this.fields = data?.fields ?? {};
+    /** True when the server may or may not have acted, and a retry makes sense. */
+    this.isOutage = !status || status >= 500;
+  }
+}
+
+export const http = create({ baseURL: SERVER_URL, timeout: 20_000 });
+
+/** Sends the current token with each call, and reports when it is refused. */
+export function authoriseWith({ currentToken, onRefused }) {
+  const header = () => currentToken() && `Bearer ${currentToken()}`;
+  http.interceptors.request.use((request) => {
+    request.headers.Authorization = header();
+    return request;
+  });
+  http.interceptors.response.use(
+    ({ data }) => data,
+    ({ response, config }) => {
+      // A late reply to an earlier token says nothing about the current one.
+      const isCurrent = header() && config?.headers.Authorization === header();
+      if (response?.status === 401 && isCurrent) onRefused();
+      throw new ApiError(response);
+    },
+  );
+}
+
+/** Names a GET for `useQuery` or `usePages`. */
+export const source = (path, params) => ({ queryKey: [path, params ?? {}] });

@@ -1,0 +1,69 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../theme';
+import { Button, EmptyState, Notice } from '../ui';
+
+export function Spinner() {
+  const { colours } = useTheme();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={colours.accent}
+      style={{ padding: 40 }}
+    />
+  );
+}
+
+const Retry = ({ query }) => (
+  <Button
+    label="Try again"
+    kind="secondary"
+    compact
+    busy={query.isFetching}
+    onPress={query.refetch}
+  />
+);
+
+/** What stands in for a query's data until there is some. */
+export function Placeholder({ query }) {
+  if (query.isPaused) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not available offline"
+        detail="This will load when you reconnect."
+      />
+    );
+  }
+  if (!query.error) return <Spinner />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title="That didn't load"
+      detail={query.error.message}
+    >
+      <Retry query={query} />
+    </EmptyState>
+  );
+}
+
+/** Says so when what is on screen could not be refreshed. */
+export function RefreshFailure({ query }) {
+  if (!query.error || !query.data) return null;
+  return (
+    <Notice tone="caution" text={query.error.message}>
+      <Retry query={query} />
+    </Notice>
+  );
+}
+
+export function Loaded({ query, children }) {
+  if (!query.data || query.error?.status === 404)
+    return <Placeholder query={query} />;
+  return (
+    <>
+      <RefreshFailure query={query} />
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { createContext, use } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSession } from '../../stores/session';
+import { columnWidths, GUTTER, stylesHook, TAB_BAR, tint } from '../../theme';
+import { Heading, Icon, IconButton, Text } from '../ui';
+import { Overlays } from './Overlays';
+import { Row } from './Stack';
+
+const useStyles = stylesHook((colours) => ({
+  page: { flex: 1, backgroundColor: colours.page },
+  header: { minHeight: 72, paddingVertical: 12 },
+  title: { flex: 1 },
+  offline: {
+    justifyContent: 'center',
+    padding: 8,
+    backgroundColor: tint(colours.caution),
+  },
+  footer: {
+    paddingTop: 12,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
+    backgroundColor: colours.panel,
+  },
+}));
+
+// A browser would otherwise let the Tab key wander into the tabs behind this one.
+const hiddenOnWeb = Platform.select({ web: { display: 'none' } });
+
+/** The style that keeps scrolling content in the screen's column, clear of its bars. */
+export const ContentStyle = createContext();
+
+function BackButton({ closes }) {
+  const navigation = useNavigation();
+  const first = useSession(({ token }) => (token ? 'Tabs' : 'Welcome'));
+  return (
+    <IconButton
+      icon={closes ? 'close' : 'chevron-back'}
+      label={closes ? 'Close' : 'Back'}
+      onPress={() =>
+        navigation.canGoBack() ? navigation.goBack() : navigation.replace(first)
+      }
+    />
+  );
+}
+
+/** The frame of every screen. With `hasOwnScroll`, its child is a list. */
+export function Screen({
+  title,
+  actions,
+  footer,
+  width = 'form',
+  closes,
+  hasOwnScroll,
+  children,
+}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const column = {
+    width: '100%',
+    maxWidth: columnWidths[width],
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER,
+  };
+  const clearance = isTab ? TAB_BAR.height + TAB_BAR.inset : 0;
+  const paddingBottom = GUTTER + (footer ? 0 : clearance + insets.bottom);
+  const content = {
+    ...column,
+    flexGrow: 1,
+    gap: 16,
+    paddingTop: 4,
+    paddingBottom,
+  };
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.page,
+        { paddingTop: insets.top },
+        !isFocused && hiddenOnWeb,
+      ]}
+    >
+      {!isOnline && (
+        <Row role="status" gap={8} style={styles.offline}>
+          <Icon name="cloud-offline" size={18} tone="caution" />
+          <Text variant="label" tone="caution">
+            {"You're offline"}
+          </Text>
+        </Row>
+      )}
+      {title ? (
+        <Row style={[column, styles.header]}>
+          {!isTab && <BackButton closes={closes} />}
+          <Heading
+            level={1}
+            variant={isTab ? 'title' : 'section'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Heading>
+          {actions}
+        </Row>
+      ) : null}
+      <ContentStyle value={content}>
+        {hasOwnScroll ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={content}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </ContentStyle>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: 12 + insets.bottom }]}>
+          <View style={[column, { gap: 8 }]}>{footer}</View>
+        </View>
+      ) : null}
+      {isFocused && <Overlays />}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,32 @@
+import { Text as NativeText } from 'react-native';
+import { typeScale, useTheme } from '../../theme';
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  style,
+  ...props
+}) {
+  const { colours } = useTheme();
+  const look = { color: colours[tone], flexShrink: 1 };
+  return (
+    <NativeText
+      style={[
+        typeScale[variant],
+        look,
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export const Quiet = (props) => (
+  <Text variant="small" tone="quiet" {...props} />
+);
+
+export const Heading = ({ level = 2, ...props }) => (
+  <Text role="heading" aria-level={level} variant="section" {...props} />
+);

@@ -1,0 +1,13 @@
+export { Avatar } from './Avatar';
+export { Badge, Pill } from './Badge';
+export { ActionButton, Button } from './Button';
+export { EmptyState } from './EmptyState';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { Menu } from './Menu';
+export { Notice } from './Notice';
+export { Panel } from './Panel';
+export { Segments } from './Segments';
+export { Sheet } from './Sheet';
+export { Heading, Quiet, Text } from './Text';
+export { Touchable } from './Touchable';

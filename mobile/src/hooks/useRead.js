@@ -1,0 +1,22 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+// A screen reads only while it is in front, and afresh when she returns to it.
+
+export const useRead = (source) =>
+  useQuery({ subscribed: useIsFocused(), ...source });
+
+export function usePages(source) {
+  const pages = useInfiniteQuery({
+    subscribed: useIsFocused(),
+    initialPageParam: undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...source,
+    queryKey: [...source.queryKey, 'pages'],
+  });
+  return {
+    ...pages,
+    items: pages.data?.pages.flatMap(({ items }) => items) ?? [],
+    firstPage: pages.data?.pages[0],
+  };
+}

@@ -1,0 +1,27 @@
+import { Screen } from '../../components/layout';
+import { Segments } from '../../components/ui';
+import { usePreferences } from '../../stores/preferences';
+import { PasswordSection } from './components/PasswordSection';
+import { ProfileSection } from './components/ProfileSection';
+
+const APPEARANCES = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+  { value: 'system', label: 'System' },
+];
+
+export function SettingsScreen() {
+  const { appearance } = usePreferences();
+  return (
+    <Screen title="Settings">
+      <Segments
+        label="Theme"
+        options={APPEARANCES}
+        value={appearance}
+        onChange={(chosen) => usePreferences.setState({ appearance: chosen })}
+      />
+      <ProfileSection />
+      <PasswordSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useState } from 'react';
+import {
+  CountrySelect,
+  Form,
+  PasswordField,
+  SubmitButton,
+  TextField,
+} from '../../components/form';
+import { Screen } from '../../components/layout';
+import { Button } from '../../components/ui';
+import { SignUpForm } from '../../generated/forms';
+import { useServerForm } from '../../hooks/useServerForm';
+import { localCountry } from '../../services/countries';
+import { codeIn, displayCode } from '../../services/inviteCodes';
+import { persistentSignUp } from '../../services/joining';
+import { forgetApplication, useApplication } from '../../stores/application';
+import { beginSession } from '../../stores/session';
+import { CodeField } from './components/CodeField';
+
+export function SignUpScreen({ navigation, route }) {
+  const linkedCode = displayCode(codeIn(route.params?.code));
+  const { email, name } = useApplication();
+  const [signUp] = useState(persistentSignUp);
+  const form = useServerForm({
+    rules: SignUpForm,
+    defaults: {
+      code: linkedCode,
+      email,
+      displayName: name,
+      country: localCountry(),
+    },
+    submit: signUp,
+    onDone(session) {
+      // On a shared device the ticket may be someone else's.
+      const isHers = session.user.email === email?.trim().toLowerCase();
+      if (isHers) forgetApplication();
+      beginSession(session);
+    },
+  });
+
+  // A link can arrive while this screen is already open.
+  const { setValue } = form;
+  useEffect(() => {
+    if (linkedCode) setValue('code', linkedCode);
+  }, [linkedCode, setValue]);
+
+  return (
+    <Screen title="Accept your invitation">
+      <Form form={form}>
+        <CodeField autoFocus={!linkedCode} />
+        <TextField name="email" autoComplete="username" />
+        <PasswordField isNew />
+        <TextField
+          name="displayName"
+          autoComplete="name"
+          autoCapitalize="words"
+          hint="How other members will know you."
+        />
+        <CountrySelect />
+        <SubmitButton label="Join the club" />
+      </Form>
+      <Button
+        kind="link"
+        label="Already a member? Sign in"
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { removeOldestQuery } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { authoriseWith, http } from '../api/client';
+import { forgetSession, useSession } from '../stores/session';
+
+const KEPT_MS = 7 * 24 * 3_600_000;
+/** Android cannot read back a stored value much over 2 MB. */
+const MOST_STORED_CHARACTERS = 1_000_000;
+
+authoriseWith({
+  currentToken: () => useSession.getState().token,
+  onRefused: forgetSession,
+});
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      queryFn: ({ queryKey: [path, params], pageParam: cursor }) =>
+        http.get(path, { params: { ...params, cursor } }),
+      retry: (failures, error) => error.isOutage && failures < 1,
+      gcTime: KEPT_MS,
+    },
+    // A write fails at once when offline. Nothing is queued for later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+function serialize(cache) {
+  const text = JSON.stringify(cache);
+  if (text.length > MOST_STORED_CHARACTERS) throw new Error('Cache too large');
+  return text;
+}
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'browsed',
+  serialize,
+  retry: removeOldestQuery,
+});
+
+// The provider keeps its first options, so the owner is read at each save.
+const ownedPersister = {
+  ...persister,
+  persistClient: (cache) =>
+    persister.persistClient({
+      ...cache,
+      buster: useSession.getState().user?.id ?? '',
+    }),
+};
+
+const isWorthKeeping = ({ queryKey: [path], state, meta }) =>
+  state.data !== undefined &&
+  !meta?.isFleeting &&
+  !path.startsWith('/admin') &&
+  Boolean(useSession.getState().token);
+
+export const cacheOptionsFor = (memberId = '') => ({
+  persister: ownedPersister,
+  buster: memberId,
+  maxAge: KEPT_MS,
+  dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+});
+
+useSession.subscribe((session, previous) => {
+  if (!previous.user || session.user?.id === previous.user.id) return;
+  queryClient.clear();
+  persister.removeClient();
+});
+
+AppState.addEventListener('change', (state) =>
+  focusManager.setFocused(state === 'active'),
+);

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { useApplication } from './application';
+import { usePreferences } from './preferences';
+import { useSession } from './session';
+
+const STORED = [useSession, useApplication, usePreferences];
+
+/** False until the stores have been read from the device, or failed to be. */
+export function useStoresAreRestored() {
+  const [isRestored, setRestored] = useState(false);
+  useEffect(() => {
+    const reads = STORED.map((store) => store.persist.rehydrate());
+    Promise.allSettled(reads).then(() => setRestored(true));
+  }, []);
+  return isRestored;
+}

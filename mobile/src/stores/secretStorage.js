@@ -1,0 +1,7 @@
+import * as SecureStore from 'expo-secure-store';
+
+export const secretStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value),
+  removeItem: (key) => SecureStore.deleteItemAsync(key),
+};

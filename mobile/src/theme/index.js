@@ -1,0 +1,3 @@
+export { tint } from './palettes';
+export { stylesHook, ThemeProvider, useTheme } from './ThemeProvider';
+export * from './tokens';

@@ -1,0 +1,81 @@
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import {
+  act,
+  cleanup,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+import { create } from 'axios';
+import { Linking } from 'react-native';
+import App from '../../App';
+import { http } from '../../src/api/client';
+import { queryClient } from '../../src/services/queryCache';
+import { forgetApplication } from '../../src/stores/application';
+import { beginSession, forgetSession } from '../../src/stores/session';
+
+export const PASSWORD = 'silk and cashmere';
+export const EMPTY_HOME = 'No listings yet — be the first to lend.';
+
+http.defaults.adapter = 'http';
+
+/** Calls the API as someone other than the app's user. */
+export function callerWith(token) {
+  const caller = create({
+    adapter: 'http',
+    baseURL: process.env.EXPO_PUBLIC_API_URL,
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  caller.interceptors.response.use(({ data }) => data);
+  return caller;
+}
+
+export const admin = callerWith(process.env.TEST_ADMIN_TOKEN);
+
+let serial = 0;
+export const newEmail = () =>
+  `app${(serial += 1)}.${process.pid}.${Date.now()}@example.com`;
+
+export async function newMember(displayName = 'Member') {
+  const { code } = await admin.post('/invites');
+  const form = {
+    code,
+    email: newEmail(),
+    password: PASSWORD,
+    displayName,
+    country: 'FR',
+  };
+  return { ...(await admin.post('/auth/signup', form)), code };
+}
+
+export function launch({ link = null, session } = {}) {
+  Linking.getInitialURL.mockResolvedValue(link);
+  if (session) beginSession(session);
+  render(<App />);
+}
+
+export function setConnected(isConnected) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  return act(async () => listener({ isConnected, isInternetReachable: null }));
+}
+
+export const press = async (name, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export async function fill(values) {
+  for (const [label, value] of Object.entries(values)) {
+    await userEvent.paste(await screen.findByLabelText(label), value);
+  }
+}
+
+export const sees = async (text) =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+
+afterEach(() => {
+  cleanup();
+  forgetSession();
+  forgetApplication();
+  queryClient.clear();
+  onlineManager.setOnline(true);
+});
