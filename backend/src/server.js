@@ -3,6 +3,7 @@ import { NestFactory } from '@nestjs/core';
 import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { ErrorFilter } from './common/error.filter.js';
+import { HttpAdapter } from './common/http-adapter.js';
 import { OperatorError } from './common/operator-error.js';
 import { Connection } from './database/connection.js';
 import { webApp } from './web-app.js';
@@ -27,11 +28,15 @@ function neverCache(request, response, next) {
 export async function openClub(settings) {
   const connection = await Connection.open(settings);
   await connection.migrate();
-  const app = await NestFactory.create(AppModule.with(settings, connection), {
-    logger: ['error', 'warn'],
-    bodyParser: false,
-    abortOnError: false,
-  });
+  const app = await NestFactory.create(
+    AppModule.with(settings, connection),
+    new HttpAdapter(),
+    {
+      logger: ['error', 'warn'],
+      bodyParser: false,
+      abortOnError: false,
+    },
+  );
   app.set('trust proxy', settings.trustProxy).set('etag', false);
   app.use(helmet(SECURITY_HEADERS));
   app.use('/app', webApp());
@@ -55,8 +60,7 @@ export async function serveClub(settings) {
   const club = await openClub(settings);
   await club.app.init();
   const server = club.app.getHttpServer();
-  // Longer than a proxy's idle time, or the proxy reuses a closing connection.
-  server.keepAliveTimeout = 75_000;
+
   try {
     await once(server.listen(settings.port, settings.host), 'listening');
   } catch ({ code }) {

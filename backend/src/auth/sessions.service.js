@@ -19,9 +19,9 @@ export class SessionsService {
 
   async open(tx, user) {
     const id = randomUUID();
-    await tx.session.createMany({
-      data: { id, userId: user.id, createdAt: this.clock.now() },
-    });
+    await tx.$executeRaw`
+      INSERT INTO sessions (id, "userId", "createdAt")
+      VALUES (${id}::uuid, ${user.id}::uuid, ${this.clock.now()})`;
     return { token: this.tokens.sign(SESSION_AUDIENCE, id), user };
   }
 

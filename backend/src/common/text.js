@@ -34,3 +34,13 @@ export function matchingWords(query) {
     .map((word) => (/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word))
     .map((word) => ({ searchText: { contains: escapeLike(word) } }));
 }
+
+/** As `matchingWords`, but keeps an email's domain, which thousands share, from the index. */
+export function matchingPeople(query) {
+  const [, mailbox] = /^([^\s@]{3,}@)\S+$/.exec(query ?? '') ?? [];
+  if (!mailbox) return matchingWords(query);
+  return [
+    ...matchingWords(mailbox),
+    { email: { contains: escapeLike(query.toLowerCase()) } },
+  ];
+}

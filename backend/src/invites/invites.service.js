@@ -64,7 +64,8 @@ export class InvitesService {
   }
 
   spend(tx, id, usedBy) {
-    return tx.inviteCode.updateMany({ where: { id }, data: { usedBy } });
+    return tx.$executeRaw`
+      UPDATE invite_codes SET "usedBy" = ${usedBy}::uuid WHERE id = ${id}::uuid`;
   }
 
   async issue(tx, { createdBy, origin }, count = 1) {

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { NEWEST_FIRST, readPage } from '../common/paging.js';
 import { conflict, notFound } from '../common/refusals.js';
-import { matchingWords, searchTextOf } from '../common/text.js';
+import { matchingPeople, searchTextOf } from '../common/text.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database, takeTurn } from '../database/database.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
@@ -66,7 +66,7 @@ export class MembersService {
 
   list(page) {
     return readPage(this.db.user, page, {
-      where: { status: { not: 'deleted' }, AND: matchingWords(page.q) },
+      where: { status: { not: 'deleted' }, AND: matchingPeople(page.q) },
       include: WITH_INVITER,
       order: NEWEST_FIRST,
     });

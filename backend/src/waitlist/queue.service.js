@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import { readPage } from '../common/paging.js';
 import { notFound } from '../common/refusals.js';
-import { matchingWords } from '../common/text.js';
+import { matchingPeople } from '../common/text.js';
 import { Database } from '../database/database.js';
 import { inviteStatus } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
@@ -49,7 +49,7 @@ export class QueueService {
 
   async list(page) {
     const { items, nextCursor } = await readPage(this.db.waitlistEntry, page, {
-      where: { status: page.status ?? 'waiting', AND: matchingWords(page.q) },
+      where: { status: page.status ?? 'waiting', AND: matchingPeople(page.q) },
       include: WITH_INVITE,
       order: BY_ARRIVAL,
     });

@@ -59,9 +59,7 @@ export class WaitlistService {
 
   /** Takes a new member out of the queue, whoever's code she came in with. */
   markJoined(tx, email) {
-    return tx.waitlistEntry.updateMany({
-      where: { email },
-      data: { status: 'invited' },
-    });
+    return tx.$executeRaw`
+      UPDATE waitlist_entries SET status = 'invited' WHERE email = ${email}`;
   }
 }
