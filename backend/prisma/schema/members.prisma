@@ -17,6 +17,14 @@ model User {
   guests         User[]       @relation("invitedBy")
   invitesCreated InviteCode[] @relation("createdBy")
   invitesUsed    InviteCode[] @relation("usedBy")
+  listings       Listing[]
+  stories        Story[]
+  reports        Report[]
+  borrowed       Rental[]     @relation("borrower")
+  lent           Rental[]     @relation("lender")
+  payouts        Payout[]
+  asked          Conversation[] @relation("asker")
+  hosted         Conversation[] @relation("host")
 
   @@map("users")
 }
