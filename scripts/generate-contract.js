@@ -20,6 +20,7 @@ const openApiText = JSON.stringify(
   2,
 );
 
+const INPUT_SUFFIX = /(Dto|Query)$/;
 const RULE_KEYS =
   'title format minLength maxLength minimum maximum minItems maxItems';
 
@@ -33,8 +34,11 @@ function rulesOf({ properties, required = [] }) {
 }
 
 const forms = Object.entries(api.components.schemas)
-  .filter(([name]) => name.endsWith('Dto'))
-  .map(([name, schema]) => [name.replace(/Dto$/, 'Form'), rulesOf(schema)]);
+  .filter(([name]) => INPUT_SUFFIX.test(name))
+  .map(([name, schema]) => [
+    name.replace(INPUT_SUFFIX, 'Form'),
+    rulesOf(schema),
+  ]);
 
 async function frozenExports(file, entries) {
   const lines = entries.map(

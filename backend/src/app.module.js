@@ -4,21 +4,50 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { AccountsModule } from './accounts/accounts.module.js';
 import { AccessGuard } from './auth/access.guard.js';
 import { AuthModule } from './auth/auth.module.js';
+import { BadgesModule } from './badges/badges.module.js';
+import { BagModule } from './bag/bag.module.js';
+import { ClaimsModule } from './claims/claims.module.js';
+import { CollectionsModule } from './collections/collections.module.js';
 import { CommonModule } from './common/common.module.js';
+import { ConversationsModule } from './conversations/conversations.module.js';
+import { CreditsModule } from './credits/credits.module.js';
 import { InvitesModule } from './invites/invites.module.js';
+import { ListingsModule } from './listings/listings.module.js';
+import { MediaModule } from './media/media.module.js';
 import { MembersModule } from './members/members.module.js';
+import { SocketModule } from './realtime/socket.module.js';
+import { DeadlinesGuard } from './rentals/deadlines.service.js';
+import { RentalsModule } from './rentals/rentals.module.js';
+import { ReportsModule } from './reports/reports.module.js';
+import { StoriesModule } from './stories/stories.module.js';
 import { WaitlistModule } from './waitlist/waitlist.module.js';
 
 @Module({
   imports: [
     ScheduleModule.forRoot(),
-    AuthModule,
+    MembersModule,
     InvitesModule,
     WaitlistModule,
-    MembersModule,
+    AuthModule,
+    MediaModule,
+    ListingsModule,
+    CollectionsModule,
+    StoriesModule,
+    ReportsModule,
+    BagModule,
+    RentalsModule,
+    ClaimsModule,
+    CreditsModule,
+    ConversationsModule,
+    SocketModule,
+    BadgesModule,
     AccountsModule,
   ],
-  providers: [{ provide: APP_GUARD, useClass: AccessGuard }],
+  providers: [
+    // Deadlines first, so that the caller is read with her balance up to date.
+    { provide: APP_GUARD, useClass: DeadlinesGuard },
+    { provide: APP_GUARD, useClass: AccessGuard },
+  ],
 })
 export class AppModule {
   static with(settings, connection) {

@@ -1,15 +1,26 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
 import { AdminsOnly } from '../common/access.js';
-import { pathId, Takes } from '../common/contract/arguments.js';
-import { Gives } from '../common/contract/replies.js';
+import { clientNetwork } from '../common/client-network.js';
+import { body, caller, pathId, Takes } from '../common/contract/arguments.js';
+import { Gives, GivesNothing } from '../common/contract/replies.js';
 import { Member } from '../members/dto/member.dto.js';
+import { DeletionService } from './deletion.service.js';
+import { AccountDeletionDto } from './dto/account.dto.js';
 import { StandingService } from './standing.service.js';
 
 @Controller()
-@Dependencies(StandingService)
+@Dependencies(StandingService, DeletionService)
 export class AccountsController {
-  constructor(standing) {
+  constructor(standing, deletion) {
     this.standing = standing;
+    this.deletion = deletion;
+  }
+
+  @Post('me/delete')
+  @Takes(caller, body(AccountDeletionDto), clientNetwork)
+  @GivesNothing()
+  deleteAccount(member, { currentPassword }, network) {
+    return this.deletion.deleteAccount(member, currentPassword, network);
   }
 
   @Post('admin/members/:id/suspend')

@@ -1,13 +1,36 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.js';
+import { BagModule } from '../bag/bag.module.js';
+import { ClaimsModule } from '../claims/claims.module.js';
+import { ConversationsModule } from '../conversations/conversations.module.js';
+import { CreditsModule } from '../credits/credits.module.js';
 import { InvitesModule } from '../invites/invites.module.js';
+import { ListingsModule } from '../listings/listings.module.js';
+import { MediaModule } from '../media/media.module.js';
 import { MembersModule } from '../members/members.module.js';
+import { RentalsModule } from '../rentals/rentals.module.js';
+import { StoriesModule } from '../stories/stories.module.js';
+import { WaitlistModule } from '../waitlist/waitlist.module.js';
 import { AccountsController } from './accounts.controller.js';
+import { DeletionService } from './deletion.service.js';
 import { StandingService } from './standing.service.js';
 
 @Module({
-  imports: [AuthModule, InvitesModule, MembersModule],
+  imports: [
+    AuthModule,
+    BagModule,
+    ClaimsModule,
+    ConversationsModule,
+    CreditsModule,
+    InvitesModule,
+    ListingsModule,
+    MediaModule,
+    MembersModule,
+    RentalsModule,
+    StoriesModule,
+    WaitlistModule,
+  ],
   controllers: [AccountsController],
-  providers: [StandingService],
+  providers: [StandingService, DeletionService],
 })
 export class AccountsModule {}

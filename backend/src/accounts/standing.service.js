@@ -1,19 +1,27 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
 import { conflict } from '../common/refusals.js';
-import { Database } from '../database/database.js';
+import { afterCommit, Database } from '../database/database.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
+import { Realtime } from '../realtime/realtime.js';
 
 /** An admin's changes to a member's standing in the club. */
 @Injectable()
-@Dependencies(Database, MembersService, InvitesService, SessionsService)
+@Dependencies(
+  Database,
+  MembersService,
+  InvitesService,
+  SessionsService,
+  Realtime,
+)
 export class StandingService {
-  constructor(db, members, invites, sessions) {
+  constructor(db, members, invites, sessions, realtime) {
     this.db = db;
     this.members = members;
     this.invites = invites;
     this.sessions = sessions;
+    this.realtime = realtime;
   }
 
   suspend(id) {
@@ -36,6 +44,7 @@ export class StandingService {
     return this.db.atomically(async (tx) => {
       const { status } = await this.members.lock(tx, id);
       if (status !== 'active') throw conflict('Restore her membership first.');
+      afterCommit(tx, () => this.realtime.promote(id));
       return this.members.change(tx, id, { role: 'admin' });
     });
   }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { AuthGuard } from '@nestjs/passport';
 import { ACCESS, isAdmin } from '../common/access.js';
-import { forbidden, Refusal } from '../common/refusals.js';
+import { forbidden, signInNeeded } from '../common/refusals.js';
 
 const accessOf = (context) => Reflect.getMetadata(ACCESS, context.getHandler());
 
@@ -14,7 +14,7 @@ export class AccessGuard extends AuthGuard('jwt') {
 
   handleRequest(error, member, info, context) {
     if (error) throw error;
-    if (!member) throw new Refusal(401, 'Please sign in.');
+    if (!member) throw signInNeeded();
     if (accessOf(context) === 'admin' && !isAdmin(member)) {
       throw forbidden('Only an admin can do that.');
     }

@@ -7,20 +7,11 @@ import { AuthService } from './auth.service.js';
 import { BearerStrategy } from './bearer.strategy.js';
 import { PasswordsService } from './passwords.service.js';
 import { SessionsService } from './sessions.service.js';
-import { tokenKeyProvider } from './token-key.js';
-import { Tokens } from './tokens.js';
 
 @Module({
   imports: [InvitesModule, WaitlistModule, MembersModule],
   controllers: [AuthController],
-  providers: [
-    AuthService,
-    PasswordsService,
-    SessionsService,
-    BearerStrategy,
-    Tokens,
-    tokenKeyProvider,
-  ],
-  exports: [PasswordsService, SessionsService, Tokens],
+  providers: [AuthService, PasswordsService, SessionsService, BearerStrategy],
+  exports: [PasswordsService, SessionsService],
 })
 export class AuthModule {}

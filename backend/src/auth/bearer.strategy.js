@@ -2,8 +2,8 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { SESSION_AUDIENCE, SessionsService } from './sessions.service.js';
-import { TOKEN_KEY } from './token-key.js';
-import { ALGORITHMS } from './tokens.js';
+import { TOKEN_KEY } from '../common/token-key.js';
+import { ALGORITHMS } from '../common/tokens.js';
 
 @Injectable()
 @Dependencies(TOKEN_KEY, SessionsService)

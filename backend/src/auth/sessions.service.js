@@ -1,20 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
-import { Refusal } from '../common/refusals.js';
-import { Database } from '../database/database.js';
-import { Tokens } from './tokens.js';
+import { signInNeeded } from '../common/refusals.js';
+import { Tokens } from '../common/tokens.js';
+import { afterCommit, Database } from '../database/database.js';
+import { Realtime } from '../realtime/realtime.js';
 
 export const SESSION_AUDIENCE = 'session';
 
 /** A token names a session row, so deleting the row ends it everywhere. */
 @Injectable()
-@Dependencies(Database, Clock, Tokens)
+@Dependencies(Database, Clock, Tokens, Realtime)
 export class SessionsService {
-  constructor(db, clock, tokens) {
+  constructor(db, clock, tokens, realtime) {
     this.db = db;
     this.clock = clock;
     this.tokens = tokens;
+    this.realtime = realtime;
   }
 
   async open(tx, user) {
@@ -33,8 +35,20 @@ export class SessionsService {
     return member;
   }
 
+  memberWithToken(token) {
+    const sessionId = this.tokens.subjectOf(SESSION_AUDIENCE, token);
+    return sessionId && this.memberOf(sessionId);
+  }
+
+  async stillOpen(sessionIds) {
+    const open = await this.db.$queryRaw`
+      SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])`;
+    return new Set(open.map(({ id }) => id));
+  }
+
   async end({ sessionId }) {
     await this.db.session.deleteMany({ where: { id: sessionId } });
+    this.realtime.disconnect(sessionId);
   }
 
   /** Runs `change` in a transaction that also ends all of a member's sessions. */
@@ -43,6 +57,7 @@ export class SessionsService {
       const user = await change(tx);
       await tx.session.deleteMany({ where: { userId } });
       await tx.passwordReset.deleteMany({ where: { userId } });
+      afterCommit(tx, () => this.realtime.disconnect(userId));
       return user;
     });
   }
@@ -53,7 +68,7 @@ export class SessionsService {
       const [user] = await tx.$queryRaw`
         SELECT * FROM users WHERE id = ${id}::uuid AND status = 'active'
           AND "passwordHash" = ${passwordHash} FOR SHARE`;
-      if (!user) throw new Refusal(401, 'Please sign in again.');
+      if (!user) throw signInNeeded();
       return this.open(tx, user);
     });
   }

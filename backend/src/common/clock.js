@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Settings } from './settings.js';
 
@@ -11,6 +12,7 @@ export const after = (instant, ms) => new Date(instant.getTime() + ms);
 @Dependencies(Settings)
 export class Clock {
   constructor({ timeZone }) {
+    this.timeZone = timeZone;
     // Sweden writes dates as YYYY-MM-DD.
     this.dayFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
   }
@@ -22,5 +24,17 @@ export class Clock {
   /** The date in the club's time zone. */
   today() {
     return this.dayFormat.format(this.now());
+  }
+
+  moment() {
+    return { now: this.now(), today: this.today() };
+  }
+
+  /** The first instant after `day` in the club's time zone. */
+  endOf(day) {
+    const [year, month, date] = day.split('-').map(Number);
+    return new Date(
+      new TZDate(year, month - 1, date + 1, this.timeZone).getTime(),
+    );
   }
 }

@@ -37,6 +37,11 @@ function beyond(cursor, { key, direction, isInstant }) {
   };
 }
 
+export const mapPage = ({ items, nextCursor }, change) => ({
+  items: items.map(change),
+  nextCursor,
+});
+
 /** Reads one page of `table`, sorted by `order.key` (if any) and then by id. */
 export async function readPage(table, page, { where, order, ...shape }) {
   const { key, direction, isUnique } = order;

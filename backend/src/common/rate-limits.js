@@ -10,6 +10,8 @@ const LIMITS = {
   signInsToOneEmail: { points: 10, duration: 900 },
   signIns: { points: 100, duration: 900 },
   waitlistJoins: { points: 300, duration: 3600 },
+  uploads: { points: 300, duration: 3600 },
+  socketEvents: { points: 200, duration: 10 },
 };
 
 function tooMany({ msBeforeNext }) {

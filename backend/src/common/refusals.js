@@ -8,6 +8,8 @@ export class Refusal extends Error {
 
 const about = (field, message) => field && { fields: { [field]: message } };
 
+export const signInNeeded = () => new Refusal(401, 'Please sign in.');
+
 export const forbidden = (message) => new Refusal(403, message);
 
 export const notFound = (thing) =>

@@ -1,5 +1,5 @@
 import { createSecretKey } from 'node:crypto';
-import { newSecretToken } from '../common/secret-tokens.js';
+import { newSecretToken } from './secret-tokens.js';
 import { Database } from '../database/database.js';
 
 export const TOKEN_KEY = Symbol('token key');

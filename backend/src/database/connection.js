@@ -5,7 +5,7 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { OperatorError } from '../common/operator-error.js';
 
-const MIGRATIONS = fileURLToPath(
+export const MIGRATIONS = fileURLToPath(
   new URL('../../prisma/migrations', import.meta.url),
 );
 

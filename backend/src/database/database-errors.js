@@ -5,6 +5,8 @@ const sqlState = (error) =>
 
 export const isDuplicate = (error) => sqlState(error) === '23505';
 
+export const isOverlap = (error) => sqlState(error) === '23P01';
+
 export const isDeadlock = (error) => sqlState(error) === '40P01';
 
 const OUTAGE_CODE =

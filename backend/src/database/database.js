@@ -15,6 +15,11 @@ function statementNameGenerator({ sql, args }) {
   return createHash('sha1').update(sql).digest('base64url');
 }
 
+const followUpsOf = new WeakMap();
+
+/** Defers what must not happen unless `tx` commits, such as an event or a refund. */
+export const afterCommit = (tx, followUp) => followUpsOf.get(tx).push(followUp);
+
 @Injectable()
 @Dependencies(Connection)
 export class Database extends PrismaClient {
@@ -31,12 +36,19 @@ export class Database extends PrismaClient {
    * one connection.
    */
   async atomically(work, retries = 2) {
+    const followUps = [];
+    let result;
     try {
-      return await this.$transaction(work);
+      result = await this.$transaction((tx) => {
+        followUpsOf.set(tx, followUps);
+        return work(tx);
+      });
     } catch (error) {
       if (!isDeadlock(error) || retries === 0) throw error;
       return this.atomically(work, retries - 1);
     }
+    for (const followUp of followUps) await followUp();
+    return result;
   }
 }
 

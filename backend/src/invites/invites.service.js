@@ -92,6 +92,10 @@ export class InvitesService {
     });
   }
 
+  erase(tx, { id }) {
+    return this.expire(tx, { createdBy: id });
+  }
+
   /** The code that makes the first admin, or null once there is one. */
   founderInvite() {
     return this.db.atomically(async (tx) => {

@@ -1,9 +1,15 @@
 import { Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { AdminsOnly } from '../common/access.js';
-import { body, caller, query, Takes } from '../common/contract/arguments.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
 import { Gives } from '../common/contract/replies.js';
 import { SearchPageQuery } from '../common/paging.js';
-import { MemberPage, ProfileDto, User } from './dto/member.dto.js';
+import { MemberPage, Person, ProfileDto, User } from './dto/member.dto.js';
 import { MembersService } from './members.service.js';
 
 @Controller()
@@ -25,6 +31,13 @@ export class MembersController {
   @Gives(User)
   updateProfile(member, profile) {
     return this.members.updateProfile(member, profile);
+  }
+
+  @Get('members/:id')
+  @Takes(pathId)
+  @Gives(Person)
+  readPerson(id) {
+    return this.members.readPerson(id);
   }
 
   @Get('admin/members')

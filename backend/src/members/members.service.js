@@ -5,17 +5,19 @@ import { conflict, notFound } from '../common/refusals.js';
 import { matchingPeople, searchTextOf } from '../common/text.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database, takeTurn } from '../database/database.js';
+import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
 
 const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
 const WITH_INVITER = { inviter: PERSON_COLUMNS };
 
 @Injectable()
-@Dependencies(Database, Clock)
+@Dependencies(Database, Clock, MediaService)
 export class MembersService {
-  constructor(db, clock) {
+  constructor(db, clock, media) {
     this.db = db;
     this.clock = clock;
+    this.media = media;
   }
 
   async create(tx, account) {
@@ -55,12 +57,38 @@ export class MembersService {
     return tx.user.update({ where: { id }, data, include: WITH_INVITER });
   }
 
-  updateProfile(member, profile) {
+  async readPerson(id) {
+    const person = await this.db.user.findUnique({
+      where: { id, status: 'active' },
+      ...PERSON_COLUMNS,
+    });
+    if (!person) throw notFound('member');
+    return person;
+  }
+
+  async updateProfile(member, profile) {
+    await this.media.requirePhotos('avatarUrl', [profile.avatarUrl], member.id);
     const displayName = profile.displayName ?? member.displayName;
     return this.change(this.db, member.id, {
       displayName,
       country: profile.country ?? undefined,
+      avatarUrl: profile.avatarUrl,
       searchText: searchTextOf(displayName, member.email),
+    });
+  }
+
+  /** Her row stays, nameless, for the ledger and others' rentals to point at. */
+  async erase(tx, { id }) {
+    await this.refuseIfLastAdmin(tx, id);
+    await this.change(tx, id, {
+      status: 'deleted',
+      email: id,
+      displayName: 'Former member',
+      passwordHash: '',
+      country: '',
+      searchText: '',
+      avatarUrl: null,
+      payoutEmail: null,
     });
   }
 

@@ -7,18 +7,20 @@ import { hashToken, newSecretToken } from '../common/secret-tokens.js';
 import { searchTextOf } from '../common/text.js';
 import { Database } from '../database/database.js';
 import { inviteStatus } from '../invites/invite-code.js';
+import { Realtime } from '../realtime/realtime.js';
 
 const unknownTicket = () =>
   invalid('ticket', "We couldn't find your place on the waitlist.");
 
 /** The waitlist as an applicant meets it. */
 @Injectable()
-@Dependencies(Database, Clock, RateLimits)
+@Dependencies(Database, Clock, RateLimits, Realtime)
 export class WaitlistService {
-  constructor(db, clock, limits) {
+  constructor(db, clock, limits, realtime) {
     this.db = db;
     this.clock = clock;
     this.limits = limits;
+    this.realtime = realtime;
   }
 
   async join({ email, name, handle }, network) {
@@ -36,6 +38,7 @@ export class WaitlistService {
     const [{ position }] = await this.db.$queryRaw`
       SELECT waitlist_position(arrival) AS position
       FROM waitlist_entries WHERE email = ${email}`;
+    if (added) this.realtime.nudgeAdmins();
     return { position, ticket: added ? ticket : undefined };
   }
 
@@ -55,6 +58,12 @@ export class WaitlistService {
       codeStatus,
       code: codeStatus === 'active' ? code : undefined,
     };
+  }
+
+  erase(tx, { id, email }) {
+    return tx.waitlistEntry.deleteMany({
+      where: { OR: [{ email }, { invite: { usedBy: id } }] },
+    });
   }
 
   /** Takes a new member out of the queue, whoever's code she came in with. */

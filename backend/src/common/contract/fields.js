@@ -3,6 +3,7 @@
 import { ApiProperty } from '@nestjs/swagger';
 import * as check from 'class-validator';
 import { countries } from 'countries-list';
+import { isDay } from '../days.js';
 import { cleanLine, cleanParagraphs } from '../text.js';
 
 export const CLEANERS = Symbol('cleaners');
@@ -122,6 +123,20 @@ export const Id = (label, { optional } = {}) =>
     format: 'uuid',
     clean: (text) => text.trim().toLowerCase(),
     rules: [[(text) => check.isUUID(text, 'loose'), 'must be an id']],
+  });
+
+export const Day = (label, { optional } = {}) =>
+  Text(label, {
+    optional,
+    max: 30,
+    format: 'date',
+    rules: [[isDay, 'must be a date such as 2027-03-10']],
+  });
+
+export const Flag = (label) =>
+  field(label, {
+    schema: { type: 'boolean' },
+    rules: [[check.isBoolean, 'must be true or false']],
   });
 
 /** A list without repeats. `item` gives its members' schema, test and name. */

@@ -4,6 +4,7 @@ import { applyDecorators, HttpCode, UseInterceptors } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import { mapValues } from 'es-toolkit/object';
 import { map } from 'rxjs';
+import { columnToDay } from '../days.js';
 
 export const namedSchemas = {};
 
@@ -14,6 +15,11 @@ export const uuid = plain({ type: 'string', format: 'uuid' });
 export const whole = plain({ type: 'integer' });
 export const flag = plain({ type: 'boolean' });
 export const instant = plain({ type: 'string', format: 'date-time' });
+
+export const day = {
+  schema: { type: 'string', format: 'date' },
+  pick: (value) => (typeof value === 'string' ? value : columnToDay(value)),
+};
 
 export const enumOf = (name, values) => ({
   ...plain({

@@ -9,6 +9,7 @@ import {
   uuid,
   whole,
 } from '../../common/contract/replies.js';
+import { PhotoUrl } from '../../media/dto/media.dto.js';
 
 export const DisplayName = (options) =>
   Text('Display name', { max: 60, ...options });
@@ -19,6 +20,9 @@ export class ProfileDto {
 
   @Country({ optional: true })
   country;
+
+  @PhotoUrl('Photo')
+  avatarUrl;
 }
 
 /** All that one member may see of another. */

@@ -1,0 +1,62 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { PasswordsService } from '../auth/passwords.service.js';
+import { SessionsService } from '../auth/sessions.service.js';
+import { BagService } from '../bag/bag.service.js';
+import { ClaimsService } from '../claims/claims.service.js';
+import { ConversationsService } from '../conversations/conversations.service.js';
+import { PayoutsService } from '../credits/payouts.service.js';
+import { InvitesService } from '../invites/invites.service.js';
+import { ListingsService } from '../listings/listings.service.js';
+import { MediaService } from '../media/media.service.js';
+import { MembersService } from '../members/members.service.js';
+import { RentalsService } from '../rentals/rentals.service.js';
+import { StoriesService } from '../stories/stories.service.js';
+import { WaitlistService } from '../waitlist/waitlist.service.js';
+
+/**
+ * Each has `erase(tx, member)`, which may refuse. The first three take the locks
+ * that keep a rental or payout from starting while the rest look for one.
+ */
+const KEEPERS_OF_HER_DETAILS = [
+  ListingsService,
+  BagService,
+  MembersService,
+  RentalsService,
+  PayoutsService,
+  ClaimsService,
+  ConversationsService,
+  StoriesService,
+  InvitesService,
+  WaitlistService,
+];
+
+@Injectable()
+@Dependencies(
+  PasswordsService,
+  SessionsService,
+  MediaService,
+  RentalsService,
+  StoriesService,
+  ...KEEPERS_OF_HER_DETAILS,
+)
+export class DeletionService {
+  constructor(passwords, sessions, media, rentals, stories, ...keepers) {
+    this.passwords = passwords;
+    this.sessions = sessions;
+    this.media = media;
+    this.rentals = rentals;
+    this.stories = stories;
+    this.keepers = keepers;
+  }
+
+  async deleteAccount(member, password, network) {
+    await this.passwords.confirm(member, password, network);
+    await this.sessions.endAllWith(member.id, async (tx) => {
+      for (const keeper of this.keepers) await keeper.erase(tx, member);
+      await this.media.eraseUploadsOf(tx, member.id, [
+        ...(await this.rentals.photosOfPiecesLentBy(tx, member)),
+        ...(await this.stories.mediaInUse(tx)),
+      ]);
+    });
+  }
+}

@@ -1,0 +1,6 @@
+import { Password } from '../../common/contract/fields.js';
+
+export class AccountDeletionDto {
+  @Password('Your password', { min: 1 })
+  currentPassword;
+}

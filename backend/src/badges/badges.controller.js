@@ -1,0 +1,57 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { BagService } from '../bag/bag.service.js';
+import { ClaimsService } from '../claims/claims.service.js';
+import { isAdmin } from '../common/access.js';
+import { caller, Takes } from '../common/contract/arguments.js';
+import { Gives, maybe, shape, whole } from '../common/contract/replies.js';
+import { ConversationsService } from '../conversations/conversations.service.js';
+import { RentalsService } from '../rentals/rentals.service.js';
+import { QueueService } from '../waitlist/queue.service.js';
+
+const Badges = shape('Badges', {
+  bag: whole,
+  borrowing: whole,
+  lending: whole,
+  messages: whole,
+  admin: maybe(
+    shape('AdminBadges', { waiting: whole, claims: whole, support: whole }),
+  ),
+});
+
+@Controller('badges')
+@Dependencies(
+  BagService,
+  RentalsService,
+  ConversationsService,
+  QueueService,
+  ClaimsService,
+)
+export class BadgesController {
+  constructor(bag, rentals, conversations, queue, claims) {
+    this.bag = bag;
+    this.rentals = rentals;
+    this.conversations = conversations;
+    this.queue = queue;
+    this.claims = claims;
+  }
+
+  @Get()
+  @Takes(caller)
+  @Gives(Badges)
+  async count(member) {
+    return {
+      ...(await this.rentals.countAwaiting(member)),
+      bag: await this.bag.count(member),
+      messages: await this.conversations.countUnread(member),
+      admin: isAdmin(member) ? await this.#forAdmin(member) : null,
+    };
+  }
+
+  async #forAdmin(admin) {
+    return {
+      ...(await this.queue.counts()),
+      claims: await this.claims.countOpen(),
+      support: await this.conversations.countUnreadSupport(admin),
+    };
+  }
+}

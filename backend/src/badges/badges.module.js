@@ -1,0 +1,19 @@
+import { Module } from '@nestjs/common';
+import { BagModule } from '../bag/bag.module.js';
+import { ClaimsModule } from '../claims/claims.module.js';
+import { ConversationsModule } from '../conversations/conversations.module.js';
+import { RentalsModule } from '../rentals/rentals.module.js';
+import { WaitlistModule } from '../waitlist/waitlist.module.js';
+import { BadgesController } from './badges.controller.js';
+
+@Module({
+  imports: [
+    BagModule,
+    RentalsModule,
+    ConversationsModule,
+    WaitlistModule,
+    ClaimsModule,
+  ],
+  controllers: [BadgesController],
+})
+export class BadgesModule {}

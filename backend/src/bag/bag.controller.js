@@ -1,0 +1,61 @@
+import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
+import { ApiHeader } from '@nestjs/swagger';
+import {
+  body,
+  caller,
+  fromRequest,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { BagService } from './bag.service.js';
+import { CheckoutService } from './checkout.service.js';
+import {
+  Bag,
+  BagLine,
+  BagLineDto,
+  BagQuery,
+  CheckoutDto,
+  Order,
+} from './dto/bag.dto.js';
+
+const idempotencyKey = fromRequest((request) => request.get('Idempotency-Key'));
+
+@Controller()
+@Dependencies(BagService, CheckoutService)
+export class BagController {
+  constructor(bag, checkout) {
+    this.bag = bag;
+    this.checkout = checkout;
+  }
+
+  @Get('bag')
+  @Takes(caller, query(BagQuery))
+  @Gives(Bag)
+  read(member, { creditsCents }) {
+    return this.bag.read(member, creditsCents);
+  }
+
+  @Post('bag')
+  @Takes(caller, body(BagLineDto))
+  @Creates(BagLine)
+  add(member, line) {
+    return this.bag.add(member, line);
+  }
+
+  @Delete('bag/:id')
+  @Takes(caller, pathId)
+  @GivesNothing()
+  remove(member, id) {
+    return this.bag.remove(member, id);
+  }
+
+  @Post('checkout')
+  @ApiHeader({ name: 'Idempotency-Key', required: true })
+  @Takes(caller, body(CheckoutDto), idempotencyKey)
+  @Creates(Order)
+  checkOut(member, form, key) {
+    return this.checkout.checkOut(member, form, key);
+  }
+}

@@ -1,0 +1,64 @@
+import { Choice, Day, Id, Text, Whole } from '../../common/contract/fields.js';
+import {
+  arrayOf,
+  flag,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+import { Delivery } from '../../listings/dto/listing.dto.js';
+import {
+  AMOUNTS,
+  Period,
+  RentalSummary,
+  TERMS,
+} from '../../rentals/dto/rental.dto.js';
+
+const Amount = (label, options) =>
+  Whole(label, { min: 0, max: 1_000_000_000, format: 'cents', ...options });
+
+export class BagLineDto {
+  @Id('Piece')
+  listingId;
+
+  @Choice('Period', Period)
+  periodDays;
+
+  @Day('Start date')
+  startDate;
+
+  @Choice('Delivery', Delivery)
+  delivery;
+}
+
+export class BagQuery {
+  @Amount('Credits to apply', { optional: true, inQuery: true })
+  creditsCents;
+}
+
+export class CheckoutDto {
+  @Amount('Credits to apply', { optional: true })
+  creditsCents;
+
+  @Amount('Total')
+  paidCents;
+
+  @Text('Shipping address', { max: 500, multiline: true, optional: true })
+  address;
+}
+
+export const BagLine = shape('BagLine', { ...TERMS, ...AMOUNTS });
+
+export const Bag = shape('Bag', {
+  lines: arrayOf(BagLine),
+  ...AMOUNTS,
+  balanceCents: whole,
+  notices: arrayOf(shape('BagNotice', { id: uuid, notice: text })),
+  isPaymentSimulated: flag,
+});
+
+export const Order = shape('Order', {
+  paymentRef: uuid,
+  rentals: arrayOf(RentalSummary),
+});

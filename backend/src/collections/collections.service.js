@@ -1,0 +1,88 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { conflict, invalid, notFound } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { BrowsingService } from '../listings/browsing.service.js';
+
+const MOST_COLLECTIONS = 20;
+/** The editor keeps paused pieces, which return to Home when their lender resumes. */
+const EVER_SHOWN = { status: { in: ['active', 'paused'] } };
+
+@Injectable()
+@Dependencies(Database, BrowsingService)
+export class CollectionsService {
+  constructor(db, browsing) {
+    this.db = db;
+    this.browsing = browsing;
+  }
+
+  async #withListings(collections, where) {
+    const cards = await this.browsing.cardsById(
+      collections.flatMap(({ listingIds }) => listingIds),
+      where,
+    );
+    return collections.map((collection) => {
+      const listingIds = collection.listingIds.filter((id) => cards.has(id));
+      return {
+        ...collection,
+        listingIds,
+        listings: listingIds.map((id) => cards.get(id)),
+      };
+    });
+  }
+
+  #all() {
+    return this.db.collection.findMany({
+      orderBy: [{ order: 'asc' }, { id: 'asc' }],
+    });
+  }
+
+  async home() {
+    const collections = await this.#withListings(await this.#all());
+    return {
+      collections: collections.filter(({ listings }) => listings.length > 0),
+      ...(await this.browsing.latest()),
+    };
+  }
+
+  async list() {
+    return {
+      items: await this.#withListings(await this.#all(), EVER_SHOWN),
+      nextCursor: null,
+    };
+  }
+
+  async #checked(form) {
+    const [collection] = await this.#withListings([form], EVER_SHOWN);
+    if (collection.listings.length < form.listingIds.length) {
+      throw invalid('listingIds', 'One of these pieces is no longer listed.');
+    }
+    return collection;
+  }
+
+  async create(form) {
+    const collection = await this.#checked(form);
+    if ((await this.db.collection.count()) >= MOST_COLLECTIONS) {
+      throw conflict(
+        `Home has room for ${MOST_COLLECTIONS} collections. Delete one first.`,
+      );
+    }
+    return {
+      ...collection,
+      ...(await this.db.collection.create({ data: { ...form } })),
+    };
+  }
+
+  async replace(id, form) {
+    const collection = await this.#checked(form);
+    const { count } = await this.db.collection.updateMany({
+      where: { id },
+      data: { ...form },
+    });
+    if (count === 0) throw notFound('collection');
+    return { ...collection, id };
+  }
+
+  async remove(id) {
+    await this.db.collection.deleteMany({ where: { id } });
+  }
+}

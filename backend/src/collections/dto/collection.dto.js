@@ -1,0 +1,50 @@
+import {
+  Choice,
+  ID_ITEM,
+  List,
+  Text,
+  Whole,
+} from '../../common/contract/fields.js';
+import {
+  arrayOf,
+  enumOf,
+  pageOf,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+import { ListingCard } from '../../listings/dto/listing.dto.js';
+
+const CollectionKind = enumOf('CollectionKind', ['occasion', 'season']);
+
+export class CollectionDto {
+  @Text('Title', { max: 80 })
+  title;
+
+  @Choice('Kind', CollectionKind)
+  kind;
+
+  @Whole('Position on Home', { min: 0, max: 1000 })
+  order;
+
+  @List('Pieces', ID_ITEM, { min: 1, max: 30 })
+  listingIds;
+}
+
+export const Collection = shape('Collection', {
+  id: uuid,
+  title: text,
+  kind: CollectionKind,
+  order: whole,
+  listingIds: arrayOf(uuid),
+  listings: arrayOf(ListingCard),
+});
+
+export const CollectionPage = pageOf(Collection);
+
+export const Home = shape('Home', {
+  collections: arrayOf(Collection),
+  newToday: arrayOf(ListingCard),
+  earlier: arrayOf(ListingCard),
+});

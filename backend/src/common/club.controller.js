@@ -1,0 +1,22 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Clock } from './clock.js';
+import { day, Gives, shape, text } from './contract/replies.js';
+import { Settings } from './settings.js';
+
+const Club = shape('Club', { currency: text, timeZone: text, today: day });
+
+@Controller('club')
+@Dependencies(Settings, Clock)
+export class ClubController {
+  constructor(settings, clock) {
+    this.settings = settings;
+    this.clock = clock;
+  }
+
+  @Get()
+  @Gives(Club)
+  describe() {
+    const { currency, timeZone } = this.settings;
+    return { currency, timeZone, today: this.clock.today() };
+  }
+}

@@ -1,0 +1,82 @@
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { ApiExtraModels } from '@nestjs/swagger';
+import { AdminsOnly } from '../common/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Gives } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import { ConversationsService } from './conversations.service.js';
+import {
+  Conversation,
+  ConversationDto,
+  ConversationPage,
+  MessageDto,
+  MessagePage,
+} from './dto/conversation.dto.js';
+import { MessagesService } from './messages.service.js';
+
+@Controller()
+// Messages are sent over the socket, but the app takes their limits from OpenAPI.
+@ApiExtraModels(MessageDto)
+@Dependencies(ConversationsService, MessagesService)
+export class ConversationsController {
+  constructor(conversations, messages) {
+    this.conversations = conversations;
+    this.messages = messages;
+  }
+
+  @Post('conversations')
+  @Takes(caller, body(ConversationDto))
+  @Gives(Conversation)
+  openAboutListing(member, { listingId }) {
+    return this.conversations.openAboutListing(member, listingId);
+  }
+
+  @Post('rentals/:id/conversation')
+  @Takes(caller, pathId)
+  @Gives(Conversation)
+  openAboutRental(member, id) {
+    return this.conversations.openAboutRental(member, id);
+  }
+
+  @Post('conversations/support')
+  @Takes(caller)
+  @Gives(Conversation)
+  openWithSupport(member) {
+    return this.conversations.openWithSupport(member);
+  }
+
+  @Get('conversations')
+  @Takes(caller, query(PageQuery))
+  @Gives(ConversationPage)
+  inbox(member, page) {
+    return this.conversations.inbox(member, page);
+  }
+
+  @Get('conversations/:id')
+  @Takes(caller, pathId)
+  @Gives(Conversation)
+  read(member, id) {
+    return this.conversations.read(member, id);
+  }
+
+  @Get('conversations/:id/messages')
+  @Takes(caller, pathId, query(PageQuery))
+  @Gives(MessagePage)
+  thread(member, id, page) {
+    return this.messages.list(member, id, page);
+  }
+
+  @Get('admin/support')
+  @AdminsOnly()
+  @Takes(caller, query(PageQuery))
+  @Gives(ConversationPage)
+  supportInbox(admin, page) {
+    return this.conversations.supportInbox(admin, page);
+  }
+}

@@ -1,0 +1,159 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { isAdmin } from '../common/access.js';
+import { Clock } from '../common/clock.js';
+import { mapPage, readPage } from '../common/paging.js';
+import { invalid, notFound } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { ListingsService } from '../listings/listings.service.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { RentalsService } from '../rentals/rentals.service.js';
+
+const include = {
+  asker: PERSON_COLUMNS,
+  host: PERSON_COLUMNS,
+  listing: { select: { title: true } },
+};
+const LATEST_FIRST = {
+  key: 'lastMessageAt',
+  direction: 'desc',
+  isInstant: true,
+};
+
+/** Refuses anyone but its two members or, for support, an admin. */
+export function requireParty(member, conversation) {
+  const isParty =
+    conversation &&
+    (conversation.askerId === member.id ||
+      (conversation.hostId
+        ? conversation.hostId === member.id
+        : isAdmin(member)));
+  if (!isParty) throw notFound('conversation');
+  return conversation;
+}
+
+function asSeenBy(member, conversation) {
+  const { askerId, hostId, asker, host, askerUnread, hostUnread } =
+    conversation;
+  const isAsker = askerId === member.id;
+  return {
+    ...conversation,
+    memberIds: hostId ? [askerId, hostId] : [askerId],
+    other: isAsker ? host : asker,
+    unreadCount: isAsker ? askerUnread : hostUnread,
+  };
+}
+
+@Injectable()
+@Dependencies(Database, Clock, ListingsService, RentalsService)
+export class ConversationsService {
+  constructor(db, clock, listings, rentals) {
+    this.db = db;
+    this.clock = clock;
+    this.listings = listings;
+    this.rentals = rentals;
+  }
+
+  async #open(member, parties) {
+    await this.db.conversation.createMany({
+      data: { ...parties, lastMessageAt: this.clock.now() },
+      skipDuplicates: true,
+    });
+    return asSeenBy(
+      member,
+      await this.db.conversation.findFirst({ where: parties, include }),
+    );
+  }
+
+  async openAboutListing(member, listingId) {
+    const { lenderId } = await this.listings.read(member, listingId);
+    if (lenderId === member.id)
+      throw invalid('listingId', 'This is your own piece.');
+    return this.#open(member, {
+      listingId,
+      askerId: member.id,
+      hostId: lenderId,
+    });
+  }
+
+  async openAboutRental(member, rentalId) {
+    const { listingId, borrowerId, lenderId } = await this.rentals.read(
+      member,
+      rentalId,
+    );
+    return this.#open(member, {
+      listingId,
+      askerId: borrowerId,
+      hostId: lenderId,
+    });
+  }
+
+  openWithSupport(member) {
+    return this.#open(member, {
+      listingId: null,
+      askerId: member.id,
+      hostId: null,
+    });
+  }
+
+  async read(member, id) {
+    const conversation = await this.db.conversation.findUnique({
+      where: { id },
+      include,
+    });
+    return asSeenBy(member, requireParty(member, conversation));
+  }
+
+  async #list(member, page, where) {
+    const conversations = await readPage(this.db.conversation, page, {
+      where: { ...where, messageCount: { gt: 0 } },
+      include,
+      order: LATEST_FIRST,
+    });
+    return mapPage(conversations, (conversation) =>
+      asSeenBy(member, conversation),
+    );
+  }
+
+  inbox(member, page) {
+    return this.#list(member, page, {
+      OR: [{ askerId: member.id }, { hostId: member.id }],
+    });
+  }
+
+  supportInbox(admin, page) {
+    return this.#list(admin, page, {
+      hostId: null,
+      askerId: { not: admin.id },
+    });
+  }
+
+  async countUnread({ id }) {
+    const [{ unread }] = await this.db.$queryRaw`
+      SELECT coalesce(sum(CASE "askerId" WHEN ${id}::uuid THEN "askerUnread" ELSE "hostUnread" END), 0)::integer AS unread
+      FROM conversations
+      WHERE "askerId" = ${id}::uuid OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;
+    return unread;
+  }
+
+  countUnreadSupport(admin) {
+    return this.db.conversation.count({
+      where: {
+        hostId: null,
+        askerId: { not: admin.id },
+        hostUnread: { gt: 0 },
+      },
+    });
+  }
+
+  /** Blanks what she wrote, and leaves the other side's words. */
+  async erase(tx, { id }) {
+    await tx.message.updateMany({
+      where: { senderId: id },
+      data: { text: null, photoUrl: null },
+    });
+    await tx.conversation.updateMany({
+      where: { OR: [{ askerId: id }, { hostId: id }] },
+      data: { preview: null },
+    });
+  }
+}

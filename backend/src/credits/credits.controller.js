@@ -1,0 +1,74 @@
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { AdminsOnly } from '../common/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Creates, Gives } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import { CreditsService } from './credits.service.js';
+import {
+  CashOutDto,
+  Ledger,
+  Payout,
+  PayoutPage,
+  PayoutSentDto,
+} from './dto/credit.dto.js';
+import { PayoutsService } from './payouts.service.js';
+
+@Controller()
+@Dependencies(CreditsService, PayoutsService)
+export class CreditsController {
+  constructor(credits, payouts) {
+    this.credits = credits;
+    this.payouts = payouts;
+  }
+
+  @Get('credits')
+  @Takes(caller, query(PageQuery))
+  @Gives(Ledger)
+  ledger(member, page) {
+    return this.credits.ledger(member, page);
+  }
+
+  @Post('payouts')
+  @Takes(caller, body(CashOutDto))
+  @Creates(Payout)
+  cashOut(member, form) {
+    return this.payouts.request(member, form);
+  }
+
+  @Get('payouts')
+  @Takes(caller, query(PageQuery))
+  @Gives(PayoutPage)
+  listOwn(member, page) {
+    return this.payouts.listOwn(member, page);
+  }
+
+  @Get('admin/payouts')
+  @AdminsOnly()
+  @Takes(query(PageQuery))
+  @Gives(PayoutPage)
+  listPending(page) {
+    return this.payouts.listPending(page);
+  }
+
+  @Post('admin/payouts/:id/sent')
+  @AdminsOnly()
+  @Takes(caller, pathId, body(PayoutSentDto))
+  @Gives(Payout)
+  markSent(admin, id, { providerRef }) {
+    return this.payouts.settle(admin, id, { status: 'sent', providerRef });
+  }
+
+  @Post('admin/payouts/:id/failed')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @Gives(Payout)
+  markFailed(admin, id) {
+    return this.payouts.settle(admin, id, { status: 'failed' });
+  }
+}

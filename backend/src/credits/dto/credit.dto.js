@@ -1,0 +1,55 @@
+import { Email, Text, Whole } from '../../common/contract/fields.js';
+import {
+  enumOf,
+  instant,
+  maybe,
+  pageOf,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+import { Person } from '../../members/dto/member.dto.js';
+
+export class CashOutDto {
+  @Whole('Amount', { min: 2000, max: 1_000_000_000, format: 'cents' })
+  amountCents;
+
+  @Email('Payout email')
+  payoutEmail;
+}
+
+export class PayoutSentDto {
+  @Text('Transfer reference', { max: 100 })
+  providerRef;
+}
+
+const CreditEntry = shape('CreditEntry', {
+  id: uuid,
+  amountCents: whole,
+  kind: enumOf('CreditKind', [
+    'earning',
+    'spend',
+    'cashout',
+    'refund',
+    'reversal',
+  ]),
+  rentalId: maybe(uuid),
+  rental: maybe(shape('RentalTitle', { title: text })),
+  createdAt: instant,
+});
+
+export const Ledger = pageOf(CreditEntry, { balanceCents: whole });
+
+export const Payout = shape('Payout', {
+  id: uuid,
+  userId: uuid,
+  member: Person,
+  amountCents: whole,
+  payoutEmail: maybe(text),
+  status: enumOf('PayoutStatus', ['pending', 'sent', 'failed']),
+  providerRef: maybe(text),
+  createdAt: instant,
+});
+
+export const PayoutPage = pageOf(Payout);

@@ -1,0 +1,102 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { NEWEST_FIRST, OLDEST_FIRST, readPage } from '../common/paging.js';
+import { conflict, invalid, notFound } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { MembersService } from '../members/members.service.js';
+import { CreditsService } from './credits.service.js';
+
+const include = { member: PERSON_COLUMNS };
+
+@Injectable()
+@Dependencies(Database, Clock, CreditsService, MembersService)
+export class PayoutsService {
+  constructor(db, clock, credits, members) {
+    this.db = db;
+    this.clock = clock;
+    this.credits = credits;
+    this.members = members;
+  }
+
+  request({ id: userId }, { amountCents, payoutEmail }) {
+    const pending = { userId, amountCents, payoutEmail, status: 'pending' };
+    return this.db.atomically(async (tx) => {
+      const { creditCents } = await this.members.lock(tx, userId);
+      // A double tap, or a retry after a lost reply.
+      if (await tx.payout.count({ where: pending })) {
+        throw conflict(
+          'A cash-out of that amount to that email is already pending.',
+        );
+      }
+      if (amountCents > creditCents)
+        throw invalid(
+          'amountCents',
+          'Amount cannot be more than your balance.',
+        );
+      const payout = await tx.payout.create({
+        data: { ...pending, createdAt: this.clock.now() },
+        include,
+      });
+      await this.credits.post(tx, {
+        userId,
+        kind: 'cashout',
+        amountCents: -amountCents,
+        payoutId: payout.id,
+      });
+      await this.members.change(tx, userId, { payoutEmail });
+      return payout;
+    });
+  }
+
+  listOwn(member, page) {
+    return readPage(this.db.payout, page, {
+      where: { userId: member.id },
+      include,
+      order: NEWEST_FIRST,
+    });
+  }
+
+  listPending(page) {
+    return readPage(this.db.payout, page, {
+      where: { status: 'pending' },
+      include,
+      order: OLDEST_FIRST,
+    });
+  }
+
+  settle(admin, id, outcome) {
+    return this.db.atomically(async (tx) => {
+      const { count } = await tx.payout.updateMany({
+        where: { id, status: 'pending' },
+        data: { ...outcome, decidedBy: admin.id },
+      });
+      const payout = await tx.payout.findUnique({ where: { id }, include });
+      if (!payout) throw notFound('payout');
+      if (count === 0)
+        throw conflict(`This payout is already marked ${payout.status}.`);
+      if (payout.status === 'failed') {
+        const { userId, amountCents } = payout;
+        await this.credits.post(tx, {
+          userId,
+          kind: 'reversal',
+          amountCents,
+          payoutId: id,
+        });
+      }
+      return payout;
+    });
+  }
+
+  async erase(tx, { id: userId }) {
+    if (await tx.payout.count({ where: { userId, status: 'pending' } })) {
+      throw conflict(
+        'You have a pending cash-out. Wait until it has been paid.',
+      );
+    }
+    await tx.payout.updateMany({
+      where: { userId },
+      data: { payoutEmail: null },
+    });
+  }
+}

@@ -1,0 +1,198 @@
+import {
+  Choice,
+  Day,
+  Id,
+  List,
+  Text,
+  Whole,
+} from '../../common/contract/fields.js';
+import {
+  arrayOf,
+  day,
+  enumOf,
+  flag,
+  instant,
+  maybe,
+  pageOf,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+import { SearchPageQuery } from '../../common/paging.js';
+import { PhotoUrls } from '../../media/dto/media.dto.js';
+import { Person } from '../../members/dto/member.dto.js';
+
+const Category = enumOf('Category', [
+  'couture',
+  'vintage',
+  'readyToWear',
+  'separates',
+  'jewelry',
+  'handbag',
+  'shoes',
+  'accessory',
+]);
+const Condition = enumOf('Condition', ['new', 'excellent', 'good', 'fair']);
+export const Delivery = enumOf('Delivery', ['shipping', 'local']);
+const ListingStatus = enumOf('ListingStatus', [
+  'draft',
+  'active',
+  'paused',
+  'deleted',
+]);
+const ChosenStatus = enumOf('ChosenListingStatus', [
+  'draft',
+  'active',
+  'paused',
+]);
+const Sort = enumOf('Sort', ['newest', 'price', 'priceDesc']);
+const SuggestedField = enumOf('SuggestedField', ['designer', 'size', 'colour']);
+
+const optional = true;
+const Price = (label) =>
+  Whole(label, { min: 100, max: 10_000_000, format: 'cents', optional });
+const PriceBound = (label) =>
+  Whole(label, {
+    min: 0,
+    max: 1_000_000_000,
+    format: 'cents',
+    optional,
+    inQuery: true,
+  });
+
+const DELIVERY_ITEM = {
+  schema: Delivery.schema,
+  accepts: (method) => Delivery.values.includes(method),
+  plural: 'shipping or local',
+};
+
+/** Each field is optional here, as a draft may lack any. See `requireComplete`. */
+export class ListingDto {
+  @PhotoUrls()
+  photoUrls;
+
+  @Text('Designer', { max: 60, optional })
+  designer;
+
+  @Choice('Category', Category, { optional })
+  category;
+
+  @Text('Title', { max: 80, optional })
+  title;
+
+  @Text('Size', { max: 20, optional })
+  size;
+
+  @Text('Colour', { max: 30, optional })
+  colour;
+
+  @Choice('Condition', Condition, { optional })
+  condition;
+
+  @Text('Description', { max: 2000, multiline: true, optional })
+  description;
+
+  @Whole('Retail value', {
+    min: 100,
+    max: 1_000_000_000,
+    format: 'cents',
+    optional,
+  })
+  retailCents;
+
+  @Price('7-day price')
+  price7Cents;
+
+  @Price('14-day price')
+  price14Cents;
+
+  @List('Delivery', DELIVERY_ITEM, { max: 2, optional })
+  delivery;
+
+  @Text('Local area', { max: 100, optional })
+  localArea;
+
+  @Choice('Status', ChosenStatus, { optional })
+  status;
+}
+
+export class ListingSearchQuery extends SearchPageQuery {
+  @Text('Designer', { max: 60, optional })
+  designer;
+
+  @Choice('Category', Category, { optional })
+  category;
+
+  @Text('Size', { max: 20, optional })
+  size;
+
+  @Text('Colour', { max: 30, optional })
+  colour;
+
+  @Choice('Condition', Condition, { optional })
+  condition;
+
+  @PriceBound('Lowest price')
+  minCents;
+
+  @PriceBound('Highest price')
+  maxCents;
+
+  @Day('First day', { optional })
+  from;
+
+  @Day('Last day', { optional })
+  to;
+
+  @Choice('Sort', Sort, { optional })
+  sort;
+
+  @Id('Lender', { optional })
+  lenderId;
+}
+
+export class SuggestionQuery {
+  @Choice('Field', SuggestedField)
+  field;
+
+  @Text('Search', { max: 60, optional })
+  q;
+}
+
+export const Suggestions = shape('Suggestions', { items: arrayOf(text) });
+
+export const ListingCard = shape('ListingCard', {
+  id: uuid,
+  lenderId: uuid,
+  designer: maybe(text),
+  title: maybe(text),
+  category: maybe(Category),
+  size: maybe(text),
+  colour: maybe(text),
+  condition: maybe(Condition),
+  price7Cents: maybe(whole),
+  thumbnailUrl: maybe(text),
+  status: ListingStatus,
+  takenDown: flag,
+});
+
+export const ListingCardPage = pageOf(ListingCard);
+
+export const Listing = shape('Listing', {
+  ...ListingCard.fields,
+  description: maybe(text),
+  retailCents: maybe(whole),
+  price14Cents: maybe(whole),
+  delivery: arrayOf(Delivery),
+  localArea: maybe(text),
+  photoUrls: arrayOf(text),
+  lender: Person,
+  isSaved: flag,
+  // Closed to this member, buffers included.
+  bookedDates: arrayOf(shape('DateSpan', { from: day, to: day })),
+  earliestStart: shape('EarliestStart', { shipping: day, local: day }),
+  latestStart: day,
+  publishedAt: maybe(instant),
+  createdAt: instant,
+});

@@ -1,0 +1,86 @@
+import { invalid, Refusal } from '../common/refusals.js';
+import { fold, searchTextOf } from '../common/text.js';
+import { thumbnailOf } from '../media/media-urls.js';
+
+/** The listings that members can find and rent. */
+export const ON_OFFER = { status: 'active', lender: { status: 'active' } };
+
+export const isOnOffer = ({ status, lender }) =>
+  status === 'active' && lender.status === 'active';
+
+export const CARD_COLUMNS = {
+  id: true,
+  lenderId: true,
+  designer: true,
+  title: true,
+  category: true,
+  size: true,
+  colour: true,
+  condition: true,
+  price7Cents: true,
+  photoUrls: true,
+  status: true,
+  takenDown: true,
+};
+
+export const withThumbnail = (listing) => ({
+  ...listing,
+  thumbnailUrl: thumbnailOf(listing.photoUrls[0]),
+});
+
+const NEEDED_TO_PUBLISH = {
+  photoUrls: 'Add at least one photo.',
+  designer: 'Designer is required.',
+  category: 'Category is required.',
+  title: 'Title is required.',
+  size: 'Size is required.',
+  colour: 'Colour is required.',
+  condition: 'Condition is required.',
+  retailCents: 'Retail value is required.',
+  price7Cents: '7-day price is required.',
+  price14Cents: '14-day price is required.',
+  delivery: 'Choose shipping, local handover or both.',
+};
+
+export function requireComplete(listing) {
+  const missing = Object.entries(NEEDED_TO_PUBLISH).filter(
+    ([name]) => !listing[name] || listing[name].length === 0,
+  );
+  if (listing.status !== 'draft' && missing.length > 0) {
+    throw new Refusal(422, missing[0][1], {
+      fields: Object.fromEntries(missing),
+    });
+  }
+  if (listing.price14Cents && listing.price14Cents < listing.price7Cents) {
+    throw invalid(
+      'price14Cents',
+      'The 14-day price cannot be below the 7-day price.',
+    );
+  }
+}
+
+export const keyOf = (text) => (text ? fold(text) : null);
+
+export function searchColumnsOf({
+  designer,
+  title,
+  description,
+  size,
+  colour,
+  category,
+}) {
+  const categoryWords = category?.replace(/[A-Z]/g, '-$&');
+  return {
+    designerKey: keyOf(designer),
+    sizeKey: keyOf(size),
+    colourKey: keyOf(colour),
+    searchText: searchTextOf(
+      designer,
+      title,
+      colour,
+      size,
+      categoryWords,
+      description,
+    ),
+  };
+}

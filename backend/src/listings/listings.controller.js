@@ -1,0 +1,110 @@
+import {
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  Patch,
+  Post,
+  Put,
+} from '@nestjs/common';
+import { ApiExtraModels } from '@nestjs/swagger';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import { BrowsingService } from './browsing.service.js';
+import {
+  Listing,
+  ListingCardPage,
+  ListingDto,
+  ListingSearchQuery,
+  SuggestionQuery,
+  Suggestions,
+} from './dto/listing.dto.js';
+import { ListingsService } from './listings.service.js';
+
+@Controller()
+// Named in OpenAPI, so that the app's filter form gets its limits.
+@ApiExtraModels(ListingSearchQuery)
+@Dependencies(ListingsService, BrowsingService)
+export class ListingsController {
+  constructor(listings, browsing) {
+    this.listings = listings;
+    this.browsing = browsing;
+  }
+
+  @Get('listings')
+  @Takes(caller, query(ListingSearchQuery))
+  @Gives(ListingCardPage)
+  search(member, search) {
+    return this.browsing.search(member, search);
+  }
+
+  @Get('listings/:id')
+  @Takes(caller, pathId)
+  @Gives(Listing)
+  read(member, id) {
+    return this.listings.read(member, id);
+  }
+
+  @Post('listings')
+  @Takes(caller, body(ListingDto))
+  @Creates(Listing)
+  create(member, form) {
+    return this.listings.create(member, form);
+  }
+
+  @Patch('listings/:id')
+  @Takes(caller, pathId, body(ListingDto))
+  @Gives(Listing)
+  update(member, id, form) {
+    return this.listings.update(member, id, form);
+  }
+
+  @Delete('listings/:id')
+  @Takes(caller, pathId)
+  @GivesNothing()
+  remove(member, id) {
+    return this.listings.remove(member, id);
+  }
+
+  @Get('suggestions')
+  @Takes(query(SuggestionQuery))
+  @Gives(Suggestions)
+  suggest(typed) {
+    return this.browsing.suggest(typed);
+  }
+
+  @Get('closet')
+  @Takes(caller, query(PageQuery))
+  @Gives(ListingCardPage)
+  closet(member, page) {
+    return this.browsing.closet(member, page);
+  }
+
+  @Get('saved')
+  @Takes(caller, query(PageQuery))
+  @Gives(ListingCardPage)
+  saved(member, page) {
+    return this.browsing.saved(member, page);
+  }
+
+  @Put('saved/:id')
+  @Takes(caller, pathId)
+  @GivesNothing()
+  async save(member, id) {
+    await this.listings.setSaved(member, id, true);
+  }
+
+  @Delete('saved/:id')
+  @Takes(caller, pathId)
+  @GivesNothing()
+  async unsave(member, id) {
+    await this.listings.setSaved(member, id, false);
+  }
+}

@@ -1,0 +1,178 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { omitBy } from 'es-toolkit/object';
+import { isAdmin } from '../common/access.js';
+import { Clock } from '../common/clock.js';
+import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { MediaService } from '../media/media.service.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import {
+  bookableSpan,
+  earliestStart,
+  latestStart,
+  obstaclesFor,
+  spanOf,
+  UNENDED_STATUSES,
+  withBuffer,
+} from '../rentals/rules/dates.js';
+import {
+  isOnOffer,
+  requireComplete,
+  searchColumnsOf,
+  withThumbnail,
+} from './listing-rules.js';
+
+const DATES = { startDate: true, endDate: true };
+
+function isVisibleTo(member, listing) {
+  if (!listing || listing.status === 'deleted') return false;
+  if (listing.lenderId === member.id || isOnOffer(listing)) return true;
+  return isAdmin(member) && listing.status !== 'draft';
+}
+
+/** One listing: reading it, and what its lender does with it. */
+@Injectable()
+@Dependencies(Database, Clock, MediaService)
+export class ListingsService {
+  constructor(db, clock, media) {
+    this.db = db;
+    this.clock = clock;
+    this.media = media;
+  }
+
+  async read(member, id, db = this.db) {
+    const today = this.clock.today();
+    const obstacles = obstaclesFor(member.id, bookableSpan(today));
+    const listing = await db.listing.findUnique({
+      where: { id },
+      include: {
+        lender: { select: { ...PERSON_COLUMNS.select, status: true } },
+        savedBy: { where: { userId: member.id }, select: { id: true } },
+        rentals: { where: obstacles.rentals, select: DATES },
+        bagLines: { where: obstacles.bagLines, select: DATES },
+      },
+    });
+    if (!isVisibleTo(member, listing)) throw notFound('piece');
+    const takenSpans = [...listing.rentals, ...listing.bagLines].map(spanOf);
+    return {
+      ...withThumbnail(listing),
+      isSaved: listing.savedBy.length > 0,
+      takenSpans,
+      bookedDates: takenSpans.map(withBuffer),
+      earliestStart: {
+        shipping: earliestStart(today, 'shipping'),
+        local: earliestStart(today, 'local'),
+      },
+      latestStart: latestStart(today),
+    };
+  }
+
+  /** Every change to a listing or to its rentals takes this lock first. */
+  lock(tx, ids) {
+    return tx.$queryRaw`
+      SELECT id, "takenDown" FROM listings WHERE id = ANY(${ids}::uuid[])
+      ORDER BY id FOR NO KEY UPDATE`;
+  }
+
+  /** The columns that `form` changes on `current`, once the result is checked. */
+  #changes(current, form) {
+    const changes = omitBy({ ...form }, (value) => value === undefined);
+    for (const list of ['photoUrls', 'delivery']) {
+      if (changes[list] === null) changes[list] = [];
+    }
+    const status = form.status ?? current.status;
+    if (status === 'active' && current.takenDown) {
+      throw conflict('An admin took this listing down. Contact support.');
+    }
+    if (status === (current.publishedAt ? 'draft' : 'paused')) {
+      throw invalid(
+        'status',
+        'Only a published listing can be paused, and it cannot become a draft.',
+      );
+    }
+    const next = { ...current, ...changes, status };
+    requireComplete(next);
+    const publishedAt =
+      current.publishedAt ?? (status === 'active' ? this.clock.now() : null);
+    return { ...changes, ...searchColumnsOf(next), status, publishedAt };
+  }
+
+  async create(member, form) {
+    await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
+    const blank = {
+      lenderId: member.id,
+      status: 'active',
+      photoUrls: [],
+      delivery: [],
+    };
+    const { id } = await this.db.listing.create({
+      data: {
+        ...blank,
+        ...this.#changes(blank, form),
+        createdAt: this.clock.now(),
+      },
+    });
+    return this.read(member, id);
+  }
+
+  #changeOwn(member, id, decide) {
+    return this.db.atomically(async (tx) => {
+      await this.lock(tx, [id]);
+      const listing = await this.read(member, id, tx);
+      if (listing.lenderId !== member.id)
+        throw forbidden('Only its lender can change a listing.');
+      await tx.listing.update({
+        where: { id },
+        data: await decide(listing, tx),
+      });
+    });
+  }
+
+  async update(member, id, form) {
+    await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
+    await this.#changeOwn(member, id, (listing) =>
+      this.#changes(listing, form),
+    );
+    return this.read(member, id);
+  }
+
+  remove(member, id) {
+    return this.#changeOwn(member, id, async (_, tx) => {
+      const where = { listingId: id, status: { in: UNENDED_STATUSES } };
+      if (await tx.rental.count({ where })) {
+        throw conflict(
+          'This piece has a rental that has not ended. You can pause it instead.',
+        );
+      }
+      return { status: 'deleted' };
+    });
+  }
+
+  takeDown(tx, id) {
+    return tx.listing.updateMany({
+      where: { id, status: { not: 'deleted' } },
+      data: { status: 'paused', takenDown: true },
+    });
+  }
+
+  async setSaved(member, listingId, isSaved) {
+    const data = { userId: member.id, listingId };
+    if (!isSaved) return this.db.savedItem.deleteMany({ where: data });
+    await this.read(member, listingId);
+    return this.db.savedItem.createMany({ data, skipDuplicates: true });
+  }
+
+  async erase(tx, { id }) {
+    await tx.listing.updateMany({
+      where: { lenderId: id },
+      data: {
+        status: 'deleted',
+        description: null,
+        localArea: null,
+        photoUrls: [],
+        searchText: '',
+      },
+    });
+    await tx.savedItem.deleteMany({ where: { userId: id } });
+  }
+}

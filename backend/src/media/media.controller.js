@@ -1,0 +1,103 @@
+import {
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+  Res,
+  UseInterceptors,
+} from '@nestjs/common';
+import { FileInterceptor } from '@nestjs/platform-express';
+import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
+import { Public } from '../common/access.js';
+import {
+  caller,
+  fromRequest,
+  pathId,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Answers, Creates, Gives } from '../common/contract/replies.js';
+import { notFound } from '../common/refusals.js';
+import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
+import { fileOf, MediaService } from './media.service.js';
+
+const UPLOAD_LIMITS = { fileSize: MOST_UPLOAD_BYTES, files: 1, fields: 4 };
+/** A file never changes, but only its viewer's own device may keep it. */
+const CACHING = {
+  'Cache-Control': 'private, max-age=31536000, immutable',
+  Vary: 'Authorization',
+};
+
+const uploadedBytes = fromRequest((request) => request.file?.buffer);
+const signature = fromRequest((request) => request.query.signature);
+const rawResponse = { bind: Res(), type: Object };
+
+const GivesFile = (type) =>
+  Answers(200, {
+    content: { [type]: { schema: { type: 'string', format: 'binary' } } },
+  });
+
+@Controller('media')
+@Dependencies(MediaService)
+export class MediaController {
+  constructor(media) {
+    this.media = media;
+  }
+
+  #send(response, file, headers = CACHING) {
+    return new Promise((resolve, reject) =>
+      response.sendFile(
+        file,
+        { root: this.media.folder, headers, cacheControl: false },
+        (error) => {
+          if (!error || response.headersSent || error.code === 'ECONNABORTED')
+            resolve();
+          else reject(error.status === 404 ? notFound('file') : error);
+        },
+      ),
+    );
+  }
+
+  @Post()
+  @ApiConsumes('multipart/form-data')
+  @ApiBody({ schema: { $ref: '#/components/schemas/UploadDto' } })
+  @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
+  @Takes(caller, uploadedBytes)
+  @Creates(Upload)
+  upload(member, bytes) {
+    return this.media.store(member, bytes);
+  }
+
+  @Get(':id')
+  @Takes(pathId, rawResponse)
+  @GivesFile('image/jpeg')
+  photo(id, response) {
+    return this.#send(response, fileOf(id, 'photo'));
+  }
+
+  @Get(':id/thumbnail')
+  @Takes(pathId, rawResponse)
+  @GivesFile('image/jpeg')
+  thumbnail(id, response) {
+    return this.#send(response, fileOf(id, 'thumbnail'));
+  }
+
+  @Get(':id/address')
+  @Takes(pathId)
+  @Gives(VideoAddress)
+  videoAddress(id) {
+    return this.media.signVideo(id);
+  }
+
+  // Open to the guard only: the signature stands in for the token.
+  @Get(':id/video')
+  @Public()
+  @ApiQuery({ name: 'signature', type: String })
+  @Takes(pathId, signature, rawResponse)
+  @GivesFile('video/*')
+  async video(id, signed, response) {
+    const { contentType } = await this.media.openVideo(id, signed);
+    return this.#send(response, fileOf(id, 'video'), {
+      'Content-Type': contentType,
+    });
+  }
+}

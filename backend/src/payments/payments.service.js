@@ -1,0 +1,153 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { after, Clock, MINUTE_MS } from '../common/clock.js';
+import { logFault } from '../common/error.filter.js';
+import { conflict, Refusal } from '../common/refusals.js';
+import { afterCommit, Database } from '../database/database.js';
+import { PAYMENT_PROVIDER, PaymentRefused } from './payment-provider.js';
+
+/** How long an authorisation may wait for its order before the sweep voids it. */
+const UNCLAIMED_MS = 5 * MINUTE_MS;
+
+const requestFor = (step, { id, amountCents, providerRef }) => ({
+  amountCents,
+  reference: providerRef,
+  idempotencyKey: `${id}:${step}`,
+});
+
+/**
+ * Keeps the club's payments in step with the provider's. The intent is committed
+ * before each call, and no call is made inside a transaction, so whatever a
+ * crash interrupts the sweep can finish.
+ */
+@Injectable()
+@Dependencies(Database, Clock, PAYMENT_PROVIDER)
+export class PaymentsService {
+  constructor(db, clock, provider) {
+    this.db = db;
+    this.clock = clock;
+    this.provider = provider;
+  }
+
+  /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
+  async authorise(payments) {
+    if (payments.length === 0) return [];
+    await this.db.$executeRaw`
+      INSERT INTO payments (id, "amountCents", status, "releaseAt")
+      SELECT id, cents, 'pending', ${after(this.clock.now(), UNCLAIMED_MS)}::timestamptz
+      FROM unnest(${payments.map(({ id }) => id)}::uuid[],
+        ${payments.map(({ amountCents }) => amountCents)}::integer[]) AS asked (id, cents)
+      ON CONFLICT DO NOTHING`;
+    const outcomes = await Promise.allSettled(
+      payments.map((payment) =>
+        this.provider.authorise(requestFor('authorise', payment)),
+      ),
+    );
+    const failure = outcomes.find(
+      ({ status }) => status === 'rejected',
+    )?.reason;
+    if (failure instanceof PaymentRefused)
+      throw new Refusal(402, failure.message);
+    if (failure) {
+      logFault(failure, 'Authorising a payment');
+      throw new Refusal(
+        503,
+        "We couldn't reach the payment provider. Try again.",
+      );
+    }
+    return payments.map(({ id }, index) => ({
+      id,
+      providerRef: outcomes[index].value,
+    }));
+  }
+
+  /** Ties authorisations to the order that `tx` places. */
+  async keep(tx, authorised) {
+    for (const { id, providerRef } of authorised) {
+      const kept = await tx.$executeRaw`
+        UPDATE payments SET status = 'authorised', "providerRef" = ${providerRef}, "releaseAt" = NULL
+        WHERE id = ${id}::uuid AND status = 'pending'`;
+      if (!kept)
+        throw conflict(
+          'This checkout has lapsed and nothing was charged. Try again.',
+        );
+    }
+  }
+
+  /** Voids those of the payments that no order has kept. */
+  async abandon(ids) {
+    await this.db.payment.updateMany({
+      where: { id: { in: ids }, status: 'pending' },
+      data: { status: 'voiding', releaseAt: this.clock.now() },
+    });
+    for (const id of ids) await this.#handBack(id);
+  }
+
+  /** Whether the money was taken. If unknown it is false, and `release` sorts it out. */
+  async capture(id) {
+    const payment = await this.db.payment.findUnique({ where: { id } });
+    try {
+      await this.provider.capture(requestFor('capture', payment));
+    } catch (error) {
+      if (!(error instanceof PaymentRefused))
+        logFault(error, 'Capturing a payment');
+      return false;
+    }
+    await this.db.payment.updateMany({
+      where: { id, status: 'authorised' },
+      data: { status: 'captured' },
+    });
+    return true;
+  }
+
+  /** Gives the money back once `tx` commits, whether or not it was captured. */
+  async release(tx, id) {
+    await tx.$executeRaw`
+      UPDATE payments SET "releaseAt" = ${this.clock.now()},
+        status = CASE status WHEN 'captured' THEN 'refunding' ELSE 'voiding' END
+      WHERE id = ${id}::uuid AND status IN ('authorised', 'captured')`;
+    afterCommit(tx, () => this.#handBack(id));
+  }
+
+  async sweep() {
+    const due = await this.db.payment.findMany({
+      where: { releaseAt: { lte: this.clock.now() } },
+    });
+    for (const { id } of due) await this.abandon([id]);
+  }
+
+  /** A failure leaves `releaseAt` set, so the next sweep tries again. */
+  async #handBack(id) {
+    const where = { id, status: { in: ['voiding', 'refunding'] } };
+    try {
+      const payment = await this.db.payment.findUnique({ where });
+      if (!payment) return;
+      const outcome = await this.#undo(payment);
+      await this.db.payment.updateMany({
+        where,
+        data: { ...outcome, releaseAt: null },
+      });
+    } catch (error) {
+      logFault(error, 'Handing back a payment');
+    }
+  }
+
+  async #undo(payment) {
+    const attempt = (step, known) =>
+      this.provider[step](requestFor(step, known)).then(
+        (answer) => answer ?? true,
+        (error) =>
+          error instanceof PaymentRefused ? null : Promise.reject(error),
+      );
+    // Repeating the authorisation is how a reference lost in a crash is learnt.
+    const providerRef =
+      payment.providerRef ?? (await attempt('authorise', payment));
+    if (!providerRef) return { status: 'declined' };
+    const known = { ...payment, providerRef };
+    // A void is refused when a capture went through unheard.
+    if (payment.status === 'voiding' && (await attempt('void', known))) {
+      return { status: 'voided', providerRef };
+    }
+    await this.provider.refund(requestFor('refund', known));
+    return { status: 'refunded', providerRef };
+  }
+}

@@ -1,0 +1,114 @@
+import { FitClaim } from '../../claims/dto/claim.dto.js';
+import { Choice, Text } from '../../common/contract/fields.js';
+import {
+  arrayOf,
+  day,
+  enumOf,
+  instant,
+  maybe,
+  pageOf,
+  shape,
+  text,
+  uuid,
+  whole,
+} from '../../common/contract/replies.js';
+import { PageQuery } from '../../common/paging.js';
+import { Delivery } from '../../listings/dto/listing.dto.js';
+import { Person } from '../../members/dto/member.dto.js';
+import { MEMBER_STEPS } from '../rules/transitions.js';
+
+export const Period = enumOf('Period', [7, 14]);
+
+const RentalStatus = enumOf('RentalStatus', [
+  'requested',
+  'accepted',
+  'shipped',
+  'received',
+  'claimed',
+  'returned',
+  'completed',
+  'declined',
+  'cancelled',
+  'refunded',
+]);
+const RentalRole = enumOf('RentalRole', ['borrower', 'lender']);
+const PaymentStatus = enumOf('PaymentStatus', [
+  'authorised',
+  'captured',
+  'voiding',
+  'voided',
+  'refunding',
+  'refunded',
+]);
+
+export class RentalQuery extends PageQuery {
+  @Choice('Role', RentalRole, { optional: true })
+  role;
+
+  @Choice('Status', RentalStatus, { optional: true })
+  status;
+}
+
+export class TrackingDto {
+  @Text('Tracking number', { max: 100, optional: true })
+  tracking;
+}
+
+export const AMOUNTS = {
+  priceCents: whole,
+  feeCents: whole,
+  creditsUsedCents: whole,
+  paidCents: whole,
+};
+
+export const TERMS = {
+  id: uuid,
+  listingId: uuid,
+  designer: text,
+  title: text,
+  photoUrl: text,
+  periodDays: Period,
+  startDate: day,
+  endDate: day,
+  delivery: Delivery,
+};
+
+export const RentalSummary = shape('RentalSummary', {
+  ...TERMS,
+  ...AMOUNTS,
+  borrowerId: uuid,
+  lenderId: uuid,
+  paymentRef: uuid,
+  status: RentalStatus,
+  dueAt: maybe(instant),
+  createdAt: instant,
+});
+
+const RentalWithPeople = shape('RentalWithPeople', {
+  ...RentalSummary.fields,
+  borrower: Person,
+  lender: Person,
+});
+
+export const RentalPage = pageOf(RentalWithPeople);
+
+export const OpenClaimPage = pageOf(
+  shape('OpenClaim', { ...FitClaim.fields, rental: RentalWithPeople }),
+);
+
+export const Rental = shape('Rental', {
+  ...RentalWithPeople.fields,
+  role: RentalRole,
+  actions: arrayOf(enumOf('RentalAction', MEMBER_STEPS)),
+  address: maybe(text),
+  earningCents: whole,
+  paymentStatus: maybe(PaymentStatus),
+  trackingOut: maybe(text),
+  trackingBack: maybe(text),
+  receivedAt: maybe(instant),
+  claimBy: maybe(instant),
+  claim: maybe(FitClaim),
+  timeline: arrayOf(
+    shape('RentalEvent', { status: RentalStatus, at: instant }),
+  ),
+});

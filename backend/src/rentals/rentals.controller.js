@@ -1,0 +1,86 @@
+import {
+  applyDecorators,
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+} from '@nestjs/common';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Gives } from '../common/contract/replies.js';
+import {
+  Rental,
+  RentalPage,
+  RentalQuery,
+  TrackingDto,
+} from './dto/rental.dto.js';
+import { RentalsService } from './rentals.service.js';
+
+const Step = (name, ...more) =>
+  applyDecorators(
+    Post(`:id/${name}`),
+    Takes(caller, pathId, ...more),
+    Gives(Rental),
+  );
+
+@Controller('rentals')
+@Dependencies(RentalsService)
+export class RentalsController {
+  constructor(rentals) {
+    this.rentals = rentals;
+  }
+
+  @Get()
+  @Takes(caller, query(RentalQuery))
+  @Gives(RentalPage)
+  list(member, page) {
+    return this.rentals.list(member, page);
+  }
+
+  @Get(':id')
+  @Takes(caller, pathId)
+  @Gives(Rental)
+  read(member, id) {
+    return this.rentals.read(member, id);
+  }
+
+  @Step('accept')
+  accept(member, id) {
+    return this.rentals.act(member, id, 'accept');
+  }
+
+  @Step('decline')
+  decline(member, id) {
+    return this.rentals.act(member, id, 'decline');
+  }
+
+  @Step('cancel')
+  cancel(member, id) {
+    return this.rentals.act(member, id, 'cancel');
+  }
+
+  @Step('ship', body(TrackingDto))
+  ship(member, id, { tracking }) {
+    return this.rentals.act(member, id, 'ship', tracking);
+  }
+
+  @Step('receive')
+  receive(member, id) {
+    return this.rentals.act(member, id, 'receive');
+  }
+
+  @Step('return', body(TrackingDto))
+  sendBack(member, id, { tracking }) {
+    return this.rentals.act(member, id, 'return', tracking);
+  }
+
+  @Step('confirm')
+  confirm(member, id) {
+    return this.rentals.act(member, id, 'confirm');
+  }
+}

@@ -1,0 +1,68 @@
+import { addDays, columnToDay, dayToColumn } from '../../common/days.js';
+
+const BUFFER_DAYS = 3;
+const NOTICE_DAYS = { shipping: 3, local: 1 };
+const HORIZON_DAYS = 365;
+
+export const BOOKED_STATUSES = [
+  'accepted',
+  'shipped',
+  'received',
+  'claimed',
+  'returned',
+];
+export const UNENDED_STATUSES = ['requested', ...BOOKED_STATUSES];
+
+export const lastDayOf = (startDate, periodDays) =>
+  addDays(startDate, periodDays - 1);
+
+export const earliestStart = (today, delivery) =>
+  addDays(today, NOTICE_DAYS[delivery]);
+
+export const latestStart = (today) => addDays(today, HORIZON_DAYS);
+
+/** The days that a stored rental or bag line covers. */
+export const spanOf = ({ startDate, endDate }) => ({
+  from: columnToDay(startDate),
+  to: columnToDay(endDate),
+});
+
+export const withBuffer = ({ from, to }) => ({
+  from: addDays(from, -BUFFER_DAYS),
+  to: addDays(to, BUFFER_DAYS),
+});
+
+export function clash(first, second) {
+  const { from, to } = withBuffer(first);
+  return second.from <= to && second.to >= from;
+}
+
+/** The same test as `clash`, as a condition on rentals or bag lines. */
+export function clashingWith(span) {
+  const { from, to } = withBuffer(span);
+  return {
+    startDate: { lte: dayToColumn(to) },
+    endDate: { gte: dayToColumn(from) },
+  };
+}
+
+/** What keeps a member from a piece in `span`: bookings, and her own requests and bag. */
+export function obstaclesFor(memberId, span) {
+  const inSpan = clashingWith(span);
+  return {
+    rentals: {
+      ...inSpan,
+      OR: [
+        { status: { in: BOOKED_STATUSES } },
+        { status: 'requested', borrowerId: memberId },
+      ],
+    },
+    bagLines: { ...inSpan, userId: memberId, notice: null },
+  };
+}
+
+/** Every day that a rental booked today could cover. */
+export const bookableSpan = (today) => ({
+  from: today,
+  to: lastDayOf(latestStart(today), 14),
+});

@@ -1,0 +1,25 @@
+import { Text } from '../../common/contract/fields.js';
+import {
+  instant,
+  pageOf,
+  shape,
+  text,
+  uuid,
+} from '../../common/contract/replies.js';
+import { ListingCard } from '../../listings/dto/listing.dto.js';
+import { Person } from '../../members/dto/member.dto.js';
+
+export class ReportDto {
+  @Text('Reason', { max: 1000, multiline: true })
+  reason;
+}
+
+export const ReportPage = pageOf(
+  shape('Report', {
+    id: uuid,
+    reason: text,
+    listing: ListingCard,
+    reporter: Person,
+    createdAt: instant,
+  }),
+);

@@ -1,0 +1,52 @@
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { AdminsOnly } from '../common/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../common/contract/arguments.js';
+import { Gives, GivesNothing } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import { ReportDto, ReportPage } from './dto/report.dto.js';
+import { ReportsService } from './reports.service.js';
+
+@Controller()
+@Dependencies(ReportsService)
+export class ReportsController {
+  constructor(reports) {
+    this.reports = reports;
+  }
+
+  @Post('listings/:id/report')
+  @Takes(caller, pathId, body(ReportDto))
+  @GivesNothing()
+  file(member, id, { reason }) {
+    return this.reports.file(member, id, reason);
+  }
+
+  @Get('admin/reports')
+  @AdminsOnly()
+  @Takes(query(PageQuery))
+  @Gives(ReportPage)
+  listOpen(page) {
+    return this.reports.listOpen(page);
+  }
+
+  @Post('admin/reports/:id/dismiss')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @GivesNothing()
+  dismiss(admin, id) {
+    return this.reports.decide(admin, id, 'dismissed');
+  }
+
+  @Post('admin/reports/:id/take-down')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @GivesNothing()
+  takeDown(admin, id) {
+    return this.reports.decide(admin, id, 'upheld');
+  }
+}

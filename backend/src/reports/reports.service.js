@@ -1,0 +1,66 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { mapPage, OLDEST_FIRST, readPage } from '../common/paging.js';
+import { conflict, notFound } from '../common/refusals.js';
+import { Database } from '../database/database.js';
+import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
+import { ListingsService } from '../listings/listings.service.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+
+@Injectable()
+@Dependencies(Database, Clock, ListingsService)
+export class ReportsService {
+  constructor(db, clock, listings) {
+    this.db = db;
+    this.clock = clock;
+    this.listings = listings;
+  }
+
+  async file(member, listingId, reason) {
+    const { lenderId } = await this.listings.read(member, listingId);
+    if (lenderId === member.id)
+      throw conflict('This is your own listing. Pause or delete it instead.');
+    const { count } = await this.db.report.createMany({
+      data: {
+        listingId,
+        reporterId: member.id,
+        reason,
+        createdAt: this.clock.now(),
+      },
+      skipDuplicates: true,
+    });
+    if (count === 0)
+      throw conflict(
+        'You have already reported this piece. An admin will look at it.',
+      );
+  }
+
+  async listOpen(page) {
+    const reports = await readPage(this.db.report, page, {
+      where: { status: 'open' },
+      include: { listing: { select: CARD_COLUMNS }, reporter: PERSON_COLUMNS },
+      order: OLDEST_FIRST,
+    });
+    return mapPage(reports, (report) => ({
+      ...report,
+      listing: withThumbnail(report.listing),
+    }));
+  }
+
+  /** Upholding takes the listing down, which settles its other reports too. */
+  decide(admin, id, status) {
+    return this.db.atomically(async (tx) => {
+      const report = await tx.report.findUnique({ where: { id } });
+      if (!report) throw notFound('report');
+      if (report.status !== 'open')
+        throw conflict('This report has already been decided.');
+      const { listingId } = report;
+      const isUpheld = status === 'upheld';
+      if (isUpheld) await this.listings.takeDown(tx, listingId);
+      await tx.report.updateMany({
+        where: { status: 'open', ...(isUpheld ? { listingId } : { id }) },
+        data: { status, decidedBy: admin.id },
+      });
+    });
+  }
+}

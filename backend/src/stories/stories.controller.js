@@ -1,0 +1,76 @@
+import {
+  Controller,
+  Delete,
+  Dependencies,
+  Get,
+  Post,
+  Put,
+} from '@nestjs/common';
+import { AdminsOnly } from '../common/access.js';
+import { body, pathId, query, Takes } from '../common/contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { PageQuery } from '../common/paging.js';
+import { Story, StoryDto, StoryPage } from './dto/story.dto.js';
+import { StoriesService } from './stories.service.js';
+
+@Controller()
+@Dependencies(StoriesService)
+export class StoriesController {
+  constructor(stories) {
+    this.stories = stories;
+  }
+
+  @Get('stories')
+  @Takes(query(PageQuery))
+  @Gives(StoryPage)
+  feed(page) {
+    return this.stories.feed(page);
+  }
+
+  @Get('stories/:id')
+  @Takes(pathId)
+  @Gives(Story)
+  read(id) {
+    return this.stories.read(id);
+  }
+
+  @Get('admin/stories')
+  @AdminsOnly()
+  @Takes(query(PageQuery))
+  @Gives(StoryPage)
+  listAll(page) {
+    return this.stories.listAll(page);
+  }
+
+  @Get('admin/stories/:id')
+  @AdminsOnly()
+  @Takes(pathId)
+  @Gives(Story)
+  readForEditing(id) {
+    return this.stories.read(id, {});
+  }
+
+  @Post('admin/stories')
+  @AdminsOnly()
+  @Takes(body(StoryDto))
+  @Creates(Story)
+  create(form) {
+    return this.stories.create(form);
+  }
+
+  @Put('admin/stories/:id')
+  @AdminsOnly()
+  @Takes(pathId, body(StoryDto))
+  @Gives(Story)
+  replace(id, form) {
+    return this.stories.replace(id, form);
+  }
+
+  @Delete('admin/stories/:id')
+  @AdminsOnly()
+  @Takes(pathId)
+  @GivesNothing()
+  remove(id) {
+    return this.stories.remove(id);
+  }
+}
