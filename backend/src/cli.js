@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { backUp } from './backups/back-up.js';
+import { restore } from './backups/restore.js';
 import { printResetLink } from './commands/reset-link.js';
 import { serve } from './commands/serve.js';
 import { OperatorError } from './common/operator-error.js';
@@ -20,6 +22,14 @@ program
   .command('reset-link <email>')
   .description('print a one-hour password reset link')
   .action(withSettings(printResetLink));
+program
+  .command('backup <folder>')
+  .description('copy the database and media into a new folder')
+  .action(withSettings(backUp));
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty club')
+  .action(withSettings(restore));
 
 try {
   await program.parseAsync();

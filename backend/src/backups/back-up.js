@@ -1,0 +1,85 @@
+import { createWriteStream, existsSync, readdirSync } from 'node:fs';
+import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { OperatorError } from '../common/operator-error.js';
+import { Connection } from '../database/connection.js';
+import {
+  appliedMigrations,
+  BATCH_ROWS,
+  FORMAT,
+  partsOf,
+} from './backup-folder.js';
+
+/** Short-lived, or rebuilt as the other tables are loaded. */
+const LEFT_OUT = [
+  'migrations',
+  'rate_limits',
+  'socket_io_attachments',
+  'waitlist_tallies',
+];
+
+async function writeTable(client, name, file) {
+  let count = 0;
+  async function* lines() {
+    for (;;) {
+      const { rows } = await client.query(`FETCH ${BATCH_ROWS} FROM remaining`);
+      if (rows.length === 0) return;
+      count += rows.length;
+      yield rows.map(({ line }) => `${line}\n`).join('');
+    }
+  }
+  const table = client.escapeIdentifier(name);
+  await client.query(
+    `DECLARE remaining CURSOR FOR SELECT row_to_json(t)::text AS line FROM ${table} t`,
+  );
+  await pipeline(lines, createWriteStream(file, { flush: true }));
+  await client.query('CLOSE remaining');
+  return count;
+}
+
+async function writeTables(client, folder) {
+  // One snapshot, so a backup of a running PostgreSQL club is consistent.
+  await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
+  const migrations = await appliedMigrations(client);
+  if (migrations.length === 0) {
+    throw new OperatorError(
+      'There is no club to back up. Check DATA_DIR and DATABASE_URL.',
+    );
+  }
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const tables = await client.query(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1) ORDER BY 1",
+    [LEFT_OUT],
+  );
+  const rows = {};
+  for (const { tablename } of tables.rows) {
+    rows[tablename] = await writeTable(
+      client,
+      tablename,
+      partsOf(folder).table(tablename),
+    );
+  }
+  await client.query('COMMIT');
+  return { format: FORMAT, migrations, rows };
+}
+
+export async function backUp(settings, folder) {
+  if (existsSync(folder) && readdirSync(folder).length > 0) {
+    throw new OperatorError(`${folder} is not empty. Choose a new folder.`);
+  }
+  const parts = partsOf(folder);
+  const connection = await Connection.open(settings);
+  try {
+    const manifest = await connection.withClient((client) =>
+      writeTables(client, folder),
+    );
+    if (existsSync(settings.mediaDir))
+      await cp(settings.mediaDir, parts.media, { recursive: true });
+    await writeFile(parts.manifest, `${JSON.stringify(manifest, null, 2)}\n`, {
+      flush: true,
+    });
+    console.log(`Backed up to ${folder}. Members: ${manifest.rows.users}.`);
+  } finally {
+    await connection.close();
+  }
+}
