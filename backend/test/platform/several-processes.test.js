@@ -1,0 +1,163 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startCluster } from '../../../scripts/postgres-cluster.js';
+import {
+  emptyClubEnv,
+  POSTGRES_URL,
+  removeScratchFolders,
+  runSql,
+} from '../support/environment.js';
+import {
+  earnCredits,
+  listPiece,
+  newPhoto,
+  rentalAt,
+} from '../support/market.js';
+import { startServer, stopAllServers } from '../support/server-process.js';
+import { closeSockets, connect } from '../support/sockets.js';
+import { atOnce, newEmail, tally, Visitor } from '../support/visitor.js';
+
+const NODE_OPTIONS = `--import=${new URL('../support/shifted-clock.js', import.meta.url)}`;
+
+(POSTGRES_URL ? describe : describe.skip)('two processes on PostgreSQL', () => {
+  let cluster, env, servers, admin;
+  const via = (n, member) => new Visitor(servers[n % 2].url, member);
+
+  beforeAll(async () => {
+    // A server of its own, since one test crashes it.
+    cluster = await startCluster();
+    env = { ...(await emptyClubEnv(cluster.url)), NODE_OPTIONS };
+    servers = await atOnce(2, () => startServer(env));
+    admin = await servers[0].found();
+  });
+  afterEach(closeSockets);
+  afterAll(async () => {
+    await stopAllServers();
+    await cluster.remove();
+    removeScratchFolders();
+  });
+
+  /** Joins the waitlist from 8 loops while `disturb` runs, and checks that no acknowledged join is lost. */
+  async function underLoad(disturb) {
+    const replies = [];
+    let isOver = false;
+    const load = atOnce(8, async (n) => {
+      for (let sent = 0; !isOver && sent < 3000; sent += 1) {
+        const email = newEmail();
+        const { status } = await via(n)
+          .post('/waitlist', { email, name: 'A' })
+          .catch(() => ({ status: 'no answer' }));
+        replies.push({ status, email });
+        await sleep(10);
+      }
+    });
+    await sleep(500);
+    await disturb().finally(() => (isOver = true));
+    await load;
+    const { rows } = await runSql(
+      env.DATABASE_URL,
+      'SELECT email FROM waitlist_entries',
+    );
+    const stored = new Set(rows.map(({ email }) => email));
+    expect(
+      replies.filter(
+        ({ status, email }) => status === 201 && !stored.has(email),
+      ),
+    ).toEqual([]);
+    return Object.keys(tally(replies));
+  }
+
+  async function expectMessageToCross() {
+    const [lender, borrower] = await atOnce(2, () => admin.invite());
+    const { id } = await borrower.send('/conversations', {
+      listingId: (await listPiece(lender)).id,
+    });
+    const [sending, hearing] = await Promise.all([
+      connect(via(0, borrower)),
+      connect(via(1, lender)),
+    ]);
+    const arrival = hearing.next('message:new');
+    // Too long for NOTIFY, so it also passes through the attachments table.
+    const text = '😀'.repeat(2000);
+    await sending.say({
+      conversationId: id,
+      text,
+      photoUrl: await newPhoto(borrower),
+    });
+
+    expect((await arrival).text).toBe(text);
+    await via(1, lender)
+      .get((await arrival).photoUrl)
+      .expect(200);
+    const closed = hearing.next('disconnect');
+    await via(0, lender).post('/auth/signout');
+    await closed;
+  }
+
+  test('they print one founder invite, and one code raced across both admits one person', async () => {
+    expect(servers[1].founderCode).toBe(servers[0].founderCode);
+    const { code } = await admin.send('/invites');
+    expect(tally(await atOnce(30, (n) => via(n).signUp(code)))).toEqual({
+      201: 1,
+      422: 29,
+    });
+  });
+
+  test('the three-code quota and the guessing limit hold across both', async () => {
+    const member = await admin.invite();
+    expect(
+      tally(await atOnce(20, (n) => via(n, member).post('/invites'))),
+    ).toEqual({ 201: 3, 409: 17 });
+    const guesses = await atOnce(60, (n) =>
+      via(n, member).post('/invites/check', { code: 'K7MP4XQ9' }),
+    );
+    expect(tally(guesses)).toEqual({ 422: 30, 429: 30 });
+  });
+
+  test(
+    'a message, its photo and a sign-out cross between them',
+    expectMessageToCross,
+  );
+
+  test('each deadline settles once', async () => {
+    const [lender, borrower] = await atOnce(2, () => admin.invite());
+    await earnCredits(borrower, lender);
+    for (let n = 0; n < 8; n += 1)
+      await rentalAt('requested', { lender, borrower, creditsCents: 500 });
+    for (const { child } of servers) {
+      child.kill('SIGUSR2');
+      await once(child.stdout, 'data');
+    }
+
+    for (const ledger of await atOnce(10, (n) =>
+      via(n, borrower).read('/credits'),
+    )) {
+      expect(ledger).toMatchObject({
+        balanceCents: 4250,
+        items: { length: 17 },
+      });
+    }
+    expect(servers.map(({ output }) => output).join()).not.toContain('ERROR');
+  });
+
+  test('while PostgreSQL restarts under load, requests get 503, and service returns by itself', async () => {
+    const statuses = await underLoad(async () => {
+      await cluster.crash();
+      await sleep(1000);
+      await cluster.start();
+      // The event relay reconnects within three seconds.
+      await sleep(4000);
+    });
+    expect(statuses).toEqual(['201', '503']);
+    await expectMessageToCross();
+  });
+
+  test('killing one under load loses nothing acknowledged', async () => {
+    const statuses = await underLoad(async () => {
+      await servers[1].stop('SIGKILL');
+      await sleep(500);
+    });
+    expect(statuses).toEqual(['201', 'no answer']);
+    await admin.get('/me').expect(200);
+  });
+});

@@ -1,0 +1,200 @@
+import { jest } from '@jest/globals';
+import { Logger } from '@nestjs/common';
+import fc from 'fast-check';
+import { PaymentRefused } from '../../src/payments/payment-provider.js';
+import { HOUR } from '../support/club.js';
+import {
+  addToBag,
+  BORROWER_STEPS,
+  checkOut,
+  inDays,
+  listPiece,
+  takeStep,
+} from '../support/market.js';
+import { atOnce } from '../support/visitor.js';
+import { useMarket } from './support.js';
+
+const { club, giveCredits, provider, sweep } = useMarket();
+
+const VIOLATIONS = {
+  'overlapping bookings': `
+    SELECT a.id FROM rentals a JOIN rentals b ON a."listingId" = b."listingId" AND a.id < b.id
+    WHERE ARRAY[a.status, b.status] <@ '{accepted,shipped,received,claimed,returned}'
+      AND a."startDate" <= b."endDate" + 3 AND b."startDate" <= a."endDate" + 3`,
+  'a balance that is negative or not its ledger': `
+    SELECT id FROM users u WHERE "creditCents" < 0 OR "creditCents" <>
+      (SELECT coalesce(sum("amountCents"), 0) FROM credit_entries WHERE "userId" = u.id)`,
+  'credits that do not match their rental': `
+    SELECT id FROM rentals r
+    WHERE (SELECT coalesce(sum("amountCents"), 0) FROM credit_entries WHERE "rentalId" = r.id) <> CASE
+      WHEN status IN ('declined', 'cancelled', 'refunded') THEN 0
+      WHEN status = 'completed' THEN round("priceCents" * 0.85) - "creditsUsedCents"
+      ELSE -"creditsUsedCents" END`,
+  'money held by the provider that does not match a rental': `
+    SELECT c.reference FROM (SELECT * FROM local_charges WHERE status IN ('authorised', 'captured')) c
+    FULL JOIN (
+      SELECT p."providerRef", r."paidCents",
+        CASE r.status WHEN 'requested' THEN 'authorised' ELSE 'captured' END AS expected
+      FROM rentals r LEFT JOIN payments p ON p.id = r."paymentId"
+      WHERE r."paidCents" > 0 AND r.status NOT IN ('declined', 'cancelled', 'refunded')
+    ) r ON r."providerRef" = c.reference
+    WHERE (c."amountCents", c.status) IS DISTINCT FROM (r."paidCents", r.expected)`,
+  "a payment whose status is not the provider's": `
+    SELECT p.id FROM payments p LEFT JOIN local_charges c ON c."authorisationKey" = p.id || ':authorise'
+    WHERE p.status IS DISTINCT FROM c.status`,
+};
+
+/** Makes the provider fail as `faults` says, one entry a call. */
+function sabotage(faults) {
+  for (const step of ['authorise', 'capture', 'void', 'refund']) {
+    const real = provider()[step].bind(provider());
+    jest.spyOn(provider(), step).mockImplementation(async (request) => {
+      const fault = faults.shift();
+      if (fault === 'unreachable') throw new Error('Timed out');
+      if (fault === 'refuses' && step === 'capture')
+        throw new PaymentRefused('No');
+      const answer = await real(request);
+      if (fault === 'answer lost') throw new Error('Timed out');
+      return answer;
+    });
+  }
+}
+
+const oneOf = (items, n) => items[n % items.length];
+
+const NEXT_STEPS = {
+  requested: ['accept'],
+  accepted: ['ship'],
+  shipped: ['receive'],
+  received: ['return', 'claim'],
+  returned: ['confirm'],
+};
+const UNDER_WAY = Object.keys(NEXT_STEPS);
+const ANY_STEP = [
+  'decline',
+  'cancel',
+  'cancel',
+  ...Object.values(NEXT_STEPS).flat(),
+];
+
+const MOVES = {
+  async rent(member, n, { pieces }) {
+    await addToBag(member, oneOf(pieces, n), {
+      startDate: inDays(3 + (n % 23)),
+      periodDays: oneOf([7, 14], n >> 3),
+    });
+    return checkOut(member, oneOf([0, 700, 99_999], n >> 5));
+  },
+  async step(_, n, { members }) {
+    const where = {
+      lenderId: { in: members.map(({ id }) => id) },
+      status: { in: UNDER_WAY },
+    };
+    const rental = oneOf(
+      await club.db.rental.findMany({ where, orderBy: { id: 'asc' } }),
+      n,
+    );
+    if (!rental) return null;
+    // Mostly the next step, so that rentals reach the later statuses.
+    const step =
+      n % 7
+        ? oneOf(NEXT_STEPS[rental.status], n >> 3)
+        : oneOf(ANY_STEP, n >> 3);
+    const actorId = BORROWER_STEPS.includes(step)
+      ? rental.borrowerId
+      : rental.lenderId;
+    return takeStep(
+      members.find(({ id }) => id === actorId),
+      rental,
+      step,
+    );
+  },
+  async judge(_, n) {
+    const claim = oneOf(await club.admin.readAll('/admin/claims'), n);
+    return (
+      claim &&
+      club.admin.post(
+        `/admin/claims/${claim.id}/${oneOf(['approve', 'reject'], n >> 2)}`,
+        { reason: 'No' },
+      )
+    );
+  },
+  async cashOut(member, n) {
+    const reply = await member.post('/payouts', {
+      amountCents: 2000 + n,
+      payoutEmail: 'a@example.com',
+    });
+    return reply.ok && n % 2
+      ? club.admin.post(`/admin/payouts/${reply.body.id}/failed`)
+      : reply;
+  },
+  wait: (_, n) => club.wait(oneOf([1, 5, 25, 49, 121], n) * HOUR),
+  sweep,
+};
+
+test('random actions, clock jumps and provider failures never break the books', async () => {
+  jest.spyOn(Logger.prototype, 'error').mockImplementation(() => {});
+  const faults = [];
+  sabotage(faults);
+  const kinds = [
+    ...Array(5).fill('rent'),
+    ...Array(14).fill('step'),
+    'judge',
+    'cashOut',
+    'wait',
+    'sweep',
+  ];
+  const move = fc.tuple(fc.constantFrom(...kinds), fc.nat(2), fc.nat(999));
+  const rounds = fc.array(fc.array(move, { minLength: 1, maxLength: 3 }), {
+    minLength: 70,
+    maxLength: 70,
+  });
+  const failures = fc.array(
+    fc.constantFrom(
+      ...Array(7).fill(null),
+      'unreachable',
+      'answer lost',
+      'refuses',
+    ),
+    { minLength: 60 },
+  );
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.noBias(rounds),
+      fc.noBias(failures),
+      async (script, planned) => {
+        const members = await atOnce(3, () => club.newMember());
+        const pieces = await atOnce(6, (n) =>
+          listPiece(members[n % 3], { price7Cents: [1010, 5000, 333][n >> 1] }),
+        );
+        await giveCredits(members[0], 6000);
+        faults.push(...planned);
+        for (const simultaneous of script) {
+          const replies = await Promise.all(
+            simultaneous.map(([kind, who, n]) =>
+              MOVES[kind](members[who], n, { members, pieces }),
+            ),
+          );
+          expect(replies.map((reply) => reply?.status)).not.toContain(500);
+        }
+
+        faults.length = 0;
+        club.wait(HOUR);
+        await sweep();
+        for (const [violation, sql] of Object.entries(VIOLATIONS)) {
+          expect([violation, await club.db.$queryRawUnsafe(sql)]).toEqual([
+            violation,
+            [],
+          ]);
+        }
+      },
+    ),
+    { numRuns: 8, endOnFailure: true },
+  );
+  // The scripts must have gone deep enough to prove something.
+  const endings = await club.db.rental.groupBy({ by: 'status' });
+  expect(endings.map(({ status }) => status)).toEqual(
+    expect.arrayContaining(['declined', 'cancelled', 'completed', 'refunded']),
+  );
+});

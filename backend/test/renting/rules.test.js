@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { Clock } from '../../src/common/clock.js';
+import { addDays, isDay } from '../../src/common/days.js';
+import { clash, lastDayOf } from '../../src/rentals/rules/dates.js';
+import { earningOn, feeOn, priceLines } from '../../src/rentals/rules/money.js';
+
+const cents = fc.integer({ min: 100, max: 10_000_000 });
+
+test('rounding is half up', () => {
+  expect([feeOn(1010), earningOn(1010), feeOn(105), feeOn(104)]).toEqual([
+    101, 859, 11, 10,
+  ]);
+  fc.assert(
+    fc.property(cents, (price) => {
+      const excess = earningOn(price) * 100 - price * 85;
+      expect(excess > -50 && excess <= 50).toBe(true);
+    }),
+  );
+});
+
+test('credits cover up to the whole total, and no line goes negative', () => {
+  fc.assert(
+    fc.property(fc.array(cents), fc.nat(30_000_000), (prices, credits) => {
+      const bag = priceLines(
+        prices.map((priceCents) => ({ priceCents })),
+        credits,
+      );
+      const due = bag.priceCents + bag.feeCents;
+      expect([bag.creditsUsedCents, bag.paidCents]).toEqual([
+        Math.min(credits, due),
+        Math.max(0, due - credits),
+      ]);
+      expect(bag.lines.every((line) => line.paidCents >= 0)).toBe(true);
+    }),
+  );
+});
+
+test('two rentals clash unless three clear days lie between them', () => {
+  const rental = fc.tuple(fc.nat(60), fc.constantFrom(7, 14));
+  const spanAt = ([offset, days]) => {
+    const from = addDays('2028-02-01', offset);
+    return { from, to: lastDayOf(from, days) };
+  };
+  fc.assert(
+    fc.property(rental, rental, (a, b) => {
+      const clearDays = Math.max(b[0] - a[0] - a[1], a[0] - b[0] - b[1]);
+      expect(clash(spanAt(a), spanAt(b))).toBe(clearDays < 3);
+    }),
+    { numRuns: 1000 },
+  );
+});
+
+test('only real days are days', () => {
+  const days = [
+    '2028-02-29',
+    '2027-02-29',
+    '2027-13-01',
+    '2027-3-1',
+    '2027-03-10T00:00:00Z',
+  ];
+  expect(days.filter(isDay)).toEqual(['2028-02-29']);
+});
+
+test("a day ends at the club's midnight, also when the clocks change", () => {
+  const clock = new Clock({ timeZone: 'America/New_York' });
+  expect(clock.endOf('2027-03-13').toISOString()).toBe(
+    '2027-03-14T05:00:00.000Z',
+  );
+  expect(clock.endOf('2027-03-14').toISOString()).toBe(
+    '2027-03-15T04:00:00.000Z',
+  );
+});
