@@ -33,7 +33,10 @@ export default defineConfig([
   {
     files: ['mobile/**/*.js'],
     extends: [expo],
-    rules: { 'import/named': 'error' },
+    rules: {
+      'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
   { files: ['*/test/**'], languageOptions: { globals: globals.jest } },

@@ -34,6 +34,23 @@ export class Browsing {
     }
   }
 
+  /** Presses a button that opens the file picker, and chooses `files`. */
+  async upload(button, files) {
+    const picker = this.page.waitForEvent('filechooser');
+    await this.button(button).first().click();
+    await (await picker).setFiles(files);
+  }
+
+  /** Waits for a picture to have really loaded, and gives its width. */
+  async pictureWidth(name) {
+    const widthOf = () =>
+      this.find('img', name)
+        .last()
+        .evaluate((image) => image.naturalWidth);
+    await expect.poll(widthOf).toBeGreaterThan(0);
+    return widthOf();
+  }
+
   /** Runs axe in both themes and widths. SCREENSHOTS names a folder for pictures. */
   async audit(name) {
     const { page } = this;

@@ -1,5 +1,5 @@
-import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
+import { absurdPng, cutOffJpeg } from '../support/bad-pictures.js';
 import { useClub } from '../support/club.js';
 import { newPhoto, picture, upload } from '../support/market.js';
 
@@ -13,14 +13,6 @@ let member;
 beforeAll(async () => {
   member = await club.newMember();
 });
-
-async function absurdPng() {
-  const png = await picture().png().toBuffer();
-  png.writeUInt32BE(60_000, 16);
-  png.writeUInt32BE(60_000, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  return png;
-}
 
 test('a photo is turned upright, capped, stripped and given a thumbnail', async () => {
   const sideways = picture(4032, 3024)
@@ -44,15 +36,6 @@ test('a photo is turned upright, capped, stripped and given a thumbnail', async 
 });
 
 test('what is not a whole photo gets a clear message', async () => {
-  const noisy = sharp({
-    create: {
-      width: 400,
-      height: 400,
-      channels: 3,
-      noise: { type: 'gaussian' },
-    },
-  });
-  const jpeg = await noisy.jpeg().toBuffer();
   const refusals = [
     [Buffer.from('plain text'), /Choose a JPEG/],
     [Buffer.alloc(0), /Choose a/],
@@ -63,7 +46,7 @@ test('what is not a whole photo gets a clear message', async () => {
       /Choose a JPEG/,
     ],
     [MP4, /Choose a JPEG/],
-    [jpeg.subarray(0, jpeg.length / 2), /cut off/],
+    [await cutOffJpeg(), /cut off/],
     [await absurdPng(), /too large/],
   ];
   for (const [bytes, message] of refusals) {

@@ -5,6 +5,12 @@ export const updateProfile = (form) => http.patch('/me', form);
 export const changePassword = (form) => http.post('/auth/password', form);
 export const signOut = () => http.post('/auth/signout', {}, { timeout: 4000 });
 
-export const members = (q) => source('/admin/members', { q });
+export const deleteAccount = (form) => http.post('/me/delete', form);
+
+export const club = source('/club');
+export const badges = source('/badges');
+export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
+
+export const members = (filters) => source('/admin/members', filters);
 export const actOnMember = (id, action) =>
   http.post(`/admin/members/${id}/${action}`);

@@ -10,11 +10,11 @@ const toastFailure = (error) => showToast(error.message, 'bad');
  */
 export function useAction(
   write,
-  { question, done, onDone, onError = toastFailure } = {},
+  { question, done, onDone, onError = toastFailure, refreshes = true } = {},
 ) {
   const queryClient = useQueryClient();
   const isRunning = useRef(false);
-  const { mutate, isPending, error } = useMutation({
+  const { mutate, isPending, error, variables } = useMutation({
     mutationFn: write,
     onError,
     onSuccess(result, input) {
@@ -22,7 +22,7 @@ export function useAction(
       onDone?.(result, input);
     },
     async onSettled(result, failure) {
-      if (!failure?.isOutage) {
+      if (refreshes && !failure?.isOutage) {
         await queryClient.invalidateQueries({
           predicate: ({ meta }) => !meta?.isFleeting,
         });
@@ -38,5 +38,5 @@ export function useAction(
     mutate(input);
   }
 
-  return { run, isPending, error };
+  return { run, isPending, error, lastInput: variables };
 }

@@ -1,49 +1,75 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { isBlank, problemWith } from '../services/formRules';
+import { Keyboard } from 'react-native';
+import { isBlank, readField } from '../services/formRules';
 import { useAction } from './useAction';
+import { useMoney } from './useClub';
+import { UPLOADING } from './useUploads';
 
-const resolverFor = (rules) => (values) => {
-  const errors = Object.entries(rules)
-    .map(([name, rule]) => [
-      name,
-      { type: 'rule', message: problemWith(rule, values[name]) },
-    ])
-    .filter(([, { message }]) => message);
-  return { values, errors: Object.fromEntries(errors) };
-};
+function resolve(rules, typed, money) {
+  const values = {};
+  const errors = {};
+  for (const [name, rule] of Object.entries(rules)) {
+    const { value, problem } = readField(rule, typed[name], money);
+    values[name] = value;
+    if (problem)
+      errors[name] = { type: 'rule', message: `${rule.title} ${problem}.` };
+  }
+  return { values, errors };
+}
 
 /** A form checked by generated `rules` and sent by `submit`. A failure keeps all she typed. */
-export function useServerForm({ rules, defaults, submit, ...actionOptions }) {
-  const blanks = Object.fromEntries(
-    Object.keys(rules).map((name) => [name, '']),
-  );
+export function useServerForm({
+  rules,
+  defaults = {},
+  submit,
+  sendsOnEnter = true,
+  ...actionOptions
+}) {
+  const queryClient = useQueryClient();
+  const money = useMoney();
+  const names = Object.keys(rules);
+  const startingValue = (name) =>
+    defaults[name] ?? (rules[name].maxItems ? [] : '');
   const form = useForm({
-    defaultValues: { ...blanks, ...defaults },
-    resolver: resolverFor(rules),
+    defaultValues: Object.fromEntries(
+      names.map((name) => [name, startingValue(name)]),
+    ),
+    resolver: (typed) => resolve(rules, typed, money),
   });
-  const action = useAction(submit, {
-    ...actionOptions,
-    onError({ fields = {} }) {
-      Object.entries(fields).forEach(([name, message], index) =>
-        form.setError(name, { message }, { shouldFocus: index === 0 }),
-      );
+  const action = useAction(
+    ({ values, extra }) => submit({ ...values, ...extra }),
+    {
+      ...actionOptions,
+      onDone: (result, { values }) => actionOptions.onDone?.(result, values),
+      onError({ fields = {} }) {
+        Object.entries(fields).forEach(([name, message], index) =>
+          form.setError(name, { message }, { shouldFocus: index === 0 }),
+        );
+      },
     },
+  );
+
+  /** `extra` joins the values, for a form with more than one button. */
+  const send = form.handleSubmit((values, extra) => {
+    if (!queryClient.isMutating(UPLOADING)) action.run({ values, extra });
   });
-  const send = form.handleSubmit((values) => action.run(values));
 
   /** Enter moves to the next required field that is empty, or else sends. */
   function advanceFrom(name) {
-    const names = Object.keys(rules);
     const next = names
       .slice(names.indexOf(name) + 1)
       .find((later) => rules[later].required && isBlank(form.getValues(later)));
-    return next ? form.setFocus(next) : send();
+    if (next) form.setFocus(next);
+    else if (sendsOnEnter) send();
+    else Keyboard.dismiss();
   }
 
   return {
     ...form,
     rules,
     send,
+    sendAgain: () => send(action.lastInput.extra),
     advanceFrom,
     isSending: action.isPending,
     failure: action.error,

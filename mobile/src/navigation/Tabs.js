@@ -2,46 +2,63 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { me } from '../api/account';
+import { useBadges } from '../hooks/useClub';
 import { AdminScreen } from '../screens/AdminScreen';
 import { ClosetScreen } from '../screens/ClosetScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { refreshUser, useMe } from '../stores/session';
+import { MessagesScreen } from '../screens/MessagesScreen';
+import { OrdersScreen } from '../screens/OrdersScreen';
+import { SearchScreen } from '../screens/SearchScreen';
+import { followClub } from '../services/liveUpdates';
+import { onNotificationOpened } from '../services/notifications';
+import { refreshUser, useMe, useSession } from '../stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tab = createBottomTabNavigator();
 
-function useFreshUser() {
+/** The tabs stay mounted for as long as she is signed in, so these live here. */
+function useMembership(navigation) {
+  const token = useSession((session) => session.token);
+  const { id } = useMe();
   const { data: user } = useQuery({ ...me, refetchInterval: 60_000 });
   useEffect(() => {
     if (user) refreshUser(user);
   }, [user]);
+  useEffect(() => (token ? followClub(token, id) : undefined), [token, id]);
+  useEffect(
+    () => onNotificationOpened((target) => navigation.navigate(...target)),
+    [navigation],
+  );
 }
 
-export function Tabs() {
-  useFreshUser();
+export function Tabs({ navigation }) {
+  useMembership(navigation);
   const isAdmin = useMe().role === 'admin';
+  const { borrowing, lending, messages, admin } = useBadges();
+  const tab = (name, component, icon, tabBarBadge) => (
+    <Tab.Screen
+      name={name}
+      component={component}
+      options={{ icon, tabBarBadge }}
+    />
+  );
   return (
     <Tab.Navigator
       tabBar={(props) => <FloatingTabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={{ icon: 'home' }}
-      />
-      <Tab.Screen
-        name="Closet"
-        component={ClosetScreen}
-        options={{ icon: 'shirt' }}
-      />
-      {isAdmin && (
-        <Tab.Screen
-          name="Admin"
-          component={AdminScreen}
-          options={{ icon: 'shield-checkmark' }}
-        />
-      )}
+      {tab('Home', HomeScreen, 'home')}
+      {tab('Search', SearchScreen, 'search')}
+      {tab('Orders', OrdersScreen, 'receipt', borrowing + lending)}
+      {tab('Messages', MessagesScreen, 'chatbubbles', messages)}
+      {tab('Closet', ClosetScreen, 'shirt')}
+      {isAdmin &&
+        tab(
+          'Admin',
+          AdminScreen,
+          'shield-checkmark',
+          admin && admin.waiting + admin.claims + admin.support,
+        )}
     </Tab.Navigator>
   );
 }

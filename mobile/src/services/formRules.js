@@ -1,29 +1,52 @@
 import isEmail from 'validator/lib/isEmail';
 import isLength from 'validator/lib/isLength';
+import { parseCents } from './money';
 
-/** Checks a value against a generated rule, as the server will. */
-export function problemWith(rule, typed) {
-  const { title, format, minLength, maxLength } = rule;
-  const isText = typeof typed === 'string';
-  const value = isText && format !== 'password' ? typed.trim() : typed;
-  if (isBlank(value))
-    return rule.required ? `${title} is required.` : undefined;
-  if (!isText) return undefined;
-  if (!isLength(value, { min: minLength })) {
-    return `${title} needs at least ${minLength} characters.`;
-  }
-  if (!isLength(value, { max: maxLength })) {
-    return `${title} can have at most ${maxLength.toLocaleString()} characters.`;
+export const isBlank = (value) =>
+  value === undefined || value === null || value.length === 0;
+
+function readText({ format, minLength, maxLength }, text) {
+  if (!isLength(text, { min: minLength }))
+    return { problem: `needs at least ${minLength} characters` };
+  if (!isLength(text, { max: maxLength })) {
+    return {
+      problem: `can have at most ${maxLength.toLocaleString()} characters`,
+    };
   }
   // Pasted addresses can carry invisible characters, which the server drops.
   if (
     format === 'email' &&
-    !isEmail(value.replace(/[\u200b-\u202e\u2060]/g, ''))
+    !isEmail(text.replace(/[\u200b-\u202e\u2060]/g, ''))
   ) {
-    return `${title} must look like name@example.com.`;
+    return { problem: 'must look like name@example.com' };
   }
-  return undefined;
+  return { value: text };
 }
 
-export const isBlank = (value) =>
-  value === undefined || value === null || value.length === 0;
+function readNumber({ format, minimum, maximum }, text, money) {
+  const isMoney = format === 'cents';
+  const show = isMoney ? money : String;
+  const value = isMoney ? parseCents(text) : Number(text);
+  if (!Number.isInteger(value)) {
+    return {
+      problem: isMoney
+        ? 'must be an amount, such as 49.50'
+        : 'must be a whole number',
+    };
+  }
+  if (value < minimum) return { problem: `must be at least ${show(minimum)}` };
+  if (value > maximum) return { problem: `can be at most ${show(maximum)}` };
+  return { value };
+}
+
+/** Reads what she typed by a generated rule: the `value` to send, or its `problem`. */
+export function readField(rule, typed, money) {
+  const isText = typeof typed === 'string';
+  const value = isText && rule.format !== 'password' ? typed.trim() : typed;
+  if (isBlank(value))
+    return rule.required ? { problem: 'is required' } : { value: null };
+  if (!isText) return { value };
+  return rule.maximum === undefined
+    ? readText(rule, value)
+    : readNumber(rule, value, money);
+}

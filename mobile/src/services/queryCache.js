@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { AppState } from 'react-native';
+import { Image } from 'expo-image';
+import { AppState, Platform } from 'react-native';
 import { authoriseWith, http } from '../api/client';
-import { forgetSession, useSession } from '../stores/session';
+import { forgetSession, onSignOut, useSession } from '../stores/session';
 
 const KEPT_MS = 7 * 24 * 3_600_000;
 /** Android cannot read back a stored value much over 2 MB. */
@@ -64,10 +65,19 @@ export const cacheOptionsFor = (memberId = '') => ({
   dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 });
 
-useSession.subscribe((session, previous) => {
-  if (!previous.user || session.user?.id === previous.user.id) return;
+/** Reads again whatever lies at or under `paths`. */
+export async function refreshUnder(paths) {
+  const predicate = ({ queryKey: [path] }) =>
+    paths.some((root) => `${path}/`.startsWith(`${root}/`));
+  // A first read still in flight may predate the news, and would not be restarted.
+  await queryClient.cancelQueries({ predicate });
+  await queryClient.invalidateQueries({ predicate });
+}
+
+onSignOut(() => {
   queryClient.clear();
   persister.removeClient();
+  if (Platform.OS !== 'web') Image.clearDiskCache();
 });
 
 AppState.addEventListener('change', (state) =>

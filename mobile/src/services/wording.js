@@ -18,3 +18,11 @@ export const shortDate = (instant) =>
     month: 'short',
     year: 'numeric',
   });
+
+export const dateAndTime = (instant) =>
+  new Date(instant).toLocaleString(undefined, {
+    day: 'numeric',
+    month: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+  });

@@ -26,3 +26,14 @@ const NOBODY = {};
 
 /** Screens render once more as she signs out, so this is never null. */
 export const useMe = () => useSession(({ user }) => user ?? NOBODY);
+
+export const onSignOut = (listener) =>
+  useSession.subscribe(({ user }, previous) => {
+    if (previous.user && user?.id !== previous.user.id) listener();
+  });
+
+/** Empties `store` whenever its member leaves, and gives it back. */
+export function resetAtSignOut(store) {
+  onSignOut(() => store.setState(store.getInitialState(), true));
+  return store;
+}

@@ -25,6 +25,22 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
+jest.mock('socket.io-client', () => jest.requireActual('./memorySocket'));
+jest.mock('expo-video', () => ({}));
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+}));
 jest.mock('expo-linking', () => ({ createURL: () => 'peerpeer:///' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'SE' }],

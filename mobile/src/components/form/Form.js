@@ -1,6 +1,8 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { createContext, use, useId } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { UPLOADING } from '../../hooks/useUploads';
 import { Stack } from '../layout/Stack';
 import { Button, Notice, Quiet, Text } from '../ui';
 
@@ -51,7 +53,12 @@ export function FieldFrame({ label, error, hint, noteId, children }) {
 
 /** Sends the form, and shows any failure that no field shows. */
 export function SubmitButton({ label, ...props }) {
-  const { send, isSending, failure, rules } = use(FormContext);
+  const { send, sendAgain, isSending, failure, rules, control } =
+    use(FormContext);
+  const isUploading = useIsMutating(UPLOADING) > 0;
+  const { errors } = useFormState({ control });
+  // In a long form, the fields at fault may be out of sight.
+  const atFault = Object.keys(rules).filter((name) => errors[name]);
   const isOnline = useIsOnline();
   const isShownByField = Object.keys(failure?.fields ?? {}).some(
     (name) => rules[name],
@@ -59,12 +66,28 @@ export function SubmitButton({ label, ...props }) {
   return (
     <Stack gap={12}>
       {failure && !isShownByField && (
-        <Notice tone="bad" text={failure.message} />
+        <Notice tone="bad" text={failure.message}>
+          {failure.isOutage && (
+            <Button
+              compact
+              writes
+              kind="secondary"
+              label="Try again"
+              onPress={sendAgain}
+            />
+          )}
+        </Notice>
+      )}
+      {Object.keys(rules).length > 5 && atFault.length > 0 && (
+        <Notice
+          tone="bad"
+          text={`Check: ${atFault.map((name) => rules[name].title).join(', ')}.`}
+        />
       )}
       <Button
         writes
-        label={failure?.isOutage ? 'Try again' : label}
-        busy={isSending}
+        label={label}
+        busy={isSending || isUploading}
         onPress={send}
         {...props}
       />

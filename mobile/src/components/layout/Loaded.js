@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme';
 import { Button, EmptyState, Notice } from '../ui';
 
-export function Spinner() {
+function Spinner() {
   const { colours } = useTheme();
   return (
     <ActivityIndicator
@@ -57,9 +57,11 @@ export function RefreshFailure({ query }) {
   );
 }
 
+/** What has been deleted or hidden is not shown from the cache. */
+export const isShowable = ({ data, error }) => data && error?.status !== 404;
+
 export function Loaded({ query, children }) {
-  if (!query.data || query.error?.status === 404)
-    return <Placeholder query={query} />;
+  if (!isShowable(query)) return <Placeholder query={query} />;
   return (
     <>
       <RefreshFailure query={query} />

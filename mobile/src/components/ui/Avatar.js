@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { tint, useTheme } from '../../theme';
+import { Photo } from './Photo';
 import { Text } from './Text';
 
 export function Avatar({ person, size = 44 }) {
   const { colours } = useTheme();
   const disc = { width: size, height: size, borderRadius: size / 2 };
+  if (person.avatarUrl)
+    return <Photo small url={person.avatarUrl} style={disc} />;
   const [initial] = person.displayName ?? '';
   return (
     <View

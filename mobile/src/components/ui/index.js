@@ -1,12 +1,15 @@
 export { Avatar } from './Avatar';
 export { Badge, Pill } from './Badge';
 export { ActionButton, Button } from './Button';
+export { Chips } from './Chips';
 export { EmptyState } from './EmptyState';
+export { Facts } from './Facts';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { Menu } from './Menu';
 export { Notice } from './Notice';
 export { Panel } from './Panel';
+export { Photo } from './Photo';
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Heading, Quiet, Text } from './Text';

@@ -1,10 +1,9 @@
-import { queue } from '../../api/entry';
 import { Screen } from '../../components/layout';
 import { Heading, Menu } from '../../components/ui';
-import { useRead } from '../../hooks/useRead';
+import { useBadges } from '../../hooks/useClub';
 
 export function AdminScreen({ navigation }) {
-  const counts = useRead(queue({ limit: 1 })).data?.counts;
+  const { waiting, claims, support } = useBadges().admin ?? {};
   const row = (screen, icon, label, detail, count) => ({
     icon: `${icon}-outline`,
     label,
@@ -22,7 +21,7 @@ export function AdminScreen({ navigation }) {
             'hourglass',
             'Waitlist',
             'Approve or reject applicants',
-            counts?.waiting,
+            waiting,
           ),
           row(
             'Invites',
@@ -36,6 +35,34 @@ export function AdminScreen({ navigation }) {
             'Members',
             'Who invited whom, suspensions and resets',
           ),
+        ]}
+      />
+      <Heading>Care</Heading>
+      <Menu
+        rows={[
+          row(
+            'Claims',
+            'shield-checkmark',
+            'Open claims',
+            'Decide the fit guarantee',
+            claims,
+          ),
+          row(
+            'SupportInbox',
+            'help-buoy',
+            'Support',
+            "Answer members' questions",
+            support,
+          ),
+          row('Reports', 'flag', 'Reported listings', 'Dismiss or take down'),
+          row('Payouts', 'wallet', 'Payouts', 'Mark cash-outs sent or failed'),
+        ]}
+      />
+      <Heading>Curation</Heading>
+      <Menu
+        rows={[
+          row('Collections', 'albums', 'Collections', 'What Home shows'),
+          row('AllStories', 'sparkles', 'Stories', 'Featured members'),
         ]}
       />
     </Screen>

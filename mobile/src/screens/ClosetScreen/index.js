@@ -1,7 +1,11 @@
 import { signOut } from '../../api/account';
-import { Screen, Stack } from '../../components/layout';
-import { Avatar, Heading, Menu, Quiet } from '../../components/ui';
-import { countryName } from '../../services/countries';
+import { myCloset } from '../../api/listings';
+import { Screen } from '../../components/layout';
+import { ListingGrid } from '../../components/listings/ListingGrid';
+import { MemberHeading } from '../../components/members/MemberLink';
+import { EmptyState, Heading, IconButton, Menu } from '../../components/ui';
+import { useMoney } from '../../hooks/useClub';
+import { usePages } from '../../hooks/useRead';
 import { forgetSession, useMe } from '../../stores/session';
 
 /** She is signed out here even when the server cannot be told. */
@@ -9,14 +13,11 @@ const leave = () => signOut().then(forgetSession, forgetSession);
 
 export function ClosetScreen({ navigation }) {
   const me = useMe();
+  const money = useMoney();
   const open = (screen) => () => navigation.navigate(screen);
-  return (
-    <Screen title="Closet" width="list">
-      <Stack centred gap={4}>
-        <Avatar person={me} size={96} />
-        <Heading centred>{me.displayName}</Heading>
-        <Quiet>{countryName(me.country)}</Quiet>
-      </Stack>
+  const header = (
+    <>
+      <MemberHeading person={me} />
       <Menu
         rows={[
           {
@@ -25,12 +26,47 @@ export function ClosetScreen({ navigation }) {
             onPress: open('Invites'),
           },
           {
+            icon: 'wallet-outline',
+            label: 'Credits',
+            detail: `${money(me.creditCents ?? 0)} to spend or cash out`,
+            onPress: open('Credits'),
+          },
+          { icon: 'heart-outline', label: 'Saved', onPress: open('Saved') },
+          {
             icon: 'settings-outline',
             label: 'Settings',
             onPress: open('Settings'),
           },
           { icon: 'log-out-outline', label: 'Sign out', onPress: leave },
         ]}
+      />
+      <Heading>Your pieces</Heading>
+    </>
+  );
+  return (
+    <Screen
+      title="Closet"
+      width="grid"
+      hasOwnScroll
+      actions={
+        <IconButton
+          kind="filled"
+          icon="add"
+          label="List a piece"
+          onPress={open('ListItem')}
+        />
+      }
+    >
+      <ListingGrid
+        pages={usePages(myCloset)}
+        header={header}
+        empty={
+          <EmptyState
+            icon="shirt-outline"
+            title="Nothing listed yet"
+            detail="Press + to lend your first piece."
+          />
+        }
       />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { MemberCard } from './components/MemberCard';
 
 export function MembersScreen() {
   const [search, setSearch] = useState('');
-  const pages = usePages(members(useSettled(search)));
+  const pages = usePages(members({ q: useSettled(search) }));
   return (
     <Screen title="Members" width="list" hasOwnScroll>
       <PagedList

@@ -1,6 +1,7 @@
 import { Screen } from '../../components/layout';
 import { Segments } from '../../components/ui';
 import { usePreferences } from '../../stores/preferences';
+import { DeletionSection } from './components/DeletionSection';
 import { PasswordSection } from './components/PasswordSection';
 import { ProfileSection } from './components/ProfileSection';
 
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       />
       <ProfileSection />
       <PasswordSection />
+      <DeletionSection />
     </Screen>
   );
 }

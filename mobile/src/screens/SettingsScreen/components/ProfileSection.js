@@ -2,6 +2,7 @@ import { updateProfile } from '../../../api/account';
 import {
   CountrySelect,
   Form,
+  PhotosField,
   SubmitButton,
   TextField,
 } from '../../../components/form';
@@ -13,14 +14,16 @@ import { refreshUser, useMe } from '../../../stores/session';
 const RULES = {
   displayName: SignUpForm.displayName,
   country: SignUpForm.country,
+  photos: { title: 'Photo', maxItems: 1 },
 };
 
 export function ProfileSection() {
-  const { email, displayName, country } = useMe();
+  const { email, displayName, country, avatarUrl } = useMe();
   const form = useServerForm({
     rules: RULES,
-    defaults: { displayName, country },
-    submit: updateProfile,
+    defaults: { displayName, country, photos: avatarUrl && [avatarUrl] },
+    submit: ({ photos, ...profile }) =>
+      updateProfile({ ...profile, avatarUrl: photos?.[0] ?? null }),
     done: 'Profile saved',
     onDone: refreshUser,
   });
@@ -29,6 +32,7 @@ export function ProfileSection() {
       <Heading>Profile</Heading>
       <Quiet>{email}</Quiet>
       <Form form={form} label="Profile">
+        <PhotosField name="photos" />
         <TextField name="displayName" autoComplete="name" />
         <CountrySelect />
         <SubmitButton label="Save profile" />

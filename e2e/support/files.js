@@ -1,0 +1,31 @@
+import { samplePicture } from '../../backend/demo/pictures.js';
+
+export const file = (name, buffer, mimeType = 'image/jpeg') => ({
+  name,
+  mimeType,
+  buffer,
+});
+
+export const photoFile = async (colour = 'navy', width = 600) =>
+  file(`${colour}.jpg`, await samplePicture('gown', colour, width));
+
+/** A second of real video, recorded by the browser. */
+export async function videoFile(page) {
+  const bytes = await page.evaluate(async () => {
+    const canvas = document.createElement('canvas');
+    const recorder = new MediaRecorder(canvas.captureStream(), {
+      mimeType: 'video/webm',
+    });
+    recorder.start();
+    for (let frame = 0; frame < 20; frame += 1) {
+      canvas.getContext('2d').clearRect(0, 0, frame, frame);
+      await new Promise((resolve) => setTimeout(resolve, 50));
+    }
+    const recorded = new Promise(
+      (resolve) => (recorder.ondataavailable = resolve),
+    );
+    recorder.stop();
+    return [...new Uint8Array(await (await recorded).data.arrayBuffer())];
+  });
+  return file('story.webm', Buffer.from(bytes), 'video/webm');
+}

@@ -1,0 +1,18 @@
+import { http, source } from './client';
+
+export const home = source('/home');
+export const myCloset = source('/closet');
+export const savedPieces = source('/saved');
+export const search = (filters) => source('/listings', filters);
+export const checkSearch = (filters) =>
+  http.get('/listings', { params: { ...filters, limit: 1 } });
+export const suggestions = (field, q) => source('/suggestions', { field, q });
+
+export const listing = (id) => source(`/listings/${encodeURIComponent(id)}`);
+export const saveListing = (id, fields) =>
+  id ? http.patch(`/listings/${id}`, fields) : http.post('/listings', fields);
+export const deleteListing = (id) => http.delete(`/listings/${id}`);
+export const setSaved = (id, isSaved) =>
+  http[isSaved ? 'put' : 'delete'](`/saved/${id}`);
+export const reportListing = (id, form) =>
+  http.post(`/listings/${id}/report`, form);

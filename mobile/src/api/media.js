@@ -1,0 +1,13 @@
+import { http, source } from './client';
+
+export const uploadMedia = (part, onProgress) => {
+  const form = new FormData();
+  form.append('file', part);
+  return http.post('/media', form, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 180_000,
+    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+  });
+};
+
+export const videoAddress = (id) => source(`/media/${id}/address`);

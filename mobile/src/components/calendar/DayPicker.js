@@ -1,0 +1,114 @@
+import { createContext, use } from 'react';
+import Calendar from 'react-native-calendars/src/calendar';
+import { addDays, formatDay } from '../../services/days';
+import { corners, stylesHook, TOUCH_SIZE, tint, useTheme } from '../../theme';
+import { Row } from '../layout/Stack';
+import { IconButton, Quiet, Text, Touchable } from '../ui';
+
+const A_MONDAY = '2024-01-01';
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6].map((n) =>
+  formatDay(addDays(A_MONDAY, n), { weekday: 'short' }),
+);
+
+const useStyles = stylesHook((colours) => ({
+  calendar: { paddingLeft: 0, paddingRight: 0, backgroundColor: colours.panel },
+  weekday: { flex: 1, paddingVertical: 8 },
+  day: {
+    alignSelf: 'stretch',
+    height: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: corners.field,
+  },
+  within: { backgroundColor: tint(colours.accent) },
+  first: { backgroundColor: colours.fill },
+  booked: { textDecorationLine: 'line-through' },
+}));
+
+// The library redraws a day only when its own props change, so days read this instead.
+const Choice = createContext();
+
+function MonthHeader({ month, addMonth }) {
+  const styles = useStyles();
+  const title = formatDay(month.toString('yyyy-MM-01'), {
+    month: 'long',
+    year: 'numeric',
+  });
+  return (
+    <>
+      <Row spread>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => addMonth(-1)}
+        />
+        <Text variant="strong" aria-live="polite">
+          {title}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => addMonth(1)}
+        />
+      </Row>
+      <Row gap={0} aria-hidden>
+        {WEEKDAYS.map((name) => (
+          <Quiet key={name} centred style={styles.weekday}>
+            {name}
+          </Quiet>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function Day({ date: { dateString: day, day: number } }) {
+  const styles = useStyles();
+  const { from, to, canPick, isBooked, onPick } = use(Choice);
+  const isWithin = from && day >= from && day <= (to || from);
+  const note =
+    (isBooked?.(day) && ', booked') || (isWithin && ', chosen') || '';
+  return (
+    <Touchable
+      aria-label={
+        formatDay(day, { day: 'numeric', month: 'long', year: 'numeric' }) +
+        note
+      }
+      disabled={!canPick(day)}
+      onPress={() => onPick(day)}
+      style={[
+        styles.day,
+        isWithin && styles.within,
+        day === from && styles.first,
+      ]}
+    >
+      <Text
+        centred
+        tone={day === from ? 'onFill' : 'text'}
+        style={isBooked?.(day) && styles.booked}
+      >
+        {number}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A month of days, with `from` to `to` marked. It opens at `opensAt`. */
+export function DayPicker({ opensAt, ...choice }) {
+  const styles = useStyles();
+  const { name, colours } = useTheme();
+  return (
+    <Choice value={choice}>
+      <Calendar
+        // It reads its theme only once.
+        key={name}
+        hideExtraDays
+        firstDay={1}
+        current={opensAt}
+        customHeader={MonthHeader}
+        dayComponent={Day}
+        theme={{ calendarBackground: colours.panel, weekVerticalMargin: 1 }}
+        style={styles.calendar}
+      />
+    </Choice>
+  );
+}

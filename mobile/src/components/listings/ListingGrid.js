@@ -1,0 +1,30 @@
+import { useWindowDimensions } from 'react-native';
+import { columnWidths, GUTTER } from '../../theme';
+import { PagedList } from '../layout';
+import { ListingCard } from './ListingCard';
+
+const GAP = 12;
+const NARROWEST_CARD = 190;
+
+export function useGridMeasures() {
+  const room =
+    Math.min(useWindowDimensions().width, columnWidths.grid) - 2 * GUTTER;
+  const columns = Math.max(2, Math.floor(room / NARROWEST_CARD));
+  return { columns, cardWidth: (room - GAP * (columns - 1)) / columns };
+}
+
+/** A `PagedList` of cards, for a screen of width "grid". */
+export function ListingGrid(props) {
+  const { columns, cardWidth } = useGridMeasures();
+  return (
+    <PagedList
+      key={columns}
+      numColumns={columns}
+      columnWrapperStyle={{ gap: GAP }}
+      renderItem={(listing) => (
+        <ListingCard listing={listing} width={cardWidth} />
+      )}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { usePages } from '../../hooks/useRead';
+import { shortDate } from '../../services/wording';
+import { PagedList, Row, Stack } from '../layout';
+import { ActionButton, Avatar, Badge, Panel, Quiet, Text } from '../ui';
+
+export const SUPPORT = { displayName: 'Club support' };
+
+function ConversationRow({ conversation }) {
+  const navigation = useNavigation();
+  const { id, listing, preview, unreadCount, lastMessageAt } = conversation;
+  const other = conversation.other ?? SUPPORT;
+  return (
+    <Panel onPress={() => navigation.navigate('Thread', { id })}>
+      <Row>
+        <Avatar person={other} />
+        <Stack grow gap={0}>
+          <Row spread>
+            <Text variant="strong" numberOfLines={1}>
+              {other.displayName}
+            </Text>
+            <Quiet style={{ flexShrink: 0 }}>{shortDate(lastMessageAt)}</Quiet>
+          </Row>
+          {listing && (
+            <Quiet tone="accent" numberOfLines={1}>
+              {listing.title}
+            </Quiet>
+          )}
+          <Row spread>
+            <Quiet tone={unreadCount ? 'text' : 'quiet'} numberOfLines={1}>
+              {preview}
+            </Quiet>
+            <Badge count={unreadCount} />
+          </Row>
+        </Stack>
+      </Row>
+    </Panel>
+  );
+}
+
+export const Inbox = ({ source, ...props }) => (
+  <PagedList
+    pages={usePages(source)}
+    renderItem={(conversation) => (
+      <ConversationRow conversation={conversation} />
+    )}
+    {...props}
+  />
+);
+
+/** Opens the conversation that `open` finds or starts. */
+export function MessageButton({ open, ...props }) {
+  const navigation = useNavigation();
+  return (
+    <ActionButton
+      kind="secondary"
+      icon="chatbubble-outline"
+      write={open}
+      onDone={({ id }) => navigation.navigate('Thread', { id })}
+      {...props}
+    />
+  );
+}

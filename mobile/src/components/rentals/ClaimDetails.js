@@ -1,0 +1,48 @@
+import { labelOf } from '../../services/labels';
+import { corners } from '../../theme';
+import { Row } from '../layout';
+import { Facts, Photo, Text } from '../ui';
+
+const EVIDENCE = {
+  width: 280,
+  height: 280,
+  maxWidth: '100%',
+  borderRadius: corners.field,
+};
+
+export function ClaimDetails({ claim }) {
+  const isProofAPhoto = claim.proof.startsWith('/media/');
+  return (
+    <>
+      <Facts
+        rows={[
+          ['Claim', labelOf(claim.status)],
+          ['Reason', labelOf(claim.reason)],
+          ['Returned by', labelOf(claim.returnMethod)],
+          ['Proof of return', isProofAPhoto ? 'Photo below' : claim.proof],
+          ['Why it was rejected', claim.rejectionReason],
+        ]}
+      />
+      {claim.note ? <Text>{claim.note}</Text> : null}
+      <Row wrap gap={8}>
+        {claim.photoUrls.map((url) => (
+          <Photo
+            key={url}
+            url={url}
+            fit="contain"
+            label="Photo of the piece"
+            style={EVIDENCE}
+          />
+        ))}
+        {isProofAPhoto && (
+          <Photo
+            url={claim.proof}
+            fit="contain"
+            label="Proof of return"
+            style={EVIDENCE}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

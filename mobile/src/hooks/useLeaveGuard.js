@@ -1,0 +1,24 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+import { ask } from '../stores/overlays';
+
+const DISCARD = {
+  title: 'Discard your changes?',
+  detail: 'What you entered here has not been saved.',
+  yes: 'Discard',
+  isDestructive: true,
+};
+
+/** Asks before she leaves unsaved work. Gives a function that leaves without asking. */
+export function useLeaveGuard(hasChanges) {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isSaved.current || (await ask(DISCARD)))
+      navigation.dispatch(data.action);
+  });
+  return (go = navigation.goBack) => {
+    isSaved.current = true;
+    go();
+  };
+}

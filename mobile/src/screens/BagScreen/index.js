@@ -1,0 +1,86 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
+import { bag as bagSource } from '../../api/renting';
+import { Loaded, Screen } from '../../components/layout';
+import { RentalCard } from '../../components/rentals/RentalParts';
+import { Button, EmptyState, Notice } from '../../components/ui';
+import { useMoney } from '../../hooks/useClub';
+import { useRead } from '../../hooks/useRead';
+import { parseCents } from '../../services/money';
+import { offerNotifications } from '../../services/notifications';
+import { useBagChoices } from '../../stores/bag';
+import { useMe } from '../../stores/session';
+import { BagContents, isUnreadable } from './components/BagContents';
+import { NO_MONEY_MOVES, PaymentSheet } from './components/PaymentSheet';
+
+export function BagScreen({ navigation }) {
+  const money = useMoney();
+  const { creditsText } = useBagChoices();
+  const [isPaying, setPaying] = useState(false);
+  const [order, setOrder] = useState();
+  const credits = Math.min(
+    parseCents(creditsText) ?? 0,
+    useMe().creditCents ?? 0,
+  );
+  const query = useRead({
+    ...bagSource(credits),
+    placeholderData: keepPreviousData,
+  });
+  const bag = query.data;
+
+  function confirm(placed) {
+    setOrder(placed);
+    setPaying(false);
+    useBagChoices.setState({ creditsText: '' });
+    offerNotifications();
+  }
+
+  if (order) {
+    return (
+      <Screen
+        title="Order confirmation"
+        footer={
+          <Button
+            label="See my orders"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Orders' })}
+          />
+        }
+      >
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="Your request is with the lender"
+          detail="If she does not accept within 48 hours, you pay nothing."
+        />
+        {bag?.isPaymentSimulated && <Notice text={NO_MONEY_MOVES} />}
+        {order.rentals.map((rental) => (
+          <RentalCard
+            key={rental.id}
+            rental={rental}
+            note={money(rental.paidCents)}
+          />
+        ))}
+      </Screen>
+    );
+  }
+
+  const footer = bag?.lines.length > 0 && (
+    <Button
+      writes
+      label="Check out"
+      disabled={query.isPlaceholderData || isUnreadable(creditsText)}
+      onPress={() => setPaying(true)}
+    />
+  );
+  return (
+    <Screen title="Bag" footer={footer}>
+      <Loaded query={query}>{() => <BagContents bag={bag} />}</Loaded>
+      {isPaying && bag && (
+        <PaymentSheet
+          bag={bag}
+          onPaid={confirm}
+          onClose={() => setPaying(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { allCollections, saveCollection } from '../../api/curation';
+import {
+  ChoiceField,
+  Form,
+  SubmitButton,
+  TextField,
+} from '../../components/form';
+import { EditorScreen, Screen } from '../../components/layout';
+import { CollectionKind } from '../../generated/enums';
+import { CollectionForm } from '../../generated/forms';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerForm } from '../../hooks/useServerForm';
+import { PiecesField } from './components/PiecesField';
+
+function CollectionEditor({ collection = { order: 1, listings: [] } }) {
+  const form = useServerForm({
+    rules: CollectionForm,
+    defaults: { ...collection, order: String(collection.order) },
+    submit: (fields) => saveCollection(collection.id, fields),
+    done: 'Collection saved',
+    onDone: () => leave(),
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  return (
+    <Screen title="Collection" closes>
+      <Form form={form}>
+        <TextField name="title" />
+        <ChoiceField name="kind" values={CollectionKind} />
+        <TextField
+          name="order"
+          inputMode="numeric"
+          hint="Lower numbers come first."
+        />
+        <PiecesField initial={collection.listings} />
+        <SubmitButton label="Save collection" />
+      </Form>
+    </Screen>
+  );
+}
+
+export function CollectionEditorScreen({ route }) {
+  const id = route.params?.id;
+  return (
+    <EditorScreen title="Collection" source={id && allCollections}>
+      {(all) => (
+        <CollectionEditor
+          collection={all?.items.find((collection) => collection.id === id)}
+        />
+      )}
+    </EditorScreen>
+  );
+}

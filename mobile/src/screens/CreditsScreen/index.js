@@ -1,0 +1,53 @@
+import { ledger } from '../../api/renting';
+import { PagedList, Row, Screen, Stack } from '../../components/layout';
+import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
+import { useMoney } from '../../hooks/useClub';
+import { usePages } from '../../hooks/useRead';
+import { labelOf } from '../../services/labels';
+import { shortDate } from '../../services/wording';
+import { Balance } from './components/Balance';
+
+function Entry({ entry: { kind, amountCents, rental, createdAt } }) {
+  const money = useMoney();
+  const isGain = amountCents > 0;
+  return (
+    <Panel>
+      <Row>
+        <Stack grow gap={0}>
+          <Text variant="strong">{labelOf(kind)}</Text>
+          <Quiet>
+            {[rental?.title, shortDate(createdAt)].filter(Boolean).join(' · ')}
+          </Quiet>
+        </Stack>
+        <Text
+          variant="strong"
+          tone={isGain ? 'good' : 'text'}
+        >{`${isGain ? '+' : '−'}${money(Math.abs(amountCents))}`}</Text>
+      </Row>
+    </Panel>
+  );
+}
+
+export function CreditsScreen() {
+  const entries = usePages(ledger);
+  return (
+    <Screen title="Credits" hasOwnScroll>
+      <PagedList
+        pages={entries}
+        header={
+          entries.data && (
+            <Balance balanceCents={entries.firstPage.balanceCents} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            title="No credits yet"
+            detail="Lend a piece to earn 85% of its price."
+          />
+        }
+        renderItem={(entry) => <Entry entry={entry} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { deleteListing, saveListing } from '../../../api/listings';
+import { addToBag } from '../../../api/renting';
+import { Row, Stack } from '../../../components/layout';
+import { ActionButton, Button, Quiet, Text } from '../../../components/ui';
+import { useMoney } from '../../../hooks/useClub';
+import { formatSpan } from '../../../services/days';
+
+export function BorrowerBar({ listing, booking }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  const { terms, endDate, priceCents, choose } = booking;
+  return (
+    <Row>
+      <Stack grow gap={0}>
+        <Text variant="section" tone="accent">
+          {money(priceCents)}
+        </Text>
+        <Quiet>
+          {terms.startDate
+            ? formatSpan(terms.startDate, endDate)
+            : 'Choose a free start date'}
+        </Quiet>
+      </Stack>
+      <ActionButton
+        label="Add to bag"
+        disabled={!terms.startDate}
+        write={() => addToBag({ listingId: listing.id, ...terms })}
+        onDone={() => {
+          choose({ startDate: undefined });
+          navigation.navigate('Bag');
+        }}
+      />
+    </Row>
+  );
+}
+
+const DELETE = {
+  title: 'Delete this listing?',
+  detail: 'This cannot be undone. To hide it for a while, pause it instead.',
+  yes: 'Delete listing',
+  isDestructive: true,
+};
+
+export function LenderBar({ listing: { id, status, takenDown } }) {
+  const navigation = useNavigation();
+  const isActive = status === 'active';
+  const shared = { compact: true, style: { flex: 1 } };
+  return (
+    <Row gap={8}>
+      <ActionButton
+        {...shared}
+        kind="danger"
+        label="Delete"
+        question={DELETE}
+        write={() => deleteListing(id)}
+        onDone={() => navigation.goBack()}
+      />
+      {status !== 'draft' && !takenDown && (
+        <ActionButton
+          {...shared}
+          kind="secondary"
+          label={isActive ? 'Pause' : 'Resume'}
+          write={() =>
+            saveListing(id, { status: isActive ? 'paused' : 'active' })
+          }
+        />
+      )}
+      <Button
+        {...shared}
+        writes
+        label="Edit"
+        onPress={() => navigation.navigate('ListItem', { id })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import { DayPicker } from '../../../components/calendar/DayPicker';
+import { Heading, Panel, Quiet, Segments } from '../../../components/ui';
+import { Period } from '../../../generated/enums';
+import { touchesAny } from '../../../services/days';
+import { optionsFrom } from '../../../services/labels';
+
+const PERIODS = Period.map((value) => ({ value, label: `${value} days` }));
+
+/** For its own lender it only shows what is booked. */
+export function BookingPanel({ listing, booking, isOwn }) {
+  const { terms, choose } = booking;
+  const isBooked = (day) => touchesAny(listing.bookedDates, day);
+  return (
+    <Panel>
+      <Heading>{isOwn ? 'Booked dates' : 'Choose your dates'}</Heading>
+      {!isOwn && (
+        <>
+          <Segments
+            label="Period"
+            options={PERIODS}
+            value={terms.periodDays}
+            onChange={(periodDays) => choose({ periodDays })}
+          />
+          <Segments
+            label="Delivery"
+            options={optionsFrom(listing.delivery)}
+            value={terms.delivery}
+            onChange={(delivery) => choose({ delivery })}
+          />
+        </>
+      )}
+      <DayPicker
+        opensAt={booking.opensAt}
+        from={!isOwn && terms.startDate}
+        to={booking.endDate}
+        isBooked={isBooked}
+        canPick={booking.canStart}
+        onPick={(startDate) => choose({ startDate })}
+      />
+      <Quiet>
+        Crossed-out days are taken, with three clear days around each rental.
+      </Quiet>
+    </Panel>
+  );
+}

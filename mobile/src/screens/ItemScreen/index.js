@@ -1,0 +1,77 @@
+import { useWindowDimensions, View } from 'react-native';
+import { listing as listingSource, setSaved } from '../../api/listings';
+import {
+  LoadedScreen,
+  RefreshFailure,
+  Screen,
+  Stack,
+} from '../../components/layout';
+import { Carousel } from '../../components/listings/Carousel';
+import { BagButton } from '../../components/rentals/BagButton';
+import { IconButton } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRead } from '../../hooks/useRead';
+import { useMe } from '../../stores/session';
+import { BorrowerBar, LenderBar } from './components/ActionBars';
+import { BookingPanel } from './components/BookingPanel';
+import { LenderPanel, Particulars } from './components/Particulars';
+import { useBooking } from './useBooking';
+
+function SaveButton({ listing: { id, isSaved } }) {
+  const { run, isPending } = useAction(() => setSaved(id, !isSaved));
+  return (
+    <IconButton
+      icon={isSaved ? 'heart' : 'heart-outline'}
+      tone={isSaved ? 'accent' : 'text'}
+      label={isSaved ? 'Remove from saved' : 'Save'}
+      disabled={!useIsOnline() || isPending}
+      onPress={run}
+    />
+  );
+}
+
+function Item({ listing, query }) {
+  const booking = useBooking(listing);
+  const isOwn = useMe().id === listing.lenderId;
+  const isWide = useWindowDimensions().width >= 860;
+  const Bar = isOwn ? LenderBar : BorrowerBar;
+  return (
+    <Screen
+      title={isOwn ? 'Your piece' : 'Piece'}
+      width={isWide ? 'grid' : 'form'}
+      actions={
+        !isOwn && (
+          <>
+            <SaveButton listing={listing} />
+            <BagButton />
+          </>
+        )
+      }
+      footer={<Bar listing={listing} booking={booking} />}
+    >
+      <RefreshFailure query={query} />
+      <View style={isWide ? { flexDirection: 'row', gap: 40 } : { gap: 16 }}>
+        <Stack grow={isWide}>
+          <Carousel urls={listing.photoUrls} label={listing.title ?? 'Piece'} />
+        </Stack>
+        <Stack grow={isWide}>
+          <Particulars listing={listing} />
+          {listing.status !== 'draft' && (
+            <BookingPanel listing={listing} booking={booking} isOwn={isOwn} />
+          )}
+          {!isOwn && <LenderPanel listing={listing} />}
+        </Stack>
+      </View>
+    </Screen>
+  );
+}
+
+export function ItemScreen({ route }) {
+  const query = useRead(listingSource(route.params.id));
+  return (
+    <LoadedScreen title="Piece" query={query}>
+      {(listing) => <Item key={listing.id} listing={listing} query={query} />}
+    </LoadedScreen>
+  );
+}

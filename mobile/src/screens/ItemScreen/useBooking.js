@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { addDays, touchesAny } from '../../services/days';
+
+/** Her period, delivery and start date, among the days that the server says are free. */
+export function useBooking({
+  delivery: offered,
+  bookedDates,
+  earliestStart,
+  latestStart,
+  price7Cents,
+  price14Cents,
+}) {
+  const [chosen, setChosen] = useState({ periodDays: 7 });
+  const { periodDays } = chosen;
+  const delivery = offered.includes(chosen.delivery)
+    ? chosen.delivery
+    : offered[0];
+  const earliest = earliestStart[delivery ?? 'local'];
+  const endOf = (day) => addDays(day, periodDays - 1);
+  const canStart = (day) =>
+    day >= earliest &&
+    day <= latestStart &&
+    !touchesAny(bookedDates, day, endOf(day));
+
+  // The first free day is the earliest, or the one after a booking.
+  const firstFree = [earliest, ...bookedDates.map(({ to }) => addDays(to, 1))]
+    .sort()
+    .find(canStart);
+  const wanted = chosen.startDate ?? firstFree;
+  const startDate = wanted && canStart(wanted) ? wanted : null;
+
+  return {
+    terms: { periodDays, delivery, startDate },
+    endDate: startDate && endOf(startDate),
+    priceCents: periodDays === 7 ? price7Cents : price14Cents,
+    opensAt: wanted ?? earliest,
+    canStart,
+    choose: (change) => setChosen({ ...chosen, ...change }),
+  };
+}

@@ -1,0 +1,99 @@
+import { listing as listingSource, saveListing } from '../../api/listings';
+import {
+  ChoiceField,
+  Form,
+  MoneyField,
+  PhotosField,
+  SubmitButton,
+  SuggestingField,
+  TextField,
+} from '../../components/form';
+import { EditorScreen, Screen } from '../../components/layout';
+import { Button } from '../../components/ui';
+import { Category, Condition, Delivery } from '../../generated/enums';
+import { ListingForm } from '../../generated/forms';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerForm } from '../../hooks/useServerForm';
+import { centsAsInput } from '../../services/money';
+import { offerNotifications } from '../../services/notifications';
+import { showToast } from '../../stores/overlays';
+
+const { status: _, ...RULES } = ListingForm;
+
+function ListingEditor({ listing = { status: 'draft' } }) {
+  const isDraft = listing.status === 'draft';
+  const form = useServerForm({
+    rules: RULES,
+    defaults: {
+      ...listing,
+      retailCents: centsAsInput(listing.retailCents),
+      price7Cents: centsAsInput(listing.price7Cents),
+      price14Cents: centsAsInput(listing.price14Cents),
+    },
+    sendsOnEnter: false,
+    submit: (fields) =>
+      saveListing(listing.id, {
+        status: isDraft ? 'active' : undefined,
+        ...fields,
+      }),
+    onDone({ status }) {
+      const isNewlyPublished = isDraft && status === 'active';
+      showToast(
+        isNewlyPublished ? 'Your piece is listed' : 'Saved to your closet',
+      );
+      if (isNewlyPublished) offerNotifications();
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+
+  return (
+    <Screen title={listing.id ? 'Edit your piece' : 'List a piece'} closes>
+      <Form form={form}>
+        <PhotosField hint="One to ten. The first is the cover." />
+        <SuggestingField name="designer" />
+        <ChoiceField name="category" values={Category} />
+        <TextField name="title" />
+        <SuggestingField name="size" />
+        <SuggestingField name="colour" />
+        <ChoiceField name="condition" values={Condition} />
+        <TextField
+          name="description"
+          label="Description (optional)"
+          multiline
+        />
+        <MoneyField name="retailCents" />
+        <MoneyField
+          name="price7Cents"
+          hint="You earn 85% of the price, as credits."
+        />
+        <MoneyField name="price14Cents" />
+        <ChoiceField name="delivery" values={Delivery} />
+        <TextField
+          name="localArea"
+          label="Local area (optional)"
+          hint="A neighbourhood for handovers, not your address."
+        />
+        <SubmitButton label={isDraft ? 'Publish' : 'Save changes'} />
+        {isDraft && (
+          <Button
+            writes
+            kind="secondary"
+            label="Save as draft"
+            disabled={form.isSending}
+            onPress={() => form.send({ status: 'draft' })}
+          />
+        )}
+      </Form>
+    </Screen>
+  );
+}
+
+export const ListItemScreen = ({ route }) => (
+  <EditorScreen
+    title="Edit your piece"
+    source={route.params?.id && listingSource(route.params.id)}
+  >
+    {(listing) => <ListingEditor listing={listing} />}
+  </EditorScreen>
+);

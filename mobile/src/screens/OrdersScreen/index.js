@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { rentals } from '../../api/renting';
+import { PagedList, Screen } from '../../components/layout';
+import { BagButton } from '../../components/rentals/BagButton';
+import { RentalCard } from '../../components/rentals/RentalParts';
+import { Chips, EmptyState, Segments } from '../../components/ui';
+import { RentalStatus } from '../../generated/enums';
+import { useBadges } from '../../hooks/useClub';
+import { usePages } from '../../hooks/useRead';
+import { optionsFrom } from '../../services/labels';
+
+const STATUSES = [{ value: null, label: 'All' }, ...optionsFrom(RentalStatus)];
+
+const EMPTY = {
+  borrower: {
+    title: 'Nothing borrowed yet',
+    detail: 'Pieces that you check out appear here.',
+  },
+  lender: {
+    title: 'No requests yet',
+    detail: 'Requests for your pieces appear here.',
+  },
+};
+
+const withCount = (label, count) => (count ? `${label} (${count})` : label);
+
+export function OrdersScreen() {
+  const { borrowing, lending } = useBadges();
+  const [chosenRole, setRole] = useState();
+  const [status, setStatus] = useState(null);
+  // It opens on the side that waits for her, and then stays put.
+  if (!chosenRole && lending !== undefined)
+    setRole(lending > borrowing ? 'lender' : 'borrower');
+  const role = chosenRole ?? 'borrower';
+  const sides = [
+    { value: 'borrower', label: withCount('Borrowing', borrowing) },
+    { value: 'lender', label: withCount('Lending', lending) },
+  ];
+
+  return (
+    <Screen title="Orders" width="list" hasOwnScroll actions={<BagButton />}>
+      <PagedList
+        pages={usePages(rentals({ role, status }))}
+        header={
+          <>
+            <Segments
+              label="Side"
+              options={sides}
+              value={role}
+              onChange={setRole}
+            />
+            <ScrollView horizontal>
+              <Chips
+                label="Status"
+                wrap={false}
+                options={STATUSES}
+                chosen={[status]}
+                onPress={setStatus}
+              />
+            </ScrollView>
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            {...(status ? { title: `No ${status} rentals` } : EMPTY[role])}
+          />
+        }
+        renderItem={(rental) => (
+          <RentalCard
+            rental={rental}
+            note={
+              role === 'lender'
+                ? `To ${rental.borrower.displayName}`
+                : `From ${rental.lender.displayName}`
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

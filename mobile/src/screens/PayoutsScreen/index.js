@@ -1,0 +1,70 @@
+import { pendingPayouts, settlePayout } from '../../api/renting';
+import { FormSheetButton, TextField } from '../../components/form';
+import { PagedList, Row, Screen } from '../../components/layout';
+import { ActionButton, EmptyState, Facts, Panel } from '../../components/ui';
+import { PayoutSentForm } from '../../generated/forms';
+import { useMoney } from '../../hooks/useClub';
+import { usePages } from '../../hooks/useRead';
+import { shortDate } from '../../services/wording';
+
+const FAIL = {
+  title: 'Mark this payout failed?',
+  detail: 'Her credits return to her balance.',
+  yes: 'Yes, it failed',
+  isDestructive: true,
+};
+
+function PayoutCard({
+  payout: { id, member, amountCents, payoutEmail, createdAt },
+}) {
+  const money = useMoney();
+  return (
+    <Panel>
+      <Facts
+        rows={[
+          [member.displayName, money(amountCents), 'strong'],
+          ['Pay to', payoutEmail],
+          ['Requested', shortDate(createdAt)],
+        ]}
+      />
+      <Row gap={8}>
+        <FormSheetButton
+          button={{ compact: true, label: 'Mark sent' }}
+          title="Mark sent"
+          submitLabel="Save reference"
+          rules={PayoutSentForm}
+          submit={(form) => settlePayout(id, 'sent', form)}
+        >
+          <TextField
+            name="providerRef"
+            autoFocus
+            hint="From the bank or service that you paid her through."
+          />
+        </FormSheetButton>
+        <ActionButton
+          compact
+          kind="danger"
+          label="Mark failed"
+          question={FAIL}
+          write={() => settlePayout(id, 'failed')}
+        />
+      </Row>
+    </Panel>
+  );
+}
+
+export const PayoutsScreen = () => (
+  <Screen title="Payouts" width="list" hasOwnScroll>
+    <PagedList
+      pages={usePages(pendingPayouts)}
+      empty={
+        <EmptyState
+          icon="wallet-outline"
+          title="No payouts waiting"
+          detail="Pay each cash-out yourself, then mark it here."
+        />
+      }
+      renderItem={(payout) => <PayoutCard payout={payout} />}
+    />
+  </Screen>
+);

@@ -1,0 +1,70 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { search } from '../../api/listings';
+import { SearchBox } from '../../components/form';
+import { Row, Screen, Stack } from '../../components/layout';
+import { ListingGrid } from '../../components/listings/ListingGrid';
+import { BagButton } from '../../components/rentals/BagButton';
+import { Button, EmptyState, IconButton, Segments } from '../../components/ui';
+import { Sort } from '../../generated/enums';
+import { usePages } from '../../hooks/useRead';
+import { useSettled } from '../../hooks/useSettled';
+import { optionsFrom } from '../../services/labels';
+import { useSearchFilters } from '../../stores/searchFilters';
+
+const clear = () => useSearchFilters.setState({ text: '', filters: {} });
+
+export function SearchScreen({ navigation }) {
+  const { text, sort, filters } = useSearchFilters();
+  const q = useSettled(text);
+  const results = usePages({
+    ...search({ ...filters, q, sort }),
+    placeholderData: keepPreviousData,
+  });
+  const filterCount = Object.values(filters).filter(
+    (value) => value !== null,
+  ).length;
+
+  const header = (
+    <>
+      <Row>
+        <Stack grow>
+          <SearchBox
+            label="Search pieces"
+            value={text}
+            onChangeText={(typed) => useSearchFilters.setState({ text: typed })}
+          />
+        </Stack>
+        <IconButton
+          icon="options-outline"
+          label="Filters"
+          count={filterCount}
+          onPress={() => navigation.navigate('Filters')}
+        />
+      </Row>
+      <Segments
+        label="Sort"
+        options={optionsFrom(Sort)}
+        value={sort}
+        onChange={(chosen) => useSearchFilters.setState({ sort: chosen })}
+      />
+    </>
+  );
+  const empty =
+    q || filterCount > 0 ? (
+      <EmptyState icon="search-outline" title="No matches — clear filters">
+        <Button kind="secondary" label="Clear filters" onPress={clear} />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="search-outline"
+        title="Nothing to search yet"
+        detail="Pieces appear here as members list them."
+      />
+    );
+
+  return (
+    <Screen title="Search" width="grid" hasOwnScroll actions={<BagButton />}>
+      <ListingGrid pages={results} header={header} empty={empty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { stories } from '../../api/curation';
+import { PagedList, Screen } from '../../components/layout';
+import { EmptyState, Panel, Photo, Quiet, Text } from '../../components/ui';
+import { usePages } from '../../hooks/useRead';
+import { corners } from '../../theme';
+
+export const StoriesScreen = ({ navigation }) => (
+  <Screen title="Featured members" hasOwnScroll>
+    <PagedList
+      pages={usePages(stories)}
+      empty={
+        <EmptyState
+          icon="sparkles-outline"
+          title="No stories yet"
+          detail="The club will introduce its members here."
+        />
+      }
+      renderItem={({
+        id,
+        title,
+        body,
+        member,
+        photoUrls: [cover],
+        videoId,
+      }) => (
+        <Panel onPress={() => navigation.navigate('Story', { id })}>
+          {cover && (
+            <Photo
+              url={cover}
+              style={{ aspectRatio: 4 / 3, borderRadius: corners.field }}
+            />
+          )}
+          <Text variant="caps" tone="accent">
+            {videoId
+              ? `${member.displayName} · With video`
+              : member.displayName}
+          </Text>
+          <Text variant="section">{title}</Text>
+          <Quiet numberOfLines={3}>{body}</Quiet>
+        </Panel>
+      )}
+    />
+  </Screen>
+);

@@ -1,0 +1,30 @@
+import { FieldFrame, UploadProgress, useField } from '../../../components/form';
+import { Button } from '../../../components/ui';
+import { useUploads } from '../../../hooks/useUploads';
+import { pickFromLibrary, prepareVideo } from '../../../services/picking';
+
+export function VideoField() {
+  const { value, onChange, ...frame } = useField('videoId', 'Video (optional)');
+  const uploads = useUploads(({ id }) => onChange(id), prepareVideo);
+  const choose = async () => uploads.add(await pickFromLibrary(1, 'videos'));
+  return (
+    <FieldFrame
+      {...frame}
+      hint={
+        value
+          ? 'A video is attached.'
+          : 'Up to 10 MB. An H.264 MP4 plays everywhere.'
+      }
+    >
+      <UploadProgress uploads={uploads} />
+      <Button
+        compact
+        writes
+        kind="secondary"
+        icon="videocam-outline"
+        label={value ? 'Remove video' : 'Choose a video'}
+        onPress={value ? () => onChange('') : choose}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import { saveStory, storyToEdit } from '../../api/curation';
+import {
+  ChoiceField,
+  Form,
+  PhotosField,
+  SubmitButton,
+  TextField,
+} from '../../components/form';
+import { EditorScreen, Screen } from '../../components/layout';
+import { StoryForm } from '../../generated/forms';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServerForm } from '../../hooks/useServerForm';
+import { MemberField } from './components/MemberField';
+import { VideoField } from './components/VideoField';
+
+const VISIBILITY = [
+  { value: false, label: 'Draft' },
+  { value: true, label: 'Published' },
+];
+
+function StoryEditor({ story = {} }) {
+  const form = useServerForm({
+    rules: StoryForm,
+    defaults: { ...story, isPublished: Boolean(story.publishedAt) },
+    submit: (fields) => saveStory(story.id, fields),
+    done: 'Story saved',
+    onDone: () => leave(),
+  });
+  const leave = useLeaveGuard(form.formState.isDirty);
+  return (
+    <Screen title="Story" closes>
+      <Form form={form}>
+        <MemberField initial={story.member} />
+        <TextField name="title" />
+        <TextField name="body" multiline />
+        <PhotosField />
+        <VideoField />
+        <ChoiceField
+          name="isPublished"
+          label="Visibility"
+          options={VISIBILITY}
+        />
+        <SubmitButton label="Save story" />
+      </Form>
+    </Screen>
+  );
+}
+
+export const StoryEditorScreen = ({ route }) => (
+  <EditorScreen
+    title="Story"
+    source={route.params?.id && storyToEdit(route.params.id)}
+  >
+    {(story) => <StoryEditor story={story} />}
+  </EditorScreen>
+);

@@ -1,0 +1,32 @@
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { SERVER_URL } from '../../../api/address';
+import { videoAddress } from '../../../api/media';
+import { Loaded } from '../../../components/layout';
+import { useRead } from '../../../hooks/useRead';
+import { corners } from '../../../theme';
+
+function Player({ url }) {
+  const player = useVideoPlayer(SERVER_URL + url);
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      style={{
+        width: '100%',
+        aspectRatio: 16 / 9,
+        borderRadius: corners.panel,
+      }}
+    />
+  );
+}
+
+export function StoryVideo({ id }) {
+  // The address expires, so it is never stored. A new one would restart the video.
+  const address = useRead({
+    ...videoAddress(id),
+    meta: { isFleeting: true },
+    staleTime: 10 * 60_000,
+    gcTime: 0,
+  });
+  return <Loaded query={address}>{({ url }) => <Player url={url} />}</Loaded>;
+}

@@ -1,0 +1,21 @@
+import { capitalised } from './wording';
+
+const LABELS = {
+  readyToWear: 'Ready-to-wear',
+  local: 'Local handover',
+  fit: "Doesn't fit",
+  notAsDescribed: 'Not as described',
+  price: 'Lowest price',
+  priceDesc: 'Highest price',
+  earning: 'Earned',
+  spend: 'Spent',
+  cashout: 'Cashed out',
+  refund: 'Refunded',
+  reversal: 'Cash-out returned',
+};
+
+/** How a value of any generated enum reads on screen. */
+export const labelOf = (value) => LABELS[value] ?? capitalised(value);
+
+export const optionsFrom = (values) =>
+  values.map((value) => ({ value, label: labelOf(value) }));

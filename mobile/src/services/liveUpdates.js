@@ -1,0 +1,59 @@
+import { openSocket } from '../api/messages';
+import { useLive } from '../stores/live';
+import { labelOf } from './labels';
+import { notify } from './notifications';
+import { refreshUnder } from './queryCache';
+
+const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
+const RENTAL_PATHS = ['/rentals', '/credits', '/me', '/bag', '/badges'];
+const RETRY_MS = 2000;
+
+/**
+ * Keeps the cache in step with the club until the returned function is called.
+ * An event only says what to read again, so nothing can be missed or doubled.
+ */
+export function followClub(token, memberId) {
+  const socket = openSocket(token);
+  let retry;
+
+  // Socket.IO stops trying when the server itself says no. If the session has
+  // ended, reading /me signs her out. The pause lets a new password's token arrive.
+  function markDown() {
+    useLive.setState({ isConnected: false });
+    if (socket.active) return;
+    retry = setTimeout(() => {
+      refreshUnder(['/me']);
+      socket.connect();
+    }, RETRY_MS);
+  }
+
+  socket.on('connect', () => {
+    useLive.setState({ isConnected: true });
+    refreshUnder([...MESSAGE_PATHS, ...RENTAL_PATHS]);
+  });
+  socket.on('disconnect', markDown);
+  socket.on('connect_error', markDown);
+  socket.on('admin:update', () => refreshUnder(['/badges', '/admin/claims']));
+  socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
+  socket.on('message:new', ({ conversationId: id, senderId, text }) => {
+    refreshUnder(MESSAGE_PATHS);
+    if (senderId === memberId || id === useLive.getState().openThreadId) return;
+    notify({
+      title: 'New message',
+      body: text ?? 'Photo',
+      target: ['Thread', { id }],
+    });
+  });
+  socket.on('rental:update', ({ id, status, title, actorId }) => {
+    refreshUnder(RENTAL_PATHS);
+    if (actorId !== memberId)
+      notify({ title, body: labelOf(status), target: ['Rental', { id }] });
+  });
+
+  useLive.setState({ socket });
+  return () => {
+    socket.close();
+    clearTimeout(retry);
+    useLive.setState({ socket: null, isConnected: false });
+  };
+}

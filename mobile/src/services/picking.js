@@ -1,0 +1,73 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as Picker from 'expo-image-picker';
+import { UploadForm } from '../generated/forms';
+import { ask, showToast } from '../stores/overlays';
+import { openFile, requireWholePicture } from './files';
+
+const LONG_SIDE = 1600;
+/** Above any phone's camera, and below what would exhaust its memory. */
+const MOST_PIXELS = 210_000_000;
+
+async function assetsFrom(launching) {
+  try {
+    return (await launching).assets ?? [];
+  } catch {
+    showToast("That file isn't a photo or video that we can use.", 'bad');
+    return [];
+  }
+}
+
+export const pickFromLibrary = (limit, mediaTypes = 'images') =>
+  assetsFrom(
+    Picker.launchImageLibraryAsync({
+      mediaTypes,
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+    }),
+  );
+
+export async function takePhoto(limit) {
+  const { granted } = await Picker.requestCameraPermissionsAsync();
+  if (granted) return assetsFrom(Picker.launchCameraAsync());
+  const wantsLibrary = await ask({
+    title: 'Camera access is off',
+    detail:
+      "You can allow it in your phone's settings, or choose a photo that you already have.",
+    yes: 'Choose from library',
+  });
+  return wantsLibrary ? pickFromLibrary(limit) : [];
+}
+
+async function compress(asset) {
+  await requireWholePicture(asset);
+  const { uri, width, height } = asset;
+  const editing = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > LONG_SIDE)
+    editing.resize({ [width > height ? 'width' : 'height']: LONG_SIDE });
+  // JPEG has no transparency, and would turn a cut-out's background black.
+  const format =
+    asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await (
+    await editing.renderAsync()
+  ).saveAsync({ format, compress: 0.85 });
+  return openFile(saved.uri, `image/${format}`);
+}
+
+function withinLimit({ part, size }) {
+  if (size > UploadForm.file.maxLength)
+    throw new Error('That file is over 10 MB. Choose a smaller one.');
+  return part;
+}
+
+export async function preparePhoto(asset) {
+  if (asset.width * asset.height > MOST_PIXELS)
+    throw new Error('That picture is too large. Choose a smaller one.');
+  const damaged = () =>
+    Promise.reject(
+      new Error("That file is damaged or isn't a photo. Choose another."),
+    );
+  return withinLimit(await compress(asset).catch(damaged));
+}
+
+export const prepareVideo = async ({ uri, mimeType = 'video/mp4' }) =>
+  withinLimit(await openFile(uri, mimeType));
