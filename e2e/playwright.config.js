@@ -1,9 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-const executablePath =
-  process.env.CHROMIUM ??
-  execSync('command -v chromium', { encoding: 'utf8' }).trim();
+import { launchOptions } from './support/chromium.js';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -12,8 +8,5 @@ export default defineConfig({
   fullyParallel: true,
   workers: '50%',
   reporter: 'list',
-  use: {
-    actionTimeout: 15_000,
-    launchOptions: { executablePath, args: ['--disable-quic'] },
-  },
+  use: { actionTimeout: 15_000, launchOptions },
 });

@@ -8,6 +8,7 @@ import {
   stopAllServers,
 } from '../../backend/test/support/server-process.js';
 import { Browsing, PHONE } from './browsing.js';
+import { signedInStorage } from './chromium.js';
 
 export const test = base.extend({
   /** The built server on an empty club. */
@@ -24,23 +25,13 @@ export const test = base.extend({
     const crashes = [];
     const contexts = [];
     await use(async (path, member) => {
-      const session = member && {
-        state: { token: member.token, user: member.user },
-        version: 0,
-      };
-      const localStorage = session
-        ? [{ name: 'session', value: JSON.stringify(session) }]
-        : [];
       const context = await browser.newContext({
         baseURL: `${server.url}/app/`,
         viewport: PHONE,
         locale: 'en-GB',
         timezoneId: 'America/Los_Angeles',
         permissions: ['clipboard-read', 'clipboard-write'],
-        storageState: {
-          cookies: [],
-          origins: [{ origin: server.url, localStorage }],
-        },
+        storageState: member && signedInStorage(server.url, member),
       });
       contexts.push(context);
       const page = await context.newPage();

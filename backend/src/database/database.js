@@ -10,7 +10,7 @@ import { isDeadlock } from './database-errors.js';
  * planned afresh, since its best index depends on the values asked for.
  */
 function statementNameGenerator({ sql, args }) {
-  if (args.length > 30 || /ORDER BY|LIKE| IN \(\$\d+,/.test(sql))
+  if (args.length > 30 || /ORDER BY|LIKE/.test(sql))
     return undefined;
   return createHash('sha1').update(sql).digest('base64url');
 }

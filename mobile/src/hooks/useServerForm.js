@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { isBlank, readField } from '../services/formRules';
@@ -29,6 +30,8 @@ export function useServerForm({
   const queryClient = useQueryClient();
   const money = useMoney();
   const names = Object.keys(rules);
+  // The library moves focus a moment late, which would split fast typing between fields.
+  const [inputs] = useState(() => new Map());
   const startingValue = (name) =>
     defaults[name] ?? (rules[name].maxItems ? [] : '');
   const form = useForm({
@@ -60,7 +63,7 @@ export function useServerForm({
     const next = names
       .slice(names.indexOf(name) + 1)
       .find((later) => rules[later].required && isBlank(form.getValues(later)));
-    if (next) form.setFocus(next);
+    if (next) inputs.get(next)?.focus();
     else if (sendsOnEnter) send();
     else Keyboard.dismiss();
   }
@@ -68,6 +71,7 @@ export function useServerForm({
   return {
     ...form,
     rules,
+    inputs,
     send,
     sendAgain: () => send(action.lastInput.extra),
     advanceFrom,

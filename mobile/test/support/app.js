@@ -19,6 +19,8 @@ export const PASSWORD = 'silk and cashmere';
 export const EMPTY_HOME = 'No listings yet — be the first to lend.';
 
 http.defaults.adapter = 'http';
+// The cache's week-long timers would keep Jest from exiting.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 /** Calls the API as someone other than the app's user. */
 export function callerWith(token) {

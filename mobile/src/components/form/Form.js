@@ -26,7 +26,10 @@ export function useField(name, label) {
   return {
     value: field.value,
     onChange: field.onChange,
-    register: field.ref,
+    register(input) {
+      field.ref(input);
+      form.inputs.set(name, input);
+    },
     form,
     rule,
     label: label ?? rule.title,

@@ -9,11 +9,12 @@ import { UploadProgress } from './UploadProgress';
 
 const TILE = { width: 102, height: 136, borderRadius: corners.field };
 
-export function PhotosField({ name = 'photoUrls', label, hint }) {
+export function PhotosField({ name = 'photoUrls', label, hint, onAdded }) {
   const { value: urls, onChange, form, rule, ...frame } = useField(name, label);
-  const uploads = useUploads(({ url }) =>
-    onChange([...form.getValues(name), url]),
-  );
+  const uploads = useUploads(({ url }) => {
+    onChange([...form.getValues(name), url]);
+    onAdded?.();
+  });
   const onTheirWay = uploads.pending.filter(
     ({ error }) => !error || error.isOutage,
   );

@@ -42,7 +42,12 @@ export function BagScreen({ navigation }) {
         footer={
           <Button
             label="See my orders"
-            onPress={() => navigation.popTo('Tabs', { screen: 'Orders' })}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Orders',
+                params: { role: 'borrower' },
+              })
+            }
           />
         }
       >

@@ -57,7 +57,10 @@ export function FitClaimScreen({ route, navigation }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <PhotosField name="proofPhotos" />
+        <PhotosField
+          name="proofPhotos"
+          onAdded={() => form.clearErrors('proof')}
+        />
         <SubmitButton label="Submit claim" />
       </Form>
     </Screen>

@@ -25,14 +25,13 @@ const EMPTY = {
 
 const withCount = (label, count) => (count ? `${label} (${count})` : label);
 
-export function OrdersScreen() {
+export function OrdersScreen({ route, navigation }) {
   const { borrowing, lending } = useBadges();
-  const [chosenRole, setRole] = useState();
+
   const [status, setStatus] = useState(null);
   // It opens on the side that waits for her, and then stays put.
-  if (!chosenRole && lending !== undefined)
-    setRole(lending > borrowing ? 'lender' : 'borrower');
-  const role = chosenRole ?? 'borrower';
+  const [busierSide] = useState(lending > borrowing ? 'lender' : 'borrower');
+  const role = route.params?.role ?? busierSide;
   const sides = [
     { value: 'borrower', label: withCount('Borrowing', borrowing) },
     { value: 'lender', label: withCount('Lending', lending) },
@@ -48,7 +47,7 @@ export function OrdersScreen() {
               label="Side"
               options={sides}
               value={role}
-              onChange={setRole}
+              onChange={(side) => navigation.setParams({ role: side })}
             />
             <ScrollView horizontal>
               <Chips
