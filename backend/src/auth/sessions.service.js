@@ -28,7 +28,7 @@ export class SessionsService {
   }
 
   async memberOf(sessionId) {
-    const [member] = await this.db.$queryRaw`
+    const [member] = await this.db.direct.$queryRaw`
       SELECT u.*, s.id AS "sessionId"
       FROM sessions s JOIN users u ON u.id = s."userId"
       WHERE s.id = ${sessionId}::uuid AND u.status = 'active'`;
@@ -41,7 +41,7 @@ export class SessionsService {
   }
 
   async stillOpen(sessionIds) {
-    const open = await this.db.$queryRaw`
+    const open = await this.db.direct.$queryRaw`
       SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])`;
     return new Set(open.map(({ id }) => id));
   }
@@ -64,7 +64,7 @@ export class SessionsService {
 
   /** Opens a session unless the account changed while her password was checked. */
   openIfUnchanged({ id, passwordHash }) {
-    return this.db.atomically(async (tx) => {
+    return this.db.atomicallyDirect(async (tx) => {
       const [user] = await tx.$queryRaw`
         SELECT * FROM users WHERE id = ${id}::uuid AND status = 'active'
           AND "passwordHash" = ${passwordHash} FOR SHARE`;

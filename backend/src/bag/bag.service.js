@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Prisma } from '../../prisma/client/index.js';
 import { Clock } from '../common/clock.js';
 import { dayToColumn } from '../common/days.js';
 import { conflict, invalid } from '../common/refusals.js';
@@ -7,13 +8,12 @@ import { isOnOffer } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
 import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
+import { takenSpansFor } from '../rentals/availability.js';
 import {
-  bookableSpan,
   clash,
   earliestStart,
   lastDayOf,
   latestStart,
-  obstaclesFor,
   spanOf,
 } from '../rentals/rules/dates.js';
 import { priceLines } from '../rentals/rules/money.js';
@@ -21,7 +21,7 @@ import { priceLines } from '../rentals/rules/money.js';
 const MOST_LINES = 20;
 
 /** Why a piece cannot be rented on these terms, or nothing if it can. */
-function objectionTo({ span, delivery }, listing, takenSpans, today) {
+function objectionTo({ span, delivery }, listing, today) {
   if (!isOnOffer(listing))
     return conflict('This piece is no longer available.');
   if (!listing.delivery.includes(delivery)) {
@@ -37,7 +37,7 @@ function objectionTo({ span, delivery }, listing, takenSpans, today) {
   if (span.from > latestStart(today)) {
     return invalid('startDate', 'A rental can start at most 365 days ahead.');
   }
-  if (takenSpans.some((taken) => clash(taken, span))) {
+  if (listing.takenSpans.some((taken) => clash(taken, span))) {
     return conflict(
       'Those dates are taken, or within 3 days of another rental.',
       'startDate',
@@ -82,7 +82,6 @@ export class BagService {
       const objection = objectionTo(
         { span, delivery },
         listing,
-        listing.takenSpans,
         this.clock.today(),
       );
       if (objection) throw objection;
@@ -114,39 +113,28 @@ export class BagService {
   }
 
   /** Her lines on today's terms. One that can no longer be rented gains a notice. */
-  async review(member, db = this.db) {
+  async review(member, db = this.db.direct) {
     const today = this.clock.today();
-    const obstacles = obstaclesFor(member.id, bookableSpan(today));
-    const stored = await db.bagLine.findMany({
-      where: { userId: member.id },
-      include: {
-        listing: {
-          include: {
-            lender: { select: { status: true } },
-            rentals: {
-              where: obstacles.rentals,
-              select: { startDate: true, endDate: true },
-            },
-          },
-        },
-      },
+    const stored = await db.$queryRaw`
+      SELECT b.*, (SELECT to_json(piece) FROM (
+        SELECT l."lenderId", l.designer, l.title, l."photoUrls", l."price7Cents",
+          l."price14Cents", l.delivery, l.status,
+          (SELECT json_build_object('status', status) FROM users WHERE id = l."lenderId") AS lender,
+          ${takenSpansFor(member.id, today, Prisma.sql`b.id`)}
+        FROM listings l WHERE l.id = b."listingId") piece) AS listing
+      FROM bag_lines b WHERE b."userId" = ${member.id}::uuid ORDER BY b.id`;
+    return stored.map(({ listing, ...line }) => {
+      const wanted = { span: spanOf(line), delivery: line.delivery };
+      const objection = !line.notice && objectionTo(wanted, listing, today);
+      const newNotice =
+        objection &&
+        `“${listing.title}” has left your bag. ${objection.message}`;
+      return {
+        ...termsOf(line, listing),
+        newNotice,
+        notice: newNotice || line.notice,
+      };
     });
-    return stored
-      .sort((first, second) => (first.id < second.id ? -1 : 1))
-      .map(({ listing, ...line }) => {
-        const wanted = { span: spanOf(line), delivery: line.delivery };
-        const objection =
-          !line.notice &&
-          objectionTo(wanted, listing, listing.rentals.map(spanOf), today);
-        const newNotice =
-          objection &&
-          `“${listing.title}” has left your bag. ${objection.message}`;
-        return {
-          ...termsOf(line, listing),
-          newNotice,
-          notice: newNotice || line.notice,
-        };
-      });
   }
 
   async read(member, creditsCents) {

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { omit } from 'es-toolkit/object';
+
 import { v5 as derivedId } from 'uuid';
 import { conflict, invalid, Refusal } from '../common/refusals.js';
 import { Database } from '../database/database.js';
@@ -8,8 +8,6 @@ import { PaymentsService } from '../payments/payments.service.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';
 import { RentalsService } from '../rentals/rentals.service.js';
 import { BagService } from './bag.service.js';
-
-const BAG_ONLY = ['id', 'userId', 'notice', 'newNotice'];
 
 const bagChanged = () =>
   conflict(
@@ -96,7 +94,7 @@ export class CheckoutService {
   }
 
   #place(member, lines, authorised) {
-    return this.db.atomically(async (tx) => {
+    return this.db.atomicallyDirect(async (tx) => {
       await this.listings.lock(
         tx,
         lines.map(({ listingId }) => listingId),
@@ -115,10 +113,7 @@ export class CheckoutService {
       );
       if (emptied < lines.length) throw bagChanged();
       await this.payments.keep(tx, authorised);
-      return this.lifecycle.request(
-        tx,
-        lines.map((line) => omit(line, BAG_ONLY)),
-      );
+      return this.lifecycle.request(tx, lines);
     });
   }
 }

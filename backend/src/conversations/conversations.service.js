@@ -128,7 +128,7 @@ export class ConversationsService {
   }
 
   async countUnread({ id }) {
-    const [{ unread }] = await this.db.$queryRaw`
+    const [{ unread }] = await this.db.direct.$queryRaw`
       SELECT coalesce(sum(CASE "askerId" WHEN ${id}::uuid THEN "askerUnread" ELSE "hostUnread" END), 0)::integer AS unread
       FROM conversations
       WHERE "askerId" = ${id}::uuid OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;

@@ -60,7 +60,7 @@ export class MessagesService {
     const now = this.clock.now();
     try {
       // The conversation's row lock numbers its messages in order, with no gap.
-      const [stored] = await this.db.$queryRaw`
+      const [stored] = await this.db.direct.$queryRaw`
         WITH counted AS (
           UPDATE conversations SET "messageCount" = "messageCount" + 1,
             "hostUnread" = "hostUnread" + ${fromAsker}, "askerUnread" = "askerUnread" + ${1 - fromAsker},

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { NEWEST_FIRST, readPage } from '../common/paging.js';
 import { conflict } from '../common/refusals.js';
@@ -13,20 +14,23 @@ export class CreditsService {
   }
 
   /** The only way a balance changes: with its ledger entry, and never below zero. */
-  async post(tx, entry) {
-    const { userId, amountCents } = entry;
+  async post(
+    tx,
+    { userId, amountCents, kind, rentalId = null, payoutId = null },
+  ) {
     if (amountCents === 0) return;
-    const { count } = await tx.user.updateMany({
-      where: { id: userId, creditCents: { gte: -amountCents } },
-      data: { creditCents: { increment: amountCents } },
-    });
+    const count = await tx.$executeRaw`
+      WITH changed AS (
+        UPDATE users SET "creditCents" = "creditCents" + ${amountCents}
+        WHERE id = ${userId}::uuid AND "creditCents" + ${amountCents} >= 0 RETURNING id)
+      INSERT INTO credit_entries (id, "userId", "amountCents", kind, "rentalId", "payoutId", "createdAt")
+      SELECT ${newId()}::uuid, id, ${amountCents}, ${kind}, ${rentalId}::uuid,
+        ${payoutId}::uuid, ${this.clock.now()}::timestamptz
+      FROM changed`;
     if (count === 0)
       throw conflict(
         'Your credit balance has changed. Check it and try again.',
       );
-    await tx.creditEntry.createMany({
-      data: { ...entry, createdAt: this.clock.now() },
-    });
   }
 
   async ledger(member, page) {

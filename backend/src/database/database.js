@@ -1,18 +1,18 @@
-import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { PrismaClient } from '../../prisma/client/index.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
+import { directSql, directTransaction, statementName } from './direct-sql.js';
 
 /**
  * Prepares look-ups by key, whose plan is always the same. A sorted list is
  * planned afresh, since its best index depends on the values asked for.
  */
 function statementNameGenerator({ sql, args }) {
-  if (args.length > 30 || /ORDER BY|LIKE/.test(sql))
-    return undefined;
-  return createHash('sha1').update(sql).digest('base64url');
+  return args.length > 30 || /ORDER BY|LIKE/.test(sql)
+    ? undefined
+    : statementName(sql);
 }
 
 const followUpsOf = new WeakMap();
@@ -20,14 +20,32 @@ const followUpsOf = new WeakMap();
 /** Defers what must not happen unless `tx` commits, such as an event or a refund. */
 export const afterCommit = (tx, followUp) => followUpsOf.get(tx).push(followUp);
 
+async function transact(inTransaction, work, retries = 2) {
+  const followUps = [];
+  let result;
+  try {
+    result = await inTransaction((tx) => {
+      followUpsOf.set(tx, followUps);
+      return work(tx);
+    });
+  } catch (error) {
+    if (!isDeadlock(error) || retries === 0) throw error;
+    return transact(inTransaction, work, retries - 1);
+  }
+  for (const followUp of followUps) await followUp();
+  return result;
+}
+
 @Injectable()
 @Dependencies(Connection)
 export class Database extends PrismaClient {
-  constructor({ pool }) {
+  constructor(connection) {
     super({
-      adapter: new PrismaPg(pool, { statementNameGenerator }),
+      adapter: new PrismaPg(connection.pool, { statementNameGenerator }),
       transactionOptions: { maxWait: 30_000, timeout: 30_000 },
     });
+    this.connection = connection;
+    this.direct = directSql(connection.pool);
   }
 
   /**
@@ -35,20 +53,17 @@ export class Database extends PrismaClient {
    * only the client it is given, and do nothing slow: the embedded database has
    * one connection.
    */
-  async atomically(work, retries = 2) {
-    const followUps = [];
-    let result;
-    try {
-      result = await this.$transaction((tx) => {
-        followUpsOf.set(tx, followUps);
-        return work(tx);
-      });
-    } catch (error) {
-      if (!isDeadlock(error) || retries === 0) throw error;
-      return this.atomically(work, retries - 1);
-    }
-    for (const followUp of followUps) await followUp();
-    return result;
+  atomically(work) {
+    return transact((body) => this.$transaction(body), work);
+  }
+
+  /** As `atomically`, for work that is all raw SQL. */
+  atomicallyDirect(work) {
+    return transact(
+      (body) =>
+        this.connection.withClient((client) => directTransaction(client, body)),
+      work,
+    );
   }
 }
 

@@ -46,7 +46,7 @@ export class InvitesService {
 
   /** Finds an active code without spending it. A miss counts as a guess. */
   async check(code, network) {
-    const [invite] = await this.db.$queryRaw`
+    const [invite] = await this.db.direct.$queryRaw`
       SELECT i.*, u."displayName" AS "inviterName"
       FROM invite_codes i LEFT JOIN users u ON u.id = i."createdBy"
       WHERE i.code = ${code}`;

@@ -7,7 +7,8 @@ import { mapPage, NEWEST_FIRST, readPage } from '../common/paging.js';
 import { invalid } from '../common/refusals.js';
 import { escapeLike, matchingWords } from '../common/text.js';
 import { Database } from '../database/database.js';
-import { lastDayOf, obstaclesFor } from '../rentals/rules/dates.js';
+import { isFreeFor } from '../rentals/availability.js';
+import { lastDayOf } from '../rentals/rules/dates.js';
 import {
   CARD_COLUMNS,
   keyOf,
@@ -27,7 +28,7 @@ function freeFor(member, { from, to }) {
   const span = { from: from ?? addDays(to, -6), to: to ?? lastDayOf(from, 7) };
   if (span.to < span.from)
     throw invalid('to', 'The last day cannot be before the first.');
-  return mapValues(obstaclesFor(member.id, span), (none) => ({ none }));
+  return isFreeFor(member.id, span);
 }
 
 function filtersOf(search) {

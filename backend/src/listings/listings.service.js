@@ -5,13 +5,10 @@ import { Clock } from '../common/clock.js';
 import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
 import { Database } from '../database/database.js';
 import { MediaService } from '../media/media.service.js';
-import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { takenSpansFor } from '../rentals/availability.js';
 import {
-  bookableSpan,
   earliestStart,
   latestStart,
-  obstaclesFor,
-  spanOf,
   UNENDED_STATUSES,
   withBuffer,
 } from '../rentals/rules/dates.js';
@@ -21,8 +18,6 @@ import {
   searchColumnsOf,
   withThumbnail,
 } from './listing-rules.js';
-
-const DATES = { startDate: true, endDate: true };
 
 function isVisibleTo(member, listing) {
   if (!listing || listing.status === 'deleted') return false;
@@ -40,25 +35,20 @@ export class ListingsService {
     this.media = media;
   }
 
-  async read(member, id, db = this.db) {
+  async read(member, id, db = this.db.direct) {
     const today = this.clock.today();
-    const obstacles = obstaclesFor(member.id, bookableSpan(today));
-    const listing = await db.listing.findUnique({
-      where: { id },
-      include: {
-        lender: { select: { ...PERSON_COLUMNS.select, status: true } },
-        savedBy: { where: { userId: member.id }, select: { id: true } },
-        rentals: { where: obstacles.rentals, select: DATES },
-        bagLines: { where: obstacles.bagLines, select: DATES },
-      },
-    });
+    const [listing] = await db.$queryRaw`
+      SELECT l.*, ${takenSpansFor(member.id, today)},
+        (SELECT to_json(u) FROM (
+          SELECT id, "displayName", country, "avatarUrl", status
+          FROM users WHERE id = l."lenderId") u) AS lender,
+        EXISTS (SELECT FROM saved_items
+          WHERE "userId" = ${member.id}::uuid AND "listingId" = l.id) AS "isSaved"
+      FROM listings l WHERE l.id = ${id}::uuid`;
     if (!isVisibleTo(member, listing)) throw notFound('piece');
-    const takenSpans = [...listing.rentals, ...listing.bagLines].map(spanOf);
     return {
       ...withThumbnail(listing),
-      isSaved: listing.savedBy.length > 0,
-      takenSpans,
-      bookedDates: takenSpans.map(withBuffer),
+      bookedDates: listing.takenSpans.map(withBuffer),
       earliestStart: {
         shipping: earliestStart(today, 'shipping'),
         local: earliestStart(today, 'local'),

@@ -1,9 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
 import { Clock } from '../common/clock.js';
 import { NEWEST_FIRST, readPage } from '../common/paging.js';
 import { conflict, notFound } from '../common/refusals.js';
 import { matchingPeople, searchTextOf } from '../common/text.js';
-import { isDuplicate } from '../database/database-errors.js';
+
 import { Database, takeTurn } from '../database/database.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
@@ -20,16 +21,19 @@ export class MembersService {
     this.media = media;
   }
 
-  async create(tx, account) {
-    const searchText = searchTextOf(account.displayName, account.email);
-    try {
-      return await tx.user.create({
-        data: { ...account, searchText, createdAt: this.clock.now() },
-      });
-    } catch (error) {
-      if (!isDuplicate(error)) throw error;
+  async create(
+    tx,
+    { email, passwordHash, displayName, country, role, invitedBy },
+  ) {
+    const [member] = await tx.$queryRaw`
+      INSERT INTO users (id, email, "passwordHash", "displayName", country, role,
+        "invitedBy", "searchText", "createdAt")
+      VALUES (${newId()}::uuid, ${email}, ${passwordHash}, ${displayName}, ${country}, ${role},
+        ${invitedBy}::uuid, ${searchTextOf(displayName, email)}, ${this.clock.now()})
+      ON CONFLICT (email) DO NOTHING RETURNING *`;
+    if (!member)
       throw conflict('That email already has an account. Sign in.', 'email');
-    }
+    return member;
   }
 
   findByEmail(email) {

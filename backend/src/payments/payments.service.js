@@ -31,7 +31,7 @@ export class PaymentsService {
   /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
   async authorise(payments) {
     if (payments.length === 0) return [];
-    await this.db.$executeRaw`
+    await this.db.direct.$executeRaw`
       INSERT INTO payments (id, "amountCents", status, "releaseAt")
       SELECT id, cents, 'pending', ${after(this.clock.now(), UNCLAIMED_MS)}::timestamptz
       FROM unnest(${payments.map(({ id }) => id)}::uuid[],

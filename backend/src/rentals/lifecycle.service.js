@@ -56,6 +56,7 @@ export class LifecycleService {
       ...rental,
       id: newId(),
       status: 'requested',
+      awaitsCapture: false,
       timeline: [{ status: 'requested', at: now }],
       dueAt: new Date(
         Math.min(
@@ -65,7 +66,9 @@ export class LifecycleService {
       ),
       createdAt: now,
     }));
-    await tx.rental.createMany({ data: rentals });
+    await tx.$executeRaw`
+      INSERT INTO rentals SELECT *
+      FROM json_populate_recordset(NULL::rentals, ${JSON.stringify(rentals)}::json)`;
     for (const rental of rentals) {
       const { id: rentalId, borrowerId: userId, creditsUsedCents } = rental;
       await this.credits.post(tx, {

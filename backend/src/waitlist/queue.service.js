@@ -39,7 +39,7 @@ export class QueueService {
   }
 
   async counts() {
-    const totals = await this.db.$queryRaw`
+    const totals = await this.db.direct.$queryRaw`
       SELECT status, sum(entries)::integer AS total
       FROM waitlist_tallies GROUP BY status`;
     const counts = { waiting: 0, invited: 0, rejected: 0 };

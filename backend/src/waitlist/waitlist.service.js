@@ -27,7 +27,7 @@ export class WaitlistService {
     await this.limits.count('waitlistJoins', network);
     const ticket = newSecretToken();
     // Arrivals take turns, so two at once are never told the same place.
-    const added = await this.db.$executeRaw`
+    const added = await this.db.direct.$executeRaw`
       WITH turn AS (SELECT pg_advisory_xact_lock(hashtext('waitlist')))
       INSERT INTO waitlist_entries
         (id, email, name, handle, "ticketHash", "searchText", "createdAt")
@@ -35,7 +35,7 @@ export class WaitlistService {
         ${hashToken(ticket)}, ${searchTextOf(name, email, handle && `@${handle} ${handle}`)},
         ${this.clock.now()}::timestamptz
       FROM turn ON CONFLICT (email) DO NOTHING`;
-    const [{ position }] = await this.db.$queryRaw`
+    const [{ position }] = await this.db.direct.$queryRaw`
       SELECT waitlist_position(arrival) AS position
       FROM waitlist_entries WHERE email = ${email}`;
     if (added) this.realtime.nudgeAdmins();
@@ -43,7 +43,7 @@ export class WaitlistService {
   }
 
   async standing(ticket, network) {
-    const [found] = await this.db.$queryRaw`
+    const [found] = await this.db.direct.$queryRaw`
       SELECT e.status, waitlist_position(e.arrival) AS position,
         i.code, i."usedBy", i.revoked, i."expiresAt"
       FROM waitlist_entries e LEFT JOIN invite_codes i ON i.id = e."inviteId"

@@ -1,4 +1,5 @@
-import { countries } from 'countries-list';
+import names from 'countries-list/minimal/countries.en.min.json';
+import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import { getLocales } from 'expo-localization';
 
 const fold = (text) =>
@@ -8,15 +9,26 @@ const fold = (text) =>
     .toLowerCase()
     .trim();
 
-const COUNTRIES = Object.entries(countries)
-  .map(([code, { name, native, alias = [] }]) => ({
+const ALSO_KNOWN_AS = {
+  AE: 'UAE',
+  CZ: 'Czech Republic',
+  GB: 'UK Great Britain England Scotland Wales Northern Ireland',
+  NL: 'Holland',
+  TR: 'Turkey',
+  US: 'USA America',
+};
+
+const COUNTRIES = Object.entries(names)
+  .map(([code, name]) => ({
     code,
     name,
-    searchText: fold([name, native, code, ...alias].join(' ')),
+    searchText: fold(
+      [name, nativeNames[code], code, ALSO_KNOWN_AS[code]].join(' '),
+    ),
   }))
   .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
 
-export const countryName = (code) => countries[code]?.name;
+export const countryName = (code) => names[code];
 
 /** Countries where a word starts with the query come before other matches. */
 export function findCountries(query) {

@@ -1,6 +1,4 @@
-import * as Notifications from 'expo-notifications';
-
-// Notifications are local. No push token is ever asked for.
+import * as Notifications from './localNotifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

@@ -45,24 +45,3 @@ export function clashingWith(span) {
     endDate: { gte: dayToColumn(from) },
   };
 }
-
-/** What keeps a member from a piece in `span`: bookings, and her own requests and bag. */
-export function obstaclesFor(memberId, span) {
-  const inSpan = clashingWith(span);
-  return {
-    rentals: {
-      ...inSpan,
-      OR: [
-        { status: { in: BOOKED_STATUSES } },
-        { status: 'requested', borrowerId: memberId },
-      ],
-    },
-    bagLines: { ...inSpan, userId: memberId, notice: null },
-  };
-}
-
-/** Every day that a rental booked today could cover. */
-export const bookableSpan = (today) => ({
-  from: today,
-  to: lastDayOf(latestStart(today), 14),
-});

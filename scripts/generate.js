@@ -1,9 +1,11 @@
 // Writes the OpenAPI file from the server's decorators, and the app's enums and
-// field rules from that. With --check it only reports files that are stale.
+// field rules from that, and its icon table. With --check it only reports files
+// that are stale.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { describeApi } from '../backend/dist/describe-api.js';
+import { usedGlyphs } from './used-glyphs.js';
 
 process.chdir(path.join(import.meta.dirname, '..'));
 
@@ -54,6 +56,9 @@ const files = [
   ['openapi/openapi.json', `${openApiText}\n`],
   await frozenExports('mobile/src/generated/enums.js', Object.entries(enums)),
   await frozenExports('mobile/src/generated/forms.js', forms),
+  await frozenExports('mobile/src/generated/glyphs.js', [
+    ['GLYPHS', usedGlyphs('mobile/src')],
+  ]),
 ];
 
 for (const [file, text] of files) {

@@ -1,0 +1,40 @@
+import { createHash } from 'node:crypto';
+import { memoize } from 'es-toolkit/function';
+import pg from 'pg';
+import { Prisma } from '../../prisma/client/index.js';
+import { dayToColumn } from '../common/days.js';
+
+export const statementName = memoize((text) =>
+  createHash('sha1').update(text).digest('base64url'),
+);
+
+// pg would read a `date` as local midnight, where Prisma reads midnight UTC.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, dayToColumn);
+
+/**
+ * Prisma's two raw calls, as prepared statements straight on a pg pool or client.
+ * They take about half the processor time, which tells on the busiest routes.
+ */
+export function directSql(client) {
+  function run(template) {
+    const { text, values } = Prisma.sql(...template);
+    return client.query({ name: statementName(text), text, values, types });
+  }
+  return {
+    $queryRaw: async (...template) => (await run(template)).rows,
+    $executeRaw: async (...template) => (await run(template)).rowCount,
+  };
+}
+
+export async function directTransaction(client, work) {
+  await client.query('BEGIN');
+  try {
+    const result = await work(directSql(client));
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK');
+    throw error;
+  }
+}

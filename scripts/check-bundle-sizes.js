@@ -1,0 +1,20 @@
+// Fails if an exported bundle has outgrown its budget.
+import { readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+process.chdir(path.join(import.meta.dirname, '../mobile'));
+
+const BUDGETS = [
+  ['Web script, gzipped', 'dist/_expo/static/js/web', '.gz', 450],
+  ['iOS bundle', 'dist-native/_expo/static/js/ios', '', 3200],
+  ['Android bundle', 'dist-native/_expo/static/js/android', '', 3200],
+];
+
+for (const [name, folder, suffix, budgetKb] of BUDGETS) {
+  const sizes = readdirSync(folder)
+    .filter((file) => file.endsWith(suffix))
+    .map((file) => statSync(path.join(folder, file)).size);
+  const kb = Math.ceil(sizes.reduce((sum, size) => sum + size) / 1000);
+  console.log(`${name}: ${kb} kB of ${budgetKb} kB`);
+  if (kb > budgetKb) process.exitCode = 1;
+}
