@@ -101,6 +101,9 @@ test('acceptance check 12: offline, what she browsed shows and writes are off', 
   await borrower.sees("You're offline");
   await expect(borrower.button('Add to bag')).toBeDisabled();
   await borrower.press('Back');
+  await borrower.fill({ 'Search pieces': 'never searched' });
+  await borrower.sees('Not available offline');
+  await borrower.fill({ 'Search pieces': 'tea dress' });
   await borrower.press(/Tea dress/);
   await borrower.pictureWidth(/photo 1$/);
   await borrower.audit('item-offline');

@@ -124,6 +124,8 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   });
 
   const borrower = await visit(`pieces/${listing.id}`, club.borrower);
+  // The calendar opens at the first free day.
+  if (inDays(11).endsWith('-01')) await borrower.press('Previous month');
   await expect(borrower.button(/, booked$/).first()).toBeDisabled();
   await borrower.press('Add to bag');
   await borrower.fill({ 'Credits to apply': '10' });

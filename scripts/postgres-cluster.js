@@ -9,7 +9,7 @@ import { promisify } from 'node:util';
 const output = (command, ...args) =>
   execFileSync(command, args, { encoding: 'utf8' }).trim();
 
-export async function freePort() {
+async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address();

@@ -16,7 +16,7 @@ import {
   Takes,
 } from '../common/contract/arguments.js';
 import { Answers, Creates, Gives } from '../common/contract/replies.js';
-import { notFound } from '../common/refusals.js';
+import { notFound, Refusal } from '../common/refusals.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf, MediaService } from './media.service.js';
 
@@ -30,6 +30,14 @@ const CACHING = {
 const uploadedBytes = fromRequest((request) => request.file?.buffer);
 const signature = fromRequest((request) => request.query.signature);
 const rawResponse = { bind: Res(), type: Object };
+
+function asRefusal(error) {
+  if (error.status === 404) return notFound('file');
+  // Such as a range beyond the file's end.
+  return error.status < 500
+    ? new Refusal(error.status, `${error.message}.`)
+    : error;
+}
 
 const GivesFile = (type) =>
   Answers(200, {
@@ -51,7 +59,7 @@ export class MediaController {
         (error) => {
           if (!error || response.headersSent || error.code === 'ECONNABORTED')
             resolve();
-          else reject(error.status === 404 ? notFound('file') : error);
+          else reject(asRefusal(error));
         },
       ),
     );

@@ -69,6 +69,7 @@ test("an admin's video plays in ranges from a short-lived signed address", async
     .expect(206)
     .expect('Content-Type', 'video/mp4')
     .expect('Content-Length', '100');
+  await player.get(url).set('Range', 'bytes=90000-').expect(416);
   await player.get(`/media/${id}/video?signature=${member.token}`).expect(401);
   await club
     .visitor({ token: url.split('=')[1] })

@@ -14,9 +14,13 @@ export function usePages(source) {
     ...source,
     queryKey: [...source.queryKey, 'pages'],
   });
+  // Offline, the last search's results would pass for this one's.
+  const data =
+    pages.isPlaceholderData && pages.isPaused ? undefined : pages.data;
   return {
     ...pages,
-    items: pages.data?.pages.flatMap(({ items }) => items) ?? [],
-    firstPage: pages.data?.pages[0],
+    data,
+    items: data?.pages.flatMap(({ items }) => items) ?? [],
+    firstPage: data?.pages[0],
   };
 }

@@ -31,7 +31,7 @@ import { WaitlistScreen } from '../screens/WaitlistScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { Tabs } from './Tabs';
 
-const MODAL = { presentation: 'modal' };
+const MODAL = { presentation: 'fullScreenModal' };
 
 const ResetPassword = {
   component: ResetPasswordScreen,

@@ -15,7 +15,7 @@ export function FormSheet({
 }) {
   const form = useServerForm({ ...formOptions, onDone });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={onClose} holdsTyping={form.formState.isDirty}>
       <Form form={form} label={title}>
         {children}
         <SubmitButton label={submitLabel} kind={kind} />

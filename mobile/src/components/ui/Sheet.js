@@ -29,7 +29,7 @@ const useStyles = stylesHook((colours) => ({
 }));
 
 /** Rises from the bottom on a phone, and is centred on a desktop. */
-export function Sheet({ title, onClose, hasOwnScroll, children }) {
+export function Sheet({ title, onClose, hasOwnScroll, holdsTyping, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width <= columnWidths.form;
@@ -50,7 +50,8 @@ export function Sheet({ title, onClose, hasOwnScroll, children }) {
         <View
           aria-hidden
           style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
+          // A stray tap outside must not throw away what she typed.
+          onStartShouldSetResponder={() => !holdsTyping}
           onResponderRelease={onClose}
         />
         <View
