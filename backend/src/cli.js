@@ -1,35 +1,34 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { backUp } from './backups/back-up.js';
-import { restore } from './backups/restore.js';
-import { printResetLink } from './commands/reset-link.js';
-import { serve } from './commands/serve.js';
+import { keepMemoryLean } from './common/lean-memory.js';
 import { OperatorError } from './common/operator-error.js';
 import { Refusal } from './common/refusals.js';
 import { Settings } from './common/settings.js';
 
-const withSettings =
-  (command) =>
-  (...args) =>
-    command(new Settings(process.env), ...args);
+/** Loads a command only once the settings are checked and V8's flags are set. */
+const run = (file, name) => async (argument) => {
+  const settings = new Settings(process.env);
+  keepMemoryLean(settings);
+  await (await import(file))[name](settings, argument);
+};
 
 program.name('peer-peer').description('Runs a Peer Peer Luxury Rental club.');
 program
   .command('serve', { isDefault: true })
   .description('migrate the database and serve the club')
-  .action(withSettings(serve));
+  .action(run('./commands/serve.js', 'serve'));
 program
   .command('reset-link <email>')
   .description('print a one-hour password reset link')
-  .action(withSettings(printResetLink));
+  .action(run('./commands/reset-link.js', 'printResetLink'));
 program
   .command('backup <folder>')
   .description('copy the database and media into a new folder')
-  .action(withSettings(backUp));
+  .action(run('./backups/back-up.js', 'backUp'));
 program
   .command('restore <folder>')
   .description('load a backup into an empty club')
-  .action(withSettings(restore));
+  .action(run('./backups/restore.js', 'restore'));
 
 try {
   await program.parseAsync();

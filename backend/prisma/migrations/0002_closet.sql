@@ -42,8 +42,12 @@ CREATE INDEX ON listings ("colourKey", "publishedAt", id) WHERE status = 'active
 CREATE INDEX ON listings (category, "publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings (condition, "publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings ("designerKey", "sizeKey", "colourKey") WHERE status = 'active';
+CREATE INDEX ON listings (category, "colourKey", condition, "sizeKey") WHERE status = 'active';
 CREATE INDEX ON listings USING gin ("searchText" gin_trgm_ops)
   WITH (fastupdate = off) WHERE status = 'active';
+
+-- Whose listings a search leaves out.
+CREATE INDEX ON users (id) WHERE status = 'suspended';
 
 CREATE TABLE saved_items (
   id uuid PRIMARY KEY,

@@ -1,5 +1,4 @@
 import { once } from 'es-toolkit/function';
-import { keepMemoryLean } from '../common/lean-memory.js';
 import { displayCode } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { serveClub } from '../server.js';
@@ -7,7 +6,6 @@ import { serveClub } from '../server.js';
 const GRACE_MS = 5000;
 
 export async function serve(settings) {
-  keepMemoryLean(settings);
   const { app, close } = await serveClub(settings);
 
   const stop = once(async () => {

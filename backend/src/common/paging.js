@@ -22,14 +22,34 @@ export class SearchPageQuery extends PageQuery {
 export const NEWEST_FIRST = { direction: 'desc' };
 export const OLDEST_FIRST = { direction: 'asc' };
 
-function beyond(cursor, { key, direction, isInstant }) {
+export const pageSize = ({ limit }) => limit ?? DEFAULT_LIMIT;
+
+/** The sort value and id of the last row of the previous page. */
+export function readCursor(cursor, { isInstant }) {
   const [, digits, id] = CURSOR.exec(cursor) ?? [];
   if (!id) throw invalid('cursor', 'Cursor must come from the previous page.');
+  const number = Number(digits);
+  return {
+    id,
+    value: isInstant ? new Date(number) : Math.min(number, LARGEST_INTEGER),
+  };
+}
+
+/** Makes a page of `rows`, which hold one row too many if another page follows. */
+export function toPage(rows, page, { key }) {
+  const items = rows.slice(0, pageSize(page));
+  const last = rows.length > items.length && items.at(-1);
+  return {
+    items,
+    nextCursor: last ? `${key ? Number(last[key]) : 0}_${last.id}` : null,
+  };
+}
+
+function beyond(cursor, order) {
+  const { key, direction } = order;
+  const { value, id } = readCursor(cursor, order);
   const past = direction === 'asc' ? 'gt' : 'lt';
   if (!key) return { id: { [past]: id } };
-  const value = isInstant
-    ? new Date(Number(digits))
-    : Math.min(Number(digits), LARGEST_INTEGER);
   return {
     // The first condition alone is what lets the index skip ahead.
     [key]: { [`${past}e`]: value },
@@ -45,7 +65,6 @@ export const mapPage = ({ items, nextCursor }, change) => ({
 /** Reads one page of `table`, sorted by `order.key` (if any) and then by id. */
 export async function readPage(table, page, { where, order, ...shape }) {
   const { key, direction, isUnique } = order;
-  const limit = page.limit ?? DEFAULT_LIMIT;
   const sortKeys = [key, !isUnique && 'id'].filter(Boolean);
   const rows = await table.findMany({
     ...shape,
@@ -53,11 +72,7 @@ export async function readPage(table, page, { where, order, ...shape }) {
       ? { AND: [where ?? {}, beyond(page.cursor, order)] }
       : where,
     orderBy: sortKeys.map((name) => ({ [name]: direction })),
-    take: limit + 1,
+    take: pageSize(page) + 1,
   });
-  const last = rows.length > limit && rows[limit - 1];
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: last ? `${key ? Number(last[key]) : 0}_${last.id}` : null,
-  };
+  return toPage(rows, page, order);
 }

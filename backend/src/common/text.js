@@ -24,18 +24,18 @@ export const searchTextOf = (...parts) =>
 export const escapeLike = (text) => text.replace(/[\\%_]/g, '\\$&');
 
 /**
- * Conditions that find rows holding every word of `query`. One or two letters
+ * What a row must contain to match `query`, one fragment a word. One or two letters
  * match only at the start of a word, which the trigram index can serve.
  */
-export function matchingWords(query) {
-  if (!query) return [];
-  return fold(query)
-    .split(' ')
-    .map((word) => (/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word))
-    .map((word) => ({ searchText: { contains: escapeLike(word) } }));
-}
+export const likeFragments = (query) =>
+  (query ? fold(query).split(' ') : []).map((word) =>
+    escapeLike(/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word),
+  );
 
-/** As `matchingWords`, but keeps an email's domain, which thousands share, from the index. */
+const matchingWords = (query) =>
+  likeFragments(query).map((contains) => ({ searchText: { contains } }));
+
+/** Conditions that find people. An email's domain, which thousands share, is kept from the index. */
 export function matchingPeople(query) {
   const [, mailbox] = /^([^\s@]{3,}@)\S+$/.exec(query ?? '') ?? [];
   if (!mailbox) return matchingWords(query);

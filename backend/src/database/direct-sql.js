@@ -24,6 +24,9 @@ export function directSql(client) {
   return {
     $queryRaw: async (...template) => (await run(template)).rows,
     $executeRaw: async (...template) => (await run(template)).rowCount,
+    /** Unprepared, for a `Prisma.sql` query whose best index depends on its values. */
+    planAfresh: async ({ text, values }) =>
+      (await client.query({ text, values, types })).rows,
   };
 }
 

@@ -1,62 +1,16 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { mapValues } from 'es-toolkit/object';
 import { Prisma } from '../../prisma/client/index.js';
 import { after, Clock, HOUR_MS } from '../common/clock.js';
-import { addDays } from '../common/days.js';
-import { mapPage, NEWEST_FIRST, readPage } from '../common/paging.js';
-import { invalid } from '../common/refusals.js';
-import { escapeLike, matchingWords } from '../common/text.js';
+import { mapPage, NEWEST_FIRST, readPage, toPage } from '../common/paging.js';
+import { escapeLike } from '../common/text.js';
 import { Database } from '../database/database.js';
-import { isFreeFor } from '../rentals/availability.js';
-import { lastDayOf } from '../rentals/rules/dates.js';
 import {
   CARD_COLUMNS,
   keyOf,
   ON_OFFER,
   withThumbnail,
 } from './listing-rules.js';
-
-const ORDERS = {
-  newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
-  price: { key: 'price7Cents', direction: 'asc' },
-  priceDesc: { key: 'price7Cents', direction: 'desc' },
-};
-
-/** With only one date given, the search is for the week that it starts or ends. */
-function freeFor(member, { from, to }) {
-  if (!from && !to) return {};
-  const span = { from: from ?? addDays(to, -6), to: to ?? lastDayOf(from, 7) };
-  if (span.to < span.from)
-    throw invalid('to', 'The last day cannot be before the first.');
-  return isFreeFor(member.id, span);
-}
-
-function filtersOf(search) {
-  const {
-    designer,
-    size,
-    colour,
-    category,
-    condition,
-    lenderId,
-    minCents,
-    maxCents,
-  } = search;
-  if (minCents > (maxCents ?? Infinity)) {
-    throw invalid('maxCents', 'The highest price cannot be below the lowest.');
-  }
-  const given = (values) => mapValues(values, (value) => value ?? undefined);
-  return given({
-    designerKey: keyOf(designer),
-    sizeKey: keyOf(size),
-    colourKey: keyOf(colour),
-    category,
-    condition,
-    lenderId,
-    price7Cents: given({ gte: minCents, lte: maxCents }),
-    AND: matchingWords(search.q),
-  });
-}
+import { ORDERS, searchSql } from './search-sql.js';
 
 /** Lists of listings, as cards. */
 @Injectable()
@@ -67,29 +21,21 @@ export class BrowsingService {
     this.clock = clock;
   }
 
-  async #cards(page, where, order) {
-    const select = { ...CARD_COLUMNS, publishedAt: true };
-    return mapPage(
-      await readPage(this.db.listing, page, { where, select, order }),
-      withThumbnail,
+  async search(memberId, search) {
+    const order = ORDERS[search.sort ?? 'newest'];
+    const rows = await this.db.direct.planAfresh(
+      searchSql(memberId, search, order),
     );
+    return mapPage(toPage(rows, search, order), withThumbnail);
   }
 
-  search(member, search) {
-    const where = {
-      ...ON_OFFER,
-      ...filtersOf(search),
-      ...freeFor(member, search),
-    };
-    return this.#cards(search, where, ORDERS[search.sort ?? 'newest']);
-  }
-
-  closet(member, page) {
-    return this.#cards(
-      page,
-      { lenderId: member.id, status: { not: 'deleted' } },
-      NEWEST_FIRST,
-    );
+  async closet(member, page) {
+    const own = await readPage(this.db.listing, page, {
+      where: { lenderId: member.id, status: { not: 'deleted' } },
+      select: CARD_COLUMNS,
+      order: NEWEST_FIRST,
+    });
+    return mapPage(own, withThumbnail);
   }
 
   async saved(member, page) {
@@ -103,7 +49,7 @@ export class BrowsingService {
 
   /** The latest listings, split into those of the last 24 hours and the rest. */
   async latest() {
-    const { items } = await this.#cards({}, ON_OFFER, ORDERS.newest);
+    const { items } = await this.search(null, {});
     const dayAgo = after(this.clock.now(), -24 * HOUR_MS);
     return {
       newToday: items.filter(({ publishedAt }) => publishedAt > dayAgo),

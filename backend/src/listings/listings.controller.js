@@ -42,7 +42,7 @@ export class ListingsController {
   @Takes(caller, query(ListingSearchQuery))
   @Gives(ListingCardPage)
   search(member, search) {
-    return this.browsing.search(member, search);
+    return this.browsing.search(member.id, search);
   }
 
   @Get('listings/:id')

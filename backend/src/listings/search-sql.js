@@ -1,0 +1,77 @@
+import { Prisma } from '../../prisma/client/index.js';
+import { addDays } from '../common/days.js';
+import { pageSize, readCursor } from '../common/paging.js';
+import { invalid } from '../common/refusals.js';
+import { likeFragments } from '../common/text.js';
+import { isFreeFor } from '../rentals/availability.js';
+import { lastDayOf } from '../rentals/rules/dates.js';
+import { CARD_COLUMNS, keyOf } from './listing-rules.js';
+
+const { join, raw, sql } = Prisma;
+
+export const ORDERS = {
+  newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
+  price: { key: 'price7Cents', direction: 'asc' },
+  priceDesc: { key: 'price7Cents', direction: 'desc' },
+};
+
+const column = (name) => raw(`"${name}"`);
+const COLUMNS = join([...Object.keys(CARD_COLUMNS), 'publishedAt'].map(column));
+
+/** With only one date given, the search is for the week that it starts or ends. */
+function spanAskedFor({ from, to }) {
+  const span = { from: from ?? addDays(to, -6), to: to ?? lastDayOf(from, 7) };
+  if (span.to < span.from)
+    throw invalid('to', 'The last day cannot be before the first.');
+  return span;
+}
+
+function beyond(cursor, order) {
+  const { value, id } = readCursor(cursor, order);
+  const past = raw(order.direction === 'asc' ? '>' : '<');
+  return sql`(${column(order.key)}, id) ${past} (${value}, ${id}::uuid)`;
+}
+
+/** One page of a search, and one row more to show whether another follows. */
+export function searchSql(memberId, search, order) {
+  const {
+    designer,
+    size,
+    colour,
+    category,
+    condition,
+    lenderId,
+    minCents,
+    cursor,
+  } = search;
+  const maxCents = search.maxCents ?? null;
+  if (maxCents !== null && minCents > maxCents) {
+    throw invalid('maxCents', 'The highest price cannot be below the lowest.');
+  }
+  const equalTo = {
+    designerKey: keyOf(designer),
+    sizeKey: keyOf(size),
+    colourKey: keyOf(colour),
+    category,
+    condition,
+    lenderId,
+  };
+  const conditions = [
+    sql`status = 'active'`,
+    sql`"lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended')`,
+    ...Object.entries(equalTo).map(
+      ([name, value]) => value && sql`${column(name)} = ${value}`,
+    ),
+    ...likeFragments(search.q).map(
+      (fragment) => sql`"searchText" LIKE ${`%${fragment}%`}`,
+    ),
+    minCents && sql`"price7Cents" >= ${minCents}`,
+    maxCents !== null && sql`"price7Cents" <= ${maxCents}`,
+    (search.from || search.to) && isFreeFor(memberId, spanAskedFor(search)),
+    cursor && beyond(cursor, order),
+  ];
+  const direction = raw(order.direction);
+  return sql`
+    SELECT ${COLUMNS} FROM listings l WHERE ${join(conditions.filter(Boolean), ' AND ')}
+    ORDER BY ${column(order.key)} ${direction}, id ${direction} LIMIT ${pageSize(search) + 1}`;
+}
