@@ -36,6 +36,7 @@ CREATE TABLE listings (
 CREATE INDEX ON listings ("lenderId", id);
 CREATE INDEX ON listings ("publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings ("price7Cents", id) WHERE status = 'active';
+CREATE INDEX ON listings ("lenderId", "publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings ("designerKey", "publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings ("sizeKey", "publishedAt", id) WHERE status = 'active';
 CREATE INDEX ON listings ("colourKey", "publishedAt", id) WHERE status = 'active';

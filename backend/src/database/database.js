@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
-import { PrismaClient } from '../../prisma/client/index.js';
+import { Prisma, PrismaClient } from '../../prisma/client/index.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
 import { directSql, directTransaction, statementName } from './direct-sql.js';
@@ -66,6 +66,11 @@ export class Database extends PrismaClient {
     );
   }
 }
+
+/** Far cheaper than `createMany`, which Prisma compiles at each call. It applies no defaults. */
+export const insertRows = (tx, table, rows) => tx.$executeRaw`
+  INSERT INTO ${Prisma.raw(table)} SELECT *
+  FROM json_populate_recordset(NULL::${Prisma.raw(table)}, ${JSON.stringify(rows)}::text::json)`;
 
 /** Makes transactions that name the same `subject` take turns. */
 export const takeTurn = (tx, subject) =>

@@ -6,7 +6,7 @@ import { NEWEST_FIRST, readPage } from '../common/paging.js';
 import { RateLimits } from '../common/rate-limits.js';
 import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
 import { Settings } from '../common/settings.js';
-import { Database } from '../database/database.js';
+import { Database, insertRows } from '../database/database.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
 import { bareCode, inviteStatus, newCode } from './invite-code.js';
@@ -75,12 +75,13 @@ export class InvitesService {
       id: newId(),
       code: newCode(),
       usedBy: null,
+      revoked: false,
       origin,
       createdBy,
       createdAt,
       expiresAt,
     }));
-    await tx.inviteCode.createMany({ data });
+    await insertRows(tx, 'invite_codes', data);
     return data.map((invite) => this.describe(invite));
   }
 

@@ -4,7 +4,7 @@ import { Clock } from '../common/clock.js';
 import { conflict, forbidden, notFound } from '../common/refusals.js';
 import { CreditsService } from '../credits/credits.service.js';
 import { isOverlap } from '../database/database-errors.js';
-import { afterCommit, Database } from '../database/database.js';
+import { afterCommit, Database, insertRows } from '../database/database.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { Realtime } from '../realtime/realtime.js';
@@ -66,9 +66,7 @@ export class LifecycleService {
       ),
       createdAt: now,
     }));
-    await tx.$executeRaw`
-      INSERT INTO rentals SELECT *
-      FROM json_populate_recordset(NULL::rentals, ${JSON.stringify(rentals)}::json)`;
+    await insertRows(tx, 'rentals', rentals);
     for (const rental of rentals) {
       const { id: rentalId, borrowerId: userId, creditsUsedCents } = rental;
       await this.credits.post(tx, {

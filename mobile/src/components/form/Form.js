@@ -95,7 +95,7 @@ export function SubmitButton({ label, ...props }) {
         {...props}
       />
       {!isOnline && (
-        <Quiet centred>Reconnect to continue. Nothing you typed is lost.</Quiet>
+        <Quiet centred>{"You're offline. Nothing you typed is lost."}</Quiet>
       )}
     </Stack>
   );
