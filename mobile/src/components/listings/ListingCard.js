@@ -37,7 +37,7 @@ export function ListingCard({ listing, width }) {
         <Text variant="label" numberOfLines={1}>
           {title ?? 'Untitled'}
         </Text>
-        <Row spread gap={4}>
+        <Row spread wrap gap={4}>
           <Quiet numberOfLines={1}>{size}</Quiet>
           {price7Cents ? (
             <Text variant="label" tone="accent" style={{ flexShrink: 0 }}>

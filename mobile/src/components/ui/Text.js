@@ -9,7 +9,13 @@ export function Text({
   ...props
 }) {
   const { colours } = useTheme();
-  const look = { color: colours[tone], flexShrink: 1 };
+  // The bounds make a long name or address wrap in a browser, as it does on a phone.
+  const look = {
+    color: colours[tone],
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+  };
   return (
     <NativeText
       style={[
