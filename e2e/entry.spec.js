@@ -155,7 +155,10 @@ test('sign-in, settings, suspension and a reset link', async ({
   await member.sees('That email and password do not match');
   await member.audit('sign-in');
   await member.fill({ Password: PASSWORD });
-  await member.field('Password').press('Enter');
+  // As a password manager does.
+  await member
+    .field('Password')
+    .evaluate((input) => input.form.requestSubmit());
 
   await member.openTab('Closet');
   await member.press('Settings');

@@ -1,6 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 import { createContext, use, useId } from 'react';
 import { useController, useFormState } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { UPLOADING } from '../../hooks/useUploads';
 import { Stack } from '../layout/Stack';
@@ -10,9 +11,23 @@ const FormContext = createContext();
 
 /** Holds the fields of a `useServerForm`. In a browser it is a real <form>. */
 export function Form({ form, label, children }) {
+  // A password manager may submit the <form> itself, which would reload the page.
+  function sendOnSubmit(element) {
+    if (!element) return;
+    element.onsubmit = (event) => {
+      event.preventDefault();
+      form.send();
+    };
+  }
+
   return (
     <FormContext value={form}>
-      <Stack role="form" aria-label={label} gap={20}>
+      <Stack
+        ref={Platform.select({ web: sendOnSubmit })}
+        role="form"
+        aria-label={label}
+        gap={20}
+      >
         {children}
       </Stack>
     </FormContext>
