@@ -6,8 +6,6 @@ export class Refusal extends Error {
   }
 }
 
-const about = (field, message) => field && { fields: { [field]: message } };
-
 export const signInNeeded = () => new Refusal(401, 'Please sign in.');
 
 export const forbidden = (message) => new Refusal(403, message);
@@ -16,7 +14,10 @@ export const notFound = (thing) =>
   new Refusal(404, `We couldn't find that ${thing}.`);
 
 export const conflict = (message, field) =>
-  new Refusal(409, message, about(field, message));
+  new Refusal(409, message, field && { fields: { [field]: message } });
 
-export const invalid = (field, message) =>
-  new Refusal(422, message, about(field, message));
+/** `problems` are `[field, message]` pairs. The first is also the headline. */
+export const invalidFields = (problems) =>
+  new Refusal(422, problems[0][1], { fields: Object.fromEntries(problems) });
+
+export const invalid = (field, message) => invalidFields([[field, message]]);

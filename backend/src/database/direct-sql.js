@@ -14,7 +14,7 @@ types.setTypeParser(pg.types.builtins.DATE, dayToColumn);
 
 /**
  * Prisma's two raw calls, as prepared statements straight on a pg pool or client.
- * They take about half the processor time, which tells on the busiest routes.
+ * Skipping Prisma's client saves processor time on the busiest routes.
  */
 export function directSql(client) {
   function run(template) {

@@ -1,4 +1,4 @@
-import { invalid, Refusal } from '../common/refusals.js';
+import { invalid, invalidFields } from '../common/refusals.js';
 import { fold, searchTextOf } from '../common/text.js';
 import { thumbnailOf } from '../media/media-urls.js';
 
@@ -47,9 +47,7 @@ export function requireComplete(listing) {
     ([name]) => !listing[name] || listing[name].length === 0,
   );
   if (listing.status !== 'draft' && missing.length > 0) {
-    throw new Refusal(422, missing[0][1], {
-      fields: Object.fromEntries(missing),
-    });
+    throw invalidFields(missing);
   }
   if (listing.price14Cents && listing.price14Cents < listing.price7Cents) {
     throw invalid(

@@ -1,6 +1,6 @@
 import { validateSync } from 'class-validator';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { Refusal } from '../refusals.js';
+import { invalidFields, Refusal } from '../refusals.js';
 import { CLEANERS } from './fields.js';
 
 /**
@@ -18,9 +18,6 @@ export function readInput(Dto, raw = {}) {
   const problems = validateSync(input, { stopAtFirstError: true }).map(
     ({ property, constraints }) => [property, Object.values(constraints)[0]],
   );
-  if (problems.length > 0) {
-    const fields = Object.fromEntries(problems);
-    throw new Refusal(422, problems[0][1], { fields });
-  }
+  if (problems.length > 0) throw invalidFields(problems);
   return input;
 }
