@@ -3,6 +3,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { importOrder } from './scripts/import-order.js';
 
 export default defineConfig([
   globalIgnores([
@@ -38,6 +39,7 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  importOrder,
   { files: ['e2e/**'], languageOptions: { globals: globals.browser } },
   { files: ['*/test/**'], languageOptions: { globals: globals.jest } },
   {

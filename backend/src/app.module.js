@@ -8,17 +8,17 @@ import { BadgesModule } from './badges/badges.module.js';
 import { BagModule } from './bag/bag.module.js';
 import { ClaimsModule } from './claims/claims.module.js';
 import { CollectionsModule } from './collections/collections.module.js';
-import { CommonModule } from './common/common.module.js';
 import { ConversationsModule } from './conversations/conversations.module.js';
 import { CreditsModule } from './credits/credits.module.js';
+import { SocketModule } from './gateway/socket.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MediaModule } from './media/media.module.js';
 import { MembersModule } from './members/members.module.js';
-import { SocketModule } from './realtime/socket.module.js';
 import { DeadlinesGuard } from './rentals/deadlines.service.js';
 import { RentalsModule } from './rentals/rentals.module.js';
 import { ReportsModule } from './reports/reports.module.js';
+import { GroundModule } from './serving/ground.module.js';
 import { StoriesModule } from './stories/stories.module.js';
 import { WaitlistModule } from './waitlist/waitlist.module.js';
 
@@ -53,7 +53,7 @@ export class AppModule {
   static with(settings, connection) {
     return {
       module: AppModule,
-      imports: [CommonModule.with(settings, connection)],
+      imports: [GroundModule.with(settings, connection)],
     };
   }
 }

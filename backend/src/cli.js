@@ -1,9 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { keepMemoryLean } from './common/lean-memory.js';
-import { OperatorError } from './common/operator-error.js';
-import { Refusal } from './common/refusals.js';
-import { Settings } from './common/settings.js';
+import { keepMemoryLean } from './commands/lean-memory.js';
+import { OperatorError } from './faults/operator-error.js';
+import { Refusal } from './faults/refusals.js';
+import { Settings } from './settings/settings.js';
 
 /** Loads a command only once the settings are checked and V8's flags are set. */
 const run = (file, name) => async (argument) => {

@@ -1,7 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from './app.module.js';
-import { namedSchemas } from './common/contract/replies.js';
+import { namedSchemas } from './contract/replies.js';
 
 /** The OpenAPI document. Preview mode reads the decorators and starts nothing. */
 export async function describeApi() {

@@ -2,11 +2,11 @@ import { once } from 'node:events';
 import { NestFactory } from '@nestjs/core';
 import helmet from 'helmet';
 import { AppModule } from './app.module.js';
-import { ErrorFilter } from './common/error.filter.js';
-import { HttpAdapter } from './common/http-adapter.js';
-import { OperatorError } from './common/operator-error.js';
+import { ErrorFilter } from './contract/error.filter.js';
 import { Connection } from './database/connection.js';
-import { webApp } from './web-app.js';
+import { OperatorError } from './faults/operator-error.js';
+import { HttpAdapter } from './serving/http-adapter.js';
+import { webApp } from './serving/web-app.js';
 
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Picker from 'expo-image-picker';
-import NetInfo from '@react-native-community/netinfo';
 import { queryClient } from '../src/services/queryCache';
 import { callerWith, launch, newMember, press, sees } from './support/app';
 

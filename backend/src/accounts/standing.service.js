@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
-import { conflict } from '../common/refusals.js';
 import { afterCommit, Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { conflict } from '../faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
-import { Realtime } from '../realtime/realtime.js';
 
 /** An admin's changes to a member's standing in the club. */
 @Injectable()
@@ -13,15 +13,15 @@ import { Realtime } from '../realtime/realtime.js';
   MembersService,
   InvitesService,
   SessionsService,
-  Realtime,
+  Publisher,
 )
 export class StandingService {
-  constructor(db, members, invites, sessions, realtime) {
+  constructor(db, members, invites, sessions, publisher) {
     this.db = db;
     this.members = members;
     this.invites = invites;
     this.sessions = sessions;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   suspend(id) {
@@ -44,7 +44,7 @@ export class StandingService {
     return this.db.atomically(async (tx) => {
       const { status } = await this.members.lock(tx, id);
       if (status !== 'active') throw conflict('Restore her membership first.');
-      afterCommit(tx, () => this.realtime.promote(id));
+      afterCommit(tx, () => this.publisher.promote(id));
       return this.members.change(tx, id, { role: 'admin' });
     });
   }

@@ -1,8 +1,8 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../common/access.js';
-import { clientNetwork } from '../common/client-network.js';
-import { body, caller, pathId, Takes } from '../common/contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { AdminsOnly, Public } from '../contract/access.js';
+import { body, caller, pathId, Takes } from '../contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { clientNetwork } from '../limits/client-network.js';
 import { AuthService } from './auth.service.js';
 import {
   PasswordChangeDto,

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
+import { TOKEN_KEY } from '../secrets/token-key.js';
+import { ALGORITHMS } from '../secrets/tokens.js';
 import { SESSION_AUDIENCE, SessionsService } from './sessions.service.js';
-import { TOKEN_KEY } from '../common/token-key.js';
-import { ALGORITHMS } from '../common/tokens.js';
 
 @Injectable()
 @Dependencies(TOKEN_KEY, SessionsService)

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { after, Clock, HOUR_MS } from '../common/clock.js';
-import { RateLimits } from '../common/rate-limits.js';
-import { conflict, invalid } from '../common/refusals.js';
-import { hashToken, newSecretToken } from '../common/secret-tokens.js';
-import { Settings } from '../common/settings.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid } from '../faults/refusals.js';
+import { RateLimits } from '../limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
+import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
+import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { hashPassword, passwordMatches } from './password-hash.js';
 import { SessionsService } from './sessions.service.js';
 

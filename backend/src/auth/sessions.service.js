@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { signInNeeded } from '../common/refusals.js';
-import { Tokens } from '../common/tokens.js';
 import { afterCommit, Database } from '../database/database.js';
-import { Realtime } from '../realtime/realtime.js';
+import { Publisher } from '../events/publisher.js';
+import { signInNeeded } from '../faults/refusals.js';
+import { Tokens } from '../secrets/tokens.js';
+import { Clock } from '../settings/clock.js';
 
 export const SESSION_AUDIENCE = 'session';
 
 /** A token names a session row, so deleting the row ends it everywhere. */
 @Injectable()
-@Dependencies(Database, Clock, Tokens, Realtime)
+@Dependencies(Database, Clock, Tokens, Publisher)
 export class SessionsService {
-  constructor(db, clock, tokens, realtime) {
+  constructor(db, clock, tokens, publisher) {
     this.db = db;
     this.clock = clock;
     this.tokens = tokens;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   async open(tx, user) {
@@ -48,7 +48,7 @@ export class SessionsService {
 
   async end({ sessionId }) {
     await this.db.session.deleteMany({ where: { id: sessionId } });
-    this.realtime.disconnect(sessionId);
+    this.publisher.disconnect(sessionId);
   }
 
   /** Runs `change` in a transaction that also ends all of a member's sessions. */
@@ -57,7 +57,7 @@ export class SessionsService {
       const user = await change(tx);
       await tx.session.deleteMany({ where: { userId } });
       await tx.passwordReset.deleteMany({ where: { userId } });
-      afterCommit(tx, () => this.realtime.disconnect(userId));
+      afterCommit(tx, () => this.publisher.disconnect(userId));
       return user;
     });
   }

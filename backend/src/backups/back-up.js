@@ -1,8 +1,8 @@
 import { createWriteStream, existsSync, readdirSync } from 'node:fs';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
-import { OperatorError } from '../common/operator-error.js';
 import { Connection } from '../database/connection.js';
+import { OperatorError } from '../faults/operator-error.js';
 import {
   appliedMigrations,
   BATCH_ROWS,

@@ -1,7 +1,7 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { cp, open, readFile } from 'node:fs/promises';
-import { OperatorError } from '../common/operator-error.js';
 import { Connection, MIGRATIONS } from '../database/connection.js';
+import { OperatorError } from '../faults/operator-error.js';
 import {
   appliedMigrations,
   BATCH_ROWS,

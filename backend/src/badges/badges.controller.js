@@ -1,9 +1,9 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
 import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
-import { isAdmin } from '../common/access.js';
-import { caller, Takes } from '../common/contract/arguments.js';
-import { Gives, maybe, shape, whole } from '../common/contract/replies.js';
+import { isAdmin } from '../contract/access.js';
+import { caller, Takes } from '../contract/arguments.js';
+import { Gives, maybe, shape, whole } from '../contract/replies.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { RentalsService } from '../rentals/rentals.service.js';
 import { QueueService } from '../waitlist/queue.service.js';

@@ -7,8 +7,8 @@ import {
   pathId,
   query,
   Takes,
-} from '../common/contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+} from '../contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../contract/replies.js';
 import { BagService } from './bag.service.js';
 import { CheckoutService } from './checkout.service.js';
 import {

@@ -1,22 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Prisma } from '../../prisma/client/index.js';
-import { Clock } from '../common/clock.js';
-import { dayToColumn } from '../common/days.js';
-import { conflict, invalid } from '../common/refusals.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid } from '../faults/refusals.js';
 import { isOnOffer } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
 import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
-import { takenSpansFor } from '../rentals/availability.js';
+import { takenSpansFor } from '../rules/availability.js';
 import {
   clash,
   earliestStart,
   lastDayOf,
   latestStart,
   spanOf,
-} from '../rentals/rules/dates.js';
-import { priceLines } from '../rentals/rules/money.js';
+} from '../rules/dates.js';
+import { priceLines } from '../rules/money.js';
+import { Clock } from '../settings/clock.js';
+import { dayToColumn } from '../settings/days.js';
 
 const MOST_LINES = 20;
 

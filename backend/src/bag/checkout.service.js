@@ -1,8 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-
 import { v5 as derivedId } from 'uuid';
-import { conflict, invalid, Refusal } from '../common/refusals.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid, Refusal } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';

@@ -1,17 +1,15 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Creates, Gives } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
-import { OpenClaimPage } from '../rentals/dto/rental.dto.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Creates, Gives } from '../contract/replies.js';
+import { FitClaim } from '../rentals/dto/rental.dto.js';
 import { ClaimsService } from './claims.service.js';
-import { ClaimRejectionDto, FitClaim, FitClaimDto } from './dto/claim.dto.js';
+import {
+  ClaimRejectionDto,
+  FitClaimDto,
+  OpenClaimPage,
+} from './dto/claim.dto.js';
 
 @Controller()
 @Dependencies(ClaimsService)

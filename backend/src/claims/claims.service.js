@@ -1,26 +1,26 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { OLDEST_FIRST, readPage } from '../common/paging.js';
-import { forbidden, notFound } from '../common/refusals.js';
+import { OLDEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { forbidden, notFound } from '../faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { Realtime } from '../realtime/realtime.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { roleIn } from '../rentals/rules/transitions.js';
+import { roleIn } from '../rentals/transitions.js';
+import { Clock } from '../settings/clock.js';
 
 const OPEN = { status: 'open' };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, LifecycleService, Realtime)
+@Dependencies(Database, Clock, MediaService, LifecycleService, Publisher)
 export class ClaimsService {
-  constructor(db, clock, media, lifecycle, realtime) {
+  constructor(db, clock, media, lifecycle, publisher) {
     this.db = db;
     this.clock = clock;
     this.media = media;
     this.lifecycle = lifecycle;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   async file(member, rentalId, form) {
@@ -35,7 +35,7 @@ export class ClaimsService {
     await this.lifecycle.takeAs(member, rentalId, 'claim', () => ({
       claim: { create },
     }));
-    this.realtime.nudgeAdmins();
+    this.publisher.nudgeAdmins();
     return this.db.fitClaim.findUnique({ where: { rentalId } });
   }
 
@@ -68,7 +68,7 @@ export class ClaimsService {
       decidedBy: admin.id,
       rejectionReason,
     });
-    this.realtime.nudgeAdmins();
+    this.publisher.nudgeAdmins();
     return this.db.fitClaim.findUnique({ where: { id } });
   }
 

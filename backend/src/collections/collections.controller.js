@@ -6,9 +6,9 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import { body, pathId, Takes } from '../common/contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, pathId, Takes } from '../contract/arguments.js';
+import { Creates, Gives, GivesNothing } from '../contract/replies.js';
 import { CollectionsService } from './collections.service.js';
 import {
   Collection,

@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { conflict, invalid, notFound } from '../common/refusals.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { BrowsingService } from '../listings/browsing.service.js';
 
 const MOST_COLLECTIONS = 20;

@@ -1,5 +1,5 @@
 import { PasswordsService } from '../auth/passwords.service.js';
-import { OperatorError } from '../common/operator-error.js';
+import { OperatorError } from '../faults/operator-error.js';
 import { MembersService } from '../members/members.service.js';
 import { openClub } from '../server.js';
 

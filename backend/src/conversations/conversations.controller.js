@@ -1,15 +1,9 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { ApiExtraModels } from '@nestjs/swagger';
-import { AdminsOnly } from '../common/access.js';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Gives } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Gives } from '../contract/replies.js';
 import { ConversationsService } from './conversations.service.js';
 import {
   Conversation,

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isAdmin } from '../common/access.js';
-import { Clock } from '../common/clock.js';
-import { mapPage, readPage } from '../common/paging.js';
-import { invalid, notFound } from '../common/refusals.js';
+import { isAdmin } from '../contract/access.js';
+import { mapPage, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { invalid, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { RentalsService } from '../rentals/rentals.service.js';
+import { Clock } from '../settings/clock.js';
 
 const include = {
   asker: PERSON_COLUMNS,

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { Clock } from '../common/clock.js';
-import { readPage } from '../common/paging.js';
-import { conflict, invalid } from '../common/refusals.js';
+import { readPage } from '../contract/paging.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
+import { ADMINS, Publisher } from '../events/publisher.js';
+import { conflict, invalid } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
-import { ADMINS, Realtime } from '../realtime/realtime.js';
+import { Clock } from '../settings/clock.js';
 import { requireParty } from './conversations.service.js';
 import { Message } from './dto/conversation.dto.js';
 
@@ -16,13 +16,13 @@ const STATUS = { select: { status: true } };
 const audienceOf = ({ askerId, hostId }) => [askerId, hostId ?? ADMINS];
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Realtime)
+@Dependencies(Database, Clock, MediaService, Publisher)
 export class MessagesService {
-  constructor(db, clock, media, realtime) {
+  constructor(db, clock, media, publisher) {
     this.db = db;
     this.clock = clock;
     this.media = media;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   async #conversation(member, id) {
@@ -70,7 +70,7 @@ export class MessagesService {
         SELECT ${newId()}::uuid, id, "messageCount", ${member.id}::uuid, ${clientId}, ${text}, ${photoUrl}, ${now}::timestamptz
         FROM counted RETURNING *`;
       const message = Message.pick(stored);
-      this.realtime.tell(audienceOf(conversation), 'message:new', message);
+      this.publisher.tell(audienceOf(conversation), 'message:new', message);
       return message;
     } catch (error) {
       if (!isDuplicate(error)) throw error;
@@ -99,7 +99,7 @@ export class MessagesService {
       });
     });
     if (count === 0) return;
-    this.realtime.tell(audienceOf(conversation), 'message:read', {
+    this.publisher.tell(audienceOf(conversation), 'message:read', {
       conversationId,
       readerId: member.id,
       readAt,

@@ -1,14 +1,8 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Creates, Gives } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Creates, Gives } from '../contract/replies.js';
 import { CreditsService } from './credits.service.js';
 import {
   CashOutDto,

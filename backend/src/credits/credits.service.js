@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { Clock } from '../common/clock.js';
-import { NEWEST_FIRST, readPage } from '../common/paging.js';
-import { conflict } from '../common/refusals.js';
+import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { conflict } from '../faults/refusals.js';
+import { Clock } from '../settings/clock.js';
 
 @Injectable()
 @Dependencies(Database, Clock)

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { NEWEST_FIRST, OLDEST_FIRST, readPage } from '../common/paging.js';
-import { conflict, invalid, notFound } from '../common/refusals.js';
+import { NEWEST_FIRST, OLDEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
+import { Clock } from '../settings/clock.js';
 import { CreditsService } from './credits.service.js';
 
 const include = { member: PERSON_COLUMNS };

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { noop } from 'es-toolkit/function';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
-import { OperatorError } from '../common/operator-error.js';
+import { OperatorError } from '../faults/operator-error.js';
 
 export const MIGRATIONS = fileURLToPath(
   new URL('../../prisma/migrations', import.meta.url),

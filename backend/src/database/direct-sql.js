@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { memoize } from 'es-toolkit/function';
 import pg from 'pg';
 import { Prisma } from '../../prisma/client/index.js';
-import { dayToColumn } from '../common/days.js';
+import { dayToColumn } from '../settings/days.js';
 
 export const statementName = memoize((text) =>
   createHash('sha1').update(text).digest('base64url'),

@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { MINUTE_MS } from '../common/clock.js';
-import { logFault } from '../common/error.filter.js';
+import { logFault } from '../faults/log-fault.js';
+import { MINUTE_MS } from '../settings/clock.js';
 import { Connection } from './connection.js';
 
 const GROWN_TABLES = `

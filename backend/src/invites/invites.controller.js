@@ -1,15 +1,9 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { Public } from '../common/access.js';
-import { clientNetwork } from '../common/client-network.js';
-import {
-  body,
-  caller,
-  pathText,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Creates, Gives } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { Public } from '../contract/access.js';
+import { body, caller, pathText, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Creates, Gives } from '../contract/replies.js';
+import { clientNetwork } from '../limits/client-network.js';
 import {
   Invitation,
   Invite,

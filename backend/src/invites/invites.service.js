@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { isAdmin } from '../common/access.js';
-import { after, Clock, HOUR_MS } from '../common/clock.js';
-import { NEWEST_FIRST, readPage } from '../common/paging.js';
-import { RateLimits } from '../common/rate-limits.js';
-import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
-import { Settings } from '../common/settings.js';
+import { isAdmin } from '../contract/access.js';
+import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database, insertRows } from '../database/database.js';
+import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
+import { RateLimits } from '../limits/rate-limits.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
+import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { bareCode, inviteStatus, newCode } from './invite-code.js';
 
 const CODES_PER_MEMBER = 3;

@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Prisma } from '../../prisma/client/index.js';
-import { after, Clock, HOUR_MS } from '../common/clock.js';
-import { mapPage, NEWEST_FIRST, readPage, toPage } from '../common/paging.js';
-import { escapeLike } from '../common/text.js';
+import { mapPage, NEWEST_FIRST, readPage, toPage } from '../contract/paging.js';
+import { escapeLike } from '../contract/text.js';
 import { Database } from '../database/database.js';
+import { after, Clock, HOUR_MS } from '../settings/clock.js';
 import {
   CARD_COLUMNS,
   keyOf,

@@ -1,5 +1,5 @@
-import { invalid, invalidFields } from '../common/refusals.js';
-import { fold, searchTextOf } from '../common/text.js';
+import { fold, searchTextOf } from '../contract/text.js';
+import { invalid, invalidFields } from '../faults/refusals.js';
 import { thumbnailOf } from '../media/media-urls.js';
 
 /** The listings that members can find and rent. */

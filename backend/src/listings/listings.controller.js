@@ -8,15 +8,9 @@ import {
   Put,
 } from '@nestjs/common';
 import { ApiExtraModels } from '@nestjs/swagger';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Creates, Gives, GivesNothing } from '../contract/replies.js';
 import { BrowsingService } from './browsing.service.js';
 import {
   Listing,

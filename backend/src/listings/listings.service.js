@@ -1,17 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { omitBy } from 'es-toolkit/object';
-import { isAdmin } from '../common/access.js';
-import { Clock } from '../common/clock.js';
-import { conflict, forbidden, invalid, notFound } from '../common/refusals.js';
+import { isAdmin } from '../contract/access.js';
 import { Database } from '../database/database.js';
+import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
-import { takenSpansFor } from '../rentals/availability.js';
+import { takenSpansFor } from '../rules/availability.js';
 import {
   earliestStart,
   latestStart,
   UNENDED_STATUSES,
   withBuffer,
-} from '../rentals/rules/dates.js';
+} from '../rules/dates.js';
+import { Clock } from '../settings/clock.js';
 import {
   isOnOffer,
   requireComplete,

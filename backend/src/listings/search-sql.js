@@ -1,10 +1,10 @@
 import { Prisma } from '../../prisma/client/index.js';
-import { addDays } from '../common/days.js';
-import { pageSize, readCursor } from '../common/paging.js';
-import { invalid } from '../common/refusals.js';
-import { likeFragments } from '../common/text.js';
-import { isFreeFor } from '../rentals/availability.js';
-import { lastDayOf } from '../rentals/rules/dates.js';
+import { pageSize, readCursor } from '../contract/paging.js';
+import { likeFragments } from '../contract/text.js';
+import { invalid } from '../faults/refusals.js';
+import { isFreeFor } from '../rules/availability.js';
+import { lastDayOf } from '../rules/dates.js';
+import { addDays } from '../settings/days.js';
 import { CARD_COLUMNS, keyOf } from './listing-rules.js';
 
 const { join, raw, sql } = Prisma;

@@ -8,15 +8,10 @@ import {
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
-import { Public } from '../common/access.js';
-import {
-  caller,
-  fromRequest,
-  pathId,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Answers, Creates, Gives } from '../common/contract/replies.js';
-import { notFound, Refusal } from '../common/refusals.js';
+import { Public } from '../contract/access.js';
+import { caller, fromRequest, pathId, Takes } from '../contract/arguments.js';
+import { Answers, Creates, Gives } from '../contract/replies.js';
+import { notFound, Refusal } from '../faults/refusals.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf, MediaService } from './media.service.js';
 

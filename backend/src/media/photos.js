@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { invalid } from '../common/refusals.js';
+import { invalid } from '../faults/refusals.js';
 
 const PHOTO_EDGE = 1600;
 const THUMBNAIL_EDGE = 480;

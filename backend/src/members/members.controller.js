@@ -1,14 +1,8 @@
 import { Controller, Dependencies, Get, Patch } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Gives } from '../common/contract/replies.js';
-import { SearchPageQuery } from '../common/paging.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { SearchPageQuery } from '../contract/paging.js';
+import { Gives } from '../contract/replies.js';
 import { MemberPage, Person, ProfileDto, User } from './dto/member.dto.js';
 import { MembersService } from './members.service.js';
 

@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { Clock } from '../common/clock.js';
-import { NEWEST_FIRST, readPage } from '../common/paging.js';
-import { conflict, notFound } from '../common/refusals.js';
-import { matchingPeople, searchTextOf } from '../common/text.js';
-
+import { NEWEST_FIRST, readPage } from '../contract/paging.js';
+import { searchTextOf } from '../contract/text.js';
 import { Database, takeTurn } from '../database/database.js';
+import { conflict, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
+import { Clock } from '../settings/clock.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
+import { matchingPeople } from './people-search.js';
 
 const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
 const WITH_INVITER = { inviter: PERSON_COLUMNS };

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { after, Clock, MINUTE_MS } from '../common/clock.js';
-import { logFault } from '../common/error.filter.js';
-import { conflict, Refusal } from '../common/refusals.js';
 import { afterCommit, Database } from '../database/database.js';
+import { logFault } from '../faults/log-fault.js';
+import { conflict, Refusal } from '../faults/refusals.js';
+import { after, Clock, MINUTE_MS } from '../settings/clock.js';
 import { PAYMENT_PROVIDER, PaymentRefused } from './payment-provider.js';
 
 /** How long an authorisation may wait for its order before the sweep voids it. */

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { Clock, MINUTE_MS } from '../common/clock.js';
-import { logFault } from '../common/error.filter.js';
 import { isDatabaseUnreachable } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
+import { logFault } from '../faults/log-fault.js';
 import { PaymentsService } from '../payments/payments.service.js';
+import { Clock, MINUTE_MS } from '../settings/clock.js';
 import { LifecycleService } from './lifecycle.service.js';
 
 /** One rental that cannot be settled must not hold up the rest. */

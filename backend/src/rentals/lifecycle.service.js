@@ -1,15 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { Clock } from '../common/clock.js';
-import { conflict, forbidden, notFound } from '../common/refusals.js';
 import { CreditsService } from '../credits/credits.service.js';
 import { isOverlap } from '../database/database-errors.js';
 import { afterCommit, Database, insertRows } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { conflict, forbidden, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { Realtime } from '../realtime/realtime.js';
-import { clashingWith, spanOf } from './rules/dates.js';
-import { earningOn } from './rules/money.js';
+import { clashingWith, spanOf } from '../rules/dates.js';
+import { earningOn } from '../rules/money.js';
+import { Clock } from '../settings/clock.js';
 import {
   DEADLINES,
   dueAfter,
@@ -17,7 +17,7 @@ import {
   mayTake,
   roleIn,
   STEPS,
-} from './rules/transitions.js';
+} from './transitions.js';
 
 const MONEY_GOES_BACK = ['declined', 'cancelled', 'refunded'];
 const CLAIM_VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
@@ -30,22 +30,22 @@ const CLAIM_VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
   ListingsService,
   CreditsService,
   PaymentsService,
-  Realtime,
+  Publisher,
 )
 export class LifecycleService {
-  constructor(db, clock, listings, credits, payments, realtime) {
+  constructor(db, clock, listings, credits, payments, publisher) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.credits = credits;
     this.payments = payments;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   #announce(tx, { id, status, title, borrowerId, lenderId }, actorId = null) {
     const update = { id, status, title, actorId };
     afterCommit(tx, () =>
-      this.realtime.tell([borrowerId, lenderId], 'rental:update', update),
+      this.publisher.tell([borrowerId, lenderId], 'rental:update', update),
     );
   }
 

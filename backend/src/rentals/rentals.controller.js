@@ -5,14 +5,8 @@ import {
   Get,
   Post,
 } from '@nestjs/common';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Gives } from '../common/contract/replies.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { Gives } from '../contract/replies.js';
 import {
   Rental,
   RentalPage,

@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { NEWEST_FIRST, readPage } from '../common/paging.js';
-import { conflict, invalid, notFound } from '../common/refusals.js';
+import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { UNENDED_STATUSES } from '../rules/dates.js';
+import { earningOn } from '../rules/money.js';
+import { Clock } from '../settings/clock.js';
 import { LifecycleService } from './lifecycle.service.js';
-import { UNENDED_STATUSES } from './rules/dates.js';
-import { earningOn } from './rules/money.js';
-import { claimDeadline, roleIn, stepsOpenTo } from './rules/transitions.js';
+import { claimDeadline, roleIn, stepsOpenTo } from './transitions.js';
 
 const PEOPLE = { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS };
 const TRACKING_COLUMNS = { ship: 'trackingOut', return: 'trackingBack' };

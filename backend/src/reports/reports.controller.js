@@ -1,14 +1,8 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import {
-  body,
-  caller,
-  pathId,
-  query,
-  Takes,
-} from '../common/contract/arguments.js';
-import { Gives, GivesNothing } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
 import { ReportDto, ReportPage } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { mapPage, OLDEST_FIRST, readPage } from '../common/paging.js';
-import { conflict, notFound } from '../common/refusals.js';
+import { mapPage, OLDEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { conflict, notFound } from '../faults/refusals.js';
 import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { Clock } from '../settings/clock.js';
 
 @Injectable()
 @Dependencies(Database, Clock, ListingsService)

@@ -6,10 +6,10 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
-import { AdminsOnly } from '../common/access.js';
-import { body, pathId, query, Takes } from '../common/contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../common/contract/replies.js';
-import { PageQuery } from '../common/paging.js';
+import { AdminsOnly } from '../contract/access.js';
+import { body, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Creates, Gives, GivesNothing } from '../contract/replies.js';
 import { Story, StoryDto, StoryPage } from './dto/story.dto.js';
 import { StoriesService } from './stories.service.js';
 

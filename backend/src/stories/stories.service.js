@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { NEWEST_FIRST, readPage } from '../common/paging.js';
-import { invalid, notFound } from '../common/refusals.js';
+import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { invalid, notFound } from '../faults/refusals.js';
 import { mediaUrl } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
+import { Clock } from '../settings/clock.js';
 
 const include = { member: PERSON_COLUMNS };
 const IN_FEED = { publishedAt: { not: null }, member: { status: 'active' } };

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
-import { readPage } from '../common/paging.js';
-import { notFound } from '../common/refusals.js';
-import { matchingPeople } from '../common/text.js';
+import { readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
+import { notFound } from '../faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
+import { matchingPeople } from '../members/people-search.js';
+import { Clock } from '../settings/clock.js';
 
 const BY_ARRIVAL = { key: 'arrival', direction: 'asc', isUnique: true };
 const WITH_INVITE = { invite: true };

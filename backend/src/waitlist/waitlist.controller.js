@@ -1,8 +1,8 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../common/access.js';
-import { clientNetwork } from '../common/client-network.js';
-import { body, caller, query, Takes } from '../common/contract/arguments.js';
-import { Creates, Gives } from '../common/contract/replies.js';
+import { AdminsOnly, Public } from '../contract/access.js';
+import { body, caller, query, Takes } from '../contract/arguments.js';
+import { Creates, Gives } from '../contract/replies.js';
+import { clientNetwork } from '../limits/client-network.js';
 import {
   ApplicationDto,
   Decisions,

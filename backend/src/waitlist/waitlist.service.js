@@ -1,26 +1,26 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
-import { Clock } from '../common/clock.js';
-import { RateLimits } from '../common/rate-limits.js';
-import { invalid } from '../common/refusals.js';
-import { hashToken, newSecretToken } from '../common/secret-tokens.js';
-import { searchTextOf } from '../common/text.js';
+import { searchTextOf } from '../contract/text.js';
 import { Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { invalid } from '../faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
-import { Realtime } from '../realtime/realtime.js';
+import { RateLimits } from '../limits/rate-limits.js';
+import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
+import { Clock } from '../settings/clock.js';
 
 const unknownTicket = () =>
   invalid('ticket', "We couldn't find your place on the waitlist.");
 
 /** The waitlist as an applicant meets it. */
 @Injectable()
-@Dependencies(Database, Clock, RateLimits, Realtime)
+@Dependencies(Database, Clock, RateLimits, Publisher)
 export class WaitlistService {
-  constructor(db, clock, limits, realtime) {
+  constructor(db, clock, limits, publisher) {
     this.db = db;
     this.clock = clock;
     this.limits = limits;
-    this.realtime = realtime;
+    this.publisher = publisher;
   }
 
   async join({ email, name, handle }, network) {
@@ -38,7 +38,7 @@ export class WaitlistService {
     const [{ position }] = await this.db.direct.$queryRaw`
       SELECT waitlist_position(arrival) AS position
       FROM waitlist_entries WHERE email = ${email}`;
-    if (added) this.realtime.nudgeAdmins();
+    if (added) this.publisher.nudgeAdmins();
     return { position, ticket: added ? ticket : undefined };
   }
 

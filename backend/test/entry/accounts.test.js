@@ -1,5 +1,5 @@
-import bcrypt from 'bcrypt';
 import { jest } from '@jest/globals';
+import bcrypt from 'bcrypt';
 import { HOUR, useClub } from '../support/club.js';
 import { atOnce, PASSWORD, tally } from '../support/visitor.js';
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { networkOf } from '../../src/common/client-network.js';
-import { cleanLine } from '../../src/common/text.js';
+import { cleanLine } from '../../src/contract/text.js';
 import {
   bareCode,
   displayCode,
   newCode,
 } from '../../src/invites/invite-code.js';
+import { networkOf } from '../../src/limits/client-network.js';
 import { bareHandle } from '../../src/waitlist/social-handle.js';
 
 test('codes are eight characters from all 31 that have no look-alike', () => {

@@ -7,12 +7,12 @@ import {
   removeScratchFolders,
   scratchFolder,
 } from '../support/environment.js';
+import { earnCredits } from '../support/market.js';
 import {
   runCommand,
   startServer,
   stopAllServers,
 } from '../support/server-process.js';
-import { earnCredits } from '../support/market.js';
 import { newEmail, PASSWORD, Visitor } from '../support/visitor.js';
 
 const FIRST_RELEASE = fileURLToPath(

@@ -1,5 +1,5 @@
-import { Prisma } from '../../prisma/client/index.js';
 import { readdirSync, readFileSync } from 'node:fs';
+import { Prisma } from '../../prisma/client/index.js';
 import { useClub } from '../support/club.js';
 
 const club = useClub();

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { Clock } from '../../src/common/clock.js';
-import { addDays, isDay } from '../../src/common/days.js';
-import { clash, lastDayOf } from '../../src/rentals/rules/dates.js';
-import { earningOn, feeOn, priceLines } from '../../src/rentals/rules/money.js';
+import { clash, lastDayOf } from '../../src/rules/dates.js';
+import { earningOn, feeOn, priceLines } from '../../src/rules/money.js';
+import { Clock } from '../../src/settings/clock.js';
+import { addDays, isDay } from '../../src/settings/days.js';
 
 const cents = fc.integer({ min: 100, max: 10_000_000 });
 

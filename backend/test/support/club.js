@@ -1,8 +1,8 @@
 import { afterAll, afterEach, beforeAll, jest } from '@jest/globals';
-import { Settings } from '../../src/common/settings.js';
 import { Database } from '../../src/database/database.js';
 import { InvitesService } from '../../src/invites/invites.service.js';
 import { serveClub } from '../../src/server.js';
+import { Settings } from '../../src/settings/settings.js';
 import { emptyClubEnv, removeScratchFolders } from './environment.js';
 import { joinWith, Visitor } from './visitor.js';
 

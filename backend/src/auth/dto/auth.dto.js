@@ -1,10 +1,5 @@
-import {
-  Country,
-  Email,
-  Password,
-  Text,
-} from '../../common/contract/fields.js';
-import { instant, shape, text } from '../../common/contract/replies.js';
+import { Country, Email, Password, Text } from '../../contract/fields.js';
+import { instant, shape, text } from '../../contract/replies.js';
 import { InviteCodeDto } from '../../invites/dto/invite.dto.js';
 import { DisplayName, User } from '../../members/dto/member.dto.js';
 

@@ -1,4 +1,4 @@
-import { Choice, Day, Id, Text, Whole } from '../../common/contract/fields.js';
+import { Choice, Day, Id, Text, Whole } from '../../contract/fields.js';
 import {
   arrayOf,
   flag,
@@ -6,7 +6,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import {
   AMOUNTS,

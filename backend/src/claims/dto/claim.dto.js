@@ -1,17 +1,12 @@
-import { Choice, Text } from '../../common/contract/fields.js';
-import {
-  arrayOf,
-  enumOf,
-  instant,
-  maybe,
-  shape,
-  text,
-  uuid,
-} from '../../common/contract/replies.js';
+import { Choice, Text } from '../../contract/fields.js';
+import { pageOf, shape } from '../../contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
-
-const ClaimReason = enumOf('ClaimReason', ['fit', 'notAsDescribed']);
-const ReturnMethod = enumOf('ReturnMethod', ['courier', 'shipping']);
+import {
+  ClaimReason,
+  FitClaim,
+  RentalWithPeople,
+  ReturnMethod,
+} from '../../rentals/dto/rental.dto.js';
 
 export class FitClaimDto {
   @Choice('Reason', ClaimReason)
@@ -36,16 +31,6 @@ export class ClaimRejectionDto {
   reason;
 }
 
-export const FitClaim = shape('FitClaim', {
-  id: uuid,
-  rentalId: uuid,
-  reason: ClaimReason,
-  note: maybe(text),
-  photoUrls: arrayOf(text),
-  returnMethod: ReturnMethod,
-  proof: text,
-  status: enumOf('ClaimStatus', ['open', 'approved', 'rejected']),
-  decidedBy: maybe(uuid),
-  rejectionReason: maybe(text),
-  createdAt: instant,
-});
+export const OpenClaimPage = pageOf(
+  shape('OpenClaim', { ...FitClaim.fields, rental: RentalWithPeople }),
+);

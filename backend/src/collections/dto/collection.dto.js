@@ -1,10 +1,4 @@
-import {
-  Choice,
-  ID_ITEM,
-  List,
-  Text,
-  Whole,
-} from '../../common/contract/fields.js';
+import { Choice, ID_ITEM, List, Text, Whole } from '../../contract/fields.js';
 import {
   arrayOf,
   enumOf,
@@ -13,7 +7,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { ListingCard } from '../../listings/dto/listing.dto.js';
 
 const CollectionKind = enumOf('CollectionKind', ['occasion', 'season']);

@@ -1,4 +1,4 @@
-import { Id, Text } from '../../common/contract/fields.js';
+import { Id, Text } from '../../contract/fields.js';
 import {
   arrayOf,
   instant,
@@ -8,7 +8,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

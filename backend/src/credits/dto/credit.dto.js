@@ -1,4 +1,4 @@
-import { Email, Text, Whole } from '../../common/contract/fields.js';
+import { Email, Text, Whole } from '../../contract/fields.js';
 import {
   enumOf,
   instant,
@@ -8,7 +8,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { Person } from '../../members/dto/member.dto.js';
 
 export class CashOutDto {

@@ -1,11 +1,5 @@
-import {
-  Choice,
-  Day,
-  Id,
-  List,
-  Text,
-  Whole,
-} from '../../common/contract/fields.js';
+import { Choice, Day, Id, List, Text, Whole } from '../../contract/fields.js';
+import { SearchPageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
   day,
@@ -18,8 +12,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
-import { SearchPageQuery } from '../../common/paging.js';
+} from '../../contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

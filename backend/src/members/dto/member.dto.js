@@ -1,4 +1,4 @@
-import { Country, Text } from '../../common/contract/fields.js';
+import { Country, Text } from '../../contract/fields.js';
 import {
   enumOf,
   instant,
@@ -8,7 +8,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
 
 export const DisplayName = (options) =>

@@ -1,5 +1,5 @@
-import { FitClaim } from '../../claims/dto/claim.dto.js';
-import { Choice, Text } from '../../common/contract/fields.js';
+import { Choice, Text } from '../../contract/fields.js';
+import { PageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
   day,
@@ -11,11 +11,10 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
-import { PageQuery } from '../../common/paging.js';
+} from '../../contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
-import { MEMBER_STEPS } from '../rules/transitions.js';
+import { MEMBER_STEPS } from '../transitions.js';
 
 export const Period = enumOf('Period', [7, 14]);
 
@@ -84,7 +83,7 @@ export const RentalSummary = shape('RentalSummary', {
   createdAt: instant,
 });
 
-const RentalWithPeople = shape('RentalWithPeople', {
+export const RentalWithPeople = shape('RentalWithPeople', {
   ...RentalSummary.fields,
   borrower: Person,
   lender: Person,
@@ -92,9 +91,22 @@ const RentalWithPeople = shape('RentalWithPeople', {
 
 export const RentalPage = pageOf(RentalWithPeople);
 
-export const OpenClaimPage = pageOf(
-  shape('OpenClaim', { ...FitClaim.fields, rental: RentalWithPeople }),
-);
+export const ClaimReason = enumOf('ClaimReason', ['fit', 'notAsDescribed']);
+export const ReturnMethod = enumOf('ReturnMethod', ['courier', 'shipping']);
+
+export const FitClaim = shape('FitClaim', {
+  id: uuid,
+  rentalId: uuid,
+  reason: ClaimReason,
+  note: maybe(text),
+  photoUrls: arrayOf(text),
+  returnMethod: ReturnMethod,
+  proof: text,
+  status: enumOf('ClaimStatus', ['open', 'approved', 'rejected']),
+  decidedBy: maybe(uuid),
+  rejectionReason: maybe(text),
+  createdAt: instant,
+});
 
 export const Rental = shape('Rental', {
   ...RentalWithPeople.fields,

@@ -1,11 +1,5 @@
-import { Text } from '../../common/contract/fields.js';
-import {
-  instant,
-  pageOf,
-  shape,
-  text,
-  uuid,
-} from '../../common/contract/replies.js';
+import { Text } from '../../contract/fields.js';
+import { instant, pageOf, shape, text, uuid } from '../../contract/replies.js';
 import { ListingCard } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

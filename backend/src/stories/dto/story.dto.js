@@ -1,4 +1,4 @@
-import { Flag, Id, Text } from '../../common/contract/fields.js';
+import { Flag, Id, Text } from '../../contract/fields.js';
 import {
   arrayOf,
   instant,
@@ -7,7 +7,7 @@ import {
   shape,
   text,
   uuid,
-} from '../../common/contract/replies.js';
+} from '../../contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

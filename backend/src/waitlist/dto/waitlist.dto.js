@@ -1,10 +1,5 @@
-import {
-  Choice,
-  Email,
-  ID_ITEM,
-  List,
-  Text,
-} from '../../common/contract/fields.js';
+import { Choice, Email, ID_ITEM, List, Text } from '../../contract/fields.js';
+import { SearchPageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
   enumOf,
@@ -16,8 +11,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../common/contract/replies.js';
-import { SearchPageQuery } from '../../common/paging.js';
+} from '../../contract/replies.js';
 import { InviteStatus } from '../../invites/dto/invite.dto.js';
 import { bareHandle } from '../social-handle.js';
 

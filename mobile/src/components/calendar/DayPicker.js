@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
 import { addDays, formatDay } from '../../services/days';
-import { corners, stylesHook, TOUCH_SIZE, tint, useTheme } from '../../theme';
+import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
 import { Row } from '../layout/Stack';
 import { IconButton, Quiet, Text, Touchable } from '../ui';
 

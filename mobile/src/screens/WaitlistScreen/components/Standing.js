@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-
 import { Loaded, Stack } from '../../../components/layout';
 import {
   Button,

@@ -1,4 +1,4 @@
-import { addDays, columnToDay, dayToColumn } from '../../common/days.js';
+import { addDays, columnToDay, dayToColumn } from '../settings/days.js';
 
 const BUFFER_DAYS = 3;
 const NOTICE_DAYS = { shipping: 3, local: 1 };

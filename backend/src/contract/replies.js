@@ -4,7 +4,7 @@ import { applyDecorators, HttpCode, UseInterceptors } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import { mapValues } from 'es-toolkit/object';
 import { map } from 'rxjs';
-import { columnToDay } from '../days.js';
+import { columnToDay } from '../settings/days.js';
 
 export const namedSchemas = {};
 

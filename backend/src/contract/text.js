@@ -31,16 +31,3 @@ export const likeFragments = (query) =>
   (query ? fold(query).split(' ') : []).map((word) =>
     escapeLike(/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word),
   );
-
-const matchingWords = (query) =>
-  likeFragments(query).map((contains) => ({ searchText: { contains } }));
-
-/** Conditions that find people. An email's domain, which thousands share, is kept from the index. */
-export function matchingPeople(query) {
-  const [, mailbox] = /^([^\s@]{3,}@)\S+$/.exec(query ?? '') ?? [];
-  if (!mailbox) return matchingWords(query);
-  return [
-    ...matchingWords(mailbox),
-    { email: { contains: escapeLike(query.toLowerCase()) } },
-  ];
-}

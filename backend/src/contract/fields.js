@@ -3,8 +3,8 @@
 import { ApiProperty } from '@nestjs/swagger';
 import * as check from 'class-validator';
 import { countries } from 'countries-list';
-import { isDay } from '../days.js';
-import { cleanLine, cleanParagraphs } from '../text.js';
+import { isDay } from '../settings/days.js';
+import { cleanLine, cleanParagraphs } from './text.js';
 
 export const CLEANERS = Symbol('cleaners');
 

@@ -2,7 +2,7 @@
 // names its own, and a body or query cannot be bound without being checked.
 import { Bind, Body, createParamDecorator, Param, Query } from '@nestjs/common';
 import { isUUID } from 'class-validator';
-import { notFound } from '../refusals.js';
+import { notFound } from '../faults/refusals.js';
 import { readInput } from './read-input.js';
 
 const checkedAs = (Dto) => ({ transform: (raw) => readInput(Dto, raw) });

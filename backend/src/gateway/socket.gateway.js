@@ -2,17 +2,21 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { Interval } from '@nestjs/schedule';
 import { SessionsService } from '../auth/sessions.service.js';
-import { MINUTE_MS } from '../common/clock.js';
-import { readInput } from '../common/contract/read-input.js';
-import { logFault, toRefusal } from '../common/error.filter.js';
-import { RateLimits } from '../common/rate-limits.js';
-import { signInNeeded } from '../common/refusals.js';
+import { isAdmin } from '../contract/access.js';
+import { toRefusal } from '../contract/error.filter.js';
+import { readInput } from '../contract/read-input.js';
 import {
   MessageDto,
   ReadReceiptDto,
 } from '../conversations/dto/conversation.dto.js';
 import { MessagesService } from '../conversations/messages.service.js';
-import { Realtime } from './realtime.js';
+import { Connection } from '../database/connection.js';
+import { ADMINS, Publisher } from '../events/publisher.js';
+import { logFault } from '../faults/log-fault.js';
+import { signInNeeded } from '../faults/refusals.js';
+import { RateLimits } from '../limits/rate-limits.js';
+import { MINUTE_MS } from '../settings/clock.js';
+import { openSocketServer } from './socket-server.js';
 
 const MOST_WAITING = 200;
 const FLOODED = {
@@ -20,29 +24,41 @@ const FLOODED = {
   status: 429,
 };
 
+const roomsOf = (member) => [
+  member.id,
+  member.sessionId,
+  ...(isAdmin(member) ? [ADMINS] : []),
+];
+
 /** What comes in over a socket. It meets the same checks as an HTTP request. */
 @Injectable()
 @Dependencies(
   HttpAdapterHost,
-  Realtime,
+  Connection,
+  Publisher,
   SessionsService,
   RateLimits,
   MessagesService,
 )
 export class SocketGateway {
-  constructor(adapterHost, realtime, sessions, limits, messages) {
+  constructor(adapterHost, connection, publisher, sessions, limits, messages) {
+    this.connection = connection;
     this.adapterHost = adapterHost;
-    this.realtime = realtime;
+    this.publisher = publisher;
     this.sessions = sessions;
     this.limits = limits;
     this.messages = messages;
   }
 
   onModuleInit() {
-    this.realtime.listenOn(this.adapterHost.httpAdapter.getHttpServer());
-    this.realtime.io.use((socket, next) => this.#authenticate(socket, next));
-    this.realtime.io.on('connection', (socket) => {
-      this.realtime.admit(socket, socket.data.member);
+    this.io = openSocketServer(
+      this.adapterHost.httpAdapter.getHttpServer(),
+      this.connection,
+    );
+    this.publisher.deliverThrough(this.io);
+    this.io.use((socket, next) => this.#authenticate(socket, next));
+    this.io.on('connection', (socket) => {
+      socket.join(roomsOf(socket.data.member));
       // Her session may have ended between the handshake and joining its room.
       this.dropEndedSessions([socket]);
       this.#answer(
@@ -61,6 +77,10 @@ export class SocketGateway {
           this.messages.markRead(member, conversationId),
       );
     });
+  }
+
+  async beforeApplicationShutdown() {
+    await this.io?.close();
   }
 
   async #authenticate(socket, next) {
@@ -109,9 +129,7 @@ export class SocketGateway {
 
   /** Also catches a sign-out whose event was lost while the database was down. */
   @Interval(MINUTE_MS)
-  async dropEndedSessions(
-    sockets = [...this.realtime.io.sockets.sockets.values()],
-  ) {
+  async dropEndedSessions(sockets = [...this.io.sockets.sockets.values()]) {
     const sessionOf = (socket) => socket.data.member.sessionId;
     try {
       const open = await this.sessions.stillOpen(sockets.map(sessionOf));

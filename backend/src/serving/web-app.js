@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Router } from 'express';
 import serveCompressed from 'express-static-gzip';
 
-const BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+const BUILD = fileURLToPath(new URL('../../../mobile/dist', import.meta.url));
 const FINGERPRINTED = /[\da-f]{32}/;
 
 function setHeaders(response, file) {

@@ -1,7 +1,7 @@
 // What keeps a member from listing `l`: anyone's bookings, and her own requests
 // and bag lines. The calendar, the bag, checkout and search all read it here.
 import { Prisma } from '../../prisma/client/index.js';
-import { BOOKED_STATUSES, withBuffer } from './rules/dates.js';
+import { BOOKED_STATUSES, withBuffer } from './dates.js';
 
 const { join, sql } = Prisma;
 

@@ -1,5 +1,5 @@
 import ipaddr from 'ipaddr.js';
-import { fromRequest } from './contract/arguments.js';
+import { fromRequest } from '../contract/arguments.js';
 
 /** What limits count by: an IPv4 address, or an IPv6 /64. */
 export function networkOf(address = '') {

@@ -1,6 +1,6 @@
 import { createSecretKey } from 'node:crypto';
-import { newSecretToken } from './secret-tokens.js';
 import { Database } from '../database/database.js';
+import { newSecretToken } from './secret-tokens.js';
 
 export const TOKEN_KEY = Symbol('token key');
 

@@ -1,6 +1,6 @@
 import { validateSync } from 'class-validator';
 import { isPlainObject } from 'es-toolkit/predicate';
-import { invalidFields, Refusal } from '../refusals.js';
+import { invalidFields, Refusal } from '../faults/refusals.js';
 import { CLEANERS } from './fields.js';
 
 /**

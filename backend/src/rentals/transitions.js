@@ -1,5 +1,5 @@
-import { after, HOUR_MS } from '../../common/clock.js';
-import { spanOf } from './dates.js';
+import { spanOf } from '../rules/dates.js';
+import { after, HOUR_MS } from '../settings/clock.js';
 
 export const claimDeadline = ({ receivedAt }) =>
   receivedAt && after(receivedAt, 24 * HOUR_MS);

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { mapValues } from 'es-toolkit/object';
 import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
 import { Connection } from '../database/connection.js';
-import { Refusal } from './refusals.js';
+import { Refusal } from '../faults/refusals.js';
 
 /** `points` are allowed in each `duration`, in seconds. */
 const LIMITS = {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { isPort, isTimeZone } from 'class-validator';
 import proxyAddress from 'proxy-addr';
-import { OperatorError } from './operator-error.js';
+import { OperatorError } from '../faults/operator-error.js';
 
 const hasProtocol = (pattern) => (value) =>
   URL.canParse(value) && pattern.test(new URL(value).protocol);

@@ -1,5 +1,5 @@
-import { Text, Whole } from './contract/fields.js';
-import { invalid } from './refusals.js';
+import { invalid } from '../faults/refusals.js';
+import { Text, Whole } from './fields.js';
 
 const DEFAULT_LIMIT = 24;
 const LARGEST_INTEGER = 2 ** 31 - 1;

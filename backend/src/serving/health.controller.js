@@ -1,7 +1,7 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Public } from '../contract/access.js';
+import { GivesNothing } from '../contract/replies.js';
 import { Database } from '../database/database.js';
-import { Public } from './access.js';
-import { GivesNothing } from './contract/replies.js';
 
 @Controller('health')
 @Dependencies(Database)

@@ -1,8 +1,7 @@
-import { Catch, HttpException, Logger } from '@nestjs/common';
+import { Catch, HttpException } from '@nestjs/common';
 import { isDatabaseUnreachable } from '../database/database-errors.js';
-import { Refusal } from './refusals.js';
-
-const logger = new Logger('Server');
+import { logFault } from '../faults/log-fault.js';
+import { Refusal } from '../faults/refusals.js';
 
 const FRAMEWORK_REFUSALS = {
   400: [422, "We couldn't read that request. Check its format."],
@@ -10,14 +9,6 @@ const FRAMEWORK_REFUSALS = {
   413: [413, 'That is too large. Files may be 10 MB, and forms 100 kB.'],
   415: [422, "We couldn't read that request. Check its content type."],
 };
-
-/** A database error's message can quote a code or a hash, so it is left out. */
-export function logFault(error, doing) {
-  const kind = [error?.name, error?.code, error?.meta?.modelName].join(' ');
-  const mayQuoteData = /Prisma|Driver|^error$/.test(error?.name);
-  const frames = error?.stack?.match(/^\s+at .*$/gm)?.join('\n');
-  logger.error(`${doing}: ${mayQuoteData ? kind : error}`, frames);
-}
 
 export function toRefusal(error, doing) {
   if (error instanceof Refusal) return error;

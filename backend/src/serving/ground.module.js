@@ -1,18 +1,18 @@
 import { Module } from '@nestjs/common';
+import { ClubController } from '../club/club.controller.js';
 import { Connection } from '../database/connection.js';
 import { Database } from '../database/database.js';
 import { EmbeddedUpkeep } from '../database/embedded-upkeep.js';
-import { Realtime } from '../realtime/realtime.js';
-import { Clock } from './clock.js';
-import { ClubController } from './club.controller.js';
+import { Publisher } from '../events/publisher.js';
+import { RateLimits } from '../limits/rate-limits.js';
+import { tokenKeyProvider } from '../secrets/token-key.js';
+import { Tokens } from '../secrets/tokens.js';
+import { Clock } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { HealthController } from './health.controller.js';
-import { RateLimits } from './rate-limits.js';
-import { Settings } from './settings.js';
-import { tokenKeyProvider } from './token-key.js';
-import { Tokens } from './tokens.js';
 
 @Module({})
-export class CommonModule {
+export class GroundModule {
   static with(settings, connection) {
     const shared = [
       { provide: Settings, useValue: settings },
@@ -20,12 +20,12 @@ export class CommonModule {
       Database,
       Clock,
       RateLimits,
-      Realtime,
+      Publisher,
       Tokens,
       tokenKeyProvider,
     ];
     return {
-      module: CommonModule,
+      module: GroundModule,
       global: true,
       controllers: [HealthController, ClubController],
       providers: [...shared, EmbeddedUpkeep],

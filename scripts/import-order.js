@@ -1,0 +1,90 @@
+// The order in which folders may import each other, as ESLint settings.
+
+/** A folder imports only from those after it. Files directly in src/ import any. */
+const BACKEND = [
+  ['commands', 'backups', 'serving', 'gateway'],
+  ['accounts', 'badges', 'club'],
+  ['enquiries', 'auth', 'waitlist', 'invites', 'conversations'],
+  ['bag', 'claims', 'reports', 'rentals', 'collections', 'listings', 'stories'],
+  ['credits', 'payments', 'members', 'media'],
+  ['rules'],
+  [
+    'writes',
+    'limits',
+    'secrets',
+    'contract',
+    'events',
+    'database',
+    'settings',
+    'faults',
+  ],
+].flat();
+
+const APP = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks', 'theme'],
+  ['services', 'stores'],
+  ['api'],
+];
+
+/** The one feature that writes each Prisma model. */
+const WRITERS = {
+  auth: 'session|passwordReset',
+  bag: 'bagLine',
+  claims: 'fitClaim',
+  collections: 'collection',
+  conversations: 'conversation|message',
+  credits: 'creditEntry|payout',
+  enquiries: 'enquiry',
+  invites: 'inviteCode',
+  listings: 'listing|savedItem',
+  media: 'media',
+  members: 'user',
+  payments: 'payment|localCharge',
+  rentals: 'rental',
+  reports: 'report',
+  stories: 'story',
+  waitlist: 'waitlistEntry',
+};
+
+const importingNoneOf = (folders) => ({
+  'no-restricted-imports': [
+    'error',
+    {
+      patterns: folders.map((folder) => ({
+        regex: `^(\\.\\./)+${folder}(/|$)`,
+        message: 'Imports run one way. See docs/architecture.md.',
+      })),
+    },
+  ],
+});
+
+function writingOnlyTheTablesOf(folder) {
+  const { [folder]: _, ...others } = WRITERS;
+  const model = `[object.property.name=/^(${Object.values(others).join('|')})$/]`;
+  return {
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector: `MemberExpression[property.name=/^(create|update|upsert|delete)/]${model}`,
+        message: 'A feature alone writes its tables. Call its service.',
+      },
+    ],
+  };
+}
+
+export const importOrder = [
+  ...BACKEND.map((folder, place) => ({
+    files: [`backend/src/${folder}/**`],
+    rules: {
+      ...importingNoneOf(BACKEND.slice(0, place)),
+      ...writingOnlyTheTablesOf(folder),
+    },
+  })),
+  ...APP.map((row, place) => ({
+    files: row.map((folder) => `mobile/src/${folder}/**`),
+    rules: importingNoneOf(APP.slice(0, place).flat()),
+  })),
+];
