@@ -17,7 +17,7 @@ model Conversation {
 }
 
 model Message {
-  id             String    @id @db.Uuid
+  id             String    @id @default(uuid(7)) @db.Uuid
   conversationId String    @db.Uuid
   number         Int
   senderId       String    @db.Uuid

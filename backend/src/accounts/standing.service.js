@@ -28,15 +28,15 @@ export class StandingService {
     return this.sessions.endAllWith(id, async (tx) => {
       await this.members.refuseIfLastAdmin(tx, id);
       await this.members.lock(tx, id);
-      await this.invites.expire(tx, { createdBy: id });
-      return this.members.change(tx, id, { status: 'suspended' });
+      await this.invites.expireOwnCodes(tx, id);
+      return this.members.suspend(tx, id);
     });
   }
 
   restore(id) {
     return this.db.atomically(async (tx) => {
       await this.members.lock(tx, id);
-      return this.members.change(tx, id, { status: 'active' });
+      return this.members.restore(tx, id);
     });
   }
 
@@ -45,7 +45,7 @@ export class StandingService {
       const { status } = await this.members.lock(tx, id);
       if (status !== 'active') throw conflict('Restore her membership first.');
       afterCommit(tx, () => this.publisher.promote(id));
-      return this.members.change(tx, id, { role: 'admin' });
+      return this.members.promote(tx, id);
     });
   }
 }

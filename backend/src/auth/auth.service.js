@@ -31,7 +31,7 @@ export class AuthService {
     // First, so that a caller with no code costs no hash and learns nothing.
     const invite = await this.invites.check(code, network);
     const passwordHash = await hashPassword(password);
-    return this.db.atomicallyDirect(async (tx) => {
+    return this.db.atomically(async (tx) => {
       await this.waitlist.markJoined(tx, email);
       await this.invites.reserve(tx, invite.id);
       const member = await this.members.create(tx, {

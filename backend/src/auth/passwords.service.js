@@ -63,7 +63,7 @@ export class PasswordsService {
     const passwordHash = await hashPassword(password);
     const user = await this.sessions.endAllWith(userId, async (tx) => {
       await authorise(tx, await this.members.lock(tx, userId));
-      return this.members.change(tx, userId, { passwordHash });
+      return this.members.setPasswordHash(tx, userId, passwordHash);
     });
     return this.sessions.openIfUnchanged(user);
   }

@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
-import { afterCommit, Database } from '../database/database.js';
+import { afterCommit, Database, sql } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { signInNeeded } from '../faults/refusals.js';
 import { Tokens } from '../secrets/tokens.js';
@@ -20,18 +19,17 @@ export class SessionsService {
   }
 
   async open(tx, user) {
-    const id = randomUUID();
-    await tx.$executeRaw`
-      INSERT INTO sessions (id, "userId", "createdAt")
-      VALUES (${id}::uuid, ${user.id}::uuid, ${this.clock.now()})`;
+    const { id } = await tx.session.create({
+      data: { userId: user.id, createdAt: this.clock.now() },
+    });
     return { token: this.tokens.sign(SESSION_AUDIENCE, id), user };
   }
 
   async memberOf(sessionId) {
-    const [member] = await this.db.direct.$queryRaw`
+    const [member] = await this.db.readDirect(sql`
       SELECT u.*, s.id AS "sessionId"
       FROM sessions s JOIN users u ON u.id = s."userId"
-      WHERE s.id = ${sessionId}::uuid AND u.status = 'active'`;
+      WHERE s.id = ${sessionId}::uuid AND u.status = 'active'`);
     return member;
   }
 
@@ -41,7 +39,7 @@ export class SessionsService {
   }
 
   async stillOpen(sessionIds) {
-    const open = await this.db.direct.$queryRaw`
+    const open = await this.db.$queryRaw`
       SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])`;
     return new Set(open.map(({ id }) => id));
   }
@@ -64,7 +62,7 @@ export class SessionsService {
 
   /** Opens a session unless the account changed while her password was checked. */
   openIfUnchanged({ id, passwordHash }) {
-    return this.db.atomicallyDirect(async (tx) => {
+    return this.db.atomically(async (tx) => {
       const [user] = await tx.$queryRaw`
         SELECT * FROM users WHERE id = ${id}::uuid AND status = 'active'
           AND "passwordHash" = ${passwordHash} FOR SHARE`;

@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit/object';
 import { v5 as derivedId } from 'uuid';
 import { Database } from '../database/database.js';
 import { conflict, invalid, Refusal } from '../faults/refusals.js';
@@ -61,7 +62,7 @@ export class CheckoutService {
 
     const lines = bag.lines.map((line) => ({
       ...line,
-      borrowerId: member.id,
+
       address: line.delivery === 'shipping' ? form.address : null,
       paymentRef,
       paymentId:
@@ -93,26 +94,26 @@ export class CheckoutService {
   }
 
   #place(member, lines, authorised) {
-    return this.db.atomicallyDirect(async (tx) => {
+    return this.db.atomically(async (tx) => {
       await this.listings.lock(
         tx,
         lines.map(({ listingId }) => listingId),
       );
-      const latest = await this.bag.review(member, tx);
+      const latest = await this.bag.review(tx, member);
       const isUnchanged = ({ id, priceCents }) =>
         latest.some(
           (line) =>
             line.id === id && !line.notice && line.priceCents === priceCents,
         );
       if (!lines.every(isUnchanged)) throw bagChanged();
-      const emptied = await this.bag.empty(
-        tx,
-        member,
-        lines.map(({ id }) => id),
-      );
-      if (emptied < lines.length) throw bagChanged();
+      const notices = latest.filter(({ notice }) => notice);
+      if (!(await this.bag.removeLines(tx, [...lines, ...notices])))
+        throw bagChanged();
       await this.payments.keep(tx, authorised);
-      return this.lifecycle.request(tx, lines);
+      return this.lifecycle.request(
+        tx,
+        lines.map((line) => omit(line, ['id', 'notice'])),
+      );
     });
   }
 }

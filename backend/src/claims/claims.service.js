@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { OLDEST_FIRST, readPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import { afterCommit, Database } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { forbidden, notFound } from '../faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
@@ -11,6 +11,7 @@ import { roleIn } from '../rentals/transitions.js';
 import { Clock } from '../settings/clock.js';
 
 const OPEN = { status: 'open' };
+const VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
 
 @Injectable()
 @Dependencies(Database, Clock, MediaService, LifecycleService, Publisher)
@@ -21,22 +22,34 @@ export class ClaimsService {
     this.media = media;
     this.lifecycle = lifecycle;
     this.publisher = publisher;
+    // A deadline can decide a claim too.
+    lifecycle.whenMoved((tx, rental, step) =>
+      this.#recordVerdict(tx, rental, VERDICTS[step]),
+    );
+  }
+
+  async #recordVerdict(tx, { id: rentalId }, status) {
+    if (!status) return;
+    await tx.fitClaim.update({ where: { rentalId }, data: { status } });
+    afterCommit(tx, this.publisher.nudgeAdmins);
   }
 
   async file(member, rentalId, form) {
     await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
     if (mediaIdIn(form.proof))
       await this.media.requirePhotos('proof', [form.proof], member.id);
-    const create = {
-      ...form,
-      photoUrls: form.photoUrls ?? [],
-      createdAt: this.clock.now(),
-    };
-    await this.lifecycle.takeAs(member, rentalId, 'claim', () => ({
-      claim: { create },
-    }));
-    this.publisher.nudgeAdmins();
-    return this.db.fitClaim.findUnique({ where: { rentalId } });
+    return this.db.atomically(async (tx) => {
+      await this.lifecycle.takeAs(tx, member, rentalId, 'claim');
+      afterCommit(tx, this.publisher.nudgeAdmins);
+      return tx.fitClaim.create({
+        data: {
+          ...form,
+          rentalId,
+          photoUrls: form.photoUrls ?? [],
+          createdAt: this.clock.now(),
+        },
+      });
+    });
   }
 
   listOpen(page) {
@@ -64,12 +77,13 @@ export class ClaimsService {
     if (roleIn(claim.rental, admin.id)) {
       throw forbidden('This is your own rental, so another admin must decide.');
     }
-    await this.lifecycle.decideClaim(claim.rentalId, step, {
-      decidedBy: admin.id,
-      rejectionReason,
+    return this.db.atomically(async (tx) => {
+      await this.lifecycle.takeForClub(tx, claim.rentalId, step);
+      return tx.fitClaim.update({
+        where: { id },
+        data: { decidedBy: admin.id, rejectionReason },
+      });
     });
-    this.publisher.nudgeAdmins();
-    return this.db.fitClaim.findUnique({ where: { id } });
   }
 
   erase(tx, { id }) {

@@ -5,7 +5,7 @@ import { BrowsingService } from '../listings/browsing.service.js';
 
 const MOST_COLLECTIONS = 20;
 /** The editor keeps paused pieces, which return to Home when their lender resumes. */
-const EVER_SHOWN = { status: { in: ['active', 'paused'] } };
+const isStillListed = ({ status }) => status !== 'deleted';
 
 @Injectable()
 @Dependencies(Database, BrowsingService)
@@ -15,13 +15,14 @@ export class CollectionsService {
     this.browsing = browsing;
   }
 
-  async #withListings(collections, where) {
+  async #withListings(collections, isShown) {
     const cards = await this.browsing.cardsById(
       collections.flatMap(({ listingIds }) => listingIds),
-      where,
     );
     return collections.map((collection) => {
-      const listingIds = collection.listingIds.filter((id) => cards.has(id));
+      const listingIds = collection.listingIds.filter(
+        (id) => cards.has(id) && isShown(cards.get(id)),
+      );
       return {
         ...collection,
         listingIds,
@@ -37,7 +38,10 @@ export class CollectionsService {
   }
 
   async home() {
-    const collections = await this.#withListings(await this.#all());
+    const collections = await this.#withListings(
+      await this.#all(),
+      ({ isOnOffer }) => isOnOffer,
+    );
     return {
       collections: collections.filter(({ listings }) => listings.length > 0),
       ...(await this.browsing.latest()),
@@ -46,13 +50,13 @@ export class CollectionsService {
 
   async list() {
     return {
-      items: await this.#withListings(await this.#all(), EVER_SHOWN),
+      items: await this.#withListings(await this.#all(), isStillListed),
       nextCursor: null,
     };
   }
 
   async #checked(form) {
-    const [collection] = await this.#withListings([form], EVER_SHOWN);
+    const [collection] = await this.#withListings([form], isStillListed);
     if (collection.listings.length < form.listingIds.length) {
       throw invalid('listingIds', 'One of these pieces is no longer listed.');
     }

@@ -65,7 +65,7 @@ export class ConversationsService {
   }
 
   async openAboutListing(member, listingId) {
-    const { lenderId } = await this.listings.read(member, listingId);
+    const { lenderId } = await this.listings.find(this.db, member, listingId);
     if (lenderId === member.id)
       throw invalid('listingId', 'This is your own piece.');
     return this.#open(member, {
@@ -128,7 +128,7 @@ export class ConversationsService {
   }
 
   async countUnread({ id }) {
-    const [{ unread }] = await this.db.direct.$queryRaw`
+    const [{ unread }] = await this.db.$queryRaw`
       SELECT coalesce(sum(CASE "askerId" WHEN ${id}::uuid THEN "askerUnread" ELSE "hostUnread" END), 0)::integer AS unread
       FROM conversations
       WHERE "askerId" = ${id}::uuid OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;

@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { readPage } from '../contract/paging.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
@@ -12,6 +11,8 @@ import { Message } from './dto/conversation.dto.js';
 
 const LATEST_FIRST = { key: 'number', direction: 'desc', isUnique: true };
 const STATUS = { select: { status: true } };
+
+const previewOf = (text) => [...(text ?? 'Photo')].slice(0, 100).join('');
 
 const audienceOf = ({ askerId, hostId }) => [askerId, hostId ?? ADMINS];
 
@@ -56,19 +57,33 @@ export class MessagesService {
       throw conflict('This member has left the club.');
     }
     await this.media.requirePhotos('photoUrl', [photoUrl], member.id);
-    const fromAsker = Number(conversation.askerId === member.id);
-    const now = this.clock.now();
+    const theirUnread =
+      conversation.askerId === member.id ? 'hostUnread' : 'askerUnread';
+    const sentAt = this.clock.now();
     try {
-      // The conversation's row lock numbers its messages in order, with no gap.
-      const [stored] = await this.db.direct.$queryRaw`
-        WITH counted AS (
-          UPDATE conversations SET "messageCount" = "messageCount" + 1,
-            "hostUnread" = "hostUnread" + ${fromAsker}, "askerUnread" = "askerUnread" + ${1 - fromAsker},
-            preview = left(${text ?? 'Photo'}, 100), "lastMessageAt" = ${now}
-          WHERE id = ${conversationId}::uuid RETURNING id, "messageCount")
-        INSERT INTO messages (id, "conversationId", number, "senderId", "clientId", text, "photoUrl", "sentAt")
-        SELECT ${newId()}::uuid, id, "messageCount", ${member.id}::uuid, ${clientId}, ${text}, ${photoUrl}, ${now}::timestamptz
-        FROM counted RETURNING *`;
+      const stored = await this.db.atomically(async (tx) => {
+        // The conversation's row lock numbers its messages in order, with no gap.
+        const { messageCount: number } = await tx.conversation.update({
+          where: { id: conversationId },
+          data: {
+            messageCount: { increment: 1 },
+            [theirUnread]: { increment: 1 },
+            preview: previewOf(text),
+            lastMessageAt: sentAt,
+          },
+        });
+        return tx.message.create({
+          data: {
+            conversationId,
+            number,
+            senderId: member.id,
+            clientId,
+            text,
+            photoUrl,
+            sentAt,
+          },
+        });
+      });
       const message = Message.pick(stored);
       this.publisher.tell(audienceOf(conversation), 'message:new', message);
       return message;

@@ -1,36 +1,31 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { conflict } from '../faults/refusals.js';
+import { MembersService } from '../members/members.service.js';
 import { Clock } from '../settings/clock.js';
 
 @Injectable()
-@Dependencies(Database, Clock)
+@Dependencies(Database, Clock, MembersService)
 export class CreditsService {
-  constructor(db, clock) {
+  constructor(db, clock, members) {
+    this.members = members;
     this.db = db;
     this.clock = clock;
   }
 
   /** The only way a balance changes: with its ledger entry, and never below zero. */
-  async post(
-    tx,
-    { userId, amountCents, kind, rentalId = null, payoutId = null },
-  ) {
+  async post(tx, entry) {
+    const { userId, amountCents } = entry;
     if (amountCents === 0) return;
-    const count = await tx.$executeRaw`
-      WITH changed AS (
-        UPDATE users SET "creditCents" = "creditCents" + ${amountCents}
-        WHERE id = ${userId}::uuid AND "creditCents" + ${amountCents} >= 0 RETURNING id)
-      INSERT INTO credit_entries (id, "userId", "amountCents", kind, "rentalId", "payoutId", "createdAt")
-      SELECT ${newId()}::uuid, id, ${amountCents}, ${kind}, ${rentalId}::uuid,
-        ${payoutId}::uuid, ${this.clock.now()}::timestamptz
-      FROM changed`;
-    if (count === 0)
+    if (!(await this.members.addToBalance(tx, userId, amountCents))) {
       throw conflict(
         'Your credit balance has changed. Check it and try again.',
       );
+    }
+    await tx.creditEntry.create({
+      data: { ...entry, createdAt: this.clock.now() },
+    });
   }
 
   async ledger(member, page) {

@@ -44,7 +44,7 @@ export class PayoutsService {
         amountCents: -amountCents,
         payoutId: payout.id,
       });
-      await this.members.change(tx, userId, { payoutEmail });
+      await this.members.rememberPayoutEmail(tx, userId, payoutEmail);
       return payout;
     });
   }

@@ -3,7 +3,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import { Prisma, PrismaClient } from '../../prisma/client/index.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
-import { directSql, directTransaction, statementName } from './direct-sql.js';
+import { readFromPool, statementName } from './direct-reads.js';
 
 /**
  * Prepares look-ups by key, whose plan is always the same. A sorted list is
@@ -20,22 +20,6 @@ const followUpsOf = new WeakMap();
 /** Defers what must not happen unless `tx` commits, such as an event or a refund. */
 export const afterCommit = (tx, followUp) => followUpsOf.get(tx).push(followUp);
 
-async function transact(inTransaction, work, retries = 2) {
-  const followUps = [];
-  let result;
-  try {
-    result = await inTransaction((tx) => {
-      followUpsOf.set(tx, followUps);
-      return work(tx);
-    });
-  } catch (error) {
-    if (!isDeadlock(error) || retries === 0) throw error;
-    return transact(inTransaction, work, retries - 1);
-  }
-  for (const followUp of followUps) await followUp();
-  return result;
-}
-
 @Injectable()
 @Dependencies(Connection)
 export class Database extends PrismaClient {
@@ -45,7 +29,6 @@ export class Database extends PrismaClient {
       transactionOptions: { maxWait: 30_000, timeout: 30_000 },
     });
     this.connection = connection;
-    this.direct = directSql(connection.pool);
   }
 
   /**
@@ -53,24 +36,34 @@ export class Database extends PrismaClient {
    * only the client it is given, and do nothing slow: the embedded database has
    * one connection.
    */
-  atomically(work) {
-    return transact((body) => this.$transaction(body), work);
+  async atomically(work, retries = 2) {
+    const followUps = [];
+    let result;
+    try {
+      result = await this.$transaction((tx) => {
+        followUpsOf.set(tx, followUps);
+        return work(tx);
+      });
+    } catch (error) {
+      if (!isDeadlock(error) || retries === 0) throw error;
+      return this.atomically(work, retries - 1);
+    }
+    for (const followUp of followUps) await followUp();
+    return result;
   }
 
-  /** As `atomically`, for work that is all raw SQL. */
-  atomicallyDirect(work) {
-    return transact(
-      (body) =>
-        this.connection.withClient((client) => directTransaction(client, body)),
-      work,
-    );
+  /** A busy read outside any transaction. It skips Prisma's client, which costs more than the query. */
+  readDirect(query) {
+    return readFromPool(this.connection.pool, query, statementName(query.text));
+  }
+
+  /** As `readDirect`, for a query whose best index depends on its values. */
+  readPlannedAfresh(query) {
+    return readFromPool(this.connection.pool, query);
   }
 }
 
-/** Far cheaper than `createMany`, which Prisma compiles at each call. It applies no defaults. */
-export const insertRows = (tx, table, rows) => tx.$executeRaw`
-  INSERT INTO ${Prisma.raw(table)} SELECT *
-  FROM json_populate_recordset(NULL::${Prisma.raw(table)}, ${JSON.stringify(rows)}::text::json)`;
+export const { empty, join, raw, sql } = Prisma;
 
 /** Makes transactions that name the same `subject` take turns. */
 export const takeTurn = (tx, subject) =>

@@ -1,8 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { isAdmin } from '../contract/access.js';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { Database, insertRows } from '../database/database.js';
+import { Database, sql } from '../database/database.js';
 import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
@@ -46,10 +45,10 @@ export class InvitesService {
 
   /** Finds an active code without spending it. A miss counts as a guess. */
   async check(code, network) {
-    const [invite] = await this.db.direct.$queryRaw`
+    const [invite] = await this.db.readDirect(sql`
       SELECT i.*, u."displayName" AS "inviterName"
       FROM invite_codes i LEFT JOIN users u ON u.id = i."createdBy"
-      WHERE i.code = ${code}`;
+      WHERE i.code = ${code}`);
     const isActive =
       invite && inviteStatus(invite, this.clock.now()) === 'active';
     return this.limits.judgeGuess(network, isActive && invite, noLongerValid);
@@ -64,37 +63,41 @@ export class InvitesService {
   }
 
   spend(tx, id, usedBy) {
-    return tx.$executeRaw`
-      UPDATE invite_codes SET "usedBy" = ${usedBy}::uuid WHERE id = ${id}::uuid`;
+    return tx.inviteCode.update({ where: { id }, data: { usedBy } });
   }
 
   async issue(tx, { createdBy, origin }, count = 1) {
     const createdAt = this.clock.now();
     const expiresAt = after(createdAt, VALID_MS);
     const data = Array.from({ length: count }, () => ({
-      id: newId(),
       code: newCode(),
-      usedBy: null,
-      revoked: false,
       origin,
       createdBy,
       createdAt,
       expiresAt,
     }));
-    await insertRows(tx, 'invite_codes', data);
-    return data.map((invite) => this.describe(invite));
+    const invites = await tx.inviteCode.createManyAndReturn({ data });
+    return invites.map((invite) => this.describe(invite));
   }
 
   /** Expires those of the matching codes that are still active. */
-  expire(tx, where) {
+  #expire(tx, where) {
     return tx.inviteCode.updateMany({
       where: { ...where, ...this.#stillActive() },
       data: { revoked: true, expiresAt: this.clock.now() },
     });
   }
 
+  expireCodes(tx, ids) {
+    return this.#expire(tx, { id: { in: ids } });
+  }
+
+  expireOwnCodes(tx, memberId) {
+    return this.#expire(tx, { createdBy: memberId });
+  }
+
   erase(tx, { id }) {
-    return this.expire(tx, { createdBy: id });
+    return this.expireOwnCodes(tx, id);
   }
 
   /** The code that makes the first admin, or null once there is one. */
@@ -141,7 +144,7 @@ export class InvitesService {
 
   async revoke(member, typedCode) {
     const where = { code: bareCode(typedCode), createdBy: member.id };
-    await this.expire(this.db, where);
+    await this.#expire(this.db, where);
     const invite = await this.db.inviteCode.findUnique({ where });
     if (!invite) throw notFound('invite');
     if (invite.usedBy) throw conflict('That invite has already been used.');

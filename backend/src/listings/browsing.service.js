@@ -1,13 +1,20 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Prisma } from '../../prisma/client/index.js';
-import { mapPage, NEWEST_FIRST, readPage, toPage } from '../contract/paging.js';
+import {
+  mapPage,
+  NEWEST_FIRST,
+  pageSize,
+  readCursor,
+  readPage,
+  toPage,
+} from '../contract/paging.js';
 import { escapeLike } from '../contract/text.js';
-import { Database } from '../database/database.js';
+import { Database, empty, raw, sql } from '../database/database.js';
+import { ON_OFFER } from '../rules/availability.js';
 import { after, Clock, HOUR_MS } from '../settings/clock.js';
 import {
   CARD_COLUMNS,
+  CARD_SQL,
   keyOf,
-  ON_OFFER,
   withThumbnail,
 } from './listing-rules.js';
 import { ORDERS, searchSql } from './search-sql.js';
@@ -23,7 +30,7 @@ export class BrowsingService {
 
   async search(memberId, search) {
     const order = ORDERS[search.sort ?? 'newest'];
-    const rows = await this.db.direct.planAfresh(
+    const rows = await this.db.readPlannedAfresh(
       searchSql(memberId, search, order),
     );
     return mapPage(toPage(rows, search, order), withThumbnail);
@@ -39,12 +46,16 @@ export class BrowsingService {
   }
 
   async saved(member, page) {
-    const saved = await readPage(this.db.savedItem, page, {
-      where: { userId: member.id, listing: ON_OFFER },
-      include: { listing: { select: CARD_COLUMNS } },
-      order: NEWEST_FIRST,
-    });
-    return mapPage(saved, ({ listing }) => withThumbnail(listing));
+    const before = page.cursor && readCursor(page.cursor, NEWEST_FIRST).id;
+    const rows = await this.db.$queryRaw`
+      SELECT s.id, (SELECT to_json(card) FROM (SELECT ${CARD_SQL}) card) AS card
+      FROM saved_items s JOIN listings l ON l.id = s."listingId"
+      WHERE s."userId" = ${member.id}::uuid AND ${ON_OFFER}
+        ${before ? sql`AND s.id < ${before}::uuid` : empty}
+      ORDER BY s.id DESC LIMIT ${pageSize(page) + 1}`;
+    return mapPage(toPage(rows, page, NEWEST_FIRST), ({ card }) =>
+      withThumbnail(card),
+    );
   }
 
   /** The latest listings, split into those of the last 24 hours and the rest. */
@@ -57,11 +68,11 @@ export class BrowsingService {
     };
   }
 
-  async cardsById(ids, where = ON_OFFER) {
-    const listings = await this.db.listing.findMany({
-      where: { ...where, id: { in: ids } },
-      select: CARD_COLUMNS,
-    });
+  /** The cards of pieces that have been published, each saying whether it is on offer. */
+  async cardsById(ids) {
+    const listings = await this.db.$queryRaw`
+      SELECT ${CARD_SQL}, ${ON_OFFER} AS "isOnOffer" FROM listings l
+      WHERE l.id = ANY(${ids}::uuid[]) AND l.status <> 'draft'`;
     return new Map(
       listings.map((listing) => [listing.id, withThumbnail(listing)]),
     );
@@ -70,17 +81,14 @@ export class BrowsingService {
   /** Values now in use, each in its earliest spelling. It hops from value to value in the index. */
   async suggest({ field, q }) {
     // `field` is one of three column names, checked by SuggestionQuery.
-    const [label, key] = [
-      Prisma.raw(`"${field}"`),
-      Prisma.raw(`"${field}Key"`),
-    ];
+    const [label, key] = [raw(`"${field}"`), raw(`"${field}Key"`)];
     const rows = await this.db.$queryRaw`
       WITH RECURSIVE used (key, label) AS (
         SELECT ''::text, NULL::text
         UNION ALL
         SELECT next.* FROM used, LATERAL (
-          SELECT ${key}, ${label} FROM listings
-          WHERE status = 'active' AND ${key} > used.key
+          SELECT ${key}, ${label} FROM listings l
+          WHERE ${ON_OFFER} AND ${key} > used.key
           ORDER BY ${key}, "publishedAt" LIMIT 1) next)
       SELECT label FROM used
       WHERE key <> '' AND key LIKE ${`%${escapeLike(keyOf(q) ?? '')}%`} LIMIT 8`;

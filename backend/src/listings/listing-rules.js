@@ -1,12 +1,7 @@
 import { fold, searchTextOf } from '../contract/text.js';
+import { raw } from '../database/database.js';
 import { invalid, invalidFields } from '../faults/refusals.js';
 import { thumbnailOf } from '../media/media-urls.js';
-
-/** The listings that members can find and rent. */
-export const ON_OFFER = { status: 'active', lender: { status: 'active' } };
-
-export const isOnOffer = ({ status, lender }) =>
-  status === 'active' && lender.status === 'active';
 
 export const CARD_COLUMNS = {
   id: true,
@@ -22,6 +17,12 @@ export const CARD_COLUMNS = {
   status: true,
   takenDown: true,
 };
+
+export const CARD_SQL = raw(
+  Object.keys(CARD_COLUMNS)
+    .map((name) => `l."${name}"`)
+    .join(),
+);
 
 export const withThumbnail = (listing) => ({
   ...listing,

@@ -1,10 +1,10 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { omitBy } from 'es-toolkit/object';
 import { isAdmin } from '../contract/access.js';
-import { Database } from '../database/database.js';
+import { Database, sql } from '../database/database.js';
 import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
-import { takenSpansFor } from '../rules/availability.js';
+import { ON_OFFER, takenSpansFor } from '../rules/availability.js';
 import {
   earliestStart,
   latestStart,
@@ -13,7 +13,6 @@ import {
 } from '../rules/dates.js';
 import { Clock } from '../settings/clock.js';
 import {
-  isOnOffer,
   requireComplete,
   searchColumnsOf,
   withThumbnail,
@@ -21,9 +20,34 @@ import {
 
 function isVisibleTo(member, listing) {
   if (!listing || listing.status === 'deleted') return false;
-  if (listing.lenderId === member.id || isOnOffer(listing)) return true;
+  if (listing.lenderId === member.id || listing.isOnOffer) return true;
   return isAdmin(member) && listing.status !== 'draft';
 }
+
+function requireVisible(member, [listing]) {
+  if (!isVisibleTo(member, listing)) throw notFound('piece');
+  return listing;
+}
+
+const detailSql = (member, id, today) => sql`
+  SELECT l.*, ${ON_OFFER} AS "isOnOffer",
+    ${takenSpansFor(member.id, today)} AS "takenSpans",
+    (SELECT to_json(u) FROM (
+      SELECT id, "displayName", country, "avatarUrl"
+      FROM users WHERE id = l."lenderId") u) AS lender,
+    EXISTS (SELECT FROM saved_items
+      WHERE "userId" = ${member.id}::uuid AND "listingId" = l.id) AS "isSaved"
+  FROM listings l WHERE l.id = ${id}::uuid`;
+
+const withCalendar = (listing, today) => ({
+  ...withThumbnail(listing),
+  bookedDates: listing.takenSpans.map(withBuffer),
+  earliestStart: {
+    shipping: earliestStart(today, 'shipping'),
+    local: earliestStart(today, 'local'),
+  },
+  latestStart: latestStart(today),
+});
 
 /** One listing: reading it, and what its lender does with it. */
 @Injectable()
@@ -35,32 +59,23 @@ export class ListingsService {
     this.media = media;
   }
 
-  async read(member, id, db = this.db.direct) {
+  async read(member, id) {
     const today = this.clock.today();
-    const [listing] = await db.$queryRaw`
-      SELECT l.*, ${takenSpansFor(member.id, today)},
-        (SELECT to_json(u) FROM (
-          SELECT id, "displayName", country, "avatarUrl", status
-          FROM users WHERE id = l."lenderId") u) AS lender,
-        EXISTS (SELECT FROM saved_items
-          WHERE "userId" = ${member.id}::uuid AND "listingId" = l.id) AS "isSaved"
-      FROM listings l WHERE l.id = ${id}::uuid`;
-    if (!isVisibleTo(member, listing)) throw notFound('piece');
-    return {
-      ...withThumbnail(listing),
-      bookedDates: listing.takenSpans.map(withBuffer),
-      earliestStart: {
-        shipping: earliestStart(today, 'shipping'),
-        local: earliestStart(today, 'local'),
-      },
-      latestStart: latestStart(today),
-    };
+    const rows = await this.db.readDirect(detailSql(member, id, today));
+    return withCalendar(requireVisible(member, rows), today);
+  }
+
+  /** A piece that she may see, without its calendar. */
+  async find(tx, member, id) {
+    const rows = await tx.$queryRaw`
+      SELECT l.*, ${ON_OFFER} AS "isOnOffer" FROM listings l WHERE l.id = ${id}::uuid`;
+    return requireVisible(member, rows);
   }
 
   /** Every change to a listing or to its rentals takes this lock first. */
   lock(tx, ids) {
     return tx.$queryRaw`
-      SELECT id, "takenDown" FROM listings WHERE id = ANY(${ids}::uuid[])
+      SELECT id FROM listings WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`;
   }
 
@@ -108,7 +123,7 @@ export class ListingsService {
   #changeOwn(member, id, decide) {
     return this.db.atomically(async (tx) => {
       await this.lock(tx, [id]);
-      const listing = await this.read(member, id, tx);
+      const listing = await this.find(tx, member, id);
       if (listing.lenderId !== member.id)
         throw forbidden('Only its lender can change a listing.');
       await tx.listing.update({
@@ -148,7 +163,7 @@ export class ListingsService {
   async setSaved(member, listingId, isSaved) {
     const data = { userId: member.id, listingId };
     if (!isSaved) return this.db.savedItem.deleteMany({ where: data });
-    await this.read(member, listingId);
+    await this.find(this.db, member, listingId);
     return this.db.savedItem.createMany({ data, skipDuplicates: true });
   }
 

@@ -1,13 +1,11 @@
-import { Prisma } from '../../prisma/client/index.js';
 import { pageSize, readCursor } from '../contract/paging.js';
 import { likeFragments } from '../contract/text.js';
+import { join, raw, sql } from '../database/database.js';
 import { invalid } from '../faults/refusals.js';
-import { isFreeFor } from '../rules/availability.js';
+import { isFreeFor, ON_OFFER } from '../rules/availability.js';
 import { lastDayOf } from '../rules/dates.js';
 import { addDays } from '../settings/days.js';
-import { CARD_COLUMNS, keyOf } from './listing-rules.js';
-
-const { join, raw, sql } = Prisma;
+import { CARD_SQL, keyOf } from './listing-rules.js';
 
 export const ORDERS = {
   newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
@@ -16,7 +14,6 @@ export const ORDERS = {
 };
 
 const column = (name) => raw(`"${name}"`);
-const COLUMNS = join([...Object.keys(CARD_COLUMNS), 'publishedAt'].map(column));
 
 /** With only one date given, the search is for the week that it starts or ends. */
 function spanAskedFor({ from, to }) {
@@ -57,8 +54,7 @@ export function searchSql(memberId, search, order) {
     lenderId,
   };
   const conditions = [
-    sql`status = 'active'`,
-    sql`"lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended')`,
+    ON_OFFER,
     ...Object.entries(equalTo).map(
       ([name, value]) => value && sql`${column(name)} = ${value}`,
     ),
@@ -72,6 +68,6 @@ export function searchSql(memberId, search, order) {
   ];
   const direction = raw(order.direction);
   return sql`
-    SELECT ${COLUMNS} FROM listings l WHERE ${join(conditions.filter(Boolean), ' AND ')}
+    SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${join(conditions.filter(Boolean), ' AND ')}
     ORDER BY ${column(order.key)} ${direction}, id ${direction} LIMIT ${pageSize(search) + 1}`;
 }

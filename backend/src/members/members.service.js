@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { searchTextOf } from '../contract/text.js';
+import { isDuplicate } from '../database/database-errors.js';
 import { Database, takeTurn } from '../database/database.js';
 import { conflict, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
@@ -21,19 +21,15 @@ export class MembersService {
     this.media = media;
   }
 
-  async create(
-    tx,
-    { email, passwordHash, displayName, country, role, invitedBy },
-  ) {
-    const [member] = await tx.$queryRaw`
-      INSERT INTO users (id, email, "passwordHash", "displayName", country, role,
-        "invitedBy", "searchText", "createdAt")
-      VALUES (${newId()}::uuid, ${email}, ${passwordHash}, ${displayName}, ${country}, ${role},
-        ${invitedBy}::uuid, ${searchTextOf(displayName, email)}, ${this.clock.now()})
-      ON CONFLICT (email) DO NOTHING RETURNING *`;
-    if (!member)
-      throw conflict('That email already has an account. Sign in.', 'email');
-    return member;
+  create(tx, account) {
+    const searchText = searchTextOf(account.displayName, account.email);
+    return tx.user
+      .create({ data: { ...account, searchText, createdAt: this.clock.now() } })
+      .catch((error) => {
+        throw isDuplicate(error)
+          ? conflict('That email already has an account. Sign in.', 'email')
+          : error;
+      });
   }
 
   findByEmail(email) {
@@ -57,8 +53,37 @@ export class MembersService {
     return member;
   }
 
-  change(tx, id, data) {
+  #change(tx, id, data) {
     return tx.user.update({ where: { id }, data, include: WITH_INVITER });
+  }
+
+  suspend(tx, id) {
+    return this.#change(tx, id, { status: 'suspended' });
+  }
+
+  restore(tx, id) {
+    return this.#change(tx, id, { status: 'active' });
+  }
+
+  promote(tx, id) {
+    return this.#change(tx, id, { role: 'admin' });
+  }
+
+  setPasswordHash(tx, id, passwordHash) {
+    return this.#change(tx, id, { passwordHash });
+  }
+
+  rememberPayoutEmail(tx, id, payoutEmail) {
+    return this.#change(tx, id, { payoutEmail });
+  }
+
+  /** Whether her balance could take the change. Only the ledger calls this. */
+  async addToBalance(tx, id, cents) {
+    const { count } = await tx.user.updateMany({
+      where: { id, creditCents: { gte: -cents } },
+      data: { creditCents: { increment: cents } },
+    });
+    return count > 0;
   }
 
   async readPerson(id) {
@@ -73,7 +98,7 @@ export class MembersService {
   async updateProfile(member, profile) {
     await this.media.requirePhotos('avatarUrl', [profile.avatarUrl], member.id);
     const displayName = profile.displayName ?? member.displayName;
-    return this.change(this.db, member.id, {
+    return this.#change(this.db, member.id, {
       displayName,
       country: profile.country ?? undefined,
       avatarUrl: profile.avatarUrl,
@@ -84,7 +109,7 @@ export class MembersService {
   /** Her row stays, nameless, for the ledger and others' rentals to point at. */
   async erase(tx, { id }) {
     await this.refuseIfLastAdmin(tx, id);
-    await this.change(tx, id, {
+    await this.#change(tx, id, {
       status: 'deleted',
       email: id,
       displayName: 'Former member',

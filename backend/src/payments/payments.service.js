@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { unlessDuplicate } from '../database/database-errors.js';
 import { afterCommit, Database } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict, Refusal } from '../faults/refusals.js';
@@ -30,13 +31,12 @@ export class PaymentsService {
 
   /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
   async authorise(payments) {
-    if (payments.length === 0) return [];
-    await this.db.direct.$executeRaw`
-      INSERT INTO payments (id, "amountCents", status, "releaseAt")
-      SELECT id, cents, 'pending', ${after(this.clock.now(), UNCLAIMED_MS)}::timestamptz
-      FROM unnest(${payments.map(({ id }) => id)}::uuid[],
-        ${payments.map(({ amountCents }) => amountCents)}::integer[]) AS asked (id, cents)
-      ON CONFLICT DO NOTHING`;
+    const releaseAt = after(this.clock.now(), UNCLAIMED_MS);
+    for (const payment of payments) {
+      await this.db.payment
+        .create({ data: { ...payment, status: 'pending', releaseAt } })
+        .catch(unlessDuplicate);
+    }
     const outcomes = await Promise.allSettled(
       payments.map((payment) =>
         this.provider.authorise(requestFor('authorise', payment)),
@@ -63,10 +63,11 @@ export class PaymentsService {
   /** Ties authorisations to the order that `tx` places. */
   async keep(tx, authorised) {
     for (const { id, providerRef } of authorised) {
-      const kept = await tx.$executeRaw`
-        UPDATE payments SET status = 'authorised', "providerRef" = ${providerRef}, "releaseAt" = NULL
-        WHERE id = ${id}::uuid AND status = 'pending'`;
-      if (!kept)
+      const { count } = await tx.payment.updateMany({
+        where: { id, status: 'pending' },
+        data: { status: 'authorised', providerRef, releaseAt: null },
+      });
+      if (count === 0)
         throw conflict(
           'This checkout has lapsed and nothing was charged. Try again.',
         );

@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { CreditsService } from '../credits/credits.service.js';
 import { isOverlap } from '../database/database-errors.js';
-import { afterCommit, Database, insertRows } from '../database/database.js';
+import { afterCommit, Database } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { conflict, forbidden, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { clashingWith, spanOf } from '../rules/dates.js';
+import { clashesWith } from '../rules/availability.js';
+import { spanOf } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
 import {
@@ -15,12 +15,10 @@ import {
   dueAfter,
   isOverdue,
   mayTake,
+  MONEY_GOES_BACK,
   roleIn,
   STEPS,
 } from './transitions.js';
-
-const MONEY_GOES_BACK = ['declined', 'cancelled', 'refunded'];
-const CLAIM_VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
 
 /** Every change of a rental's status, with the money that moves with it. */
 @Injectable()
@@ -33,6 +31,7 @@ const CLAIM_VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
   Publisher,
 )
 export class LifecycleService {
+  #followers = [];
   constructor(db, clock, listings, credits, payments, publisher) {
     this.db = db;
     this.clock = clock;
@@ -40,6 +39,11 @@ export class LifecycleService {
     this.credits = credits;
     this.payments = payments;
     this.publisher = publisher;
+  }
+
+  /** Lets a feature above keep its own rows in step, inside each move's transaction. */
+  whenMoved(follow) {
+    this.#followers.push(follow);
   }
 
   #announce(tx, { id, status, title, borrowerId, lenderId }, actorId = null) {
@@ -52,22 +56,23 @@ export class LifecycleService {
   /** Turns paid-for terms into requests. The caller holds their listings' locks. */
   async request(tx, terms) {
     const now = this.clock.now();
-    const rentals = terms.map((rental) => ({
-      ...rental,
-      id: newId(),
-      status: 'requested',
-      awaitsCapture: false,
-      timeline: [{ status: 'requested', at: now }],
-      dueAt: new Date(
-        Math.min(
-          dueAfter('requested', now),
-          this.clock.endOf(spanOf(rental).from),
-        ),
-      ),
-      createdAt: now,
-    }));
-    await insertRows(tx, 'rentals', rentals);
-    for (const rental of rentals) {
+    const rentals = [];
+    for (const agreed of terms) {
+      const rental = await tx.rental.create({
+        data: {
+          ...agreed,
+          status: 'requested',
+          timeline: [{ status: 'requested', at: now }],
+          dueAt: new Date(
+            Math.min(
+              dueAfter('requested', now),
+              this.clock.endOf(spanOf(agreed).from),
+            ),
+          ),
+          createdAt: now,
+        },
+      });
+      rentals.push(rental);
       const { id: rentalId, borrowerId: userId, creditsUsedCents } = rental;
       await this.credits.post(tx, {
         userId,
@@ -80,19 +85,25 @@ export class LifecycleService {
     return rentals;
   }
 
-  #withRental(id, work) {
-    return this.db.atomically(async (tx) => {
-      const found = await tx.rental.findUnique({
-        where: { id },
-        select: { listingId: true },
-      });
-      if (!found) throw notFound('rental');
-      const [listing] = await this.listings.lock(tx, [found.listingId]);
-      return work(tx, await tx.rental.findUnique({ where: { id } }), listing);
+  /** Reads a rental under its listing's lock. */
+  async #lock(tx, id) {
+    const found = await tx.rental.findUnique({
+      where: { id },
+      select: { listingId: true },
+    });
+    if (!found) throw notFound('rental');
+    await this.listings.lock(tx, [found.listingId]);
+    return tx.rental.findUnique({
+      where: { id },
+      include: { listing: { select: { takenDown: true } } },
     });
   }
 
-  async #move(tx, rental, step, { changes, verdict, actorId } = {}) {
+  #withRental(id, work) {
+    return this.db.atomically(async (tx) => work(tx, await this.#lock(tx, id)));
+  }
+
+  async #move(tx, rental, step, { changes, actorId } = {}) {
     const { id: rentalId, borrowerId, lenderId, paymentId } = rental;
     const now = this.clock.now();
     const status = STEPS[step].to;
@@ -104,9 +115,7 @@ export class LifecycleService {
         receivedAt: status === 'received' ? now : undefined,
         dueAt: dueAfter(status, now),
         timeline: [...rental.timeline, { status, at: now }],
-        claim: CLAIM_VERDICTS[step] && {
-          update: { ...verdict, status: CLAIM_VERDICTS[step] },
-        },
+
         ...changes,
       },
     });
@@ -127,6 +136,7 @@ export class LifecycleService {
         amountCents: earningOn(rental.priceCents),
       });
     }
+    for (const follow of this.#followers) await follow(tx, moved, step);
     // An acceptance is news only once it is paid for.
     if (!moved.awaitsCapture) this.#announce(tx, moved, actorId);
     return moved;
@@ -146,28 +156,32 @@ export class LifecycleService {
   }
 
   /** A member's step. `changesFor` may add columns, or refuse. */
-  takeAs(member, id, step, changesFor) {
-    return this.#withRental(id, (tx, rental, listing) => {
-      const role = roleIn(rental, member.id);
-      if (!role) throw notFound('rental');
-      if (!STEPS[step][role]) throw forbidden(`The ${role} cannot do that.`);
-      this.#requireOpen(step, role, rental);
-      return this.#move(tx, rental, step, {
-        changes: changesFor?.(rental, listing),
-        actorId: member.id,
-      });
+  async takeAs(tx, member, id, step, changesFor) {
+    const rental = await this.#lock(tx, id);
+    const role = roleIn(rental, member.id);
+    if (!role) throw notFound('rental');
+    if (!STEPS[step][role]) throw forbidden(`The ${role} cannot do that.`);
+    this.#requireOpen(step, role, rental);
+    return this.#move(tx, rental, step, {
+      changes: changesFor?.(rental),
+      actorId: member.id,
     });
   }
 
   /** The dates are taken first, so that only the winner of a race is charged. */
   async accept(member, id) {
-    const rental = await this.takeAs(member, id, 'accept', (_, listing) => {
-      if (listing.takenDown) throw conflict('An admin took this listing down.');
-    }).catch((error) => {
-      throw isOverlap(error)
-        ? conflict('Those dates have just been booked by another rental.')
-        : error;
-    });
+    const rental = await this.db
+      .atomically((tx) =>
+        this.takeAs(tx, member, id, 'accept', ({ listing }) => {
+          if (listing.takenDown)
+            throw conflict('An admin took this listing down.');
+        }),
+      )
+      .catch((error) => {
+        throw isOverlap(error)
+          ? conflict('Those dates have just been booked by another rental.')
+          : error;
+      });
     if (!(await this.finishAccepting(rental))) {
       throw conflict(
         "The borrower's payment did not go through, so the request was declined.",
@@ -186,26 +200,25 @@ export class LifecycleService {
         data: { awaitsCapture: false },
       });
       this.#announce(tx, rental, rental.lenderId);
-      const rivals = await tx.rental.findMany({
-        where: {
-          listingId: rental.listingId,
-          status: 'requested',
-          ...clashingWith(spanOf(rental)),
-        },
-        // Balances are always locked in one order.
-        orderBy: { borrowerId: 'asc' },
-      });
-      for (const rival of rivals)
+      for (const rival of await this.rivalsOf(tx, rental))
         await this.#move(tx, rival, 'lapse', { actorId: rental.lenderId });
     });
     return isPaid;
   }
 
-  decideClaim(id, step, verdict) {
-    return this.#withRental(id, (tx, rental) => {
-      this.#requireOpen(step, 'club', rental);
-      return this.#move(tx, rental, step, { verdict });
-    });
+  /** The requests that clash with a rental. Balances are always locked in this order. */
+  rivalsOf(db, rental) {
+    return db.$queryRaw`
+      SELECT * FROM rentals
+      WHERE "listingId" = ${rental.listingId}::uuid AND status = 'requested'
+        AND id <> ${rental.id}::uuid AND ${clashesWith(spanOf(rental))}
+      ORDER BY "borrowerId"`;
+  }
+
+  async takeForClub(tx, id, step) {
+    const rental = await this.#lock(tx, id);
+    this.#requireOpen(step, 'club', rental);
+    return this.#move(tx, rental, step);
   }
 
   /** Looks again under the lock, so a deadline settles once however many notice it. */

@@ -7,7 +7,12 @@ import { UNENDED_STATUSES } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
 import { LifecycleService } from './lifecycle.service.js';
-import { claimDeadline, roleIn, stepsOpenTo } from './transitions.js';
+import {
+  claimDeadline,
+  MONEY_GOES_BACK,
+  roleIn,
+  stepsOpenTo,
+} from './transitions.js';
 
 const PEOPLE = { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS };
 const TRACKING_COLUMNS = { ship: 'trackingOut', return: 'trackingBack' };
@@ -40,7 +45,9 @@ export class RentalsService {
       role,
       actions: stepsOpenTo(role, rental, this.clock.moment()),
       address: isAddressHers ? rental.address : null,
-      earningCents: earningOn(rental.priceCents),
+      earningCents: MONEY_GOES_BACK.includes(rental.status)
+        ? 0
+        : earningOn(rental.priceCents),
       paymentStatus: rental.payment?.status ?? null,
       claimBy: claimDeadline(rental),
     };
@@ -70,7 +77,10 @@ export class RentalsService {
       return { [column]: tracking };
     };
     if (step === 'accept') await this.lifecycle.accept(member, id);
-    else await this.lifecycle.takeAs(member, id, step, column && withTracking);
+    else
+      await this.db.atomically((tx) =>
+        this.lifecycle.takeAs(tx, member, id, step, column && withTracking),
+      );
     return this.read(member, id);
   }
 

@@ -1,8 +1,11 @@
 import { spanOf } from '../rules/dates.js';
 import { after, HOUR_MS } from '../settings/clock.js';
 
+export const MONEY_GOES_BACK = ['declined', 'cancelled', 'refunded'];
+export const CLAIM_HOURS = 24;
+
 export const claimDeadline = ({ receivedAt }) =>
-  receivedAt && after(receivedAt, 24 * HOUR_MS);
+  receivedAt && after(receivedAt, CLAIM_HOURS * HOUR_MS);
 
 const always = () => true;
 const oncePaid = (rental) => !rental.awaitsCapture;

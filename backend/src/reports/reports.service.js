@@ -17,7 +17,7 @@ export class ReportsService {
   }
 
   async file(member, listingId, reason) {
-    const { lenderId } = await this.listings.read(member, listingId);
+    const { lenderId } = await this.listings.find(this.db, member, listingId);
     if (lenderId === member.id)
       throw conflict('This is your own listing. Pause or delete it instead.');
     const { count } = await this.db.report.createMany({

@@ -1,30 +1,40 @@
-// What keeps a member from listing `l`: anyone's bookings, and her own requests
-// and bag lines. The calendar, the bag, checkout and search all read it here.
-import { Prisma } from '../../prisma/client/index.js';
-import { BOOKED_STATUSES, withBuffer } from './dates.js';
+// Which pieces can be rented, and when. These are conditions on a listing `l`,
+// which the calendar, the bag, checkout, search and accepting all share.
+import { join, raw, sql } from '../database/database.js';
+import { BOOKED_STATUSES, BUFFER_DAYS } from './dates.js';
 
-const { join, sql } = Prisma;
+/** The listings that members can find and rent. */
+export const ON_OFFER = sql`(l.status = 'active'
+  AND l."lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended'))`;
 
-const takenSince = (day, memberId, exceptLine = sql`NULL`) => [
+const BUFFER = raw(String(BUFFER_DAYS));
+
+/** Whether a rental or bag line lies too close to a span. Its ends are days, or SQL. */
+export const clashesWith = ({ from, to }) =>
+  sql`"endDate" >= ${from}::date - ${BUFFER} AND "startDate" <= ${to}::date + ${BUFFER}`;
+
+/** What keeps a member from a span: anyone's bookings, and her own requests and bag. */
+const obstaclesTo = (memberId, span, exceptLine = sql`NULL`) => [
   sql`SELECT "startDate" AS "from", "endDate" AS "to" FROM rentals
-    WHERE "listingId" = l.id AND "endDate" >= ${day}::date
+    WHERE "listingId" = l.id AND ${clashesWith(span)}
       AND (status = ANY(${BOOKED_STATUSES}::text[])
         OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
   sql`SELECT "startDate", "endDate" FROM bag_lines
-    WHERE "listingId" = l.id AND "endDate" >= ${day}::date
+    WHERE "listingId" = l.id AND ${clashesWith(span)}
       AND "userId" = ${memberId}::uuid AND notice IS NULL AND id IS DISTINCT FROM ${exceptLine}`,
 ];
 
-export function isFreeFor(memberId, span) {
-  const { from, to } = withBuffer(span);
-  const noneOf = (taken) =>
-    sql`NOT EXISTS (${taken} AND "startDate" <= ${to}::date)`;
-  return join(takenSince(from, memberId).map(noneOf), ' AND ');
-}
+/** A bag line passes its id, to leave itself out. */
+export const isFreeFor = (memberId, span, exceptLine) =>
+  join(
+    obstaclesTo(memberId, span, exceptLine).map(
+      (taken) => sql`NOT EXISTS (${taken})`,
+    ),
+    ' AND ',
+  );
 
-/** A column listing each taken `{ from, to }`. A bag line passes its id, to leave itself out. */
-export function takenSpansFor(memberId, today, exceptLine) {
-  const { from } = withBuffer({ from: today, to: today });
-  const taken = join(takenSince(from, memberId, exceptLine), ' UNION ALL ');
-  return sql`(SELECT coalesce(json_agg(taken), '[]') FROM (${taken}) taken) AS "takenSpans"`;
+/** Each `{ from, to }` that is taken for her, from today on. */
+export function takenSpansFor(memberId, today) {
+  const taken = obstaclesTo(memberId, { from: today, to: sql`'infinity'` });
+  return sql`(SELECT coalesce(json_agg(taken), '[]') FROM (${join(taken, ' UNION ALL ')}) taken)`;
 }

@@ -1,6 +1,6 @@
-import { addDays, columnToDay, dayToColumn } from '../settings/days.js';
+import { addDays, columnToDay } from '../settings/days.js';
 
-const BUFFER_DAYS = 3;
+export const BUFFER_DAYS = 3;
 const NOTICE_DAYS = { shipping: 3, local: 1 };
 const HORIZON_DAYS = 365;
 
@@ -31,17 +31,3 @@ export const withBuffer = ({ from, to }) => ({
   from: addDays(from, -BUFFER_DAYS),
   to: addDays(to, BUFFER_DAYS),
 });
-
-export function clash(first, second) {
-  const { from, to } = withBuffer(first);
-  return second.from <= to && second.to >= from;
-}
-
-/** The same test as `clash`, as a condition on rentals or bag lines. */
-export function clashingWith(span) {
-  const { from, to } = withBuffer(span);
-  return {
-    startDate: { lte: dayToColumn(to) },
-    endDate: { gte: dayToColumn(from) },
-  };
-}

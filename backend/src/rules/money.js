@@ -5,7 +5,9 @@ const percentOf = (cents, percent) => Math.floor((cents * percent + 50) / 100);
 
 export const feeOn = (priceCents) => percentOf(priceCents, 10);
 
-export const earningOn = (priceCents) => percentOf(priceCents, 85);
+export const EARNING_PERCENT = 85;
+
+export const earningOn = (priceCents) => percentOf(priceCents, EARNING_PERCENT);
 
 /** Adds each line's fee, spends up to `creditsCents` in order, and totals. */
 export function priceLines(unpriced, creditsCents) {

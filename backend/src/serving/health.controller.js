@@ -14,6 +14,6 @@ export class HealthController {
   @Public()
   @GivesNothing()
   async check() {
-    await this.db.direct.$queryRaw`SELECT 1`;
+    await this.db.$queryRaw`SELECT 1`;
   }
 }

@@ -39,7 +39,7 @@ export class QueueService {
   }
 
   async counts() {
-    const totals = await this.db.direct.$queryRaw`
+    const totals = await this.db.$queryRaw`
       SELECT status, sum(entries)::integer AS total
       FROM waitlist_tallies GROUP BY status`;
     const counts = { waiting: 0, invited: 0, rejected: 0 };
@@ -96,7 +96,7 @@ export class QueueService {
   reject(admin, ids) {
     return this.#decide(ids, async (tx, entries, now) => {
       const inviteIds = entries.map(({ inviteId }) => inviteId).filter(Boolean);
-      await this.invites.expire(tx, { id: { in: inviteIds } });
+      await this.invites.expireCodes(tx, inviteIds);
       // An applicant who has used her code is in, and stays invited.
       await tx.waitlistEntry.updateMany({
         where: {

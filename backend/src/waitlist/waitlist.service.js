@@ -1,7 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { v7 as newId } from 'uuid';
 import { searchTextOf } from '../contract/text.js';
-import { Database } from '../database/database.js';
+import { afterCommit, Database, takeTurn } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { invalid } from '../faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
@@ -26,24 +25,36 @@ export class WaitlistService {
   async join({ email, name, handle }, network) {
     await this.limits.count('waitlistJoins', network);
     const ticket = newSecretToken();
-    // Arrivals take turns, so two at once are never told the same place.
-    const added = await this.db.direct.$executeRaw`
-      WITH turn AS (SELECT pg_advisory_xact_lock(hashtext('waitlist')))
-      INSERT INTO waitlist_entries
-        (id, email, name, handle, "ticketHash", "searchText", "createdAt")
-      SELECT ${newId()}::uuid, ${email}, ${name}, ${handle ?? null},
-        ${hashToken(ticket)}, ${searchTextOf(name, email, handle && `@${handle} ${handle}`)},
-        ${this.clock.now()}::timestamptz
-      FROM turn ON CONFLICT (email) DO NOTHING`;
-    const [{ position }] = await this.db.direct.$queryRaw`
-      SELECT waitlist_position(arrival) AS position
-      FROM waitlist_entries WHERE email = ${email}`;
-    if (added) this.publisher.nudgeAdmins();
-    return { position, ticket: added ? ticket : undefined };
+    return this.db.atomically(async (tx) => {
+      // So that two at once are never told the same place.
+      await takeTurn(tx, 'waitlist');
+      const isNew = !(await tx.waitlistEntry.findUnique({ where: { email } }));
+      if (isNew) {
+        await tx.waitlistEntry.create({
+          data: {
+            email,
+            name,
+            handle,
+            ticketHash: hashToken(ticket),
+            searchText: searchTextOf(
+              name,
+              email,
+              handle && `@${handle} ${handle}`,
+            ),
+            createdAt: this.clock.now(),
+          },
+        });
+        afterCommit(tx, this.publisher.nudgeAdmins);
+      }
+      const [{ position }] = await tx.$queryRaw`
+        SELECT waitlist_position(arrival) AS position
+        FROM waitlist_entries WHERE email = ${email}`;
+      return { position, ticket: isNew ? ticket : undefined };
+    });
   }
 
   async standing(ticket, network) {
-    const [found] = await this.db.direct.$queryRaw`
+    const [found] = await this.db.$queryRaw`
       SELECT e.status, waitlist_position(e.arrival) AS position,
         i.code, i."usedBy", i.revoked, i."expiresAt"
       FROM waitlist_entries e LEFT JOIN invite_codes i ON i.id = e."inviteId"
@@ -68,7 +79,9 @@ export class WaitlistService {
 
   /** Takes a new member out of the queue, whoever's code she came in with. */
   markJoined(tx, email) {
-    return tx.$executeRaw`
-      UPDATE waitlist_entries SET status = 'invited' WHERE email = ${email}`;
+    return tx.waitlistEntry.updateMany({
+      where: { email },
+      data: { status: 'invited' },
+    });
   }
 }

@@ -165,3 +165,30 @@ test('any filters, sort and page size give exactly the matching pieces in order'
   );
   expect((await other.get('/listings')).text.length).toBeLessThan(20_000);
 });
+
+test("a suspended lender's piece is on offer nowhere", async () => {
+  const [owner, shopper] = await atOnce(2, () => club.newMember());
+  const { id } = await listPiece(owner, { designer: 'Zyxwell' });
+  await shopper.put(`/saved/${id}`).expect(204);
+  await club.admin.send('/admin/collections', {
+    title: 'One',
+    kind: 'season',
+    order: 1,
+    listingIds: [id],
+  });
+  const paths = [
+    '/suggestions?field=designer&q=zyx',
+    '/listings?q=zyxwell',
+    '/saved',
+    '/home',
+    `/listings/${id}`,
+  ];
+  const showing = async () => {
+    const replies = await Promise.all(paths.map((path) => shopper.get(path)));
+    return paths.filter((_, n) => replies[n].text.includes('Zyxwell'));
+  };
+
+  expect(await showing()).toEqual(paths);
+  await club.admin.send(`/admin/members/${owner.id}/suspend`);
+  expect(await showing()).toEqual([]);
+});

@@ -1,5 +1,9 @@
 import { jest } from '@jest/globals';
+import fc from 'fast-check';
 import { LifecycleService } from '../../src/rentals/lifecycle.service.js';
+import { clashesWith } from '../../src/rules/availability.js';
+import { lastDayOf } from '../../src/rules/dates.js';
+import { addDays } from '../../src/settings/days.js';
 import { DAY } from '../support/club.js';
 import {
   ADDRESS,
@@ -234,4 +238,23 @@ test('the lender sees the address only once she accepts, and the rental keeps it
   });
   await takeStep(deal.lender, rental, 'cancel').expect(200);
   await deal.lender.delete(path).expect(204);
+});
+
+test('two rentals clash unless three clear days lie between them', async () => {
+  const rental = fc.tuple(fc.nat(60), fc.constantFrom(7, 14));
+  const spanAt = ([offset, days]) => {
+    const from = addDays('2028-02-01', offset);
+    return { from, to: lastDayOf(from, days) };
+  };
+  await fc.assert(
+    fc.asyncProperty(rental, rental, async (a, b) => {
+      const { from, to } = spanAt(a);
+      const [{ clashes }] = await club.db.$queryRaw`
+        SELECT ${clashesWith(spanAt(b))} AS clashes
+        FROM (SELECT ${from}::date AS "startDate", ${to}::date AS "endDate") stored`;
+      const clearDays = Math.max(b[0] - a[0] - a[1], a[0] - b[0] - b[1]);
+      expect(clashes).toBe(clearDays < 3);
+    }),
+    { numRuns: 1000 },
+  );
 });

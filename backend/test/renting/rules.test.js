@@ -1,8 +1,7 @@
 import fc from 'fast-check';
-import { clash, lastDayOf } from '../../src/rules/dates.js';
 import { earningOn, feeOn, priceLines } from '../../src/rules/money.js';
 import { Clock } from '../../src/settings/clock.js';
-import { addDays, isDay } from '../../src/settings/days.js';
+import { isDay } from '../../src/settings/days.js';
 
 const cents = fc.integer({ min: 100, max: 10_000_000 });
 
@@ -32,21 +31,6 @@ test('credits cover up to the whole total, and no line goes negative', () => {
       ]);
       expect(bag.lines.every((line) => line.paidCents >= 0)).toBe(true);
     }),
-  );
-});
-
-test('two rentals clash unless three clear days lie between them', () => {
-  const rental = fc.tuple(fc.nat(60), fc.constantFrom(7, 14));
-  const spanAt = ([offset, days]) => {
-    const from = addDays('2028-02-01', offset);
-    return { from, to: lastDayOf(from, days) };
-  };
-  fc.assert(
-    fc.property(rental, rental, (a, b) => {
-      const clearDays = Math.max(b[0] - a[0] - a[1], a[0] - b[0] - b[1]);
-      expect(clash(spanAt(a), spanAt(b))).toBe(clearDays < 3);
-    }),
-    { numRuns: 1000 },
   );
 });
 
