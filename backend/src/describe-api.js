@@ -2,6 +2,21 @@ import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from './app.module.js';
 import { namedSchemas } from './contract/replies.js';
+import { CODE_DAYS, CODES_PER_MEMBER } from './invites/invite-code.js';
+import { CLAIM_HOURS, DEADLINES } from './rentals/transitions.js';
+import { BUFFER_DAYS } from './rules/dates.js';
+import { EARNING_PERCENT } from './rules/money.js';
+
+/** The figures that the app quotes. */
+const TERMS = {
+  codesPerMember: CODES_PER_MEMBER,
+  codeDays: CODE_DAYS,
+  earningPercent: EARNING_PERCENT,
+  bufferDays: BUFFER_DAYS,
+  claimHours: CLAIM_HOURS,
+  claimDecisionHours: DEADLINES.claimed.hours,
+  answerHours: DEADLINES.requested.hours,
+};
 
 /** The OpenAPI document. Preview mode reads the decorators and starts nothing. */
 export async function describeApi() {
@@ -12,6 +27,7 @@ export async function describeApi() {
   const heading = new DocumentBuilder()
     .setTitle('Peer Peer Luxury Rental')
     .setVersion('1.0.0')
+    .addExtension('x-terms', TERMS)
     .addBearerAuth()
     .addSecurityRequirements('bearer')
     .build();

@@ -34,6 +34,7 @@ export async function openClub(settings) {
     {
       logger: ['error', 'warn'],
       bodyParser: false,
+      rawBody: true,
       abortOnError: false,
     },
   );

@@ -51,3 +51,13 @@ model Secret {
 
   @@map("secrets")
 }
+
+model Intent {
+  id          String   @id
+  userId      String?  @db.Uuid
+  fingerprint String
+  sealedReply String
+  createdAt   DateTime @db.Timestamptz(3)
+
+  @@map("intents")
+}

@@ -25,25 +25,25 @@ export class AccountsController {
 
   @Post('admin/members/:id/suspend')
   @AdminsOnly()
-  @Takes(pathId)
+  @Takes(caller, pathId)
   @Gives(Member)
-  suspend(id) {
-    return this.standing.suspend(id);
+  suspend(admin, id) {
+    return this.standing.suspend(admin, id);
   }
 
   @Post('admin/members/:id/restore')
   @AdminsOnly()
-  @Takes(pathId)
+  @Takes(caller, pathId)
   @Gives(Member)
-  restore(id) {
-    return this.standing.restore(id);
+  restore(admin, id) {
+    return this.standing.restore(admin, id);
   }
 
   @Post('admin/members/:id/promote')
   @AdminsOnly()
-  @Takes(pathId)
+  @Takes(caller, pathId)
   @Gives(Member)
-  promote(id) {
-    return this.standing.promote(id);
+  promote(admin, id) {
+    return this.standing.promote(admin, id);
   }
 }

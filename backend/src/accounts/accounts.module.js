@@ -9,6 +9,7 @@ import { ListingsModule } from '../listings/listings.module.js';
 import { MediaModule } from '../media/media.module.js';
 import { MembersModule } from '../members/members.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
+import { ReportsModule } from '../reports/reports.module.js';
 import { StoriesModule } from '../stories/stories.module.js';
 import { WaitlistModule } from '../waitlist/waitlist.module.js';
 import { AccountsController } from './accounts.controller.js';
@@ -27,6 +28,7 @@ import { StandingService } from './standing.service.js';
     MediaModule,
     MembersModule,
     RentalsModule,
+    ReportsModule,
     StoriesModule,
     WaitlistModule,
   ],

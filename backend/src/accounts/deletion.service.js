@@ -5,17 +5,21 @@ import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
+import { Database } from '../database/database.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MediaService } from '../media/media.service.js';
 import { MembersService } from '../members/members.service.js';
 import { RentalsService } from '../rentals/rentals.service.js';
+import { ReportsService } from '../reports/reports.service.js';
 import { StoriesService } from '../stories/stories.service.js';
 import { WaitlistService } from '../waitlist/waitlist.service.js';
+import { haltWritesOf, holdCaller } from '../writes/holds.js';
+import { Writes } from '../writes/writes.js';
 
 /**
- * Each has `erase(tx, member)`, which may refuse. The first three take the locks
- * that keep a rental or payout from starting while the rest look for one.
+ * Each has `erase(tx, member)`, which may refuse. The first locks her listings, so
+ * that no one can request one while the rest look for her rentals.
  */
 const KEEPERS_OF_HER_DETAILS = [
   ListingsService,
@@ -26,12 +30,15 @@ const KEEPERS_OF_HER_DETAILS = [
   ClaimsService,
   ConversationsService,
   StoriesService,
+  ReportsService,
   InvitesService,
   WaitlistService,
+  Writes,
 ];
 
 @Injectable()
 @Dependencies(
+  Database,
   PasswordsService,
   SessionsService,
   MediaService,
@@ -40,7 +47,8 @@ const KEEPERS_OF_HER_DETAILS = [
   ...KEEPERS_OF_HER_DETAILS,
 )
 export class DeletionService {
-  constructor(passwords, sessions, media, rentals, stories, ...keepers) {
+  constructor(db, passwords, sessions, media, rentals, stories, ...keepers) {
+    this.db = db;
     this.passwords = passwords;
     this.sessions = sessions;
     this.media = media;
@@ -51,12 +59,15 @@ export class DeletionService {
 
   async deleteAccount(member, password, network) {
     await this.passwords.confirm(member, password, network);
-    await this.sessions.endAllWith(member.id, async (tx) => {
+    await this.db.atomically(async (tx) => {
+      await haltWritesOf(tx, member.id);
+      await holdCaller(tx, member);
       for (const keeper of this.keepers) await keeper.erase(tx, member);
       await this.media.eraseUploadsOf(tx, member.id, [
         ...(await this.rentals.photosOfPiecesLentBy(tx, member)),
         ...(await this.stories.mediaInUse(tx)),
       ]);
+      await this.sessions.endAll(tx, member.id);
     });
   }
 }

@@ -1,47 +1,51 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
-import { afterCommit, Database } from '../database/database.js';
+import { afterCommit } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { conflict } from '../faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
+import { haltWritesOf } from '../writes/holds.js';
+import { Writes } from '../writes/writes.js';
 
 /** An admin's changes to a member's standing in the club. */
 @Injectable()
 @Dependencies(
-  Database,
+  Writes,
   MembersService,
   InvitesService,
   SessionsService,
   Publisher,
 )
 export class StandingService {
-  constructor(db, members, invites, sessions, publisher) {
-    this.db = db;
+  constructor(writes, members, invites, sessions, publisher) {
+    this.writes = writes;
     this.members = members;
     this.invites = invites;
     this.sessions = sessions;
     this.publisher = publisher;
   }
 
-  suspend(id) {
-    return this.sessions.endAllWith(id, async (tx) => {
+  suspend(admin, id) {
+    return this.writes.by(admin, async (tx) => {
+      await haltWritesOf(tx, id);
       await this.members.refuseIfLastAdmin(tx, id);
       await this.members.lock(tx, id);
       await this.invites.expireOwnCodes(tx, id);
+      await this.sessions.endAll(tx, id);
       return this.members.suspend(tx, id);
     });
   }
 
-  restore(id) {
-    return this.db.atomically(async (tx) => {
+  restore(admin, id) {
+    return this.writes.by(admin, async (tx) => {
       await this.members.lock(tx, id);
       return this.members.restore(tx, id);
     });
   }
 
-  promote(id) {
-    return this.db.atomically(async (tx) => {
+  promote(admin, id) {
+    return this.writes.by(admin, async (tx) => {
       const { status } = await this.members.lock(tx, id);
       if (status !== 'active') throw conflict('Restore her membership first.');
       afterCommit(tx, () => this.publisher.promote(id));

@@ -1,8 +1,9 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../contract/access.js';
 import { body, caller, pathId, Takes } from '../contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
+import { Creates } from '../writes/creates.js';
 import { AuthService } from './auth.service.js';
 import {
   PasswordChangeDto,
@@ -27,7 +28,7 @@ export class AuthController {
   @Post('auth/signup')
   @Public()
   @Takes(body(SignUpDto), clientNetwork)
-  @Creates(Session)
+  @Gives(Session, 201)
   signUp(form, network) {
     return this.auth.signUp(form, network);
   }
@@ -64,9 +65,9 @@ export class AuthController {
 
   @Post('admin/members/:id/reset-link')
   @AdminsOnly()
-  @Takes(pathId)
-  @Gives(ResetLink)
-  createResetLink(id) {
-    return this.passwords.createResetLink(id);
+  @Takes(caller, pathId)
+  @Creates(ResetLink, { status: 200 })
+  createResetLink(admin, id) {
+    return this.passwords.createResetLink(admin, id);
   }
 }

@@ -6,6 +6,7 @@ import { MembersService } from '../members/members.service.js';
 import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { after, Clock, HOUR_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
+import { Writes } from '../writes/writes.js';
 import { hashPassword, passwordMatches } from './password-hash.js';
 import { SessionsService } from './sessions.service.js';
 
@@ -23,15 +24,17 @@ const staleLink = () =>
   RateLimits,
   MembersService,
   SessionsService,
+  Writes,
 )
 export class PasswordsService {
-  constructor(db, clock, settings, limits, members, sessions) {
+  constructor(db, clock, settings, limits, members, sessions, writes) {
     this.db = db;
     this.clock = clock;
     this.settings = settings;
     this.limits = limits;
     this.members = members;
     this.sessions = sessions;
+    this.writes = writes;
   }
 
   /**
@@ -61,8 +64,9 @@ export class PasswordsService {
 
   async #replace(userId, password, authorise) {
     const passwordHash = await hashPassword(password);
-    const user = await this.sessions.endAllWith(userId, async (tx) => {
+    const user = await this.writes.by({ id: userId }, async (tx) => {
       await authorise(tx, await this.members.lock(tx, userId));
+      await this.sessions.endAll(tx, userId);
       return this.members.setPasswordHash(tx, userId, passwordHash);
     });
     return this.sessions.openIfUnchanged(user);
@@ -91,11 +95,11 @@ export class PasswordsService {
   }
 
   /** A member has one link at a time: a new one replaces the last. */
-  createResetLink(userId) {
+  createResetLink(admin, userId) {
     const token = newSecretToken();
     const expiresAt = after(this.clock.now(), HOUR_MS);
     const reset = { tokenHash: hashToken(token), expiresAt };
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(admin, async (tx) => {
       const { status } = await this.members.lock(tx, userId);
       if (status !== 'active') throw conflict('Restore her membership first.');
       await tx.passwordReset.upsert({

@@ -49,15 +49,11 @@ export class SessionsService {
     this.publisher.disconnect(sessionId);
   }
 
-  /** Runs `change` in a transaction that also ends all of a member's sessions. */
-  endAllWith(userId, change) {
-    return this.db.atomically(async (tx) => {
-      const user = await change(tx);
-      await tx.session.deleteMany({ where: { userId } });
-      await tx.passwordReset.deleteMany({ where: { userId } });
-      afterCommit(tx, () => this.publisher.disconnect(userId));
-      return user;
-    });
+  /** Ends all of a member's sessions, and her reset link. */
+  async endAll(tx, userId) {
+    await tx.session.deleteMany({ where: { userId } });
+    await tx.passwordReset.deleteMany({ where: { userId } });
+    afterCommit(tx, () => this.publisher.disconnect(userId));
   }
 
   /** Opens a session unless the account changed while her password was checked. */

@@ -12,6 +12,7 @@ import {
 
 /** Short-lived, or rebuilt as the other tables are loaded. */
 const LEFT_OUT = [
+  'intents',
   'migrations',
   'rate_limits',
   'socket_io_attachments',

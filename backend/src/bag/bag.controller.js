@@ -1,14 +1,7 @@
 import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
-import { ApiHeader } from '@nestjs/swagger';
-import {
-  body,
-  caller,
-  fromRequest,
-  pathId,
-  query,
-  Takes,
-} from '../contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { BagService } from './bag.service.js';
 import { CheckoutService } from './checkout.service.js';
 import {
@@ -19,8 +12,6 @@ import {
   CheckoutDto,
   Order,
 } from './dto/bag.dto.js';
-
-const idempotencyKey = fromRequest((request) => request.get('Idempotency-Key'));
 
 @Controller()
 @Dependencies(BagService, CheckoutService)
@@ -52,10 +43,9 @@ export class BagController {
   }
 
   @Post('checkout')
-  @ApiHeader({ name: 'Idempotency-Key', required: true })
-  @Takes(caller, body(CheckoutDto), idempotencyKey)
-  @Creates(Order)
-  checkOut(member, form, key) {
-    return this.checkout.checkOut(member, form, key);
+  @Takes(caller, body(CheckoutDto))
+  @Creates(Order, { needsKey: true })
+  checkOut(member, form) {
+    return this.checkout.checkOut(member, form);
   }
 }

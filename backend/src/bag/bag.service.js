@@ -8,6 +8,7 @@ import { lastDayOf } from '../rules/dates.js';
 import { priceLines } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
 import { dayToColumn } from '../settings/days.js';
+import { Writes } from '../writes/writes.js';
 import {
   linesOf,
   objectionTo,
@@ -25,19 +26,21 @@ const MOST_LINES = 20;
   ListingsService,
   MembersService,
   PAYMENT_PROVIDER,
+  Writes,
 )
 export class BagService {
-  constructor(db, clock, listings, members, provider) {
+  constructor(db, clock, listings, members, provider, writes) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.members = members;
     this.provider = provider;
+    this.writes = writes;
   }
 
   add(member, { listingId, periodDays, startDate, delivery }) {
     const span = { from: startDate, to: lastDayOf(startDate, periodDays) };
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(member, async (tx) => {
       await this.members.lock(tx, member.id);
       await this.listings.find(tx, member, listingId);
       const [piece] = await tx.$queryRaw`
@@ -74,7 +77,9 @@ export class BagService {
   }
 
   async remove(member, id) {
-    await this.db.bagLine.deleteMany({ where: { id, userId: member.id } });
+    await this.writes.by(member, (tx) =>
+      tx.bagLine.deleteMany({ where: { id, userId: member.id } }),
+    );
   }
 
   async review(tx, member) {

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
 import { v5 as derivedId } from 'uuid';
-import { Database } from '../database/database.js';
 import { conflict, invalid, Refusal } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { RentalsService } from '../rentals/rentals.service.js';
+import { KEY_HEADER } from '../writes/intent.js';
+import { Writes } from '../writes/writes.js';
 import { BagService } from './bag.service.js';
 
 const bagChanged = () =>
@@ -29,36 +29,28 @@ function requirePayable(bag, { paidCents, address }) {
  */
 @Injectable()
 @Dependencies(
-  Database,
+  Writes,
   BagService,
   ListingsService,
   PaymentsService,
-  RentalsService,
   LifecycleService,
 )
 export class CheckoutService {
-  constructor(db, bag, listings, payments, rentals, lifecycle) {
-    this.db = db;
+  constructor(writes, bag, listings, payments, lifecycle) {
+    this.writes = writes;
     this.bag = bag;
     this.listings = listings;
     this.payments = payments;
-    this.rentals = rentals;
+
     this.lifecycle = lifecycle;
   }
 
-  async checkOut(member, form, idempotencyKey) {
-    if (!idempotencyKey || idempotencyKey.length > 255) {
-      throw new Refusal(
-        422,
-        'Checkout needs an Idempotency-Key header of up to 255 characters.',
-      );
-    }
-    const paymentRef = derivedId(idempotencyKey, member.id);
-    // In this order: a bag that a repeat has just emptied implies its order is there.
+  async checkOut(member, form) {
+    if (!member.intent)
+      throw invalid(KEY_HEADER, `Checkout needs an ${KEY_HEADER} header.`);
     const bag = await this.bag.read(member, form.creditsCents);
-    const placed = await this.rentals.inOrder(paymentRef);
-    if (placed.length > 0) return { paymentRef, rentals: placed };
     requirePayable(bag, form);
+    const paymentRef = derivedId(member.intent.id, bag.lines[0].id);
 
     const lines = bag.lines.map((line) => ({
       ...line,
@@ -79,41 +71,38 @@ export class CheckoutService {
 
     try {
       const authorised = await this.payments.authorise(charges);
-      return {
+      return await this.writes.by(member, async (tx) => ({
         paymentRef,
-        rentals: await this.#place(member, lines, authorised),
-      };
+        rentals: await this.#place(tx, member, lines, authorised),
+      }));
     } catch (error) {
       // After an outage the holds stay a little, for a retry with the same key.
-      if (!(error instanceof Refusal) || error.status >= 500) throw error;
-      await this.payments.abandon(charges.map(({ id }) => id));
-      const rentals = await this.rentals.inOrder(paymentRef);
-      if (rentals.length === 0) throw error;
-      return { paymentRef, rentals };
+      if (error instanceof Refusal && error.status < 500) {
+        await this.payments.abandon(charges.map(({ id }) => id));
+      }
+      throw error;
     }
   }
 
-  #place(member, lines, authorised) {
-    return this.db.atomically(async (tx) => {
-      await this.listings.lock(
-        tx,
-        lines.map(({ listingId }) => listingId),
+  async #place(tx, member, lines, authorised) {
+    await this.listings.lock(
+      tx,
+      lines.map(({ listingId }) => listingId),
+    );
+    const latest = await this.bag.review(tx, member);
+    const isUnchanged = ({ id, priceCents }) =>
+      latest.some(
+        (line) =>
+          line.id === id && !line.notice && line.priceCents === priceCents,
       );
-      const latest = await this.bag.review(tx, member);
-      const isUnchanged = ({ id, priceCents }) =>
-        latest.some(
-          (line) =>
-            line.id === id && !line.notice && line.priceCents === priceCents,
-        );
-      if (!lines.every(isUnchanged)) throw bagChanged();
-      const notices = latest.filter(({ notice }) => notice);
-      if (!(await this.bag.removeLines(tx, [...lines, ...notices])))
-        throw bagChanged();
-      await this.payments.keep(tx, authorised);
-      return this.lifecycle.request(
-        tx,
-        lines.map((line) => omit(line, ['id', 'notice'])),
-      );
-    });
+    if (!lines.every(isUnchanged)) throw bagChanged();
+    const notices = latest.filter(({ notice }) => notice);
+    if (!(await this.bag.removeLines(tx, [...lines, ...notices])))
+      throw bagChanged();
+    await this.payments.keep(tx, authorised);
+    return this.lifecycle.request(
+      tx,
+      lines.map((line) => omit(line, ['id', 'notice'])),
+    );
   }
 }

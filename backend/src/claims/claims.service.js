@@ -9,19 +9,28 @@ import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';
 import { roleIn } from '../rentals/transitions.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 
 const OPEN = { status: 'open' };
 const VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, LifecycleService, Publisher)
+@Dependencies(
+  Database,
+  Clock,
+  MediaService,
+  LifecycleService,
+  Publisher,
+  Writes,
+)
 export class ClaimsService {
-  constructor(db, clock, media, lifecycle, publisher) {
+  constructor(db, clock, media, lifecycle, publisher, writes) {
     this.db = db;
     this.clock = clock;
     this.media = media;
     this.lifecycle = lifecycle;
     this.publisher = publisher;
+    this.writes = writes;
     // A deadline can decide a claim too.
     lifecycle.whenMoved((tx, rental, step) =>
       this.#recordVerdict(tx, rental, VERDICTS[step]),
@@ -34,12 +43,17 @@ export class ClaimsService {
     afterCommit(tx, this.publisher.nudgeAdmins);
   }
 
-  async file(member, rentalId, form) {
-    await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
-    if (mediaIdIn(form.proof))
-      await this.media.requirePhotos('proof', [form.proof], member.id);
-    return this.db.atomically(async (tx) => {
+  file(member, rentalId, form) {
+    return this.writes.by(member, async (tx) => {
       await this.lifecycle.takeAs(tx, member, rentalId, 'claim');
+      await this.media.requirePhotos(
+        tx,
+        'photoUrls',
+        form.photoUrls,
+        member.id,
+      );
+      if (mediaIdIn(form.proof))
+        await this.media.requirePhotos(tx, 'proof', [form.proof], member.id);
       afterCommit(tx, this.publisher.nudgeAdmins);
       return tx.fitClaim.create({
         data: {
@@ -77,7 +91,7 @@ export class ClaimsService {
     if (roleIn(claim.rental, admin.id)) {
       throw forbidden('This is your own rental, so another admin must decide.');
     }
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(admin, async (tx) => {
       await this.lifecycle.takeForClub(tx, claim.rentalId, step);
       return tx.fitClaim.update({
         where: { id },

@@ -7,8 +7,9 @@ import {
   Put,
 } from '@nestjs/common';
 import { AdminsOnly } from '../contract/access.js';
-import { body, pathId, Takes } from '../contract/arguments.js';
-import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { body, caller, pathId, Takes } from '../contract/arguments.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { CollectionsService } from './collections.service.js';
 import {
   Collection,
@@ -39,25 +40,25 @@ export class CollectionsController {
 
   @Post('admin/collections')
   @AdminsOnly()
-  @Takes(body(CollectionDto))
+  @Takes(caller, body(CollectionDto))
   @Creates(Collection)
-  create(form) {
-    return this.collections.create(form);
+  create(admin, form) {
+    return this.collections.create(admin, form);
   }
 
   @Put('admin/collections/:id')
   @AdminsOnly()
-  @Takes(pathId, body(CollectionDto))
+  @Takes(caller, pathId, body(CollectionDto))
   @Gives(Collection)
-  replace(id, form) {
-    return this.collections.replace(id, form);
+  replace(admin, id, form) {
+    return this.collections.replace(admin, id, form);
   }
 
   @Delete('admin/collections/:id')
   @AdminsOnly()
-  @Takes(pathId)
+  @Takes(caller, pathId)
   @GivesNothing()
-  remove(id) {
-    return this.collections.remove(id);
+  remove(admin, id) {
+    return this.collections.remove(admin, id);
   }
 }

@@ -1,22 +1,25 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, takeTurn } from '../database/database.js';
 import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { BrowsingService } from '../listings/browsing.service.js';
+import { Writes } from '../writes/writes.js';
 
 const MOST_COLLECTIONS = 20;
 /** The editor keeps paused pieces, which return to Home when their lender resumes. */
 const isStillListed = ({ status }) => status !== 'deleted';
 
 @Injectable()
-@Dependencies(Database, BrowsingService)
+@Dependencies(Database, BrowsingService, Writes)
 export class CollectionsService {
-  constructor(db, browsing) {
+  constructor(db, browsing, writes) {
     this.db = db;
     this.browsing = browsing;
+    this.writes = writes;
   }
 
-  async #withListings(collections, isShown) {
+  async #withListings(db, collections, isShown) {
     const cards = await this.browsing.cardsById(
+      db,
       collections.flatMap(({ listingIds }) => listingIds),
     );
     return collections.map((collection) => {
@@ -39,6 +42,7 @@ export class CollectionsService {
 
   async home() {
     const collections = await this.#withListings(
+      this.db,
       await this.#all(),
       ({ isOnOffer }) => isOnOffer,
     );
@@ -50,43 +54,53 @@ export class CollectionsService {
 
   async list() {
     return {
-      items: await this.#withListings(await this.#all(), isStillListed),
+      items: await this.#withListings(
+        this.db,
+        await this.#all(),
+        isStillListed,
+      ),
       nextCursor: null,
     };
   }
 
-  async #checked(form) {
-    const [collection] = await this.#withListings([form], isStillListed);
+  async #checked(tx, form) {
+    const [collection] = await this.#withListings(tx, [form], isStillListed);
     if (collection.listings.length < form.listingIds.length) {
       throw invalid('listingIds', 'One of these pieces is no longer listed.');
     }
     return collection;
   }
 
-  async create(form) {
-    const collection = await this.#checked(form);
-    if ((await this.db.collection.count()) >= MOST_COLLECTIONS) {
-      throw conflict(
-        `Home has room for ${MOST_COLLECTIONS} collections. Delete one first.`,
-      );
-    }
-    return {
-      ...collection,
-      ...(await this.db.collection.create({ data: { ...form } })),
-    };
-  }
-
-  async replace(id, form) {
-    const collection = await this.#checked(form);
-    const { count } = await this.db.collection.updateMany({
-      where: { id },
-      data: { ...form },
+  create(admin, form) {
+    return this.writes.by(admin, async (tx) => {
+      const collection = await this.#checked(tx, form);
+      await takeTurn(tx, 'collections');
+      if ((await tx.collection.count()) >= MOST_COLLECTIONS) {
+        throw conflict(
+          `Home has room for ${MOST_COLLECTIONS} collections. Delete one first.`,
+        );
+      }
+      return {
+        ...collection,
+        ...(await tx.collection.create({ data: { ...form } })),
+      };
     });
-    if (count === 0) throw notFound('collection');
-    return { ...collection, id };
   }
 
-  async remove(id) {
-    await this.db.collection.deleteMany({ where: { id } });
+  replace(admin, id, form) {
+    return this.writes.by(admin, async (tx) => {
+      const { count } = await tx.collection.updateMany({
+        where: { id },
+        data: { ...form },
+      });
+      if (count === 0) throw notFound('collection');
+      return { ...(await this.#checked(tx, form)), id };
+    });
+  }
+
+  async remove(admin, id) {
+    await this.writes.by(admin, (tx) =>
+      tx.collection.deleteMany({ where: { id } }),
+    );
   }
 }

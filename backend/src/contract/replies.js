@@ -94,6 +94,4 @@ export const Gives = ({ schema, pick }, status = 200) =>
     UseInterceptors({ intercept: (_, next) => next.handle().pipe(map(pick)) }),
   );
 
-export const Creates = (reply) => Gives(reply, 201);
-
 export const GivesNothing = () => Answers(204);

@@ -4,6 +4,7 @@ import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
 import { Gives } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { ConversationsService } from './conversations.service.js';
 import {
   Conversation,
@@ -13,6 +14,8 @@ import {
   MessagePage,
 } from './dto/conversation.dto.js';
 import { MessagesService } from './messages.service.js';
+
+const Opens = () => Creates(Conversation, { status: 200 });
 
 @Controller()
 // Messages are sent over the socket, but the app takes their limits from OpenAPI.
@@ -26,21 +29,21 @@ export class ConversationsController {
 
   @Post('conversations')
   @Takes(caller, body(ConversationDto))
-  @Gives(Conversation)
+  @Opens()
   openAboutListing(member, { listingId }) {
     return this.conversations.openAboutListing(member, listingId);
   }
 
   @Post('rentals/:id/conversation')
   @Takes(caller, pathId)
-  @Gives(Conversation)
+  @Opens()
   openAboutRental(member, id) {
     return this.conversations.openAboutRental(member, id);
   }
 
   @Post('conversations/support')
   @Takes(caller)
-  @Gives(Conversation)
+  @Opens()
   openWithSupport(member) {
     return this.conversations.openWithSupport(member);
   }

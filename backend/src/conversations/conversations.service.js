@@ -7,6 +7,7 @@ import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { RentalsService } from '../rentals/rentals.service.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 
 const include = {
   asker: PERSON_COLUMNS,
@@ -44,24 +45,27 @@ function asSeenBy(member, conversation) {
 }
 
 @Injectable()
-@Dependencies(Database, Clock, ListingsService, RentalsService)
+@Dependencies(Database, Clock, ListingsService, RentalsService, Writes)
 export class ConversationsService {
-  constructor(db, clock, listings, rentals) {
+  constructor(db, clock, listings, rentals, writes) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.rentals = rentals;
+    this.writes = writes;
   }
 
-  async #open(member, parties) {
-    await this.db.conversation.createMany({
-      data: { ...parties, lastMessageAt: this.clock.now() },
-      skipDuplicates: true,
+  #open(member, parties) {
+    return this.writes.by(member, async (tx) => {
+      await tx.conversation.createMany({
+        data: { ...parties, lastMessageAt: this.clock.now() },
+        skipDuplicates: true,
+      });
+      return asSeenBy(
+        member,
+        await tx.conversation.findFirst({ where: parties, include }),
+      );
     });
-    return asSeenBy(
-      member,
-      await this.db.conversation.findFirst({ where: parties, include }),
-    );
   }
 
   async openAboutListing(member, listingId) {

@@ -6,31 +6,32 @@ import { ADMINS, Publisher } from '../events/publisher.js';
 import { conflict, invalid } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { Clock } from '../settings/clock.js';
+import { holdMember } from '../writes/holds.js';
+import { Writes } from '../writes/writes.js';
 import { requireParty } from './conversations.service.js';
 import { Message } from './dto/conversation.dto.js';
 
 const LATEST_FIRST = { key: 'number', direction: 'desc', isUnique: true };
-const STATUS = { select: { status: true } };
 
 const previewOf = (text) => [...(text ?? 'Photo')].slice(0, 100).join('');
 
 const audienceOf = ({ askerId, hostId }) => [askerId, hostId ?? ADMINS];
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Publisher)
+@Dependencies(Database, Clock, MediaService, Publisher, Writes)
 export class MessagesService {
-  constructor(db, clock, media, publisher) {
+  constructor(db, clock, media, publisher, writes) {
     this.db = db;
     this.clock = clock;
     this.media = media;
     this.publisher = publisher;
+    this.writes = writes;
   }
 
   async #conversation(member, id) {
-    const include = { asker: STATUS, host: STATUS };
     return requireParty(
       member,
-      await this.db.conversation.findUnique({ where: { id }, include }),
+      await this.db.conversation.findUnique({ where: { id } }),
     );
   }
 
@@ -49,25 +50,21 @@ export class MessagesService {
     if (!text && !photoUrl)
       throw invalid('text', 'Write a message or add a photo.');
     const conversation = await this.#conversation(member, conversationId);
-    if (
-      [conversation.asker, conversation.host].some(
-        (party) => party?.status === 'deleted',
-      )
-    ) {
-      throw conflict('This member has left the club.');
-    }
-    await this.media.requirePhotos('photoUrl', [photoUrl], member.id);
-    const theirUnread =
-      conversation.askerId === member.id ? 'hostUnread' : 'askerUnread';
+    const isAsker = conversation.askerId === member.id;
+    const otherId = isAsker ? conversation.hostId : conversation.askerId;
     const sentAt = this.clock.now();
     try {
-      const stored = await this.db.atomically(async (tx) => {
+      const stored = await this.writes.by(member, async (tx) => {
+        if (otherId && (await holdMember(tx, otherId)).status === 'deleted') {
+          throw conflict('This member has left the club.');
+        }
+        await this.media.requirePhotos(tx, 'photoUrl', [photoUrl], member.id);
         // The conversation's row lock numbers its messages in order, with no gap.
         const { messageCount: number } = await tx.conversation.update({
           where: { id: conversationId },
           data: {
             messageCount: { increment: 1 },
-            [theirUnread]: { increment: 1 },
+            [isAsker ? 'hostUnread' : 'askerUnread']: { increment: 1 },
             preview: previewOf(text),
             lastMessageAt: sentAt,
           },
@@ -99,7 +96,7 @@ export class MessagesService {
     const { askerId } = conversation;
     const isAsker = askerId === member.id;
     const readAt = this.clock.now();
-    const { count } = await this.db.atomically(async (tx) => {
+    const { count } = await this.writes.by(member, async (tx) => {
       await tx.conversation.updateMany({
         where: { id: conversationId },
         data: isAsker ? { askerUnread: 0 } : { hostUnread: 0 },

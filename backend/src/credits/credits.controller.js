@@ -2,7 +2,8 @@ import { Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
-import { Creates, Gives } from '../contract/replies.js';
+import { Gives } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { CreditsService } from './credits.service.js';
 import {
   CashOutDto,

@@ -5,25 +5,28 @@ import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 import { CreditsService } from './credits.service.js';
 
 const include = { member: PERSON_COLUMNS };
 
 @Injectable()
-@Dependencies(Database, Clock, CreditsService, MembersService)
+@Dependencies(Database, Clock, CreditsService, MembersService, Writes)
 export class PayoutsService {
-  constructor(db, clock, credits, members) {
+  constructor(db, clock, credits, members, writes) {
     this.db = db;
     this.clock = clock;
     this.credits = credits;
     this.members = members;
+    this.writes = writes;
   }
 
-  request({ id: userId }, { amountCents, payoutEmail }) {
+  request(member, { amountCents, payoutEmail }) {
+    const userId = member.id;
     const pending = { userId, amountCents, payoutEmail, status: 'pending' };
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(member, async (tx) => {
       const { creditCents } = await this.members.lock(tx, userId);
-      // A double tap, or a retry after a lost reply.
+      // A second device, or a program that sends no key.
       if (await tx.payout.count({ where: pending })) {
         throw conflict(
           'A cash-out of that amount to that email is already pending.',
@@ -66,7 +69,7 @@ export class PayoutsService {
   }
 
   settle(admin, id, outcome) {
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(admin, async (tx) => {
       const { count } = await tx.payout.updateMany({
         where: { id, status: 'pending' },
         data: { ...outcome, decidedBy: admin.id },

@@ -3,6 +3,9 @@ import { randomInt } from 'node:crypto';
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const LENGTH = 8;
 
+export const CODES_PER_MEMBER = 3;
+export const CODE_DAYS = 30;
+
 export const newCode = () =>
   Array.from(
     { length: LENGTH },

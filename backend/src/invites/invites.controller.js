@@ -2,8 +2,9 @@ import { Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { Public } from '../contract/access.js';
 import { body, caller, pathText, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
-import { Creates, Gives } from '../contract/replies.js';
+import { Gives } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
+import { Creates } from '../writes/creates.js';
 import {
   Invitation,
   Invite,

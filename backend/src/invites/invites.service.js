@@ -2,29 +2,36 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { isAdmin } from '../contract/access.js';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database, sql } from '../database/database.js';
-import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
+import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
 import { after, Clock, HOUR_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
-import { bareCode, inviteStatus, newCode } from './invite-code.js';
+import { Writes } from '../writes/writes.js';
+import {
+  bareCode,
+  CODE_DAYS,
+  CODES_PER_MEMBER,
+  inviteStatus,
+  newCode,
+} from './invite-code.js';
 
-const CODES_PER_MEMBER = 3;
-const VALID_MS = 720 * HOUR_MS;
+const VALID_MS = CODE_DAYS * 24 * HOUR_MS;
 
 const noLongerValid = () => invalid('code', 'Invite code no longer valid');
 const personalTo = ({ id }) => ({ createdBy: id, origin: 'personal' });
 
 @Injectable()
-@Dependencies(Database, Clock, Settings, RateLimits, MembersService)
+@Dependencies(Database, Clock, Settings, RateLimits, MembersService, Writes)
 export class InvitesService {
-  constructor(db, clock, settings, limits, members) {
+  constructor(db, clock, settings, limits, members, writes) {
     this.db = db;
     this.clock = clock;
     this.settings = settings;
     this.limits = limits;
     this.members = members;
+    this.writes = writes;
   }
 
   describe(invite) {
@@ -118,12 +125,13 @@ export class InvitesService {
     return Math.max(0, CODES_PER_MEMBER - created);
   }
 
-  create({ id }) {
-    return this.db.atomically(async (tx) => {
-      const member = await this.members.lock(tx, id);
-      if (member.status !== 'active') throw forbidden('You are suspended.');
+  create(member) {
+    return this.writes.by(member, async (tx) => {
+      await this.members.lock(tx, member.id);
       if ((await this.#remaining(tx, member)) === 0) {
-        throw conflict('You have created all three of your invites.');
+        throw conflict(
+          `You have created all ${CODES_PER_MEMBER} of your invites.`,
+        );
       }
       return (await this.issue(tx, personalTo(member)))[0];
     });
@@ -142,12 +150,14 @@ export class InvitesService {
     };
   }
 
-  async revoke(member, typedCode) {
+  revoke(member, typedCode) {
     const where = { code: bareCode(typedCode), createdBy: member.id };
-    await this.#expire(this.db, where);
-    const invite = await this.db.inviteCode.findUnique({ where });
-    if (!invite) throw notFound('invite');
-    if (invite.usedBy) throw conflict('That invite has already been used.');
-    return this.describe(invite);
+    return this.writes.by(member, async (tx) => {
+      await this.#expire(tx, where);
+      const invite = await tx.inviteCode.findUnique({ where });
+      if (!invite) throw notFound('invite');
+      if (invite.usedBy) throw conflict('That invite has already been used.');
+      return this.describe(invite);
+    });
   }
 }

@@ -69,8 +69,8 @@ export class BrowsingService {
   }
 
   /** The cards of pieces that have been published, each saying whether it is on offer. */
-  async cardsById(ids) {
-    const listings = await this.db.$queryRaw`
+  async cardsById(db, ids) {
+    const listings = await db.$queryRaw`
       SELECT ${CARD_SQL}, ${ON_OFFER} AS "isOnOffer" FROM listings l
       WHERE l.id = ANY(${ids}::uuid[]) AND l.status <> 'draft'`;
     return new Map(

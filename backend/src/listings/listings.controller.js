@@ -10,7 +10,8 @@ import {
 import { ApiExtraModels } from '@nestjs/swagger';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
-import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { BrowsingService } from './browsing.service.js';
 import {
   Listing,

@@ -12,6 +12,7 @@ import {
   withBuffer,
 } from '../rules/dates.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 import {
   requireComplete,
   searchColumnsOf,
@@ -51,12 +52,13 @@ const withCalendar = (listing, today) => ({
 
 /** One listing: reading it, and what its lender does with it. */
 @Injectable()
-@Dependencies(Database, Clock, MediaService)
+@Dependencies(Database, Clock, MediaService, Writes)
 export class ListingsService {
-  constructor(db, clock, media) {
+  constructor(db, clock, media, writes) {
     this.db = db;
     this.clock = clock;
     this.media = media;
+    this.writes = writes;
   }
 
   async read(member, id) {
@@ -102,26 +104,35 @@ export class ListingsService {
     return { ...changes, ...searchColumnsOf(next), status, publishedAt };
   }
 
-  async create(member, form) {
-    await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
+  create(member, form) {
     const blank = {
       lenderId: member.id,
       status: 'active',
       photoUrls: [],
       delivery: [],
     };
-    const { id } = await this.db.listing.create({
-      data: {
-        ...blank,
-        ...this.#changes(blank, form),
-        createdAt: this.clock.now(),
-      },
+    return this.writes.by(member, async (tx) => {
+      await this.media.requirePhotos(
+        tx,
+        'photoUrls',
+        form.photoUrls,
+        member.id,
+      );
+      const { id } = await tx.listing.create({
+        data: {
+          ...blank,
+          ...this.#changes(blank, form),
+          createdAt: this.clock.now(),
+        },
+      });
+      const today = this.clock.today();
+      const [listing] = await tx.$queryRaw(detailSql(member, id, today));
+      return withCalendar(listing, today);
     });
-    return this.read(member, id);
   }
 
   #changeOwn(member, id, decide) {
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(member, async (tx) => {
       await this.lock(tx, [id]);
       const listing = await this.find(tx, member, id);
       if (listing.lenderId !== member.id)
@@ -134,10 +145,15 @@ export class ListingsService {
   }
 
   async update(member, id, form) {
-    await this.media.requirePhotos('photoUrls', form.photoUrls, member.id);
-    await this.#changeOwn(member, id, (listing) =>
-      this.#changes(listing, form),
-    );
+    await this.#changeOwn(member, id, async (listing, tx) => {
+      await this.media.requirePhotos(
+        tx,
+        'photoUrls',
+        form.photoUrls,
+        member.id,
+      );
+      return this.#changes(listing, form);
+    });
     return this.read(member, id);
   }
 
@@ -160,11 +176,13 @@ export class ListingsService {
     });
   }
 
-  async setSaved(member, listingId, isSaved) {
+  setSaved(member, listingId, isSaved) {
     const data = { userId: member.id, listingId };
-    if (!isSaved) return this.db.savedItem.deleteMany({ where: data });
-    await this.find(this.db, member, listingId);
-    return this.db.savedItem.createMany({ data, skipDuplicates: true });
+    return this.writes.by(member, async (tx) => {
+      if (!isSaved) return tx.savedItem.deleteMany({ where: data });
+      await this.find(tx, member, listingId);
+      return tx.savedItem.createMany({ data, skipDuplicates: true });
+    });
   }
 
   async erase(tx, { id }) {

@@ -10,8 +10,9 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
 import { Public } from '../contract/access.js';
 import { caller, fromRequest, pathId, Takes } from '../contract/arguments.js';
-import { Answers, Creates, Gives } from '../contract/replies.js';
+import { Answers, Gives } from '../contract/replies.js';
 import { notFound, Refusal } from '../faults/refusals.js';
+import { Creates } from '../writes/creates.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf, MediaService } from './media.service.js';
 
@@ -63,9 +64,9 @@ export class MediaController {
   @Post()
   @ApiConsumes('multipart/form-data')
   @ApiBody({ schema: { $ref: '#/components/schemas/UploadDto' } })
-  @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
   @Takes(caller, uploadedBytes)
   @Creates(Upload)
+  @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
   upload(member, bytes) {
     return this.media.store(member, bytes);
   }

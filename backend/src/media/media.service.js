@@ -4,12 +4,14 @@ import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { fileTypeFromBuffer } from 'file-type';
 import { isAdmin } from '../contract/access.js';
-import { afterCommit, Database } from '../database/database.js';
+import { isDatabaseUnreachable } from '../database/database-errors.js';
+import { afterCommit, Database, empty, sql } from '../database/database.js';
 import { invalid, notFound, Refusal } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { Tokens } from '../secrets/tokens.js';
 import { Clock } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
+import { Writes } from '../writes/writes.js';
 import { mediaIdIn, mediaUrl } from './media-urls.js';
 import { PHOTO_TYPES, preparePhoto } from './photos.js';
 
@@ -27,14 +29,15 @@ export const fileOf = (id, rendition) =>
   path.join(id.slice(0, 2), `${id}.${SUFFIXES[rendition]}`);
 
 @Injectable()
-@Dependencies(Database, Clock, Settings, RateLimits, Tokens)
+@Dependencies(Database, Clock, Settings, RateLimits, Tokens, Writes)
 export class MediaService {
-  constructor(db, clock, settings, limits, tokens) {
+  constructor(db, clock, settings, limits, tokens, writes) {
     this.db = db;
     this.clock = clock;
     this.folder = settings.mediaDir;
     this.limits = limits;
     this.tokens = tokens;
+    this.writes = writes;
   }
 
   async store(member, upload) {
@@ -58,30 +61,49 @@ export class MediaService {
       await mkdir(path.dirname(file), { recursive: true });
       await writeFile(file, bytes, { flush: true });
     }
-    await this.db.media.createMany({
-      data: {
-        id,
-        ownerId: member.id,
-        contentType,
-        createdAt: this.clock.now(),
-      },
-    });
-    return { id, url: mediaUrl(id) };
+    try {
+      return await this.writes.by(member, async (tx) => {
+        await tx.media.create({
+          data: {
+            id,
+            ownerId: member.id,
+            contentType,
+            createdAt: this.clock.now(),
+          },
+        });
+        return { id, url: mediaUrl(id) };
+      });
+    } catch (error) {
+      // After an outage, the row may have been committed all the same.
+      if (!isDatabaseUnreachable(error)) await this.#removeFiles([id]);
+      throw error;
+    }
   }
 
-  /** Refuses any of `urls` that is not a photo, or with `ownerId` not her upload. */
-  async requirePhotos(field, urls, ownerId) {
+  async #removeFiles(ids) {
+    for (const id of ids) {
+      for (const rendition of Object.keys(SUFFIXES)) {
+        await rm(path.join(this.folder, fileOf(id, rendition)), {
+          force: true,
+        });
+      }
+    }
+  }
+
+  /** Refuses any of `urls` that is not a photo, or with `ownerId` not her upload. They stay until `tx` ends. */
+  async requirePhotos(tx, field, urls, ownerId) {
     const ids = [...new Set((urls ?? []).filter(Boolean).map(mediaIdIn))];
     if (ids.length === 0) return;
-    const found = await this.db.media.count({
-      where: { id: { in: ids }, ownerId, contentType: JPEG },
-    });
+    const found = await tx.$executeRaw`
+      SELECT FROM media WHERE id = ANY(${ids}::uuid[]) AND "contentType" = ${JPEG}
+        ${ownerId ? sql`AND "ownerId" = ${ownerId}::uuid` : empty}
+      FOR KEY SHARE`;
     if (found < ids.length)
       throw invalid(field, 'Use photos that you have uploaded.');
   }
 
-  findVideo(id) {
-    return this.db.media.findUnique({
+  findVideo(id, db = this.db) {
+    return db.media.findUnique({
       where: { id, contentType: { not: JPEG } },
     });
   }
@@ -103,14 +125,8 @@ export class MediaService {
 
   async eraseUploadsOf(tx, ownerId, keptUrls) {
     const where = { ownerId, id: { notIn: keptUrls.map(mediaIdIn) } };
-    const files = (await tx.media.findMany({ where })).flatMap(({ id }) =>
-      Object.keys(SUFFIXES).map((rendition) =>
-        path.join(this.folder, fileOf(id, rendition)),
-      ),
-    );
+    const erased = await tx.media.findMany({ where });
     await tx.media.deleteMany({ where });
-    afterCommit(tx, () =>
-      Promise.all(files.map((file) => rm(file, { force: true }))),
-    );
+    afterCommit(tx, () => this.#removeFiles(erased.map(({ id }) => id)));
   }
 }

@@ -6,6 +6,7 @@ import { Database, takeTurn } from '../database/database.js';
 import { conflict, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
 import { matchingPeople } from './people-search.js';
 
@@ -13,12 +14,13 @@ const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
 const WITH_INVITER = { inviter: PERSON_COLUMNS };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService)
+@Dependencies(Database, Clock, MediaService, Writes)
 export class MembersService {
-  constructor(db, clock, media) {
+  constructor(db, clock, media, writes) {
     this.db = db;
     this.clock = clock;
     this.media = media;
+    this.writes = writes;
   }
 
   create(tx, account) {
@@ -95,14 +97,22 @@ export class MembersService {
     return person;
   }
 
-  async updateProfile(member, profile) {
-    await this.media.requirePhotos('avatarUrl', [profile.avatarUrl], member.id);
-    const displayName = profile.displayName ?? member.displayName;
-    return this.#change(this.db, member.id, {
-      displayName,
-      country: profile.country ?? undefined,
-      avatarUrl: profile.avatarUrl,
-      searchText: searchTextOf(displayName, member.email),
+  updateProfile(member, profile) {
+    return this.writes.by(member, async (tx) => {
+      const { email, ...latest } = await this.lock(tx, member.id);
+      await this.media.requirePhotos(
+        tx,
+        'avatarUrl',
+        [profile.avatarUrl],
+        member.id,
+      );
+      const displayName = profile.displayName ?? latest.displayName;
+      return this.#change(tx, member.id, {
+        displayName,
+        country: profile.country ?? undefined,
+        avatarUrl: profile.avatarUrl,
+        searchText: searchTextOf(displayName, email),
+      });
     });
   }
 

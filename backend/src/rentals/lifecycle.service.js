@@ -10,6 +10,7 @@ import { clashesWith } from '../rules/availability.js';
 import { spanOf } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 import {
   DEADLINES,
   dueAfter,
@@ -29,16 +30,18 @@ import {
   CreditsService,
   PaymentsService,
   Publisher,
+  Writes,
 )
 export class LifecycleService {
   #followers = [];
-  constructor(db, clock, listings, credits, payments, publisher) {
+  constructor(db, clock, listings, credits, payments, publisher, writes) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.credits = credits;
     this.payments = payments;
     this.publisher = publisher;
+    this.writes = writes;
   }
 
   /** Lets a feature above keep its own rows in step, inside each move's transaction. */
@@ -170,8 +173,8 @@ export class LifecycleService {
 
   /** The dates are taken first, so that only the winner of a race is charged. */
   async accept(member, id) {
-    const rental = await this.db
-      .atomically((tx) =>
+    const rental = await this.writes
+      .by(member, (tx) =>
         this.takeAs(tx, member, id, 'accept', ({ listing }) => {
           if (listing.takenDown)
             throw conflict('An admin took this listing down.');

@@ -6,6 +6,7 @@ import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { UNENDED_STATUSES } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 import { LifecycleService } from './lifecycle.service.js';
 import {
   claimDeadline,
@@ -22,12 +23,13 @@ const involving = (id) => ({ OR: [{ borrowerId: id }, { lenderId: id }] });
 
 /** Rentals as their borrower and lender see them. */
 @Injectable()
-@Dependencies(Database, Clock, LifecycleService)
+@Dependencies(Database, Clock, LifecycleService, Writes)
 export class RentalsService {
-  constructor(db, clock, lifecycle) {
+  constructor(db, clock, lifecycle, writes) {
     this.db = db;
     this.clock = clock;
     this.lifecycle = lifecycle;
+    this.writes = writes;
   }
 
   async read(member, id) {
@@ -64,11 +66,6 @@ export class RentalsService {
     });
   }
 
-  inOrder(paymentRef) {
-    return this.db
-      .$queryRaw`SELECT * FROM rentals WHERE "paymentRef" = ${paymentRef}::uuid`;
-  }
-
   async act(member, id, step, tracking) {
     const column = TRACKING_COLUMNS[step];
     const withTracking = ({ delivery }) => {
@@ -78,7 +75,7 @@ export class RentalsService {
     };
     if (step === 'accept') await this.lifecycle.accept(member, id);
     else
-      await this.db.atomically((tx) =>
+      await this.writes.by(member, (tx) =>
         this.lifecycle.takeAs(tx, member, id, step, column && withTracking),
       );
     return this.read(member, id);

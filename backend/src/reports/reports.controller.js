@@ -3,6 +3,7 @@ import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
 import { Gives, GivesNothing } from '../contract/replies.js';
+import { CreatesSilently } from '../writes/creates.js';
 import { ReportDto, ReportPage } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 
@@ -15,7 +16,7 @@ export class ReportsController {
 
   @Post('listings/:id/report')
   @Takes(caller, pathId, body(ReportDto))
-  @GivesNothing()
+  @CreatesSilently()
   file(member, id, { reason }) {
     return this.reports.file(member, id, reason);
   }

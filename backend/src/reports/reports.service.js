@@ -6,33 +6,41 @@ import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 
 @Injectable()
-@Dependencies(Database, Clock, ListingsService)
+@Dependencies(Database, Clock, ListingsService, Writes)
 export class ReportsService {
-  constructor(db, clock, listings) {
+  constructor(db, clock, listings, writes) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
+    this.writes = writes;
   }
 
-  async file(member, listingId, reason) {
-    const { lenderId } = await this.listings.find(this.db, member, listingId);
-    if (lenderId === member.id)
-      throw conflict('This is your own listing. Pause or delete it instead.');
-    const { count } = await this.db.report.createMany({
-      data: {
-        listingId,
-        reporterId: member.id,
-        reason,
-        createdAt: this.clock.now(),
-      },
-      skipDuplicates: true,
+  file(member, listingId, reason) {
+    return this.writes.by(member, async (tx) => {
+      const { lenderId } = await this.listings.find(tx, member, listingId);
+      if (lenderId === member.id)
+        throw conflict('This is your own listing. Pause or delete it instead.');
+      const { count } = await tx.report.createMany({
+        data: {
+          listingId,
+          reporterId: member.id,
+          reason,
+          createdAt: this.clock.now(),
+        },
+        skipDuplicates: true,
+      });
+      if (count === 0)
+        throw conflict(
+          'You have already reported this piece. An admin will look at it.',
+        );
     });
-    if (count === 0)
-      throw conflict(
-        'You have already reported this piece. An admin will look at it.',
-      );
+  }
+
+  erase(tx, { id }) {
+    return tx.report.deleteMany({ where: { reporterId: id } });
   }
 
   async listOpen(page) {
@@ -49,7 +57,7 @@ export class ReportsService {
 
   /** Upholding takes the listing down, which settles its other reports too. */
   decide(admin, id, status) {
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(admin, async (tx) => {
       const report = await tx.report.findUnique({ where: { id } });
       if (!report) throw notFound('report');
       if (report.status !== 'open')

@@ -9,6 +9,7 @@ import { tokenKeyProvider } from '../secrets/token-key.js';
 import { Tokens } from '../secrets/tokens.js';
 import { Clock } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
+import { Writes } from '../writes/writes.js';
 import { HealthController } from './health.controller.js';
 
 @Module({})
@@ -23,6 +24,7 @@ export class GroundModule {
       Publisher,
       Tokens,
       tokenKeyProvider,
+      Writes,
     ];
     return {
       module: GroundModule,

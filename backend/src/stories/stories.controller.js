@@ -7,9 +7,10 @@ import {
   Put,
 } from '@nestjs/common';
 import { AdminsOnly } from '../contract/access.js';
-import { body, pathId, query, Takes } from '../contract/arguments.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
-import { Creates, Gives, GivesNothing } from '../contract/replies.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
 import { Story, StoryDto, StoryPage } from './dto/story.dto.js';
 import { StoriesService } from './stories.service.js';
 
@@ -52,25 +53,25 @@ export class StoriesController {
 
   @Post('admin/stories')
   @AdminsOnly()
-  @Takes(body(StoryDto))
+  @Takes(caller, body(StoryDto))
   @Creates(Story)
-  create(form) {
-    return this.stories.create(form);
+  create(admin, form) {
+    return this.stories.create(admin, form);
   }
 
   @Put('admin/stories/:id')
   @AdminsOnly()
-  @Takes(pathId, body(StoryDto))
+  @Takes(caller, pathId, body(StoryDto))
   @Gives(Story)
-  replace(id, form) {
-    return this.stories.replace(id, form);
+  replace(admin, id, form) {
+    return this.stories.replace(admin, id, form);
   }
 
   @Delete('admin/stories/:id')
   @AdminsOnly()
-  @Takes(pathId)
+  @Takes(caller, pathId)
   @GivesNothing()
-  remove(id) {
-    return this.stories.remove(id);
+  remove(admin, id) {
+    return this.stories.remove(admin, id);
   }
 }

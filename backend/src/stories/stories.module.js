@@ -1,11 +1,10 @@
 import { Module } from '@nestjs/common';
 import { MediaModule } from '../media/media.module.js';
-import { MembersModule } from '../members/members.module.js';
 import { StoriesController } from './stories.controller.js';
 import { StoriesService } from './stories.service.js';
 
 @Module({
-  imports: [MediaModule, MembersModule],
+  imports: [MediaModule],
   controllers: [StoriesController],
   providers: [StoriesService],
   exports: [StoriesService],

@@ -5,21 +5,22 @@ import { invalid, notFound } from '../faults/refusals.js';
 import { mediaUrl } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { MembersService } from '../members/members.service.js';
 import { Clock } from '../settings/clock.js';
+import { holdMember } from '../writes/holds.js';
+import { Writes } from '../writes/writes.js';
 
 const include = { member: PERSON_COLUMNS };
 const IN_FEED = { publishedAt: { not: null }, member: { status: 'active' } };
 const LATEST_FIRST = { key: 'publishedAt', direction: 'desc', isInstant: true };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, MembersService)
+@Dependencies(Database, Clock, MediaService, Writes)
 export class StoriesService {
-  constructor(db, clock, media, members) {
+  constructor(db, clock, media, writes) {
     this.db = db;
     this.clock = clock;
     this.media = media;
-    this.members = members;
+    this.writes = writes;
   }
 
   feed(page) {
@@ -34,8 +35,8 @@ export class StoriesService {
     return readPage(this.db.story, page, { include, order: NEWEST_FIRST });
   }
 
-  async read(id, where = IN_FEED) {
-    const story = await this.db.story.findUnique({
+  async read(id, where = IN_FEED, db = this.db) {
+    const story = await db.story.findUnique({
       where: { ...where, id },
       include,
     });
@@ -43,10 +44,15 @@ export class StoriesService {
     return story;
   }
 
-  async #columns({ isPublished, photoUrls, videoId, ...form }, publishedAt) {
-    await this.members.readPerson(form.memberId);
-    await this.media.requirePhotos('photoUrls', photoUrls);
-    if (videoId && !(await this.media.findVideo(videoId))) {
+  async #columns(
+    tx,
+    { isPublished, photoUrls, videoId, ...form },
+    publishedAt,
+  ) {
+    const { status } = await holdMember(tx, form.memberId);
+    if (status !== 'active') throw notFound('member');
+    await this.media.requirePhotos(tx, 'photoUrls', photoUrls);
+    if (videoId && !(await this.media.findVideo(videoId, tx))) {
       throw invalid('videoId', 'Use a video that has been uploaded.');
     }
     return {
@@ -57,21 +63,25 @@ export class StoriesService {
     };
   }
 
-  async create(form) {
-    return this.db.story.create({ data: await this.#columns(form), include });
+  create(admin, form) {
+    return this.writes.by(admin, async (tx) =>
+      tx.story.create({ data: await this.#columns(tx, form), include }),
+    );
   }
 
-  async replace(id, form) {
-    const { publishedAt } = await this.read(id, {});
-    return this.db.story.update({
-      where: { id },
-      data: await this.#columns(form, publishedAt),
-      include,
+  replace(admin, id, form) {
+    return this.writes.by(admin, async (tx) => {
+      const { publishedAt } = await this.read(id, {}, tx);
+      return tx.story.update({
+        where: { id },
+        data: await this.#columns(tx, form, publishedAt),
+        include,
+      });
     });
   }
 
-  async remove(id) {
-    await this.db.story.deleteMany({ where: { id } });
+  async remove(admin, id) {
+    await this.writes.by(admin, (tx) => tx.story.deleteMany({ where: { id } }));
   }
 
   erase(tx, { id }) {

@@ -7,19 +7,21 @@ import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { matchingPeople } from '../members/people-search.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 
 const BY_ARRIVAL = { key: 'arrival', direction: 'asc', isUnique: true };
 const WITH_INVITE = { invite: true };
 
 /** The waitlist as an admin runs it. */
 @Injectable()
-@Dependencies(Database, Clock, InvitesService, MembersService)
+@Dependencies(Database, Clock, InvitesService, MembersService, Writes)
 export class QueueService {
-  constructor(db, clock, invites, members) {
+  constructor(db, clock, invites, members, writes) {
     this.db = db;
     this.clock = clock;
     this.invites = invites;
     this.members = members;
+    this.writes = writes;
   }
 
   async #describe(entries) {
@@ -58,14 +60,14 @@ export class QueueService {
   }
 
   /** Applies `decide` to the entries, with other admins waiting their turn. */
-  async #decide(ids, decide) {
+  async #decide(admin, ids, decide) {
     const read = (tx) =>
       tx.waitlistEntry.findMany({
         where: { id: { in: ids } },
         include: WITH_INVITE,
         orderBy: { arrival: 'asc' },
       });
-    const decided = await this.db.atomically(async (tx) => {
+    const decided = await this.writes.by(admin, async (tx) => {
       const locked = await tx.$executeRaw`
         SELECT 1 FROM waitlist_entries WHERE id = ANY(${ids}::uuid[])
         ORDER BY id FOR NO KEY UPDATE`;
@@ -77,7 +79,7 @@ export class QueueService {
   }
 
   approve(admin, ids) {
-    return this.#decide(ids, async (tx, entries, now) => {
+    return this.#decide(admin, ids, async (tx, entries, now) => {
       const lacking = entries.filter(
         ({ invite }) => !invite || inviteStatus(invite, now) === 'expired',
       );
@@ -94,7 +96,7 @@ export class QueueService {
   }
 
   reject(admin, ids) {
-    return this.#decide(ids, async (tx, entries, now) => {
+    return this.#decide(admin, ids, async (tx, entries, now) => {
       const inviteIds = entries.map(({ inviteId }) => inviteId).filter(Boolean);
       await this.invites.expireCodes(tx, inviteIds);
       // An applicant who has used her code is in, and stays invited.

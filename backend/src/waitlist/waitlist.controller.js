@@ -1,8 +1,9 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../contract/access.js';
 import { body, caller, query, Takes } from '../contract/arguments.js';
-import { Creates, Gives } from '../contract/replies.js';
+import { Gives } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
+import { Creates, stranger } from '../writes/creates.js';
 import {
   ApplicationDto,
   Decisions,
@@ -26,10 +27,10 @@ export class WaitlistController {
 
   @Post('waitlist')
   @Public()
-  @Takes(body(ApplicationDto), clientNetwork)
+  @Takes(stranger, body(ApplicationDto))
   @Creates(Place)
-  join(application, network) {
-    return this.waitlist.join(application, network);
+  join(applicant, application) {
+    return this.waitlist.join(applicant, application);
   }
 
   @Post('waitlist/status')

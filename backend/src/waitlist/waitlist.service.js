@@ -7,25 +7,27 @@ import { inviteStatus } from '../invites/invite-code.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
 
 const unknownTicket = () =>
   invalid('ticket', "We couldn't find your place on the waitlist.");
 
 /** The waitlist as an applicant meets it. */
 @Injectable()
-@Dependencies(Database, Clock, RateLimits, Publisher)
+@Dependencies(Database, Clock, RateLimits, Publisher, Writes)
 export class WaitlistService {
-  constructor(db, clock, limits, publisher) {
+  constructor(db, clock, limits, publisher, writes) {
     this.db = db;
     this.clock = clock;
     this.limits = limits;
     this.publisher = publisher;
+    this.writes = writes;
   }
 
-  async join({ email, name, handle }, network) {
-    await this.limits.count('waitlistJoins', network);
+  async join(applicant, { email, name, handle }) {
+    await this.limits.count('waitlistJoins', applicant.network);
     const ticket = newSecretToken();
-    return this.db.atomically(async (tx) => {
+    return this.writes.by(applicant, async (tx) => {
       // So that two at once are never told the same place.
       await takeTurn(tx, 'waitlist');
       const isNew = !(await tx.waitlistEntry.findUnique({ where: { email } }));

@@ -1,0 +1,82 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Database, sql } from '../database/database.js';
+import { logFault } from '../faults/log-fault.js';
+import { conflict } from '../faults/refusals.js';
+import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { holdCaller } from './holds.js';
+import { KEY_HEADER } from './intent.js';
+
+const REMEMBERED_MS = 24 * HOUR_MS;
+
+/** The way in for everything that a caller changes. */
+@Injectable()
+@Dependencies(Database, Clock)
+export class Writes {
+  constructor(db, clock) {
+    this.db = db;
+    this.clock = clock;
+  }
+
+  /**
+   * Runs `work` in a transaction that holds the caller's standing. Her intent is
+   * recorded in it too, so of two requests with one key, only one commits.
+   */
+  by(caller, work) {
+    const { id: userId, intent } = caller;
+    return this.db.atomically(async (tx) => {
+      if (userId) await holdCaller(tx, caller);
+      const result = await work(tx);
+      if (intent) {
+        await tx.intent.create({
+          data: {
+            id: intent.id,
+            userId,
+            fingerprint: intent.fingerprint,
+            sealedReply: intent.seal(result),
+            createdAt: this.clock.now(),
+          },
+          select: { id: true },
+        });
+      }
+      return result;
+    });
+  }
+
+  #forgottenBefore() {
+    return after(this.clock.now(), -REMEMBERED_MS);
+  }
+
+  /** `{ reply }` if the intent has been carried out. */
+  async earlierOutcome(intent) {
+    const { id } = intent;
+    const [first] = await this.db.readDirect(
+      sql`SELECT * FROM intents WHERE id = ${id}`,
+    );
+    if (!first) return null;
+    if (first.createdAt < this.#forgottenBefore()) {
+      await this.db.intent.deleteMany({
+        where: { id, createdAt: first.createdAt },
+      });
+      return null;
+    }
+    if (first.fingerprint !== intent.fingerprint) {
+      throw conflict(
+        'Your first try went through, so the changes you made after it were not saved.',
+        KEY_HEADER,
+      );
+    }
+    return intent.unseal(first.sealedReply);
+  }
+
+  @Interval(HOUR_MS)
+  async forgetOldIntents() {
+    await this.db.intent
+      .deleteMany({ where: { createdAt: { lt: this.#forgottenBefore() } } })
+      .catch((error) => logFault(error, 'Forgetting old intents'));
+  }
+
+  erase(tx, { id }) {
+    return tx.intent.deleteMany({ where: { userId: id } });
+  }
+}
