@@ -67,7 +67,7 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
     await applicant.press('Create an invite');
     await applicant.sees(`${left} of 3 invites left`);
   }
-  await applicant.sees('You have created all three');
+  await applicant.sees('You have created all of your invites');
   await expect(applicant.button('Create an invite')).toBeDisabled();
 
   const friend = await visit('invite');
@@ -128,11 +128,7 @@ test('a lost reply keeps the form, and the retry gets her in', async ({
 }) => {
   const guest = await visit(`invite/${server.founderCode}`);
   await guest.fill(details('Lost'));
-  const loseReply = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await guest.page.route('**/auth/signup', loseReply, { times: 1 });
+  await guest.loseNextReply('/auth/signup');
   await guest.press('Join the club');
   await guest.sees("We couldn't reach the club");
 

@@ -1,11 +1,9 @@
-// Writes the OpenAPI file from the server's decorators, and the app's enums and
-// field rules from that, and its icon table. With --check it only reports files
-// that are stale.
+// Writes the OpenAPI file from the server's decorators, and the app's enums,
+// field rules and figures from that. With --check it only reports stale files.
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
 import { describeApi } from '../backend/dist/describe-api.js';
-import { usedGlyphs } from './used-glyphs.js';
 
 process.chdir(path.join(import.meta.dirname, '..'));
 
@@ -56,8 +54,8 @@ const files = [
   ['openapi/openapi.json', `${openApiText}\n`],
   await frozenExports('mobile/src/generated/enums.js', Object.entries(enums)),
   await frozenExports('mobile/src/generated/forms.js', forms),
-  await frozenExports('mobile/src/generated/glyphs.js', [
-    ['GLYPHS', usedGlyphs('mobile/src')],
+  await frozenExports('mobile/src/generated/terms.js', [
+    ['TERMS', api['x-terms']],
   ]),
 ];
 

@@ -34,6 +34,32 @@ export class Browsing {
     }
   }
 
+  /** Taps twice where a button is, whatever is there by the second tap. */
+  async doubleTap(name, gapMs) {
+    const button = this.button(name).last();
+    await button.click({ trial: true });
+    const { x, y, width, height } = await button.boundingBox();
+    const tap = () => this.page.mouse.click(x + width / 2, y + height / 2);
+    await tap();
+    await this.page.waitForTimeout(gapMs);
+    await tap();
+  }
+
+  /** The server acts on the next POST to `path`, but its reply never arrives. */
+  async loseNextReply(path) {
+    let isLost = false;
+    await this.page.route(
+      ({ pathname }) => pathname === path,
+      async (route) => {
+        if (isLost || route.request().method() !== 'POST')
+          return route.fallback();
+        isLost = true;
+        await route.fetch();
+        await route.abort();
+      },
+    );
+  }
+
   /** Presses a button that opens the file picker, and chooses `files`. */
   async upload(button, files) {
     const picker = this.page.waitForEvent('filechooser');

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from '../src/services/localNotifications';
+import * as Notifications from 'expo-notifications';
 import {
   callerWith,
   fill,

@@ -12,5 +12,5 @@ export const badges = source('/badges');
 export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
 
 export const members = (filters) => source('/admin/members', filters);
-export const actOnMember = (id, action) =>
-  http.post(`/admin/members/${id}/${action}`);
+export const actOnMember = (id, action, intent) =>
+  intent.post(`/admin/members/${id}/${action}`);

@@ -9,10 +9,10 @@ export const checkSearch = (filters) =>
 export const suggestions = (field, q) => source('/suggestions', { field, q });
 
 export const listing = (id) => source(`/listings/${encodeURIComponent(id)}`);
-export const saveListing = (id, fields) =>
-  id ? http.patch(`/listings/${id}`, fields) : http.post('/listings', fields);
+export const saveListing = (id, fields, intent) =>
+  id ? http.patch(`/listings/${id}`, fields) : intent.post('/listings', fields);
 export const deleteListing = (id) => http.delete(`/listings/${id}`);
 export const setSaved = (id, isSaved) =>
   http[isSaved ? 'put' : 'delete'](`/saved/${id}`);
-export const reportListing = (id, form) =>
-  http.post(`/listings/${id}/report`, form);
+export const reportListing = (id, form, intent) =>
+  intent.post(`/listings/${id}/report`, form);

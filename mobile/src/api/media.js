@@ -1,9 +1,9 @@
-import { http, source } from './client';
+import { source } from './client';
 
-export const uploadMedia = (part, onProgress) => {
+export const uploadMedia = (part, intent, onProgress) => {
   const form = new FormData();
   form.append('file', part);
-  return http.post('/media', form, {
+  return intent.post('/media', form, {
     headers: { 'Content-Type': 'multipart/form-data' },
     timeout: 180_000,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),

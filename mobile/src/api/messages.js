@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { SERVER_URL } from './address';
-import { ApiError, http, source } from './client';
+import { ApiError, source } from './client';
 
 export const inbox = source('/conversations');
 export const supportInbox = source('/admin/support');
@@ -9,10 +9,12 @@ export const conversation = (id) =>
 export const thread = (id) =>
   source(`/conversations/${encodeURIComponent(id)}/messages`);
 
-export const openAboutListing = (listingId) =>
-  http.post('/conversations', { listingId });
-export const openAboutRental = (id) => http.post(`/rentals/${id}/conversation`);
-export const openWithSupport = () => http.post('/conversations/support');
+export const openAboutListing = (listingId, intent) =>
+  intent.post('/conversations', { listingId });
+export const openAboutRental = (id, intent) =>
+  intent.post(`/rentals/${id}/conversation`);
+export const openWithSupport = (_, intent) =>
+  intent.post('/conversations/support');
 
 /** Reconnects with backoff. WebSocket only, so several servers need no sticky sessions. */
 export const openSocket = (token) =>

@@ -1,23 +1,24 @@
 import { http, source } from './client';
 
 export const bag = (creditsCents) => source('/bag', { creditsCents });
-export const addToBag = (line) => http.post('/bag', line);
+export const addToBag = (line, intent) => intent.post('/bag', line);
 export const removeFromBag = (id) => http.delete(`/bag/${id}`);
-export const checkOut = (form, key) =>
-  http.post('/checkout', form, { headers: { 'Idempotency-Key': key } });
+export const checkOut = (form, intent) => intent.post('/checkout', form);
 
 export const rentals = (filters) => source('/rentals', filters);
 export const rental = (id) => source(`/rentals/${encodeURIComponent(id)}`);
 export const takeStep = (id, step, form) =>
   http.post(`/rentals/${encodeURIComponent(id)}/${step}`, form);
 
+export const fileClaim = (id, form, intent) =>
+  intent.post(`/rentals/${encodeURIComponent(id)}/claim`, form);
 export const openClaims = source('/admin/claims');
 export const decideClaim = (id, verdict, form) =>
   http.post(`/admin/claims/${id}/${verdict}`, form);
 
 export const ledger = source('/credits');
 export const myPayouts = source('/payouts', { limit: 10 });
-export const cashOut = (form) => http.post('/payouts', form);
+export const cashOut = (form, intent) => intent.post('/payouts', form);
 export const pendingPayouts = source('/admin/payouts');
 export const settlePayout = (id, outcome, form) =>
   http.post(`/admin/payouts/${id}/${outcome}`, form);

@@ -1,12 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
+import { Intent } from '../api/intent';
 import { ask, showToast } from '../stores/overlays';
 
 const toastFailure = (error) => showToast(error.message, 'bad');
 
 /**
- * A write. It asks `question` first if there is one, runs once at a time, and
- * refreshes what is on screen, also after a refusal, which often means it was stale.
+ * A write, called with its input and an `Intent`. It asks `question` first if
+ * there is one, runs once at a time, and refreshes what is on screen, also after
+ * a refusal, which often means it was stale.
  */
 export function useAction(
   write,
@@ -14,12 +16,14 @@ export function useAction(
 ) {
   const queryClient = useQueryClient();
   const isRunning = useRef(false);
+  const [intent] = useState(() => new Intent());
   const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: write,
+    mutationFn: (input) => write(input, intent),
     onError,
     onSuccess(result, input) {
       if (done) showToast(done);
       onDone?.(result, input);
+      if (intent.caveat) showToast(intent.caveat, 'caution');
     },
     async onSettled(result, failure) {
       if (refreshes && !failure?.isOutage) {

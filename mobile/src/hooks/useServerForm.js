@@ -41,7 +41,7 @@ export function useServerForm({
     resolver: (typed) => resolve(rules, typed, money),
   });
   const action = useAction(
-    ({ values, extra }) => submit({ ...values, ...extra }),
+    ({ values, extra }, intent) => submit({ ...values, ...extra }, intent),
     {
       ...actionOptions,
       onDone: (result, { values }) => actionOptions.onDone?.(result, values),

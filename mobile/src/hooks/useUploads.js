@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Intent } from '../api/intent';
 import { uploadMedia } from '../api/media';
+import { uniqueKey } from '../api/uniqueKey';
 import { preparePhoto } from '../services/picking';
-import { uniqueKey } from '../services/uniqueKey';
 
 export const UPLOADING = { mutationKey: ['upload'] };
 
@@ -23,7 +24,7 @@ export function useUploads(onUploaded, prepare = preparePhoto) {
     scope: { id: 'upload' },
     onMutate: (upload) => change(upload, { progress: 0, error: null }),
     mutationFn: async (upload) =>
-      uploadMedia(await prepare(upload.asset), (progress) =>
+      uploadMedia(await prepare(upload.asset), upload.intent, (progress) =>
         change(upload, { progress }),
       ),
     onError: (error, upload) => change(upload, { error }),
@@ -37,6 +38,7 @@ export function useUploads(onUploaded, prepare = preparePhoto) {
     const uploads = assets.map((asset) => ({
       key: uniqueKey(),
       asset,
+      intent: new Intent(),
       progress: 0,
     }));
     // A file that can never upload makes way for her next choice.

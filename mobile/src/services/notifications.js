@@ -1,4 +1,4 @@
-import * as Notifications from './localNotifications';
+import * as Notifications from 'expo-notifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({

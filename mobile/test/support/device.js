@@ -32,7 +32,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
-jest.mock('../../src/services/localNotifications', () => ({
+jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -45,7 +45,11 @@ jest.mock('expo-linking', () => ({ createURL: () => 'peerpeer:///' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'SE' }],
 }));
-jest.mock('@expo/vector-icons/createIconSet', () => () => 'Icon');
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array) =>
+    jest.requireActual('node:crypto').randomFillSync(array),
+}));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 
 // Replies from the real server arrive when they will, outside any act().
 const { error } = console;

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTapRest } from '../../hooks/useTapRest';
 import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -66,8 +67,15 @@ export function Button({
   );
 }
 
-/** A button that performs one write. */
+/** A button that performs one write, also when a double tap outlasts it. */
 export function ActionButton({ write, question, done, onDone, ...props }) {
   const { run, isPending } = useAction(write, { question, done, onDone });
-  return <Button writes busy={isPending} onPress={run} {...props} />;
+  const [isResting, rest] = useTapRest();
+  function press() {
+    rest();
+    run();
+  }
+  return (
+    <Button writes busy={isPending || isResting} onPress={press} {...props} />
+  );
 }

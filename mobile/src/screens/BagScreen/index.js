@@ -4,6 +4,7 @@ import { bag as bagSource } from '../../api/renting';
 import { Loaded, Screen } from '../../components/layout';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Button, EmptyState, Notice } from '../../components/ui';
+import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
 import { parseCents } from '../../services/money';
@@ -54,7 +55,7 @@ export function BagScreen({ navigation }) {
         <EmptyState
           icon="checkmark-circle-outline"
           title="Your request is with the lender"
-          detail="If she does not accept within 48 hours, you pay nothing."
+          detail={`If she does not accept within ${TERMS.answerHours} hours, you pay nothing.`}
         />
         {bag?.isPaymentSimulated && <Notice text={NO_MONEY_MOVES} />}
         {order.rentals.map((rental) => (

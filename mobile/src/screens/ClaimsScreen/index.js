@@ -11,6 +11,7 @@ import {
   Panel,
 } from '../../components/ui';
 import { ClaimRejectionForm } from '../../generated/forms';
+import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
 import { dateAndTime } from '../../services/wording';
 import { useMe } from '../../stores/session';
@@ -72,7 +73,7 @@ export const ClaimsScreen = () => (
         <EmptyState
           icon="shield-checkmark-outline"
           title="No open claims"
-          detail="A claim approves itself after 72 hours."
+          detail={`A claim approves itself after ${TERMS.claimDecisionHours} hours.`}
         />
       }
       renderItem={(claim) => <ClaimCard claim={claim} />}

@@ -16,7 +16,7 @@ function CollectionEditor({ collection = { order: 1, listings: [] } }) {
   const form = useServerForm({
     rules: CollectionForm,
     defaults: { ...collection, order: String(collection.order) },
-    submit: (fields) => saveCollection(collection.id, fields),
+    submit: (fields, intent) => saveCollection(collection.id, fields, intent),
     done: 'Collection saved',
     onDone: () => leave(),
   });

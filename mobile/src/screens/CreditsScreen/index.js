@@ -1,6 +1,7 @@
 import { ledger } from '../../api/renting';
 import { PagedList, Row, Screen, Stack } from '../../components/layout';
 import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
+import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { labelOf } from '../../services/labels';
@@ -43,7 +44,7 @@ export function CreditsScreen() {
           <EmptyState
             icon="wallet-outline"
             title="No credits yet"
-            detail="Lend a piece to earn 85% of its price."
+            detail={`Lend a piece to earn ${TERMS.earningPercent}% of its price.`}
           />
         }
         renderItem={(entry) => <Entry entry={entry} />}

@@ -1,4 +1,4 @@
-import { takeStep } from '../../api/renting';
+import { fileClaim } from '../../api/renting';
 import {
   ChoiceField,
   Form,
@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout';
 import { Text } from '../../components/ui';
 import { ClaimReason, ReturnMethod } from '../../generated/enums';
 import { FitClaimForm } from '../../generated/forms';
+import { TERMS } from '../../generated/terms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 
@@ -25,16 +26,20 @@ export function FitClaimScreen({ route, navigation }) {
   const form = useServerForm({
     rules: RULES,
     sendsOnEnter: false,
-    submit: ({ proofPhotos, ...claim }) =>
-      takeStep(id, 'claim', {
-        ...claim,
-        proof: claim.proof ?? proofPhotos?.[0],
-        // With both, the photo is kept among the others.
-        photoUrls: [
-          ...(claim.photoUrls ?? []),
-          ...((claim.proof && proofPhotos) || []),
-        ],
-      }),
+    submit: ({ proofPhotos, ...claim }, intent) =>
+      fileClaim(
+        id,
+        {
+          ...claim,
+          proof: claim.proof ?? proofPhotos?.[0],
+          // With both, the photo is kept among the others.
+          photoUrls: [
+            ...(claim.photoUrls ?? []),
+            ...((claim.proof && proofPhotos) || []),
+          ],
+        },
+        intent,
+      ),
     done: 'Your claim is open',
     onDone: () => leave(() => navigation.popTo('Rental', { id })),
   });
@@ -44,8 +49,7 @@ export function FitClaimScreen({ route, navigation }) {
     <Screen title="Fit guarantee" closes>
       <Form form={form}>
         <Text tone="quiet">
-          Send the piece back within 24 hours of receiving it, and an approved
-          claim refunds you in full.
+          {`Send the piece back within ${TERMS.claimHours} hours of receiving it, and an approved claim refunds you in full.`}
         </Text>
         <ChoiceField name="reason" values={ClaimReason} />
         <TextField name="note" label="Note (optional)" multiline />

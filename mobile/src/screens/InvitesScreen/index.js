@@ -7,6 +7,7 @@ import {
   Panel,
   Quiet,
 } from '../../components/ui';
+import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
 import { InviteCard } from './components/InviteCard';
 
@@ -15,12 +16,14 @@ function Allowance({ remaining }) {
   return (
     <Panel>
       <Heading>
-        {isRationed ? `${remaining} of 3 invites left` : 'Direct codes'}
+        {isRationed
+          ? `${remaining} of ${TERMS.codesPerMember} invites left`
+          : 'Direct codes'}
       </Heading>
       <Quiet>
         {remaining === 0
-          ? 'You have created all three of your invites. Friends can still join the waitlist.'
-          : 'Each code lets one person in and lasts 30 days. '}
+          ? 'You have created all of your invites. Friends can still join the waitlist.'
+          : `Each code lets one person in and lasts ${TERMS.codeDays} days. `}
         {remaining > 0 &&
           'An expired or revoked code does not come back, so create one when your friend is ready.'}
         {!isRationed && 'As an admin you have no limit.'}

@@ -12,6 +12,7 @@ import { EditorScreen, Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { Category, Condition, Delivery } from '../../generated/enums';
 import { ListingForm } from '../../generated/forms';
+import { TERMS } from '../../generated/terms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { centsAsInput } from '../../services/money';
@@ -31,11 +32,12 @@ function ListingEditor({ listing = { status: 'draft' } }) {
       price14Cents: centsAsInput(listing.price14Cents),
     },
     sendsOnEnter: false,
-    submit: (fields) =>
-      saveListing(listing.id, {
-        status: isDraft ? 'active' : undefined,
-        ...fields,
-      }),
+    submit: (fields, intent) =>
+      saveListing(
+        listing.id,
+        { status: isDraft ? 'active' : undefined, ...fields },
+        intent,
+      ),
     onDone({ status }) {
       const isNewlyPublished = isDraft && status === 'active';
       showToast(
@@ -65,7 +67,7 @@ function ListingEditor({ listing = { status: 'draft' } }) {
         <MoneyField name="retailCents" />
         <MoneyField
           name="price7Cents"
-          hint="You earn 85% of the price, as credits."
+          hint={`You earn ${TERMS.earningPercent}% of the price, as credits.`}
         />
         <MoneyField name="price14Cents" />
         <ChoiceField name="delivery" values={Delivery} />

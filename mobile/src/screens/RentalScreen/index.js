@@ -16,15 +16,11 @@ import { labelOf } from '../../services/labels';
 import { StepButton } from './components/StepButton';
 import { Timeline } from './components/Timeline';
 
-const EARNS_NOTHING = ['declined', 'cancelled', 'refunded'];
-
 function RentalDetails({ rental }) {
   const money = useMoney();
   const isLender = rental.role === 'lender';
   const otherRole = isLender ? 'borrower' : 'lender';
-  const earning = EARNS_NOTHING.includes(rental.status)
-    ? 0
-    : rental.earningCents;
+
   return (
     <>
       <Panel>
@@ -42,7 +38,7 @@ function RentalDetails({ rental }) {
         <Facts
           rows={[
             ['Price', isLender && money(rental.priceCents)],
-            ['Your credits', isLender && money(earning), 'strong'],
+            ['Your credits', isLender && money(rental.earningCents), 'strong'],
             ['Payment', rental.paymentStatus && labelOf(rental.paymentStatus)],
             ['Ship to', rental.address],
             ['Tracking out', rental.trackingOut],
@@ -54,7 +50,7 @@ function RentalDetails({ rental }) {
         <MemberLink person={rental[otherRole]} detail={labelOf(otherRole)} />
         <MessageButton
           label={`Message ${otherRole}`}
-          open={() => openAboutRental(rental.id)}
+          open={(_, intent) => openAboutRental(rental.id, intent)}
         />
       </Panel>
     </>

@@ -22,7 +22,7 @@ function StoryEditor({ story = {} }) {
   const form = useServerForm({
     rules: StoryForm,
     defaults: { ...story, isPublished: Boolean(story.publishedAt) },
-    submit: (fields) => saveStory(story.id, fields),
+    submit: (fields, intent) => saveStory(story.id, fields, intent),
     done: 'Story saved',
     onDone: () => leave(),
   });

@@ -1,11 +1,10 @@
-import { useRef } from 'react';
 import { checkOut } from '../../../api/renting';
 import { FormSheet, TextField } from '../../../components/form';
 import { Amounts } from '../../../components/rentals/RentalParts';
 import { Notice, Quiet } from '../../../components/ui';
 import { CheckoutForm } from '../../../generated/forms';
+import { TERMS } from '../../../generated/terms';
 import { useMoney } from '../../../hooks/useClub';
-import { uniqueKey } from '../../../services/uniqueKey';
 import { useBagChoices } from '../../../stores/bag';
 
 export const NO_MONEY_MOVES =
@@ -13,26 +12,15 @@ export const NO_MONEY_MOVES =
 
 export function PaymentSheet({ bag, onPaid, onClose }) {
   const money = useMoney();
-  const key = useRef();
+
   const ships = bag.lines.some(({ delivery }) => delivery === 'shipping');
 
-  async function pay({ address }) {
-    key.current ??= uniqueKey();
+  function pay({ address }, intent) {
     if (address) useBagChoices.setState({ address });
-    try {
-      return await checkOut(
-        {
-          address,
-          creditsCents: bag.creditsUsedCents,
-          paidCents: bag.paidCents,
-        },
-        key.current,
-      );
-    } catch (error) {
-      // After an outage the order may stand, so the retry must carry the same key.
-      if (!error.isOutage) key.current = null;
-      throw error;
-    }
+    return checkOut(
+      { address, creditsCents: bag.creditsUsedCents, paidCents: bag.paidCents },
+      intent,
+    );
   }
 
   return (
@@ -58,7 +46,7 @@ export function PaymentSheet({ bag, onPaid, onClose }) {
       )}
       <Amounts of={bag} />
       <Quiet>
-        You are charged when the lender accepts. She has 48 hours to answer.
+        {`You are charged when the lender accepts. She has up to ${TERMS.answerHours} hours to answer.`}
       </Quiet>
     </FormSheet>
   );

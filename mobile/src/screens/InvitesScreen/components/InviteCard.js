@@ -11,13 +11,14 @@ import {
   Quiet,
   Text,
 } from '../../../components/ui';
+import { TERMS } from '../../../generated/terms';
 import { daysLeft, shortDate } from '../../../services/wording';
 
 export function InviteCard({ invite, isRationed }) {
   const { code, status, guest, expiresAt } = invite;
   const question = {
     title: 'Revoke this invite?',
-    detail: `The code stops working at once.${isRationed ? ' It still counts as one of your three.' : ''}`,
+    detail: `The code stops working at once.${isRationed ? ` It still counts as one of your ${TERMS.codesPerMember}.` : ''}`,
     yes: 'Revoke invite',
     isDestructive: true,
   };

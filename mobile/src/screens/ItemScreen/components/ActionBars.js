@@ -25,7 +25,9 @@ export function BorrowerBar({ listing, booking }) {
       <ActionButton
         label="Add to bag"
         disabled={!terms.startDate}
-        write={() => addToBag({ listingId: listing.id, ...terms })}
+        write={(_, intent) =>
+          addToBag({ listingId: listing.id, ...terms }, intent)
+        }
         onDone={() => {
           choose({ startDate: undefined });
           navigation.navigate('Bag');

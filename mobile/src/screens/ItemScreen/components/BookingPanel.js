@@ -1,6 +1,7 @@
 import { DayPicker } from '../../../components/calendar/DayPicker';
 import { Heading, Panel, Quiet, Segments } from '../../../components/ui';
 import { Period } from '../../../generated/enums';
+import { TERMS } from '../../../generated/terms';
 import { touchesAny } from '../../../services/days';
 import { optionsFrom } from '../../../services/labels';
 
@@ -38,7 +39,7 @@ export function BookingPanel({ listing, booking, isOwn }) {
         onPick={(startDate) => choose({ startDate })}
       />
       <Quiet>
-        Crossed-out days are taken, with three clear days around each rental.
+        {`Crossed-out days are taken, with ${TERMS.bufferDays} clear days around each rental.`}
       </Quiet>
     </Panel>
   );

@@ -51,7 +51,10 @@ export const LenderPanel = ({ listing: { id, lender } }) => (
   <>
     <Panel>
       <MemberLink person={lender} />
-      <MessageButton label="Message lender" open={() => openAboutListing(id)} />
+      <MessageButton
+        label="Message lender"
+        open={(_, intent) => openAboutListing(id, intent)}
+      />
     </Panel>
     <FormSheetButton
       button={{
@@ -62,7 +65,7 @@ export const LenderPanel = ({ listing: { id, lender } }) => (
       title="Report this listing"
       submitLabel="Send report"
       rules={ReportForm}
-      submit={(form) => reportListing(id, form)}
+      submit={(form, intent) => reportListing(id, form, intent)}
       done="Thank you. An admin will look at it."
     >
       <TextField name="reason" multiline />

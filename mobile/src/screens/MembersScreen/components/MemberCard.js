@@ -47,7 +47,7 @@ export function MemberCard({ member }) {
   const button = (action) => ({
     compact: true,
     kind: 'secondary',
-    write: () => actOnMember(id, action),
+    write: (_, intent) => actOnMember(id, action, intent),
   });
   return (
     <Panel>

@@ -3,6 +3,7 @@ import { takeStep } from '../../../api/renting';
 import { FormSheetButton, TextField } from '../../../components/form';
 import { ActionButton, Button } from '../../../components/ui';
 import { TrackingForm } from '../../../generated/forms';
+import { TERMS } from '../../../generated/terms';
 
 const TRACKING_RULES = {
   tracking: { ...TrackingForm.tracking, required: true },
@@ -40,7 +41,7 @@ const LOOKS = {
     label: 'Mark received',
     question: {
       title: 'Do you have the piece?',
-      detail: 'Your 24-hour fit guarantee starts now.',
+      detail: `Your ${TERMS.claimHours}-hour fit guarantee starts now.`,
       yes: 'Yes, I have it',
     },
   },

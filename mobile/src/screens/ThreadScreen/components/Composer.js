@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { sendMessage } from '../../../api/messages';
+import { uniqueKey } from '../../../api/uniqueKey';
 import { Input, UploadProgress } from '../../../components/form';
 import { Row, Stack } from '../../../components/layout';
 import {
@@ -16,7 +17,6 @@ import { useUploads } from '../../../hooks/useUploads';
 import { readField } from '../../../services/formRules';
 import { offerNotifications } from '../../../services/notifications';
 import { pickFromLibrary } from '../../../services/picking';
-import { uniqueKey } from '../../../services/uniqueKey';
 import { useDrafts, useLive } from '../../../stores/live';
 import { corners } from '../../../theme';
 
