@@ -9,7 +9,7 @@ const localAddress = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 
-const server = spawn(process.execPath, ['backend/dist/cli.js'], {
+const server = spawn('backend/bin/peer-peer', {
   cwd: root,
   stdio: ['ignore', 'inherit', 'inherit'],
   env: {

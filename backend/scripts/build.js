@@ -28,5 +28,5 @@ for (const file of await readdir('src', { recursive: true })) {
   const { code } = await transformFile(path.join('src', file));
   const target = path.join('dist', file);
   await mkdir(path.dirname(target), { recursive: true });
-  await writeFile(target, code, { mode: file === 'cli.js' ? 0o755 : 0o644 });
+  await writeFile(target, code);
 }

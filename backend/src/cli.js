@@ -1,14 +1,12 @@
-#!/usr/bin/env node
 import { program } from 'commander';
-import { keepMemoryLean } from './commands/lean-memory.js';
 import { OperatorError } from './faults/operator-error.js';
 import { Refusal } from './faults/refusals.js';
 import { Settings } from './settings/settings.js';
 
-/** Loads a command only once the settings are checked and V8's flags are set. */
+/** Loads a command only once the settings are checked. */
 const run = (file, name) => async (argument) => {
   const settings = new Settings(process.env);
-  keepMemoryLean(settings);
+
   await (await import(file))[name](settings, argument);
 };
 

@@ -15,11 +15,11 @@ export const pieceFor = (memberId, span, exceptLine) => sql`
 
 const LINE_SPAN = { from: sql`b."startDate"`, to: sql`b."endDate"` };
 
-export const linesOf = ({ id }) => sql`
-  SELECT b.*, (SELECT to_json(piece) FROM (
+/** Bag line `b` of a member, with its piece as it is now. */
+export const lineWithPiece = ({ id }) => sql`
+  b.*, (SELECT to_json(piece) FROM (
     SELECT ${pieceFor(id, LINE_SPAN, sql`b.id`)}
-    FROM listings l WHERE l.id = b."listingId") piece) AS piece
-  FROM bag_lines b WHERE b."userId" = ${id}::uuid ORDER BY b.id`;
+    FROM listings l WHERE l.id = b."listingId") piece) AS piece`;
 
 /** Why a piece cannot be rented on these terms, or nothing if it can. */
 export function objectionTo({ span, delivery }, piece, today) {

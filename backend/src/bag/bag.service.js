@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database, sql } from '../database/database.js';
 import { conflict, invalid } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
@@ -10,7 +10,7 @@ import { Clock } from '../settings/clock.js';
 import { dayToColumn } from '../settings/days.js';
 import { Writes } from '../writes/writes.js';
 import {
-  linesOf,
+  lineWithPiece,
   objectionTo,
   pieceFor,
   reviewed,
@@ -82,13 +82,10 @@ export class BagService {
     );
   }
 
-  async review(tx, member) {
-    const stored = await tx.$queryRaw(linesOf(member));
-    return stored.map((line) => reviewed(line, this.clock.today()));
-  }
-
   async read(member, creditsCents) {
-    const stored = await this.db.readDirect(linesOf(member));
+    const stored = await this.db.readDirect(sql`
+      SELECT ${lineWithPiece(member)} FROM bag_lines b
+      WHERE b."userId" = ${member.id}::uuid ORDER BY b.id`);
     const lines = stored.map((line) => reviewed(line, this.clock.today()));
     const dropped = lines.filter(
       ({ notice }, n) => notice !== stored[n].notice,
@@ -106,12 +103,13 @@ export class BagService {
     };
   }
 
-  /** Whether all of the lines were still there to remove. */
-  async removeLines(tx, lines) {
-    const { count } = await tx.bagLine.deleteMany({
-      where: { id: { in: lines.map(({ id }) => id) } },
-    });
-    return count === lines.length;
+  /** Removes these lines and her old notices, and gives them on today's terms. */
+  async takeOut(tx, member, lineIds) {
+    const removed = await tx.$queryRaw`
+      DELETE FROM bag_lines b WHERE b."userId" = ${member.id}::uuid
+        AND (b.id = ANY(${lineIds}::uuid[]) OR b.notice IS NOT NULL)
+      RETURNING ${lineWithPiece(member)}`;
+    return removed.map((line) => reviewed(line, this.clock.today()));
   }
 
   erase(tx, { id }) {

@@ -89,16 +89,18 @@ export class CheckoutService {
       tx,
       lines.map(({ listingId }) => listingId),
     );
-    const latest = await this.bag.review(tx, member);
+    const latest = await this.bag.takeOut(
+      tx,
+      member,
+      lines.map(({ id }) => id),
+    );
     const isUnchanged = ({ id, priceCents }) =>
       latest.some(
         (line) =>
           line.id === id && !line.notice && line.priceCents === priceCents,
       );
     if (!lines.every(isUnchanged)) throw bagChanged();
-    const notices = latest.filter(({ notice }) => notice);
-    if (!(await this.bag.removeLines(tx, [...lines, ...notices])))
-      throw bagChanged();
+
     await this.payments.keep(tx, authorised);
     return this.lifecycle.request(
       tx,

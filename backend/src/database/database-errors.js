@@ -5,10 +5,6 @@ const sqlState = (error) =>
 
 export const isDuplicate = (error) => sqlState(error) === '23505';
 
-export function unlessDuplicate(error) {
-  if (!isDuplicate(error)) throw error;
-}
-
 export const isOverlap = (error) => sqlState(error) === '23P01';
 
 export const isDeadlock = (error) => sqlState(error) === '40P01';

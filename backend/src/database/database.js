@@ -26,6 +26,8 @@ export class Database extends PrismaClient {
   constructor(connection) {
     super({
       adapter: new PrismaPg(connection.pool, { statementNameGenerator }),
+      // Otherwise every call captures a stack trace.
+      errorFormat: 'minimal',
       transactionOptions: { maxWait: 30_000, timeout: 30_000 },
     });
     this.connection = connection;

@@ -76,8 +76,8 @@ export class ListingsService {
 
   /** Every change to a listing or to its rentals takes this lock first. */
   lock(tx, ids) {
-    return tx.$queryRaw`
-      SELECT id FROM listings WHERE id = ANY(${ids}::uuid[])
+    return tx.$executeRaw`
+      SELECT FROM listings WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`;
   }
 

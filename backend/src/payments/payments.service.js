@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { unlessDuplicate } from '../database/database-errors.js';
 import { afterCommit, Database } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict, Refusal } from '../faults/refusals.js';
@@ -31,12 +30,12 @@ export class PaymentsService {
 
   /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
   async authorise(payments) {
-    const releaseAt = after(this.clock.now(), UNCLAIMED_MS);
-    for (const payment of payments) {
-      await this.db.payment
-        .create({ data: { ...payment, status: 'pending', releaseAt } })
-        .catch(unlessDuplicate);
-    }
+    if (payments.length === 0) return [];
+    await this.db.$executeRaw`
+      INSERT INTO payments (id, "amountCents", status, "releaseAt")
+      SELECT id, "amountCents", 'pending', ${after(this.clock.now(), UNCLAIMED_MS)}::timestamptz
+      FROM json_populate_recordset(NULL::payments, ${JSON.stringify(payments)}::text::json)
+      ON CONFLICT DO NOTHING`;
     const outcomes = await Promise.allSettled(
       payments.map((payment) =>
         this.provider.authorise(requestFor('authorise', payment)),
@@ -62,15 +61,14 @@ export class PaymentsService {
 
   /** Ties authorisations to the order that `tx` places. */
   async keep(tx, authorised) {
-    for (const { id, providerRef } of authorised) {
-      const { count } = await tx.payment.updateMany({
-        where: { id, status: 'pending' },
-        data: { status: 'authorised', providerRef, releaseAt: null },
-      });
-      if (count === 0)
-        throw conflict(
-          'This checkout has lapsed and nothing was charged. Try again.',
-        );
+    const kept = await tx.$executeRaw`
+      UPDATE payments p SET status = 'authorised', "providerRef" = given."providerRef", "releaseAt" = NULL
+      FROM json_populate_recordset(NULL::payments, ${JSON.stringify(authorised)}::text::json) given
+      WHERE p.id = given.id AND p.status = 'pending'`;
+    if (kept < authorised.length) {
+      throw conflict(
+        'This checkout has lapsed and nothing was charged. Try again.',
+      );
     }
   }
 

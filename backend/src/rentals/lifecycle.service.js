@@ -61,20 +61,22 @@ export class LifecycleService {
     const now = this.clock.now();
     const rentals = [];
     for (const agreed of terms) {
-      const rental = await tx.rental.create({
-        data: {
-          ...agreed,
-          status: 'requested',
-          timeline: [{ status: 'requested', at: now }],
-          dueAt: new Date(
-            Math.min(
-              dueAfter('requested', now),
-              this.clock.endOf(spanOf(agreed).from),
-            ),
+      const data = {
+        ...agreed,
+        status: 'requested',
+        timeline: [{ status: 'requested', at: now }],
+        dueAt: new Date(
+          Math.min(
+            dueAfter('requested', now),
+            this.clock.endOf(spanOf(agreed).from),
           ),
-          createdAt: now,
-        },
-      });
+        ),
+        createdAt: now,
+      };
+      const rental = {
+        ...data,
+        ...(await tx.rental.create({ data, select: { id: true } })),
+      };
       rentals.push(rental);
       const { id: rentalId, borrowerId: userId, creditsUsedCents } = rental;
       await this.credits.post(tx, {

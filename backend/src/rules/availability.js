@@ -8,6 +8,7 @@ export const ON_OFFER = sql`(l.status = 'active'
   AND l."lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended'))`;
 
 const BUFFER = raw(String(BUFFER_DAYS));
+const BOOKED = raw(BOOKED_STATUSES.map((status) => `'${status}'`).join());
 
 /** Whether a rental or bag line lies too close to a span. Its ends are days, or SQL. */
 export const clashesWith = ({ from, to }) =>
@@ -17,7 +18,7 @@ export const clashesWith = ({ from, to }) =>
 const obstaclesTo = (memberId, span, exceptLine = sql`NULL`) => [
   sql`SELECT "startDate" AS "from", "endDate" AS "to" FROM rentals
     WHERE "listingId" = l.id AND ${clashesWith(span)}
-      AND (status = ANY(${BOOKED_STATUSES}::text[])
+      AND (status IN (${BOOKED})
         OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
   sql`SELECT "startDate", "endDate" FROM bag_lines
     WHERE "listingId" = l.id AND ${clashesWith(span)}

@@ -37,7 +37,7 @@ export class Intent {
         .update(`${purpose} ${user?.id} ${originalUrl} `)
         .update(content)
         .digest();
-    this.key = key;
+
     this.id = derive('id').toString('base64url');
     this.fingerprint = derive('form', file?.buffer ?? rawBody).toString(
       'base64url',

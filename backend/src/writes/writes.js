@@ -23,24 +23,23 @@ export class Writes {
    * recorded in it too, so of two requests with one key, only one commits.
    */
   by(caller, work) {
-    const { id: userId, intent } = caller;
     return this.db.atomically(async (tx) => {
-      if (userId) await holdCaller(tx, caller);
+      if (caller.id) await holdCaller(tx, caller);
       const result = await work(tx);
-      if (intent) {
-        await tx.intent.create({
-          data: {
-            id: intent.id,
-            userId,
-            fingerprint: intent.fingerprint,
-            sealedReply: intent.seal(result),
-            createdAt: this.clock.now(),
-          },
-          select: { id: true },
-        });
-      }
+      if (caller.intent) await this.#record(tx, caller, result);
       return result;
     });
+  }
+
+  /** Takes the place of a forgotten intent with the same key, but never of a twin. */
+  async #record(tx, { id: userId = null, intent }, result) {
+    const isFirst = await tx.$executeRaw`
+      INSERT INTO intents (id, "userId", fingerprint, "sealedReply", "createdAt")
+      VALUES (${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()})
+      ON CONFLICT (id) DO UPDATE SET (fingerprint, "sealedReply", "createdAt")
+        = (excluded.fingerprint, excluded."sealedReply", excluded."createdAt")
+      WHERE intents."createdAt" < ${this.#forgottenBefore()}`;
+    if (!isFirst) throw conflict('That has already been done.');
   }
 
   #forgottenBefore() {
@@ -49,17 +48,10 @@ export class Writes {
 
   /** `{ reply }` if the intent has been carried out. */
   async earlierOutcome(intent) {
-    const { id } = intent;
-    const [first] = await this.db.readDirect(
-      sql`SELECT * FROM intents WHERE id = ${id}`,
-    );
+    const [first] = await this.db.readDirect(sql`
+      SELECT fingerprint, "sealedReply" FROM intents
+      WHERE id = ${intent.id} AND "createdAt" >= ${this.#forgottenBefore()}`);
     if (!first) return null;
-    if (first.createdAt < this.#forgottenBefore()) {
-      await this.db.intent.deleteMany({
-        where: { id, createdAt: first.createdAt },
-      });
-      return null;
-    }
     if (first.fingerprint !== intent.fingerprint) {
       throw conflict(
         'Your first try went through, so the changes you made after it were not saved.',

@@ -3,12 +3,12 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { joinWith } from './visitor.js';
 
-const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
+const CLI = fileURLToPath(new URL('../../bin/peer-peer', import.meta.url));
 
 const running = new Set();
 
 function launch(env, args, { program = CLI, cwd } = {}) {
-  const child = spawn(process.execPath, [program, ...args], {
+  const child = spawn(program, args, {
     cwd,
     env: { ...process.env, ...env },
   });
