@@ -10,6 +10,7 @@ import { ClaimsModule } from './claims/claims.module.js';
 import { CollectionsModule } from './collections/collections.module.js';
 import { ConversationsModule } from './conversations/conversations.module.js';
 import { CreditsModule } from './credits/credits.module.js';
+import { EnquiriesModule } from './enquiries/enquiries.module.js';
 import { SocketModule } from './gateway/socket.module.js';
 import { InvitesModule } from './invites/invites.module.js';
 import { ListingsModule } from './listings/listings.module.js';
@@ -29,6 +30,7 @@ import { WaitlistModule } from './waitlist/waitlist.module.js';
     InvitesModule,
     WaitlistModule,
     AuthModule,
+    EnquiriesModule,
     MediaModule,
     ListingsModule,
     CollectionsModule,

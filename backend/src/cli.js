@@ -17,7 +17,7 @@ program
   .action(run('./commands/serve.js', 'serve'));
 program
   .command('reset-link <email>')
-  .description('print a one-hour password reset link')
+  .description('print a password reset link that lasts a day')
   .action(run('./commands/reset-link.js', 'printResetLink'));
 program
   .command('backup <folder>')

@@ -40,11 +40,9 @@ export async function openClub(settings) {
   );
   app.set('trust proxy', settings.trustProxy).set('etag', false);
   app.use(helmet(SECURITY_HEADERS));
-  app.use('/app', webApp());
+  app.use(webApp(settings));
   app.use(neverCache);
-  app
-    .getHttpAdapter()
-    .get('/', (request, response) => response.redirect('/app/'));
+
   app.useBodyParser('json', { limit: 100_000 });
   app.useGlobalFilters(new ErrorFilter());
 

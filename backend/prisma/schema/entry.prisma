@@ -2,6 +2,7 @@ model InviteCode {
   id        String   @id @default(uuid(7)) @db.Uuid
   code      String   @unique
   origin    String
+  label     String?
   createdBy String?  @db.Uuid
   usedBy    String?  @db.Uuid
   revoked   Boolean  @default(false)
@@ -21,6 +22,8 @@ model WaitlistEntry {
   email      String    @unique
   name       String
   handle     String?
+  about      String?
+  memberId   String?   @db.Uuid
   status     String    @default("waiting")
   ticketHash String    @unique
   inviteId   String?   @db.Uuid
@@ -32,6 +35,15 @@ model WaitlistEntry {
   invite InviteCode? @relation(fields: [inviteId], references: [id])
 
   @@map("waitlist_entries")
+}
+
+model Enquiry {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  email     String
+  message   String
+  createdAt DateTime @db.Timestamptz(3)
+
+  @@map("enquiries")
 }
 
 model WaitlistTally {

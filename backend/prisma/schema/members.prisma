@@ -1,6 +1,7 @@
 model User {
   id           String   @id @default(uuid(7)) @db.Uuid
   email        String   @unique
+  sharedEmail  String?
   passwordHash String
   displayName  String
   country      String
@@ -17,6 +18,7 @@ model User {
   guests         User[]       @relation("invitedBy")
   invitesCreated InviteCode[] @relation("createdBy")
   invitesUsed    InviteCode[] @relation("usedBy")
+  passwordReset  PasswordReset?
   listings       Listing[]
   stories        Story[]
   reports        Report[]
@@ -30,9 +32,11 @@ model User {
 }
 
 model Session {
-  id        String   @id @default(uuid()) @db.Uuid
-  userId    String   @db.Uuid
-  createdAt DateTime @db.Timestamptz(3)
+  id         String   @id @default(uuid()) @db.Uuid
+  userId     String   @db.Uuid
+  endedBy    String?
+  lastUsedAt DateTime @db.Timestamptz(3)
+  createdAt  DateTime @db.Timestamptz(3)
 
   @@map("sessions")
 }
@@ -41,6 +45,8 @@ model PasswordReset {
   userId    String   @id @db.Uuid
   tokenHash String   @unique
   expiresAt DateTime @db.Timestamptz(3)
+
+  user User @relation(fields: [userId], references: [id])
 
   @@map("password_resets")
 }

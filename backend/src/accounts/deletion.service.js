@@ -6,6 +6,7 @@ import { ClaimsService } from '../claims/claims.service.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
 import { Database } from '../database/database.js';
+import { EnquiriesService } from '../enquiries/enquiries.service.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MediaService } from '../media/media.service.js';
@@ -33,6 +34,7 @@ const KEEPERS_OF_HER_DETAILS = [
   ReportsService,
   InvitesService,
   WaitlistService,
+  EnquiriesService,
   Writes,
 ];
 
@@ -67,7 +69,7 @@ export class DeletionService {
         ...(await this.rentals.photosOfPiecesLentBy(tx, member)),
         ...(await this.stories.mediaInUse(tx)),
       ]);
-      await this.sessions.endAll(tx, member.id);
+      await this.sessions.endAll(tx, member.id, 'deletion');
     });
   }
 }

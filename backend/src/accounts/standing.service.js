@@ -32,7 +32,7 @@ export class StandingService {
       await this.members.refuseIfLastAdmin(tx, id);
       await this.members.lock(tx, id);
       await this.invites.expireOwnCodes(tx, id);
-      await this.sessions.endAll(tx, id);
+      await this.sessions.endAll(tx, id, 'suspension');
       return this.members.suspend(tx, id);
     });
   }

@@ -3,12 +3,16 @@ import { AdminsOnly, Public } from '../contract/access.js';
 import { body, caller, pathId, Takes } from '../contract/arguments.js';
 import { Gives, GivesNothing } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
+import { User } from '../members/dto/member.dto.js';
 import { Creates } from '../writes/creates.js';
 import { AuthService } from './auth.service.js';
 import {
+  EmailChangeDto,
   PasswordChangeDto,
   PasswordResetDto,
+  ResetAccount,
   ResetLink,
+  ResetTokenDto,
   Session,
   SignInDto,
   SignUpDto,
@@ -54,6 +58,21 @@ export class AuthController {
   @Gives(Session)
   resetPassword(form, network) {
     return this.passwords.reset(form, network);
+  }
+
+  @Post('auth/reset/check')
+  @Public()
+  @Takes(body(ResetTokenDto), clientNetwork)
+  @Gives(ResetAccount)
+  checkReset({ resetToken }, network) {
+    return this.passwords.checkReset(resetToken, network);
+  }
+
+  @Post('auth/email')
+  @Takes(caller, body(EmailChangeDto), clientNetwork)
+  @Gives(User)
+  changeEmail(member, form, network) {
+    return this.passwords.changeEmail(member, form, network);
   }
 
   @Post('auth/password')

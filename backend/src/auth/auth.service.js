@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
-import { forbidden, Refusal } from '../faults/refusals.js';
+import { forbidden, signInNeeded } from '../faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { WaitlistService } from '../waitlist/waitlist.service.js';
@@ -32,7 +32,8 @@ export class AuthService {
     const invite = await this.invites.check(code, network);
     const passwordHash = await hashPassword(password);
     return this.db.atomically(async (tx) => {
-      await this.waitlist.markJoined(tx, email);
+      // Entries are always locked before their codes.
+      const entries = await this.waitlist.lockEntriesOf(tx, email, invite.id);
       await this.invites.reserve(tx, invite.id);
       const member = await this.members.create(tx, {
         email,
@@ -42,20 +43,20 @@ export class AuthService {
         invitedBy: invite.createdBy,
         role: invite.origin === 'founder' ? 'admin' : 'member',
       });
-      await this.invites.spend(tx, invite.id, member.id);
+      await this.invites.spend(tx, invite, member.id);
+      await this.waitlist.markJoined(tx, entries, member);
       return this.sessions.open(tx, member);
     });
   }
 
-  async signIn({ email, password }, network) {
-    const member = await this.members.findByEmail(email);
-    if (
-      !(await this.passwords.verify(member ?? { email }, password, network))
-    ) {
-      throw new Refusal(401, 'That email and password do not match.');
-    }
+  async signIn(form, network) {
+    const members = await this.members.signingInAs(form.email);
+    const member = await this.passwords.verify(form, members, network);
+    if (!member) throw signInNeeded('That email and password do not match.');
     if (member.status !== 'active') {
-      throw forbidden('Your membership is suspended. Contact an admin.');
+      throw forbidden(
+        'Your membership is suspended. You can write to the club about it.',
+      );
     }
     return this.sessions.openIfUnchanged(member);
   }

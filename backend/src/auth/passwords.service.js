@@ -4,17 +4,15 @@ import { conflict, invalid } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
 import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
-import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { after, Clock, DAY_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 import { hashPassword, passwordMatches } from './password-hash.js';
 import { SessionsService } from './sessions.service.js';
 
 const staleLink = () =>
-  invalid(
-    'resetToken',
-    'This reset link is no longer valid. Ask for a new one.',
-  );
+  invalid('resetToken', 'This reset link is no longer valid.');
+const lockoutsOf = (email) => `${hashToken(email)} `;
 
 @Injectable()
 @Dependencies(
@@ -38,35 +36,52 @@ export class PasswordsService {
   }
 
   /**
-   * Compares a password under the sign-in limits. They are read before the hash
-   * to refuse cheaply, and after it so that parallel guesses gain nothing.
+   * The first of `members` whose password this is, under the sign-in limits. They are
+   * read before the hash to refuse cheaply, and after it so that parallel guesses gain nothing.
    */
-  async verify({ email, passwordHash }, password, network) {
+  async verify({ email, password }, members, network) {
     const underLimits = (method) =>
       Promise.all([
-        this.limits[method](
-          'signInsToOneEmail',
-          `${network} ${hashToken(email)}`,
-        ),
+        this.limits[method]('signInsToOneEmail', lockoutsOf(email) + network),
         this.limits[method]('signIns', network),
       ]);
     await underLimits('refuseIfSpent');
-    const matches = await passwordMatches(password, passwordHash);
-    await underLimits(matches ? 'refuseIfSpent' : 'count');
-    return matches;
+    // An unknown email costs a hash too.
+    const hashes =
+      members.length > 0
+        ? members.map(({ passwordHash }) => passwordHash)
+        : [null];
+    const matches = await Promise.all(
+      hashes.map((hash) => passwordMatches(password, hash)),
+    );
+    const member = members[matches.indexOf(true)];
+    await underLimits(member ? 'refuseIfSpent' : 'count');
+    return member;
   }
 
   async confirm(member, password, network) {
-    if (!(await this.verify(member, password, network))) {
+    if (
+      !(await this.verify({ email: member.email, password }, [member], network))
+    ) {
       throw invalid('currentPassword', 'That is not your current password.');
     }
+  }
+
+  async changeEmail(member, { email, currentPassword }, network) {
+    await this.confirm(member, currentPassword, network);
+    return this.writes.by(member, async (tx) => {
+      const latest = await this.members.lock(tx, member.id);
+      // A link may be on its way to the old address.
+      await tx.passwordReset.deleteMany({ where: { userId: member.id } });
+      return this.members.setEmail(tx, latest, email);
+    });
   }
 
   async #replace(userId, password, authorise) {
     const passwordHash = await hashPassword(password);
     const user = await this.writes.by({ id: userId }, async (tx) => {
       await authorise(tx, await this.members.lock(tx, userId));
-      await this.sessions.endAll(tx, userId);
+      await this.sessions.endAll(tx, userId, 'password');
       return this.members.setPasswordHash(tx, userId, passwordHash);
     });
     return this.sessions.openIfUnchanged(user);
@@ -81,23 +96,45 @@ export class PasswordsService {
     });
   }
 
-  async reset({ resetToken, password }, network) {
+  async #findReset(resetToken, network) {
     const where = {
       tokenHash: hashToken(resetToken),
       expiresAt: { gt: this.clock.now() },
     };
-    const found = await this.db.passwordReset.findUnique({ where });
-    const { userId } = await this.limits.judgeGuess(network, found, staleLink);
-    return this.#replace(userId, password, async (tx) => {
-      const { count } = await tx.passwordReset.deleteMany({ where });
-      if (count === 0) throw staleLink();
+    const found = await this.db.passwordReset.findUnique({
+      where,
+      include: { user: true },
     });
+    return this.limits.judgeGuess(network, found, staleLink);
+  }
+
+  async checkReset(resetToken, network) {
+    return (await this.#findReset(resetToken, network)).user;
+  }
+
+  async reset({ resetToken, password }, network) {
+    const { userId, tokenHash } = await this.#findReset(resetToken, network);
+    return this.#replace(
+      userId,
+      password,
+      async (tx, { email, sharedEmail }) => {
+        const { count } = await tx.passwordReset.deleteMany({
+          where: { tokenHash },
+        });
+        if (count === 0) throw staleLink();
+        await this.limits.forgive(
+          tx,
+          'signInsToOneEmail',
+          lockoutsOf(sharedEmail ?? email),
+        );
+      },
+    );
   }
 
   /** A member has one link at a time: a new one replaces the last. */
   createResetLink(admin, userId) {
     const token = newSecretToken();
-    const expiresAt = after(this.clock.now(), HOUR_MS);
+    const expiresAt = after(this.clock.now(), DAY_MS);
     const reset = { tokenHash: hashToken(token), expiresAt };
     return this.writes.by(admin, async (tx) => {
       const { status } = await this.members.lock(tx, userId);

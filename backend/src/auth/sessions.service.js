@@ -1,13 +1,28 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
 import { afterCommit, Database, sql } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
+import { logFault } from '../faults/log-fault.js';
 import { signInNeeded } from '../faults/refusals.js';
 import { Tokens } from '../secrets/tokens.js';
-import { Clock } from '../settings/clock.js';
+import { after, Clock, DAY_MS, HOUR_MS } from '../settings/clock.js';
 
 export const SESSION_AUDIENCE = 'session';
 
-/** A token names a session row, so deleting the row ends it everywhere. */
+const IDLE_DAYS = 90;
+/** Use is noted this seldom, so that a read is rarely also a write. */
+const NOTED_EVERY_MS = HOUR_MS;
+
+const WHY_ENDED = {
+  signOut: 'You have been signed out. Sign in again.',
+  password:
+    'Your password was changed, so you were signed out. Sign in with the new one.',
+  suspension: 'You were signed out because your membership was suspended.',
+  deletion: 'Your account has been deleted.',
+  idleness: `You were signed out after ${IDLE_DAYS} days away. Sign in again.`,
+};
+
+/** A token names a session row, so ending the row ends it everywhere. */
 @Injectable()
 @Dependencies(Database, Clock, Tokens, Publisher)
 export class SessionsService {
@@ -19,28 +34,48 @@ export class SessionsService {
   }
 
   async open(tx, user) {
+    const now = this.clock.now();
     const { id } = await tx.session.create({
-      data: { userId: user.id, createdAt: this.clock.now() },
+      data: { userId: user.id, createdAt: now, lastUsedAt: now },
     });
     return { token: this.tokens.sign(SESSION_AUDIENCE, id), user };
   }
 
+  /** The session's member, or a refusal that says why it has ended. */
   async memberOf(sessionId) {
     const [member] = await this.db.readDirect(sql`
-      SELECT u.*, s.id AS "sessionId"
+      SELECT u.*, s.id AS "sessionId", s."endedBy", s."lastUsedAt"
       FROM sessions s JOIN users u ON u.id = s."userId"
-      WHERE s.id = ${sessionId}::uuid AND u.status = 'active'`);
+      WHERE s.id = ${sessionId}::uuid`);
+    if (!member) throw signInNeeded(WHY_ENDED.signOut);
+    if (member.endedBy) throw signInNeeded(WHY_ENDED[member.endedBy]);
+    if (member.status !== 'active') throw signInNeeded();
+    const now = this.clock.now();
+    const idleMs = now - member.lastUsedAt;
+    if (idleMs >= IDLE_DAYS * DAY_MS) throw signInNeeded(WHY_ENDED.idleness);
+    if (idleMs >= NOTED_EVERY_MS) {
+      await this.db.session.updateMany({
+        where: { id: sessionId },
+        data: { lastUsedAt: now },
+      });
+    }
     return member;
   }
 
   memberWithToken(token) {
     const sessionId = this.tokens.subjectOf(SESSION_AUDIENCE, token);
-    return sessionId && this.memberOf(sessionId);
+    if (!sessionId) throw signInNeeded();
+    return this.memberOf(sessionId);
+  }
+
+  #daysAgo(days) {
+    return after(this.clock.now(), -days * DAY_MS);
   }
 
   async stillOpen(sessionIds) {
     const open = await this.db.$queryRaw`
-      SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])`;
+      SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])
+        AND "endedBy" IS NULL AND "lastUsedAt" > ${this.#daysAgo(IDLE_DAYS)}`;
     return new Set(open.map(({ id }) => id));
   }
 
@@ -50,8 +85,11 @@ export class SessionsService {
   }
 
   /** Ends all of a member's sessions, and her reset link. */
-  async endAll(tx, userId) {
-    await tx.session.deleteMany({ where: { userId } });
+  async endAll(tx, userId, endedBy) {
+    await tx.session.updateMany({
+      where: { userId, endedBy: null },
+      data: { endedBy },
+    });
     await tx.passwordReset.deleteMany({ where: { userId } });
     afterCommit(tx, () => this.publisher.disconnect(userId));
   }
@@ -65,5 +103,14 @@ export class SessionsService {
       if (!user) throw signInNeeded();
       return this.open(tx, user);
     });
+  }
+
+  @Interval(HOUR_MS)
+  async forgetOldSessions() {
+    await this.db.session
+      .deleteMany({
+        where: { lastUsedAt: { lt: this.#daysAgo(4 * IDLE_DAYS) } },
+      })
+      .catch((error) => logFault(error, 'Forgetting old sessions'));
   }
 }

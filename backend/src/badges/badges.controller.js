@@ -5,6 +5,7 @@ import { isAdmin } from '../contract/access.js';
 import { caller, Takes } from '../contract/arguments.js';
 import { Gives, maybe, shape, whole } from '../contract/replies.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
+import { EnquiriesService } from '../enquiries/enquiries.service.js';
 import { RentalsService } from '../rentals/rentals.service.js';
 import { QueueService } from '../waitlist/queue.service.js';
 
@@ -14,7 +15,12 @@ const Badges = shape('Badges', {
   lending: whole,
   messages: whole,
   admin: maybe(
-    shape('AdminBadges', { waiting: whole, claims: whole, support: whole }),
+    shape('AdminBadges', {
+      waiting: whole,
+      enquiries: whole,
+      claims: whole,
+      support: whole,
+    }),
   ),
 });
 
@@ -25,9 +31,11 @@ const Badges = shape('Badges', {
   ConversationsService,
   QueueService,
   ClaimsService,
+  EnquiriesService,
 )
 export class BadgesController {
-  constructor(bag, rentals, conversations, queue, claims) {
+  constructor(bag, rentals, conversations, queue, claims, enquiries) {
+    this.enquiries = enquiries;
     this.bag = bag;
     this.rentals = rentals;
     this.conversations = conversations;
@@ -50,6 +58,7 @@ export class BadgesController {
   async #forAdmin(admin) {
     return {
       ...(await this.queue.counts()),
+      enquiries: await this.enquiries.countOpen(),
       claims: await this.claims.countOpen(),
       support: await this.conversations.countUnreadSupport(admin),
     };

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { BagModule } from '../bag/bag.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
+import { EnquiriesModule } from '../enquiries/enquiries.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
 import { WaitlistModule } from '../waitlist/waitlist.module.js';
 import { BadgesController } from './badges.controller.js';
@@ -13,6 +14,7 @@ import { BadgesController } from './badges.controller.js';
     ConversationsModule,
     WaitlistModule,
     ClaimsModule,
+    EnquiriesModule,
   ],
   controllers: [BadgesController],
 })

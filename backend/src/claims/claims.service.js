@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { OLDEST_FIRST, readPage } from '../contract/paging.js';
+import { countForBadge, OLDEST_FIRST, readPage } from '../contract/paging.js';
 import { afterCommit, Database } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { forbidden, notFound } from '../faults/refusals.js';
@@ -79,7 +79,7 @@ export class ClaimsService {
   }
 
   countOpen() {
-    return this.db.fitClaim.count({ where: OPEN });
+    return countForBadge(this.db.fitClaim, OPEN);
   }
 
   async decide(admin, id, step, rejectionReason) {

@@ -1,4 +1,5 @@
 import { PasswordsService } from '../auth/passwords.service.js';
+import { cleanEmail } from '../contract/text.js';
 import { OperatorError } from '../faults/operator-error.js';
 import { MembersService } from '../members/members.service.js';
 import { openClub } from '../server.js';
@@ -10,7 +11,7 @@ export async function printResetLink(settings, email) {
   const { app, close } = await openClub(settings);
   try {
     const members = app.get(MembersService);
-    const member = await members.findByEmail(email.trim().toLowerCase());
+    const [member] = await members.signingInAs(cleanEmail(email));
     if (!member) throw new OperatorError(`No member has the email ${email}.`);
     const { link } = await app
       .get(PasswordsService)

@@ -4,7 +4,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import * as check from 'class-validator';
 import { countries } from 'countries-list';
 import { isDay } from '../settings/days.js';
-import { cleanLine, cleanParagraphs } from './text.js';
+import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
 
 export const CLEANERS = Symbol('cleaners');
 
@@ -58,7 +58,7 @@ export const Email = (label = 'Email') =>
   Text(label, {
     max: 254,
     format: 'email',
-    clean: (text) => cleanLine(text).toLowerCase(),
+    clean: cleanEmail,
     rules: [[(text) => check.isEmail(text), 'must look like name@example.com']],
   });
 

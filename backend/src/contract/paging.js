@@ -76,3 +76,7 @@ export async function readPage(table, page, { where, order, ...shape }) {
   });
   return toPage(rows, page, order);
 }
+
+/** A badge stops at 99, so the count stops at 100. */
+export const countForBadge = (table, where) =>
+  table.count({ where, take: 100 });

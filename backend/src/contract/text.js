@@ -13,6 +13,12 @@ export const cleanParagraphs = (text) =>
 
 export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
 
+/** Copying an address out of a contact card or a mail often brings unseen characters along. */
+export const cleanEmail = (text) =>
+  cleanLine(
+    text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, ''),
+  ).toLowerCase();
+
 /** Drops case and accents, in JavaScript so that both databases agree. */
 export const fold = (text) =>
   deburr(text.normalize('NFKC').toLowerCase()).replace(/[‘’]/g, "'");

@@ -6,7 +6,8 @@ export class Refusal extends Error {
   }
 }
 
-export const signInNeeded = () => new Refusal(401, 'Please sign in.');
+export const signInNeeded = (message = 'Please sign in.') =>
+  new Refusal(401, message);
 
 export const forbidden = (message) => new Refusal(403, message);
 

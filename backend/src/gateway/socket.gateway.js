@@ -13,7 +13,6 @@ import { MessagesService } from '../conversations/messages.service.js';
 import { Connection } from '../database/connection.js';
 import { ADMINS, Publisher } from '../events/publisher.js';
 import { logFault } from '../faults/log-fault.js';
-import { signInNeeded } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { MINUTE_MS } from '../settings/clock.js';
 import { openSocketServer } from './socket-server.js';
@@ -88,7 +87,7 @@ export class SocketGateway {
       const member = await this.sessions.memberWithToken(
         socket.handshake.auth.token,
       );
-      if (!member) throw signInNeeded();
+
       const { id, role, sessionId } = member;
       socket.data.member = { id, role, sessionId };
       next();
@@ -104,7 +103,7 @@ export class SocketGateway {
         const { id, sessionId } = socket.data.member;
         await this.limits.count('socketEvents', id);
         const member = await this.sessions.memberOf(sessionId);
-        if (!member) throw signInNeeded();
+
         return (await handle(member, readInput(Dto, payload))) ?? {};
       } catch (error) {
         const { message, status, fields } = toRefusal(error, event);

@@ -9,6 +9,7 @@ import {
   Invitation,
   Invite,
   InviteCodeDto,
+  InviteDto,
   InvitePage,
 } from './dto/invite.dto.js';
 import { InvitesService } from './invites.service.js';
@@ -36,10 +37,10 @@ export class InvitesController {
   }
 
   @Post()
-  @Takes(caller)
+  @Takes(caller, body(InviteDto))
   @Creates(Invite)
-  create(member) {
-    return this.invites.create(member);
+  create(member, { label }) {
+    return this.invites.create(member, label);
   }
 
   @Post(':code/revoke')

@@ -1,12 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { isAdmin } from '../contract/access.js';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { Database, sql } from '../database/database.js';
+import { afterCommit, Database, sql } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
 import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
-import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { after, Clock, DAY_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 import {
@@ -17,21 +18,30 @@ import {
   newCode,
 } from './invite-code.js';
 
-const VALID_MS = CODE_DAYS * 24 * HOUR_MS;
+const VALID_MS = CODE_DAYS * DAY_MS;
 
 const noLongerValid = () => invalid('code', 'Invite code no longer valid');
 const personalTo = ({ id }) => ({ createdBy: id, origin: 'personal' });
 
 @Injectable()
-@Dependencies(Database, Clock, Settings, RateLimits, MembersService, Writes)
+@Dependencies(
+  Database,
+  Clock,
+  Settings,
+  RateLimits,
+  MembersService,
+  Writes,
+  Publisher,
+)
 export class InvitesService {
-  constructor(db, clock, settings, limits, members, writes) {
+  constructor(db, clock, settings, limits, members, writes, publisher) {
     this.db = db;
     this.clock = clock;
     this.settings = settings;
     this.limits = limits;
     this.members = members;
     this.writes = writes;
+    this.publisher = publisher;
   }
 
   describe(invite) {
@@ -53,9 +63,10 @@ export class InvitesService {
   /** Finds an active code without spending it. A miss counts as a guess. */
   async check(code, network) {
     const [invite] = await this.db.readDirect(sql`
-      SELECT i.*, u."displayName" AS "inviterName"
-      FROM invite_codes i LEFT JOIN users u ON u.id = i."createdBy"
-      WHERE i.code = ${code}`);
+      SELECT i.*, i.origin = 'founder' AS "isFounding",
+        (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName",
+        (SELECT name FROM waitlist_entries WHERE "inviteId" = i.id) AS "guestName"
+      FROM invite_codes i WHERE i.code = ${code}`);
     const isActive =
       invite && inviteStatus(invite, this.clock.now()) === 'active';
     return this.limits.judgeGuess(network, isActive && invite, noLongerValid);
@@ -69,17 +80,18 @@ export class InvitesService {
       throw noLongerValid();
   }
 
-  spend(tx, id, usedBy) {
+  spend(tx, { id, createdBy }, usedBy) {
+    if (createdBy)
+      afterCommit(tx, () => this.publisher.tell([createdBy], 'invite:update'));
     return tx.inviteCode.update({ where: { id }, data: { usedBy } });
   }
 
-  async issue(tx, { createdBy, origin }, count = 1) {
+  async issue(tx, source, count = 1) {
     const createdAt = this.clock.now();
     const expiresAt = after(createdAt, VALID_MS);
     const data = Array.from({ length: count }, () => ({
       code: newCode(),
-      origin,
-      createdBy,
+      ...source,
       createdAt,
       expiresAt,
     }));
@@ -99,12 +111,17 @@ export class InvitesService {
     return this.#expire(tx, { id: { in: ids } });
   }
 
-  expireOwnCodes(tx, memberId) {
-    return this.#expire(tx, { createdBy: memberId });
+  /** An approval is the club's, so the codes that she gave applicants stand. */
+  expireOwnCodes(tx, id) {
+    return this.#expire(tx, personalTo({ id }));
   }
 
-  erase(tx, { id }) {
-    return this.expireOwnCodes(tx, id);
+  async erase(tx, { id }) {
+    await this.expireOwnCodes(tx, id);
+    await tx.inviteCode.updateMany({
+      where: { OR: [personalTo({ id }), { usedBy: id }] },
+      data: { label: null },
+    });
   }
 
   /** The code that makes the first admin, or null once there is one. */
@@ -125,7 +142,7 @@ export class InvitesService {
     return Math.max(0, CODES_PER_MEMBER - created);
   }
 
-  create(member) {
+  create(member, label) {
     return this.writes.by(member, async (tx) => {
       await this.members.lock(tx, member.id);
       if ((await this.#remaining(tx, member)) === 0) {
@@ -133,7 +150,7 @@ export class InvitesService {
           `You have created all ${CODES_PER_MEMBER} of your invites.`,
         );
       }
-      return (await this.issue(tx, personalTo(member)))[0];
+      return (await this.issue(tx, { ...personalTo(member), label }))[0];
     });
   }
 
@@ -151,7 +168,7 @@ export class InvitesService {
   }
 
   revoke(member, typedCode) {
-    const where = { code: bareCode(typedCode), createdBy: member.id };
+    const where = { code: bareCode(typedCode), ...personalTo(member) };
     return this.writes.by(member, async (tx) => {
       await this.#expire(tx, where);
       const invite = await tx.inviteCode.findUnique({ where });

@@ -10,6 +10,7 @@ const LIMITS = {
   signInsToOneEmail: { points: 10, duration: 900 },
   signIns: { points: 100, duration: 900 },
   waitlistJoins: { points: 300, duration: 3600 },
+  enquiries: { points: 10, duration: 3600 },
   uploads: { points: 300, duration: 3600 },
   socketEvents: { points: 200, duration: 10 },
 };
@@ -49,6 +50,11 @@ export class RateLimits {
   async refuseIfSpent(limit, key) {
     const state = await this.limiters[limit].get(key);
     if (state?.remainingPoints === 0) throw tooMany(state);
+  }
+
+  /** Clears a limit for every key that begins with `prefix`. */
+  forgive(tx, limit, prefix) {
+    return tx.$executeRaw`DELETE FROM rate_limits WHERE starts_with(key, ${`${limit}:${prefix}`})`;
   }
 
   /**

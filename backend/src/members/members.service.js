@@ -13,6 +13,10 @@ import { matchingPeople } from './people-search.js';
 const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
 const WITH_INVITER = { inviter: PERSON_COLUMNS };
 
+const refuseTakenEmail = (message) => (error) => {
+  throw isDuplicate(error) ? conflict(message, 'email') : error;
+};
+
 @Injectable()
 @Dependencies(Database, Clock, MediaService, Writes)
 export class MembersService {
@@ -27,23 +31,23 @@ export class MembersService {
     const searchText = searchTextOf(account.displayName, account.email);
     return tx.user
       .create({ data: { ...account, searchText, createdAt: this.clock.now() } })
-      .catch((error) => {
-        throw isDuplicate(error)
-          ? conflict('That email already has an account. Sign in.', 'email')
-          : error;
-      });
+      .catch(refuseTakenEmail('That email already has an account. Sign in.'));
   }
 
-  findByEmail(email) {
-    return this.db.user.findUnique({ where: { email } });
-  }
-
-  async emailsWithAccounts(emails) {
+  /** The email's account, then any that shares it since invisible characters were dropped. */
+  async signingInAs(email) {
     const members = await this.db.user.findMany({
-      where: { email: { in: emails } },
-      select: { email: true },
+      where: { OR: [{ email }, { sharedEmail: email }] },
     });
-    return new Set(members.map(({ email }) => email));
+    return members.sort((a, b) => (b.email === email) - (a.email === email));
+  }
+
+  async byEmail(db, emails) {
+    const members = await db.user.findMany({
+      where: { email: { in: emails } },
+      include: WITH_INVITER,
+    });
+    return new Map(members.map((member) => [member.email, member]));
   }
 
   /** Reads a member, and holds off other changes to her until `tx` ends. */
@@ -73,6 +77,14 @@ export class MembersService {
 
   setPasswordHash(tx, id, passwordHash) {
     return this.#change(tx, id, { passwordHash });
+  }
+
+  setEmail(tx, { id, displayName }, email) {
+    return this.#change(tx, id, {
+      email,
+      sharedEmail: null,
+      searchText: searchTextOf(displayName, email),
+    }).catch(refuseTakenEmail('Another account has that email.'));
   }
 
   rememberPayoutEmail(tx, id, payoutEmail) {
@@ -122,6 +134,7 @@ export class MembersService {
     await this.#change(tx, id, {
       status: 'deleted',
       email: id,
+      sharedEmail: null,
       displayName: 'Former member',
       passwordHash: '',
       country: '',

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NEWEST_FIRST, readPage } from '../contract/paging.js';
+import { countForBadge, NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
@@ -81,9 +81,9 @@ export class RentalsService {
     return this.read(member, id);
   }
 
-  /** How many rentals wait on her, on each side. A badge stops at 99. */
+  /** How many rentals wait on her, on each side. */
   async countAwaiting({ id }) {
-    const count = (where) => this.db.rental.count({ where, take: 100 });
+    const count = (where) => countForBadge(this.db.rental, where);
     return {
       borrowing: await count({ borrowerId: id, status: 'shipped' }),
       lending: await count({

@@ -4,6 +4,7 @@ import { Settings } from './settings.js';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export const after = (instant, ms) => new Date(instant.getTime() + ms);
 

@@ -26,18 +26,28 @@ export class QueueService {
 
   async #describe(entries) {
     const emails = entries.map(({ email }) => email);
-    const memberEmails = await this.members.emailsWithAccounts(emails);
+    const members = await this.members.byEmail(this.db, emails);
     return entries.map((entry) => {
       const invite = entry.invite && this.invites.describe(entry.invite);
       return {
         ...entry,
-        isMember: memberEmails.has(entry.email),
+        isMember: members.has(entry.email),
         code: invite?.code,
         codeStatus: invite?.status,
         link: invite?.link,
         expiresAt: invite?.expiresAt,
       };
     });
+  }
+
+  async byEmail(emails) {
+    const entries = await this.#describe(
+      await this.db.waitlistEntry.findMany({
+        where: { email: { in: emails } },
+        include: WITH_INVITE,
+      }),
+    );
+    return new Map(entries.map((entry) => [entry.email, entry]));
   }
 
   async counts() {

@@ -1,13 +1,14 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../contract/access.js';
-import { body, caller, query, Takes } from '../contract/arguments.js';
-import { Gives } from '../contract/replies.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
 import { Creates, stranger } from '../writes/creates.js';
 import {
   ApplicationDto,
   Decisions,
   Place,
+  PrivateLink,
   QueuePage,
   QueueQuery,
   SelectionDto,
@@ -39,6 +40,22 @@ export class WaitlistController {
   @Gives(Standing)
   standing({ ticket }, network) {
     return this.waitlist.standing(ticket, network);
+  }
+
+  @Post('waitlist/leave')
+  @Public()
+  @Takes(body(TicketDto), clientNetwork)
+  @GivesNothing()
+  leave({ ticket }, network) {
+    return this.waitlist.leave(ticket, network);
+  }
+
+  @Post('admin/waitlist/:id/link')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @Creates(PrivateLink, { status: 200 })
+  replaceLink(admin, id) {
+    return this.waitlist.replaceLink(admin, id);
   }
 
   @Get('admin/waitlist')

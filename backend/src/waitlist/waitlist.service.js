@@ -1,12 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { searchTextOf } from '../contract/text.js';
-import { afterCommit, Database, takeTurn } from '../database/database.js';
+import { afterCommit, Database, sql, takeTurn } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
-import { invalid } from '../faults/refusals.js';
+import { invalid, notFound } from '../faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
+import { InvitesService } from '../invites/invites.service.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { Clock } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 
 const unknownTicket = () =>
@@ -14,17 +16,32 @@ const unknownTicket = () =>
 
 /** The waitlist as an applicant meets it. */
 @Injectable()
-@Dependencies(Database, Clock, RateLimits, Publisher, Writes)
+@Dependencies(
+  Database,
+  Clock,
+  Settings,
+  RateLimits,
+  Publisher,
+  Writes,
+  InvitesService,
+)
 export class WaitlistService {
-  constructor(db, clock, limits, publisher, writes) {
+  constructor(db, clock, settings, limits, publisher, writes, invites) {
     this.db = db;
     this.clock = clock;
+    this.settings = settings;
     this.limits = limits;
     this.publisher = publisher;
     this.writes = writes;
+    this.invites = invites;
   }
 
-  async join(applicant, { email, name, handle }) {
+  /** A browser sends no fragment to a server, so the ticket reaches no log. */
+  #linkFor(ticket) {
+    return this.settings.appLink(`waitlist#${ticket}`);
+  }
+
+  async join(applicant, { email, name, handle, about }) {
     await this.limits.count('waitlistJoins', applicant.network);
     const ticket = newSecretToken();
     return this.writes.by(applicant, async (tx) => {
@@ -37,6 +54,7 @@ export class WaitlistService {
             email,
             name,
             handle,
+            about,
             ticketHash: hashToken(ticket),
             searchText: searchTextOf(
               name,
@@ -48,42 +66,96 @@ export class WaitlistService {
         });
         afterCommit(tx, this.publisher.nudgeAdmins);
       }
-      const [{ position }] = await tx.$queryRaw`
+      const [place] = await tx.$queryRaw`
         SELECT waitlist_position(arrival) AS position
-        FROM waitlist_entries WHERE email = ${email}`;
-      return { position, ticket: isNew ? ticket : undefined };
+        FROM waitlist_entries WHERE email = ${email} AND status = 'waiting'`;
+      return {
+        ...place,
+        ...(isNew && { ticket, link: this.#linkFor(ticket) }),
+      };
     });
+  }
+
+  async #entryWith(ticket, network) {
+    const [found] = await this.db.$queryRaw`
+      SELECT e.*, waitlist_position(e.arrival) AS position,
+        i.code, i."usedBy", i.revoked, i."expiresAt",
+        (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName"
+      FROM waitlist_entries e LEFT JOIN invite_codes i ON i.id = e."inviteId"
+      WHERE e."ticketHash" = ${hashToken(ticket)}`;
+    return this.limits.judgeGuess(network, found, unknownTicket);
   }
 
   async standing(ticket, network) {
-    const [found] = await this.db.$queryRaw`
-      SELECT e.status, waitlist_position(e.arrival) AS position,
-        i.code, i."usedBy", i.revoked, i."expiresAt"
-      FROM waitlist_entries e LEFT JOIN invite_codes i ON i.id = e."inviteId"
-      WHERE e."ticketHash" = ${hashToken(ticket)}`;
-    const entry = await this.limits.judgeGuess(network, found, unknownTicket);
-    const { status, position, code } = entry;
-    if (status === 'waiting') return { status, position };
-    if (status === 'rejected' || !code) return { status };
-    const codeStatus = inviteStatus(entry, this.clock.now());
-    return {
+    const entry = await this.#entryWith(ticket, network);
+    const { name, status, position, code, inviterName, expiresAt } = entry;
+    const standing = {
+      name,
       status,
-      codeStatus,
-      code: codeStatus === 'active' ? code : undefined,
+      link: this.#linkFor(ticket),
+      plainLink: this.settings.appLink('waitlist'),
     };
+    if (status === 'waiting') return { ...standing, position };
+    if (status === 'rejected') return standing;
+    const codeStatus =
+      entry.memberId || !code ? 'used' : inviteStatus(entry, this.clock.now());
+    if (codeStatus !== 'active') return { ...standing, codeStatus };
+    return { ...standing, codeStatus, code, inviterName, expiresAt };
+  }
+
+  async leave(ticket, network) {
+    const { id } = await this.#entryWith(ticket, network);
+    await this.db.atomically((tx) => this.remove(tx, sql`id = ${id}::uuid`));
+  }
+
+  /** For one who has lost hers. The old link stops working. */
+  replaceLink(admin, id) {
+    const ticket = newSecretToken();
+    return this.writes.by(admin, async (tx) => {
+      const { count } = await tx.waitlistEntry.updateMany({
+        where: { id },
+        data: { ticketHash: hashToken(ticket) },
+      });
+      if (count === 0) throw notFound('applicant');
+      return { link: this.#linkFor(ticket) };
+    });
+  }
+
+  #expireCodesOf(tx, entries) {
+    return this.invites.expireCodes(
+      tx,
+      entries.map(({ inviteId }) => inviteId).filter(Boolean),
+    );
+  }
+
+  /** Erases the entries that meet a condition, and ends their unused codes. */
+  async remove(tx, condition) {
+    const removed =
+      await tx.$queryRaw`DELETE FROM waitlist_entries WHERE ${condition} RETURNING *`;
+    await this.#expireCodesOf(tx, removed);
+    afterCommit(tx, this.publisher.nudgeAdmins);
+    return removed;
   }
 
   erase(tx, { id, email }) {
-    return tx.waitlistEntry.deleteMany({
-      where: { OR: [{ email }, { invite: { usedBy: id } }] },
-    });
+    return this.remove(tx, sql`email = ${email} OR "memberId" = ${id}::uuid`);
   }
 
-  /** Takes a new member out of the queue, whoever's code she came in with. */
-  markJoined(tx, email) {
-    return tx.waitlistEntry.updateMany({
-      where: { email },
-      data: { status: 'invited' },
+  /** The entries that a sign-up answers: the one with her email, and the one with her code. */
+  lockEntriesOf(tx, email, inviteId) {
+    return tx.$queryRaw`
+      SELECT id, "inviteId" FROM waitlist_entries
+      WHERE email = ${email} OR "inviteId" = ${inviteId}::uuid
+      ORDER BY id FOR NO KEY UPDATE`;
+  }
+
+  async markJoined(tx, entries, member) {
+    if (entries.length === 0) return;
+    await tx.waitlistEntry.updateMany({
+      where: { id: { in: entries.map(({ id }) => id) } },
+      data: { status: 'invited', memberId: member.id },
     });
+    await this.#expireCodesOf(tx, entries);
+    afterCommit(tx, this.publisher.nudgeAdmins);
   }
 }

@@ -3,11 +3,11 @@ import { Interval } from '@nestjs/schedule';
 import { Database, sql } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict } from '../faults/refusals.js';
-import { after, Clock, HOUR_MS } from '../settings/clock.js';
+import { after, Clock, DAY_MS, HOUR_MS } from '../settings/clock.js';
 import { holdCaller } from './holds.js';
 import { KEY_HEADER } from './intent.js';
 
-const REMEMBERED_MS = 24 * HOUR_MS;
+const REMEMBERED_MS = DAY_MS;
 
 /** The way in for everything that a caller changes. */
 @Injectable()

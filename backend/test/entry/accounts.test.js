@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import bcrypt from 'bcrypt';
-import { HOUR, useClub } from '../support/club.js';
-import { atOnce, PASSWORD, tally } from '../support/visitor.js';
+import { DAY, useClub } from '../support/club.js';
+import { atOnce, newEmail, PASSWORD, tally } from '../support/visitor.js';
 
 const club = useClub();
 const signIn = ({ email }, password = PASSWORD) =>
@@ -85,16 +85,84 @@ test('a reset link works once, and ends her tokens', async () => {
   await signIn(member.user, 'a new secret').expect(200);
 });
 
-test('a reset link lasts one hour', async () => {
+test('a reset link lasts 24 hours', async () => {
   club.wait(0);
   const [early, late] = await atOnce(2, async () =>
     resetTokenFor(await club.newMember()),
   );
 
-  club.wait(HOUR - 1);
+  club.wait(DAY - 1);
   await reset(early).expect(200);
   club.wait(1);
   await reset(late).expect(422);
+});
+
+test('checking a reset link names the account, and using it lifts her lockout', async () => {
+  const member = await club.newMember();
+  const { email } = member.user;
+  const signInHere = (password) =>
+    member.post('/auth/signin', { email, password });
+  await atOnce(10, () => signInHere('wrong'));
+  await signInHere(PASSWORD).expect(429);
+  const resetToken = await resetTokenFor(member);
+  const check = () => club.visitor().post('/auth/reset/check', { resetToken });
+
+  expect((await check()).body.email).toBe(email);
+  await reset(resetToken).expect(200);
+  await check().expect(422);
+  await signInHere('a new secret').expect(200);
+});
+
+test('she changes her email with her password, which ends a reset link', async () => {
+  const member = await club.newMember();
+  const resetToken = await resetTokenFor(member);
+  const change = (email, currentPassword = PASSWORD) =>
+    member.post('/auth/email', { email, currentPassword });
+
+  await change('mended@example.com', 'wrong').expect(422);
+  await change(club.admin.user.email).expect(409);
+  expect((await change(' Mended@example.com')).body.email).toBe(
+    'mended@example.com',
+  );
+  await signIn(member.user).expect(401);
+  await signIn({ email: 'mended@example.com' }).expect(200);
+  await reset(resetToken).expect(422);
+  expect(
+    await club.admin.readAll('/admin/members', { q: 'mended@' }),
+  ).toHaveLength(1);
+});
+
+test.each(['\u200e', '\u00ad', '\u200d', '\u2066', '\ufe0f', '\u3164'])(
+  'an email loses the invisible %j',
+  async (unseen) => {
+    const email = newEmail();
+    await club.newMember({
+      email: `${unseen}${email.replace('@', `${unseen}@`)}`,
+    });
+    await signIn({ email }).expect(200);
+  },
+);
+
+test('a sign-in ends after 90 idle days, and each ending says why', async () => {
+  club.wait(0);
+  const [idle, busy, changed, suspended] = await atOnce(4, () =>
+    club.newMember(),
+  );
+  const why = async (member) =>
+    (await member.get('/me').expect(401)).body.message;
+  await changed.send('/auth/password', {
+    currentPassword: PASSWORD,
+    password: 'a new secret',
+  });
+  await act('suspend', suspended);
+  expect(await why(changed)).toMatch(/password was changed/);
+  expect(await why(suspended)).toMatch(/suspended/);
+
+  club.wait(90 * DAY - 1);
+  await busy.get('/me').expect(200);
+  club.wait(1);
+  expect(await why(idle)).toMatch(/90 days/);
+  await busy.get('/me').expect(200);
 });
 
 test('suspension ends her tokens, unused codes and reset link until she is restored', async () => {

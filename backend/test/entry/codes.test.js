@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import bcrypt from 'bcrypt';
 import { HOUR, useClub } from '../support/club.js';
+import { closeSockets, connect } from '../support/sockets.js';
 import { atOnce, joinWith, tally } from '../support/visitor.js';
 
 const club = useClub();
@@ -43,6 +44,8 @@ test('checking a code names the inviter and never spends it', async () => {
   expect(link).toBe(`${club.url}/app/invite/${code}`);
   expect((await check(typed)).body).toEqual({
     inviterName: 'Founder',
+    guestName: null,
+    isFounding: false,
     expiresAt,
   });
   await club.visitor().signUp(typed).expect(201);
@@ -108,6 +111,21 @@ test('one email raced across codes spends one code', async () => {
     200: 4,
     422: 1,
   });
+});
+
+test('only its creator sees a label, and she hears when the code is used', async () => {
+  const member = await club.newMember();
+  const socket = await connect(member);
+  const { code } = await member.send('/invites', { label: 'For Bea' });
+  expect((await check(code)).text).not.toContain('Bea');
+  const heard = socket.next('invite:update');
+  await joinWith(club.url, code);
+
+  await heard;
+  closeSockets();
+  expect(await member.readAll('/invites')).toMatchObject([
+    { label: 'For Bea', status: 'used' },
+  ]);
 });
 
 describe('three codes', () => {

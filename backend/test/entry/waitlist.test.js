@@ -1,23 +1,20 @@
+import { omit } from 'es-toolkit/object';
 import fc from 'fast-check';
 import { HOUR, useClub } from '../support/club.js';
-import { atOnce, joinWith, newEmail } from '../support/visitor.js';
+import { tablesHolding } from '../support/stored-rows.js';
+import { atOnce, joinWith, newEmail, PASSWORD } from '../support/visitor.js';
 
 const club = useClub();
-const standing = ({ ticket }) =>
-  club.visitor().send('/waitlist/status', { ticket });
-const decide = async (verdict, ...entries) => {
-  const ids = entries.map(({ id }) => id);
-  return (await club.admin.send(`/admin/waitlist/${verdict}`, { ids })).items;
-};
+const standing = async ({ ticket }) =>
+  omit(await club.visitor().send('/waitlist/status', { ticket }), [
+    'name',
+    'link',
+    'plainLink',
+  ]);
+const check = ({ code }) => club.visitor().post('/invites/check', { code });
+const { decide, newApplicant: apply } = club;
 const search = async (q, status) =>
   (await club.admin.read('/admin/waitlist', { q, status })).items;
-
-async function apply(fields) {
-  const form = { email: newEmail(), name: 'Applicant', ...fields };
-  const place = await club.visitor().send('/waitlist', form);
-  const [entry] = await search(form.email);
-  return { ...entry, ...place };
-}
 
 test('acceptance check 3: joining confirms her place and shows in the queue', async () => {
   const form = { email: 'Ana@Example.com', name: 'Ana' };
@@ -26,7 +23,11 @@ test('acceptance check 3: joining confirms her place and shows in the queue', as
     .visitor()
     .send('/waitlist', { email: ' ana@example.com', name: 'Other' });
 
-  expect(first).toEqual({ position: 1, ticket: expect.any(String) });
+  expect(first).toEqual({
+    position: 1,
+    ticket: expect.any(String),
+    link: `${club.url}/app/waitlist#${first.ticket}`,
+  });
   expect(repeat).toEqual({ position: 1 });
   expect(await club.admin.read('/admin/waitlist')).toMatchObject({
     items: [{ email: 'ana@example.com', name: 'Ana', status: 'waiting' }],
@@ -111,6 +112,106 @@ test('rejecting expires her code, and she can still be approved', async () => {
   await club.visitor().signUp(again.code).expect(201);
 });
 
+test('once she is answered, her email alone gives no place and does not say how', async () => {
+  const [approved, rejected] = await atOnce(2, () => apply());
+  await decide('approve', approved);
+  await decide('reject', rejected);
+
+  for (const { email } of [approved, rejected]) {
+    expect(
+      await club.visitor().send('/waitlist', { email, name: 'A' }),
+    ).toEqual({});
+  }
+});
+
+test('her invitation names her, who invited her and its last day', async () => {
+  const applicant = await apply({
+    name: 'Ana Lee',
+    about: ' I collect\r\nhats ',
+  });
+  const [entry] = await decide('approve', applicant);
+  const invitation = { inviterName: 'Founder', expiresAt: entry.expiresAt };
+
+  expect(entry.about).toBe('I collect\nhats');
+  expect(
+    await club.visitor().send('/waitlist/status', applicant),
+  ).toMatchObject({ ...invitation, name: 'Ana Lee' });
+  expect((await check(entry)).body).toMatchObject({
+    ...invitation,
+    guestName: 'Ana Lee',
+  });
+});
+
+test('leaving erases her entry and ends her code, and she may apply again', async () => {
+  const applicant = await apply();
+  const [entry] = await decide('approve', applicant);
+  await club.visitor().post('/waitlist/leave', applicant).expect(204);
+
+  await check(entry).expect(422);
+  await club.visitor().post('/waitlist/status', applicant).expect(422);
+  expect(await tablesHolding(club.db, applicant.email)).toEqual([]);
+  expect((await apply({ email: applicant.email })).ticket).toBeDefined();
+});
+
+test("her own code ends when she joins with a friend's, and her entry goes with her account", async () => {
+  const applicant = await apply();
+  const [entry] = await decide('approve', applicant);
+  const member = await club.newMember({ email: applicant.email });
+
+  await check(entry).expect(422);
+  expect(await standing(applicant)).toEqual({
+    status: 'invited',
+    codeStatus: 'used',
+  });
+  await member.send('/auth/email', {
+    email: newEmail(),
+    currentPassword: PASSWORD,
+  });
+  await member.send('/me/delete', { currentPassword: PASSWORD });
+  expect(await tablesHolding(club.db, applicant.email)).toEqual([]);
+});
+
+test.each([
+  [
+    'suspended',
+    (admin) => club.admin.send(`/admin/members/${admin.id}/suspend`),
+  ],
+  [
+    'deleted',
+    (admin) => admin.send('/me/delete', { currentPassword: PASSWORD }),
+  ],
+])(
+  'an approval stands when its admin is %s, and her own codes do not',
+  async (_, remove) => {
+    const admin = await club.newMember();
+    await club.admin.send(`/admin/members/${admin.id}/promote`);
+    const own = await admin.send('/invites');
+    const { items } = await admin.send('/admin/waitlist/approve', {
+      ids: [(await apply()).id],
+    });
+    await remove(admin);
+
+    await check(own).expect(422);
+    expect((await check(items[0])).body).toMatchObject({
+      inviterName: null,
+      isFounding: false,
+    });
+    await joinWith(club.url, items[0].code);
+  },
+);
+
+test('a new private link replaces a lost one', async () => {
+  const applicant = await apply();
+  const { link } = await club.admin.send(
+    `/admin/waitlist/${applicant.id}/link`,
+  );
+
+  await club.visitor().post('/waitlist/status', applicant).expect(422);
+  expect(await standing({ ticket: link.split('#')[1] })).toMatchObject({
+    position: applicant.position,
+  });
+});
+
 test('a batch with an unknown id, or of more than 100, changes nothing', async () => {
   const applicant = await apply();
   const unknown = () => crypto.randomUUID();
@@ -167,8 +268,13 @@ test('places, counts and pages stay right in a long queue, whatever is decided',
           .visitor()
           .send('/waitlist', { email: asker.email, name: 'A' });
         const where = { status: 'waiting', arrival: { lt: asker.arrival } };
+        const { status } = await club.db.waitlistEntry.findUnique({
+          where: { id: asker.id },
+        });
         expect(position).toBe(
-          1 + (await club.db.waitlistEntry.count({ where })),
+          status === 'waiting'
+            ? 1 + (await club.db.waitlistEntry.count({ where }))
+            : undefined,
         );
       },
     ),

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import {
   emptyClubEnv,
+  FIRST_RELEASE,
   POSTGRES_URL,
   removeScratchFolders,
   scratchFolder,
@@ -14,10 +14,6 @@ import {
   stopAllServers,
 } from '../support/server-process.js';
 import { newEmail, PASSWORD, Visitor } from '../support/visitor.js';
-
-const FIRST_RELEASE = fileURLToPath(
-  new URL('../fixtures/release-1.0', import.meta.url),
-);
 
 afterEach(async () => {
   await stopAllServers();

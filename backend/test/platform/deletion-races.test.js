@@ -91,7 +91,7 @@ async function expectNothingLeftOf({ id, user }) {
     }),
     bag: await db.bagLine.count({ where: { userId: id } }),
     saved: await db.savedItem.count({ where: { userId: id } }),
-    sessions: await db.session.count({ where: { userId: id } }),
+    sessions: await db.session.count({ where: { userId: id, endedBy: null } }),
   };
   expect(pickBy(left, Boolean)).toEqual({});
 }

@@ -13,6 +13,9 @@ const PUBLIC = [
   'POST /auth/reset',
   'POST /waitlist',
   'POST /waitlist/status',
+  'POST /waitlist/leave',
+  'POST /auth/reset/check',
+  'POST /enquiries',
 ];
 
 let member;
@@ -24,7 +27,7 @@ test('the OpenAPI file lists every route that the server answers', () => {
   const served = club.app
     .getHttpAdapter()
     .getInstance()
-    .router.stack.filter(({ route }) => route && route.path !== '/')
+    .router.stack.filter(({ route }) => route)
     .map(({ route }) => {
       const method = Object.keys(route.methods)[0].toUpperCase();
       return `${method} ${route.path.replace(/:(\w+)/g, '{$1}')}`;
@@ -60,7 +63,8 @@ test.each(routes.filter(jsonSchemaOf))(
   async (route) => {
     const { properties, required = [] } = jsonSchemaOf(route);
     const send = (body) =>
-      club.admin
+      club
+        .visitor({ token: club.admin.token })
         .call(route.method, route.path)
         .set('Idempotency-Key', randomUUID())
         .type('json')
@@ -118,7 +122,7 @@ test.each(
   }
 });
 
-test('replies carry security headers, and / leads to the app', async () => {
+test('replies carry security headers', async () => {
   const { headers } = await club.visitor().get('/health').expect(204);
   expect(headers).toMatchObject({
     'content-security-policy': expect.stringContaining("script-src 'self'"),
@@ -126,5 +130,10 @@ test('replies carry security headers, and / leads to the app', async () => {
     'x-content-type-options': 'nosniff',
     'cache-control': 'no-store',
   });
-  await club.visitor().get('/').expect(302).expect('Location', '/app/');
 });
+
+test.each(['/', '/waitlist', '/invite/K7MP4XQ9'])(
+  '%s leads to the app',
+  (path) =>
+    club.visitor().get(path).expect(302).expect('Location', `/app${path}`),
+);

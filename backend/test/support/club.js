@@ -4,7 +4,7 @@ import { InvitesService } from '../../src/invites/invites.service.js';
 import { serveClub } from '../../src/server.js';
 import { Settings } from '../../src/settings/settings.js';
 import { emptyClubEnv, removeScratchFolders } from './environment.js';
-import { joinWith, Visitor } from './visitor.js';
+import { joinWith, newEmail, Visitor } from './visitor.js';
 
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
@@ -17,6 +17,21 @@ export function useClub(env) {
     newMember: (fields) => club.admin.invite(fields),
     newCode: async () => (await club.admin.send('/invites')).code,
     service: (type) => running.app.get(type),
+
+    /** Joins the waitlist. Gives her entry as an admin sees it, with her ticket. */
+    async newApplicant(fields) {
+      const form = { email: newEmail(), name: 'Applicant', ...fields };
+      const place = await club.visitor().send('/waitlist', form);
+      const { items } = await club.admin.read('/admin/waitlist', {
+        q: form.email,
+      });
+      return { ...items[0], ...place };
+    },
+    async decide(verdict, ...entries) {
+      const ids = entries.map(({ id }) => id);
+      return (await club.admin.send(`/admin/waitlist/${verdict}`, { ids }))
+        .items;
+    },
 
     /** Stops the process's clock at `instant` until the test ends. */
     setTime: (instant) =>

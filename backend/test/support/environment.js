@@ -2,9 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
+
+/** A backup of the sample club, made by release 1.0.0. */
+export const FIRST_RELEASE = fileURLToPath(
+  new URL('../fixtures/release-1.0', import.meta.url),
+);
 
 export async function runSql(connectionString, sql, values) {
   const client = new pg.Client({ connectionString });

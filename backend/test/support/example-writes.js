@@ -41,7 +41,8 @@ async function applicant({ her, other }) {
   const email = newEmail();
   const { ticket } = await other.send('/waitlist', { email, name: 'A' });
   const { items } = await her.read('/admin/waitlist', { q: email });
-  return { ticket, body: { ids: [items[0].id] } };
+  const { id } = items[0];
+  return { id, ticket, body: { ids: [id] } };
 }
 
 const collection = async (scene) => ({
@@ -92,6 +93,12 @@ const EXAMPLES = {
   'POST /waitlist': () => ({ body: { email: newEmail(), name: 'A' } }),
   'POST /waitlist/status': async (scene) => ({ body: await applicant(scene) }),
 
+  'POST /waitlist/leave': async (scene) => ({ body: await applicant(scene) }),
+  'POST /enquiries': () => ({ body: { email: newEmail(), message: 'Help' } }),
+
+  'POST /auth/email': ({ mark }) => ({
+    body: { email: `${mark}@example.com`, currentPassword: PASSWORD },
+  }),
   'PATCH /me': async ({ her, mark }) => ({
     body: { displayName: mark, avatarUrl: await newPhoto(her) },
   }),
@@ -155,6 +162,8 @@ const EXAMPLES = {
 
   'POST /admin/waitlist/approve': applicant,
   'POST /admin/waitlist/reject': applicant,
+  'POST /admin/waitlist/{id}/link': applicant,
+  'DELETE /admin/enquiries/{id}': () => ({ id: randomUUID() }),
   'POST /admin/members/{id}/suspend': anotherMember,
   'POST /admin/members/{id}/restore': anotherMember,
   'POST /admin/members/{id}/promote': anotherMember,

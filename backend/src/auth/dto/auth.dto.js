@@ -25,10 +25,20 @@ export class SignInDto {
   password;
 }
 
-export class PasswordResetDto {
+export class ResetTokenDto {
   @Text('Reset link', { max: 100 })
   resetToken;
+}
 
+export class EmailChangeDto {
+  @Email('New email')
+  email;
+
+  @Password('Your password', { min: 1 })
+  currentPassword;
+}
+
+export class PasswordResetDto extends ResetTokenDto {
   @Password('New password')
   password;
 }
@@ -42,5 +52,10 @@ export class PasswordChangeDto {
 }
 
 export const Session = shape('Session', { token: text, user: User });
+
+export const ResetAccount = shape('ResetAccount', {
+  email: text,
+  displayName: text,
+});
 
 export const ResetLink = shape('ResetLink', { link: text, expiresAt: instant });

@@ -1,6 +1,7 @@
 import { Text } from '../../contract/fields.js';
 import {
   enumOf,
+  flag,
   instant,
   maybe,
   pageOf,
@@ -18,6 +19,11 @@ export class InviteCodeDto {
   code;
 }
 
+export class InviteDto {
+  @Text('Label', { max: 60, optional: true })
+  label;
+}
+
 export const InviteStatus = enumOf('InviteStatus', [
   'active',
   'used',
@@ -27,6 +33,9 @@ export const InviteStatus = enumOf('InviteStatus', [
 export const Invite = shape('Invite', {
   code: text,
   status: InviteStatus,
+  // Expired before its time.
+  revoked: flag,
+  label: maybe(text),
   link: text,
   createdBy: maybe(uuid),
   usedBy: maybe(uuid),
@@ -37,6 +46,10 @@ export const Invite = shape('Invite', {
 export const InvitePage = pageOf(Invite, { remaining: maybe(whole) });
 
 export const Invitation = shape('Invitation', {
+  // Null when the club itself invites her.
   inviterName: maybe(text),
+  // The approved applicant that it was made for.
+  guestName: maybe(text),
+  isFounding: flag,
   expiresAt: instant,
 });

@@ -30,6 +30,9 @@ export class ApplicationDto {
 
   @Text('Social handle', { max: 200, optional: true, clean: bareHandle })
   handle;
+
+  @Text('About you', { max: 300, multiline: true, optional: true })
+  about;
 }
 
 export class TicketDto {
@@ -47,20 +50,34 @@ export class SelectionDto {
   ids;
 }
 
-export const Place = shape('Place', { position: whole, ticket: maybe(text) });
+export const Place = shape('Place', {
+  // Without one, the club has answered.
+  position: maybe(whole),
+  ticket: maybe(text),
+  link: maybe(text),
+});
+
+export const PrivateLink = shape('PrivateLink', { link: text });
 
 export const Standing = shape('Standing', {
+  name: text,
   status: WaitlistStatus,
   position: maybe(whole),
   code: maybe(text),
   codeStatus: maybe(InviteStatus),
+  inviterName: maybe(text),
+  expiresAt: maybe(instant),
+  link: text,
+  // For her friends.
+  plainLink: text,
 });
 
-const WaitlistEntry = shape('WaitlistEntry', {
+export const WaitlistEntry = shape('WaitlistEntry', {
   id: uuid,
   email: text,
   name: text,
   handle: maybe(text),
+  about: maybe(text),
   status: WaitlistStatus,
   isMember: flag,
   code: maybe(text),

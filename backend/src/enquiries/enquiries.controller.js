@@ -1,0 +1,40 @@
+import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
+import { AdminsOnly, Public } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { PageQuery } from '../contract/paging.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
+import { CreatesSilently, stranger } from '../writes/creates.js';
+import { EnquiryDto, EnquiryPage } from './dto/enquiry.dto.js';
+import { EnquiriesService } from './enquiries.service.js';
+
+@Controller()
+@Dependencies(EnquiriesService)
+export class EnquiriesController {
+  constructor(enquiries) {
+    this.enquiries = enquiries;
+  }
+
+  @Post('enquiries')
+  @Public()
+  @Takes(stranger, body(EnquiryDto))
+  @CreatesSilently()
+  receive(sender, form) {
+    return this.enquiries.receive(sender, form);
+  }
+
+  @Get('admin/enquiries')
+  @AdminsOnly()
+  @Takes(query(PageQuery))
+  @Gives(EnquiryPage)
+  list(page) {
+    return this.enquiries.list(page);
+  }
+
+  @Delete('admin/enquiries/:id')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @GivesNothing()
+  close(admin, id) {
+    return this.enquiries.close(admin, id);
+  }
+}

@@ -1,0 +1,76 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import {
+  countForBadge,
+  mapPage,
+  OLDEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
+import { afterCommit, Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { RateLimits } from '../limits/rate-limits.js';
+import { MembersService } from '../members/members.service.js';
+import { Clock } from '../settings/clock.js';
+import { QueueService } from '../waitlist/queue.service.js';
+import { Writes } from '../writes/writes.js';
+
+/** Letters to the club from people who cannot sign in. */
+@Injectable()
+@Dependencies(
+  Database,
+  Clock,
+  RateLimits,
+  Publisher,
+  Writes,
+  MembersService,
+  QueueService,
+)
+export class EnquiriesService {
+  constructor(db, clock, limits, publisher, writes, members, queue) {
+    this.db = db;
+    this.clock = clock;
+    this.limits = limits;
+    this.publisher = publisher;
+    this.writes = writes;
+    this.members = members;
+    this.queue = queue;
+  }
+
+  async receive(sender, form) {
+    await this.limits.count('enquiries', sender.network);
+    await this.writes.by(sender, async (tx) => {
+      await tx.enquiry.create({
+        data: { ...form, createdAt: this.clock.now() },
+      });
+      afterCommit(tx, this.publisher.nudgeAdmins);
+    });
+  }
+
+  async list(page) {
+    const enquiries = await readPage(this.db.enquiry, page, {
+      order: OLDEST_FIRST,
+    });
+    const emails = enquiries.items.map(({ email }) => email);
+    const members = await this.members.byEmail(this.db, emails);
+    const applicants = await this.queue.byEmail(emails);
+    return mapPage(enquiries, (enquiry) => ({
+      ...enquiry,
+      member: members.get(enquiry.email) ?? null,
+      applicant: applicants.get(enquiry.email) ?? null,
+    }));
+  }
+
+  countOpen() {
+    return countForBadge(this.db.enquiry);
+  }
+
+  close(admin, id) {
+    return this.writes.by(admin, async (tx) => {
+      await tx.enquiry.deleteMany({ where: { id } });
+      afterCommit(tx, this.publisher.nudgeAdmins);
+    });
+  }
+
+  erase(tx, { email }) {
+    return tx.enquiry.deleteMany({ where: { email } });
+  }
+}
