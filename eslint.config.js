@@ -3,7 +3,14 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { ICON_NAMES } from './scripts/icons.js';
 import { importOrder } from './scripts/import-order.js';
+
+const ICON_PLACES = [
+  'JSXAttribute[name.name=icon]',
+  'Property[key.name=icon]',
+  'JSXOpeningElement[name.name=Icon] > JSXAttribute[name.name=name]',
+];
 
 export default defineConfig([
   globalIgnores([
@@ -37,6 +44,23 @@ export default defineConfig([
     rules: {
       'import/named': 'error',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      // The icon font is built with the web app.
+      'import/no-unresolved': ['error', { ignore: ['/assets/built/'] }],
+      'no-restricted-syntax': [
+        'error',
+        ...ICON_PLACES.flatMap((place) => [
+          `${place} >`,
+          `${place} ConditionalExpression >`,
+        ]).map((parent) => ({
+          selector: `${parent} Literal[value=/./]:not([value=/^(${ICON_NAMES.join('|')})$/])`,
+          message: 'Add this icon to mobile/icons.json.',
+        })),
+      ],
     },
   },
   importOrder,

@@ -68,7 +68,7 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
     await applicant.sees(`${left} of 3 invites left`);
   }
   await applicant.sees('You have created all of your invites');
-  await expect(applicant.button('Create an invite')).toBeDisabled();
+  await expect(applicant.button('Create an invite')).toHaveCount(0);
 
   const friend = await visit('invite');
   await friend.fill({ 'Invite code': invitation });
@@ -91,12 +91,11 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
   await friend.press('Join the club');
   await friend.sees(EMPTY_HOME);
 
-  await applicant.page.reload();
   await applicant.sees('Bea joined');
   await applicant.press('Revoke');
   await applicant.audit('question');
   await applicant.press('Revoke invite');
-  await applicant.sees('Expired on');
+  await applicant.sees('Revoked on');
   await applicant.audit('invites');
 });
 
@@ -176,14 +175,15 @@ test('sign-in, settings, suspension and a reset link', async ({
   await admin.press('Suspend');
   await admin.press('Suspend member');
   await admin.sees('Suspended');
-  await member.page.reload();
-  await member.sees('A community of women');
+  await member.sees('your membership was suspended');
+  await member.audit('welcome-signed-out');
 
   await admin.press('Restore');
   await admin.press('Reset link');
-  await admin.sees('Send her this link');
+  await admin.sees('and no one else');
   await admin.audit('members');
   await member.page.goto(await admin.text('/app/reset/').innerText());
+  await expect(member.field('Email')).toHaveValue(user.email);
   await member.fill({ 'New password': 'a third secret' });
   await member.audit('reset');
   await member.press('Save and sign in');

@@ -24,10 +24,12 @@ const STEPS = {
     note: 'Building the web app',
     sources: [
       'mobile/src',
-      'mobile/assets',
+      'mobile/artwork',
+      'mobile/icons.json',
       'mobile/public',
       'mobile/App.js',
       'mobile/app.json',
+      'mobile/metro.config.js',
     ],
     output: 'mobile/dist',
     command: 'node scripts/export-app.js web',

@@ -34,6 +34,29 @@ export class Browsing {
     }
   }
 
+  clipboard = () => this.page.evaluate(() => navigator.clipboard.readText());
+
+  /** Presses a button that opens her mail app, and gives what it was opened with. */
+  async mailFrom(name) {
+    await this.page.evaluate(() => {
+      window.open = (address) => (window.mailed = address);
+    });
+    await this.press(name);
+    const { pathname, searchParams } = new URL(
+      await (await this.page.waitForFunction(() => window.mailed)).jsonValue(),
+    );
+    await this.page.evaluate(() => delete window.mailed);
+    const text = searchParams.get('body');
+    return { to: pathname, text, link: text.split('\n').at(-1) };
+  }
+
+  /** Another tab of the same browser. */
+  async newTab(path) {
+    const page = await this.page.context().newPage();
+    await page.goto(path);
+    return new Browsing(page);
+  }
+
   /** Taps twice where a button is, whatever is there by the second tap. */
   async doubleTap(name, gapMs) {
     const button = this.button(name).last();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
-import { displayCode, invitationText } from '../src/services/inviteCodes';
+import { displayCode } from '../src/services/inviteCodes';
+import { invitationLetter } from '../src/services/letters';
 import {
   admin,
   callerWith,
@@ -42,7 +43,9 @@ test('a pasted invitation with a used code offers the waitlist', async () => {
   const { code } = await newMember();
   launch();
   await press('I have an invite');
-  await fill({ 'Invite code': invitationText({ code, link: '' }) });
+  await fill({
+    'Invite code': invitationLetter({ code, link: '', expiresAt: 0 }).text,
+  });
 
   await sees('Invite code no longer valid');
   await press('Join the waitlist instead');
@@ -116,7 +119,7 @@ test('offline keeps her signed in, and a 401 returns to Welcome', async () => {
 
   await admin.post(`/admin/members/${session.user.id}/suspend`);
   await setConnected(true);
-  await sees(/A community of women/);
+  await sees(/your membership was suspended/);
   expect(await SecureStore.getItemAsync('session')).not.toContain(
     session.token,
   );

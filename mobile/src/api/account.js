@@ -3,6 +3,7 @@ import { http, source } from './client';
 export const me = source('/me');
 export const updateProfile = (form) => http.patch('/me', form);
 export const changePassword = (form) => http.post('/auth/password', form);
+export const changeEmail = (form) => http.post('/auth/email', form);
 export const signOut = () => http.post('/auth/signout', {}, { timeout: 4000 });
 
 export const deleteAccount = (form) => http.post('/me/delete', form);

@@ -17,18 +17,18 @@ export const http = create({ baseURL: SERVER_URL, timeout: 20_000 });
 
 /** Sends the current token with each call, and reports when it is refused. */
 export function authoriseWith({ currentToken, onRefused }) {
-  const header = () => currentToken() && `Bearer ${currentToken()}`;
   http.interceptors.request.use((request) => {
-    request.headers.Authorization = header();
+    request.headers.Authorization =
+      currentToken() && `Bearer ${currentToken()}`;
     return request;
   });
   http.interceptors.response.use(
     ({ data }) => data,
     ({ response, config }) => {
-      // A late reply to an earlier token says nothing about the current one.
-      const isCurrent = header() && config?.headers.Authorization === header();
-      if (response?.status === 401 && isCurrent) onRefused();
-      throw new ApiError(response);
+      const error = new ApiError(response);
+      const token = config?.headers.Authorization?.replace('Bearer ', '');
+      if (error.status === 401 && token) onRefused(token, error.message);
+      throw error;
     },
   );
 }

@@ -1,10 +1,31 @@
-import { http, source } from './client';
+import { ApiError, http, source } from './client';
 
-export const checkCode = (code) => http.post('/invites/check', { code });
+/** In a browser, public/early-check.js may have asked already. Its answer serves once. */
+export async function checkCode(code) {
+  const early = globalThis.earlyCheck;
+  globalThis.earlyCheck = null;
+  const response = early?.code === code && (await early.response);
+  if (!response || response.status >= 500)
+    return http.post('/invites/check', { code });
+  const data = await response.json();
+  if (!response.ok) throw new ApiError({ status: response.status, data });
+  return data;
+}
 export const signUp = (form) => http.post('/auth/signup', form);
 export const signIn = (form) => http.post('/auth/signin', form);
 export const resetPassword = (form) => http.post('/auth/reset', form);
 
+export const checkResetLink = (resetToken) =>
+  http.post('/auth/reset/check', { resetToken });
+
+export const sendEnquiry = (form, intent) => intent.post('/enquiries', form);
+export const enquiries = source('/admin/enquiries');
+export const closeEnquiry = (id) => http.delete(`/admin/enquiries/${id}`);
+
+export const leaveWaitlist = (ticket) =>
+  http.post('/waitlist/leave', { ticket });
+export const replacePrivateLink = (id, intent) =>
+  intent.post(`/admin/waitlist/${id}/link`);
 export const joinWaitlist = (form, intent) => intent.post('/waitlist', form);
 export const readStanding = (ticket) =>
   http.post('/waitlist/status', { ticket });

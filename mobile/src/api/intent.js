@@ -5,32 +5,34 @@ const KEY_HEADER = 'Idempotency-Key';
 
 const wasBeaten = (error) => error.status === 409 && error.fields[KEY_HEADER];
 
+const send = (key, { path, body, options }) =>
+  http.post(path, body, {
+    ...options,
+    headers: { ...options?.headers, [KEY_HEADER]: key },
+  });
+
+function inMemory() {
+  let tries;
+  return { read: () => tries, write: (latest) => (tries = latest) };
+}
+
 /**
  * One thing that she means to create. Its tries share a key until one is
  * answered, so that a lost reply cannot make it twice.
  */
 export class Intent {
-  #key = uniqueKey();
-  #unanswered = [];
   /** What to tell her, when the reply is that of a try before she edited the form. */
   caveat = null;
 
-  #send = ({ path, body, options }) =>
-    http.post(path, body, {
-      ...options,
-      headers: { ...options?.headers, [KEY_HEADER]: this.#key },
-    });
-
-  #startAfresh() {
-    this.#key = uniqueKey();
-    this.#unanswered = [];
+  constructor(tries = inMemory()) {
+    this.tries = tries;
   }
 
   /** The server gives a reply only to the same request, so each is sent again. */
-  async #recover(error) {
-    for (const earlier of this.#unanswered) {
+  async #recover(key, unanswered, error) {
+    for (const earlier of unanswered) {
       try {
-        const reply = await this.#send(earlier);
+        const reply = await send(key, earlier);
         this.caveat = error.message;
         return reply;
       } catch (failure) {
@@ -41,17 +43,20 @@ export class Intent {
   }
 
   async post(path, body, options) {
+    const { key = uniqueKey(), unanswered = [] } = this.tries.read() ?? {};
     const request = { path, body, options };
     this.caveat = null;
+    this.tries.write({ key, unanswered: [...unanswered, request] });
     try {
-      const reply = await this.#send(request).catch((error) =>
-        wasBeaten(error) ? this.#recover(error) : Promise.reject(error),
+      const reply = await send(key, request).catch((error) =>
+        wasBeaten(error)
+          ? this.#recover(key, unanswered, error)
+          : Promise.reject(error),
       );
-      this.#startAfresh();
+      this.tries.write(null);
       return reply;
     } catch (error) {
-      if (error.isOutage) this.#unanswered.push(request);
-      else if (error.status !== 429) this.#startAfresh();
+      if (!error.isOutage && error.status !== 429) this.tries.write(null);
       throw error;
     }
   }

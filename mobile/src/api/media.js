@@ -1,5 +1,7 @@
 import { source } from './client';
 
+export const UPLOADING = { mutationKey: ['upload'] };
+
 export const uploadMedia = (part, intent, onProgress) => {
   const form = new FormData();
   form.append('file', part);

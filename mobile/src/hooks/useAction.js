@@ -12,28 +12,36 @@ const toastFailure = (error) => showToast(error.message, 'bad');
  */
 export function useAction(
   write,
-  { question, done, onDone, onError = toastFailure, refreshes = true } = {},
+  {
+    question,
+    done,
+    onDone,
+    onError = toastFailure,
+    refreshes = true,
+    tries,
+  } = {},
 ) {
   const queryClient = useQueryClient();
   const isRunning = useRef(false);
-  const [intent] = useState(() => new Intent());
-  const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: (input) => write(input, intent),
-    onError,
-    onSuccess(result, input) {
-      if (done) showToast(done);
-      onDone?.(result, input);
-      if (intent.caveat) showToast(intent.caveat, 'caution');
-    },
-    async onSettled(result, failure) {
-      if (refreshes && !failure?.isOutage) {
-        await queryClient.invalidateQueries({
-          predicate: ({ meta }) => !meta?.isFleeting,
-        });
-      }
-      isRunning.current = false;
-    },
-  });
+  const [intent] = useState(() => new Intent(tries));
+  const { mutate, isPending, isSuccess, submittedAt, error, variables } =
+    useMutation({
+      mutationFn: (input) => write(input, intent),
+      onError,
+      onSuccess(result, input) {
+        if (done) showToast(done);
+        onDone?.(result, input);
+        if (intent.caveat) showToast(intent.caveat, 'caution');
+      },
+      async onSettled(result, failure) {
+        if (refreshes && !failure?.isOutage) {
+          await queryClient.invalidateQueries({
+            predicate: ({ meta }) => !meta?.isFleeting,
+          });
+        }
+        isRunning.current = false;
+      },
+    });
 
   async function run(input) {
     if (question && !(await ask(question))) return;
@@ -42,5 +50,11 @@ export function useAction(
     mutate(input);
   }
 
-  return { run, isPending, error, lastInput: variables };
+  return {
+    run,
+    isPending,
+    error,
+    lastInput: variables,
+    succeededAt: isSuccess ? submittedAt : null,
+  };
 }

@@ -2,10 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { UPLOADING } from '../api/media';
+import { DOUBLE_TAP_MS } from '../services/doubleTaps';
 import { isBlank, readField } from '../services/formRules';
 import { useAction } from './useAction';
 import { useMoney } from './useClub';
-import { UPLOADING } from './useUploads';
 
 function resolve(rules, typed, money) {
   const values = {};
@@ -64,8 +65,8 @@ export function useServerForm({
       .slice(names.indexOf(name) + 1)
       .find((later) => rules[later].required && isBlank(form.getValues(later)));
     if (next) inputs.get(next)?.focus();
-    else if (sendsOnEnter) send();
-    else Keyboard.dismiss();
+    else if (!sendsOnEnter) Keyboard.dismiss();
+    else if (Date.now() - (action.succeededAt ?? 0) > DOUBLE_TAP_MS) send();
   }
 
   return {

@@ -1,11 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Intent } from '../api/intent';
-import { uploadMedia } from '../api/media';
+import { UPLOADING, uploadMedia } from '../api/media';
 import { uniqueKey } from '../api/uniqueKey';
 import { preparePhoto } from '../services/picking';
-
-export const UPLOADING = { mutationKey: ['upload'] };
 
 /** Uploads picked files one after another. One that fails stays in `pending`, to retry. */
 export function useUploads(onUploaded, prepare = preparePhoto) {

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { me } from '../api/account';
+import { IsTab } from '../components/layout/Screen';
 import { useBadges } from '../hooks/useClub';
 import { AdminScreen } from '../screens/AdminScreen';
 import { ClosetScreen } from '../screens/ClosetScreen';
@@ -43,22 +44,24 @@ export function Tabs({ navigation }) {
     />
   );
   return (
-    <Tab.Navigator
-      tabBar={(props) => <FloatingTabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      {tab('Home', HomeScreen, 'home')}
-      {tab('Search', SearchScreen, 'search')}
-      {tab('Orders', OrdersScreen, 'receipt', borrowing + lending)}
-      {tab('Messages', MessagesScreen, 'chatbubbles', messages)}
-      {tab('Closet', ClosetScreen, 'shirt')}
-      {isAdmin &&
-        tab(
-          'Admin',
-          AdminScreen,
-          'shield-checkmark',
-          admin && admin.waiting + admin.claims + admin.support,
-        )}
-    </Tab.Navigator>
+    <IsTab value>
+      <Tab.Navigator
+        tabBar={(props) => <FloatingTabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        {tab('Home', HomeScreen, 'home')}
+        {tab('Search', SearchScreen, 'search')}
+        {tab('Orders', OrdersScreen, 'receipt', borrowing + lending)}
+        {tab('Messages', MessagesScreen, 'chatbubbles', messages)}
+        {tab('Closet', ClosetScreen, 'shirt')}
+        {isAdmin &&
+          tab(
+            'Admin',
+            AdminScreen,
+            'shield-checkmark',
+            Object.values(admin ?? {}).reduce((sum, count) => sum + count, 0),
+          )}
+      </Tab.Navigator>
+    </IsTab>
   );
 }

@@ -1,12 +1,41 @@
+import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { SERVER_URL } from '../api/address';
+
+const ROOT = Platform.select({ web: 'app' });
 
 export function linkingFor(routes) {
   const screens = Object.entries(routes).map(([name, { path, screens }]) => [
     name,
     { path, screens },
   ]);
+  const [[first]] = screens;
+  const config = {
+    path: ROOT,
+    // A visitor's Back button finds Welcome by itself, so her link opens without it.
+    initialRouteName: routes.Tabs && first,
+    screens: Object.fromEntries(screens),
+  };
+  const stateAt = (route) => ({
+    routes: [{ name: first }, ...(route ? [route] : [])],
+  });
+
+  function stateFor(address) {
+    const path = address
+      .replace(/^\/?(app\b\/?)?/, '')
+      .replace(/^waitlist\/?(\?[^#]*)?#/, 'waitlist?ticket=');
+    const state = getStateFromPath(
+      ROOT ? `/${ROOT}/${path}` : `/${path}`,
+      config,
+    );
+    // An address that a visitor cannot open is kept for when she has signed in.
+    return (
+      state ??
+      stateAt(routes.SignIn && { name: 'SignIn', params: { next: path } })
+    );
+  }
+
   return {
     prefixes: [
       `${SERVER_URL}/app`,
@@ -14,10 +43,9 @@ export function linkingFor(routes) {
       'peerpeer://',
       createURL('/'),
     ],
-    config: {
-      path: Platform.select({ web: 'app' }),
-      initialRouteName: screens[0][0],
-      screens: Object.fromEntries(screens),
-    },
+    config,
+    getStateFromPath: stateFor,
+    stateForDestination: ({ path, route }) =>
+      path ? stateFor(path) : stateAt(route),
   };
 }

@@ -1,11 +1,13 @@
 // Every screen above the tabs, with its address, by who may open it.
 import { AllStoriesScreen } from '../screens/AllStoriesScreen';
+import { AlreadyInScreen } from '../screens/AlreadyInScreen';
 import { BagScreen } from '../screens/BagScreen';
 import { ClaimsScreen } from '../screens/ClaimsScreen';
 import { CollectionEditorScreen } from '../screens/CollectionEditorScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { CollectionsScreen } from '../screens/CollectionsScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
+import { EnquiriesScreen } from '../screens/EnquiriesScreen';
 import { FiltersScreen } from '../screens/FiltersScreen';
 import { FitClaimScreen } from '../screens/FitClaimScreen';
 import { InvitesScreen } from '../screens/InvitesScreen';
@@ -17,34 +19,19 @@ import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { QueueScreen } from '../screens/QueueScreen';
 import { RentalScreen } from '../screens/RentalScreen';
 import { ReportsScreen } from '../screens/ReportsScreen';
-import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SavedScreen } from '../screens/SavedScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { SignUpScreen } from '../screens/SignUpScreen';
 import { StoriesScreen } from '../screens/StoriesScreen';
 import { StoryEditorScreen } from '../screens/StoryEditorScreen';
 import { StoryScreen } from '../screens/StoryScreen';
 import { SupportInboxScreen } from '../screens/SupportInboxScreen';
 import { ThreadScreen } from '../screens/ThreadScreen';
-import { WaitlistScreen } from '../screens/WaitlistScreen';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { DOOR_ROUTES } from './doorRoutes';
 import { Tabs } from './Tabs';
 
 const MODAL = { presentation: 'fullScreenModal' };
 
-const ResetPassword = {
-  component: ResetPasswordScreen,
-  path: 'reset/:resetToken?',
-};
-
-const visitor = {
-  Welcome: { component: WelcomeScreen, path: '' },
-  SignUp: { component: SignUpScreen, path: 'invite/:code?' },
-  Waitlist: { component: WaitlistScreen, path: 'waitlist' },
-  SignIn: { component: SignInScreen, path: 'sign-in' },
-  ResetPassword,
-};
+const { SignUp, Waitlist, ResetPassword, Enquiry } = DOOR_ROUTES;
 
 const member = {
   Tabs: {
@@ -77,12 +64,16 @@ const member = {
   Thread: { component: ThreadScreen, path: 'messages/:id' },
   Invites: { component: InvitesScreen, path: 'invites' },
   Settings: { component: SettingsScreen, path: 'settings' },
+  SignUp: { ...SignUp, component: AlreadyInScreen },
+  Waitlist: { ...Waitlist, component: AlreadyInScreen },
   ResetPassword,
+  Enquiry,
 };
 
 const admin = {
   ...member,
   Queue: { component: QueueScreen, path: 'admin/waitlist' },
+  Enquiries: { component: EnquiriesScreen, path: 'admin/enquiries' },
   Members: { component: MembersScreen, path: 'admin/members' },
   Claims: { component: ClaimsScreen, path: 'admin/claims' },
   SupportInbox: { component: SupportInboxScreen, path: 'admin/support' },
@@ -102,4 +93,4 @@ const admin = {
   },
 };
 
-export const ROUTES = { visitor, member, admin };
+export const CLUB_ROUTES = { member, admin };

@@ -14,10 +14,7 @@ function readText({ format, minLength, maxLength }, text) {
     };
   }
   // Pasted addresses can carry invisible characters, which the server drops.
-  if (
-    format === 'email' &&
-    !isEmail(text.replace(/[\u200b-\u202e\u2060]/g, ''))
-  ) {
+  if (format === 'email' && !isEmail(text.replace(/[\p{Cf}\s]/gu, ''))) {
     return { problem: 'must look like name@example.com' };
   }
   return { value: text };

@@ -1,17 +1,34 @@
 const CODE_LENGTH = 8;
+const HALF = '[2-9A-HJKMNP-Z]{4}';
 const IN_LINK = /\/invite\/([a-z0-9]{4}-?[a-z0-9]{4})\b/i;
-const IN_MESSAGE = /\b([2-9A-HJKMNP-Z]{4}[-–—]?[2-9A-HJKMNP-Z]{4})\b/;
+// A look-ahead, so that candidates may overlap, as in "here K7MP 4XQ9".
+const IN_MESSAGE = new RegExp(`\\b(?=(${HALF}\\s*[-–—]?\\s*${HALF})\\b)`, 'gi');
 
-const strip = (text) =>
-  text
-    .normalize('NFKC')
-    .replace(/[^a-z0-9]/gi, '')
-    .toUpperCase();
+const strip = (text) => text.replace(/[^a-z0-9]/gi, '').toUpperCase();
+
+/** Ordinary words can be spelt with a code's letters, so the likeliest wins. */
+function likelihood({ 1: candidate, index, input }) {
+  const isOneCase = [candidate.toUpperCase(), candidate.toLowerCase()].includes(
+    candidate,
+  );
+  return (
+    Math.min(candidate.replace(/\D/g, '').length, 2) * 2 +
+    (isOneCase ? 2 : -4) +
+    (/[a-z]/.test(candidate) ? 0 : 2) +
+    (/\s/.test(candidate) ? 0 : 2) +
+    (/code\W*(is\W*)?$/i.test(input.slice(Math.max(0, index - 12), index))
+      ? 4
+      : 0)
+  );
+}
 
 /** The bare code in what she typed or pasted: a code, a link or a whole message. */
-export function codeIn(text = '') {
-  const found = IN_LINK.exec(text) ?? IN_MESSAGE.exec(text);
-  return strip(found?.[1] ?? text);
+export function codeIn(typed = '') {
+  const text = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const candidates = [...text.matchAll(IN_MESSAGE)].sort(
+    (a, b) => likelihood(b) - likelihood(a),
+  );
+  return strip((IN_LINK.exec(text) ?? candidates[0])?.[1] ?? text);
 }
 
 export const isCompleteCode = (code) => code.length === CODE_LENGTH;
@@ -19,18 +36,10 @@ export const isCompleteCode = (code) => code.length === CODE_LENGTH;
 export const displayCode = (code) =>
   code.length > 4 ? `${code.slice(0, 4)}-${code.slice(4)}` : code;
 
-export const invitationText = ({ code, link }) =>
-  [
-    "You're invited to Peer Peer, a private club for renting designer fashion from one another.",
-    `Your code is ${displayCode(code)}. It works once.`,
-    link,
-  ].join('\n\n');
-
-export function invitationMail(invite) {
-  const to = encodeURIComponent(invite.email).replace('%40', '@');
-  const subject = encodeURIComponent('Your invitation to Peer Peer');
-  const body = encodeURIComponent(
-    invitationText(invite).replace(/\n/g, '\r\n'),
-  );
-  return `mailto:${to}?subject=${subject}&body=${body}`;
+/** Cuts a pasted message down to its code. Typing is left alone, or her cursor would jump. */
+export function tidyPasted(text, before) {
+  const code = codeIn(text);
+  return text.length > before.length + 1 && isCompleteCode(code)
+    ? displayCode(code)
+    : text;
 }

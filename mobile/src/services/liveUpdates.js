@@ -29,11 +29,12 @@ export function followClub(token, memberId) {
 
   socket.on('connect', () => {
     useLive.setState({ isConnected: true });
-    refreshUnder([...MESSAGE_PATHS, ...RENTAL_PATHS]);
+    refreshUnder([...MESSAGE_PATHS, ...RENTAL_PATHS, '/invites', '/admin']);
   });
   socket.on('disconnect', markDown);
   socket.on('connect_error', markDown);
-  socket.on('admin:update', () => refreshUnder(['/badges', '/admin/claims']));
+  socket.on('admin:update', () => refreshUnder(['/badges', '/admin']));
+  socket.on('invite:update', () => refreshUnder(['/invites']));
   socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
   socket.on('message:new', ({ conversationId: id, senderId, text }) => {
     refreshUnder(MESSAGE_PATHS);

@@ -2,10 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { removeOldestQuery } from '@tanstack/react-query-persist-client';
-import { Image } from 'expo-image';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { authoriseWith, http } from '../api/client';
-import { forgetSession, onSignOut, useSession } from '../stores/session';
+import { onSignOut, sessionRefused, useSession } from '../stores/session';
 
 const KEPT_MS = 7 * 24 * 3_600_000;
 /** Android cannot read back a stored value much over 2 MB. */
@@ -13,7 +12,7 @@ const MOST_STORED_CHARACTERS = 1_000_000;
 
 authoriseWith({
   currentToken: () => useSession.getState().token,
-  onRefused: forgetSession,
+  onRefused: sessionRefused,
 });
 
 export const queryClient = new QueryClient({
@@ -67,7 +66,8 @@ export const cacheOptionsFor = (memberId = '') => ({
 
 /** Reads again whatever lies at or under `paths`. */
 export async function refreshUnder(paths) {
-  const predicate = ({ queryKey: [path] }) =>
+  const predicate = ({ queryKey: [path], meta }) =>
+    !meta?.isFleeting &&
     paths.some((root) => `${path}/`.startsWith(`${root}/`));
   // A first read still in flight may predate the news, and would not be restarted.
   await queryClient.cancelQueries({ predicate });
@@ -77,7 +77,6 @@ export async function refreshUnder(paths) {
 onSignOut(() => {
   queryClient.clear();
   persister.removeClient();
-  if (Platform.OS !== 'web') Image.clearDiskCache();
 });
 
 AppState.addEventListener('change', (state) =>

@@ -1,19 +1,30 @@
 import * as Clipboard from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import { showToast } from '../stores/overlays';
+import { mailAddressOf } from './letters';
+
+// Each resolves to whether the text was handed over.
 
 export async function copyText(text) {
-  if (await Clipboard.setStringAsync(text)) showToast('Copied');
+  const isCopied = await Clipboard.setStringAsync(text);
+  if (isCopied) showToast('Copied');
   else showToast("We couldn't copy that. Select the text instead.", 'bad');
+  return isCopied;
 }
 
 /** Most desktop browsers have no share sheet, and get the clipboard instead. */
 export const shareText = (message) =>
-  Share.share({ message }).catch(
-    (error) => error.name === 'AbortError' || copyText(message),
+  Share.share({ message }).then(
+    (outcome) => !outcome || outcome.action !== Share.dismissedAction,
+    (error) => error.name !== 'AbortError' && copyText(message),
   );
 
-export const openMail = (address) =>
-  Linking.openURL(address).catch(() =>
-    showToast('No mail app was found. Copy the invitation instead.', 'bad'),
+export const openMail = (letter) =>
+  // In a browser, any other target would leave an empty tab open.
+  Linking.openURL(mailAddressOf(letter), '_self').then(
+    () => true,
+    () => {
+      showToast('No mail app was found. Copy the text instead.', 'bad');
+      return false;
+    },
   );

@@ -26,3 +26,16 @@ export const dateAndTime = (instant) =>
     hour: 'numeric',
     minute: '2-digit',
   });
+
+export const longDate = (instant) =>
+  new Date(instant).toLocaleDateString(undefined, {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+  });
+
+export const timeOfDay = (instant) =>
+  new Date(instant).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+  });

@@ -2,9 +2,9 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from './secretStorage';
 
-const NONE = { ticket: null, email: null, name: null };
+const NONE = { ticket: null, email: null, tries: null };
 
-/** This device's place on the waitlist. The ticket is its only proof. */
+/** Her place on the waitlist. `email` is known only where she applied. */
 export const useApplication = create(
   persist(() => NONE, {
     name: 'application',
@@ -12,5 +12,11 @@ export const useApplication = create(
     storage: createJSONStorage(() => secretStorage),
   }),
 );
+
+/** Keeps an unanswered application across a reload, since its key is the way to her ticket. */
+export const applicationTries = {
+  read: () => useApplication.getState().tries,
+  write: (tries) => useApplication.setState({ tries }),
+};
 
 export const forgetApplication = () => useApplication.setState(NONE);

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useApplication } from './application';
 import { usePreferences } from './preferences';
+import { onStoredElsewhere } from './secretStorage';
 import { useSession } from './session';
 
 const STORED = [useSession, useApplication, usePreferences];
@@ -11,6 +12,11 @@ export function useStoresAreRestored() {
   useEffect(() => {
     const reads = STORED.map((store) => store.persist.rehydrate());
     Promise.allSettled(reads).then(() => setRestored(true));
+    return onStoredElsewhere((key) =>
+      STORED.find(
+        ({ persist }) => persist.getOptions().name === key,
+      )?.persist.rehydrate(),
+    );
   }, []);
   return isRestored;
 }

@@ -5,3 +5,6 @@ export const secretStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
+
+/** Only a browser has other tabs. */
+export function onStoredElsewhere() {}

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from './secretStorage';
 
-const SIGNED_OUT = { token: null, user: null };
+const SIGNED_OUT = { token: null, user: null, whySignedOut: null };
 
 export const useSession = create(
   persist(() => SIGNED_OUT, {
@@ -13,14 +13,23 @@ export const useSession = create(
 );
 
 export const beginSession = ({ token, user }) =>
-  useSession.setState({ token, user });
+  useSession.setState({ token, user, whySignedOut: null });
 
 export const forgetSession = () => useSession.setState(SIGNED_OUT);
 
-export const refreshUser = (user) =>
-  useSession.setState((session) =>
-    session.user?.id === user.id ? { user } : session,
-  );
+/** Signs her out, unless a late reply or an older tab is speaking of an earlier token. */
+export async function sessionRefused(token, whySignedOut) {
+  await useSession.persist.rehydrate();
+  if (useSession.getState().token === token)
+    useSession.setState({ ...SIGNED_OUT, whySignedOut });
+}
+
+export function refreshUser(user) {
+  const known = useSession.getState().user;
+  const isNews =
+    known?.id === user.id && JSON.stringify(known) !== JSON.stringify(user);
+  if (isNews) useSession.setState({ user });
+}
 
 const NOBODY = {};
 

@@ -3,6 +3,9 @@ const shared = {
   onFill: '#ffffff',
   scrim: '#000000b3',
   shadow: '#00000033',
+  // A scanner needs dark on light in either theme.
+  ink: '#000000',
+  paper: '#ffffff',
 };
 
 export const palettes = {
@@ -15,6 +18,7 @@ export const palettes = {
     text: '#ffffff',
     quiet: '#9ca3af',
     accent: '#818cf8',
+    brass: '#e0c27a',
     good: '#34d399',
     caution: '#fbbf24',
     bad: '#f87171',
@@ -28,6 +32,7 @@ export const palettes = {
     text: '#111827',
     quiet: '#4b5563',
     accent: '#4338ca',
+    brass: '#7c5a10',
     good: '#065f46',
     caution: '#92400e',
     bad: '#991b1b',

@@ -6,12 +6,14 @@ import {
   render,
   screen,
   userEvent,
+  waitFor,
 } from '@testing-library/react-native';
 import { create } from 'axios';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { http } from '../../src/api/client';
 import { queryClient } from '../../src/services/queryCache';
+import { isSecondTap } from '../../src/services/tapGuard';
 import { forgetApplication } from '../../src/stores/application';
 import { beginSession, forgetSession } from '../../src/stores/session';
 
@@ -62,8 +64,15 @@ export function setConnected(isConnected) {
   return act(async () => listener({ isConnected, isInternetReachable: null }));
 }
 
-export const press = async (name, role = 'button') =>
-  userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+export async function press(name, role = 'button') {
+  // Here every tap lands at 0, 0, so a quick one would pass for half of a double tap.
+  await waitFor(() =>
+    expect(isSecondTap({ nativeEvent: { pageX: 0, pageY: 0 } })).toBe(false),
+  );
+  await userEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
+}
 
 export async function fill(values) {
   for (const [label, value] of Object.entries(values)) {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
 import { countryName, findCountries } from '../../services/countries';
 import { TOUCH_SIZE } from '../../theme';
 import { Icon, Quiet, Sheet, Text, Touchable } from '../ui';
@@ -20,23 +20,21 @@ function CountrySheet({ chosen, onChoose, onClose }) {
         onChangeText={setQuery}
         onSubmitEditing={() => query && matches[0] && onChoose(matches[0].code)}
       />
-      <FlatList
-        data={matches}
-        keyExtractor={({ code }) => code}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
+      <ScrollView keyboardShouldPersistTaps="handled">
+        {matches.length === 0 && (
           <Quiet centred>No country matches. Try fewer letters.</Quiet>
-        }
-        renderItem={({ item: { code, name } }) => (
+        )}
+        {matches.map(({ code, name }) => (
           <Touchable
+            key={code}
             onPress={() => onChoose(code)}
             style={[styles.picker, { minHeight: TOUCH_SIZE }]}
           >
             <Text>{name}</Text>
             {code === chosen && <Icon name="checkmark" tone="accent" />}
           </Touchable>
-        )}
-      />
+        ))}
+      </ScrollView>
     </Sheet>
   );
 }

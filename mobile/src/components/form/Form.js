@@ -2,8 +2,8 @@ import { useIsMutating } from '@tanstack/react-query';
 import { createContext, use, useId } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
+import { UPLOADING } from '../../api/media';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { UPLOADING } from '../../hooks/useUploads';
 import { Stack } from '../layout/Stack';
 import { Button, Notice, Quiet, Text } from '../ui';
 

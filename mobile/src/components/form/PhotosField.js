@@ -3,7 +3,8 @@ import { useUploads } from '../../hooks/useUploads';
 import { pickFromLibrary, takePhoto } from '../../services/picking';
 import { corners } from '../../theme';
 import { Row } from '../layout/Stack';
-import { Button, IconButton, Photo } from '../ui';
+import { Button, IconButton } from '../ui';
+import { Photo } from '../ui/Photo';
 import { FieldFrame, useField } from './Form';
 import { UploadProgress } from './UploadProgress';
 

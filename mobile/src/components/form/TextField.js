@@ -34,7 +34,7 @@ export function TextField({
         aria-describedby={frame.error || hint ? frame.noteId : undefined}
         isInvalid={Boolean(frame.error)}
         value={value ?? ''}
-        onChangeText={(text) => onChange(tidy(text))}
+        onChangeText={(text) => onChange(tidy(text, value ?? ''))}
         {...(!props.multiline && {
           submitBehavior: 'submit',
           blurOnSubmit: false,

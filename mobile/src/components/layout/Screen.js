@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { createContext, use } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
@@ -33,9 +32,14 @@ const hiddenOnWeb = Platform.select({ web: { display: 'none' } });
 /** The style that keeps scrolling content in the screen's column, clear of its bars. */
 export const ContentStyle = createContext();
 
-function BackButton({ closes }) {
+export const IsTab = createContext(false);
+
+export const useFirstScreen = () =>
+  useSession(({ token }) => (token ? 'Tabs' : 'Welcome'));
+
+export function BackButton({ closes }) {
   const navigation = useNavigation();
-  const first = useSession(({ token }) => (token ? 'Tabs' : 'Welcome'));
+  const first = useFirstScreen();
   return (
     <IconButton
       icon={closes ? 'close' : 'chevron-back'}
@@ -61,7 +65,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(IsTab);
   const column = {
     width: '100%',
     maxWidth: columnWidths[width],

@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { corners } from '../../theme';
 import { Row, Stack } from '../layout';
-import { IconButton, Photo, Quiet } from '../ui';
+import { IconButton, Quiet } from '../ui';
+import { Photo } from '../ui/Photo';
 
 const FRAME = {
   aspectRatio: 4 / 5,

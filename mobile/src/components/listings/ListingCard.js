@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import { useMoney } from '../../hooks/useClub';
 import { corners } from '../../theme';
 import { Row, Stack } from '../layout';
-import { Panel, Photo, Pill, Quiet, Text } from '../ui';
+import { Panel, Pill, Quiet, Text } from '../ui';
+import { Photo } from '../ui/Photo';
 
 export function ListingStatusPill({ listing: { status, takenDown } }) {
   if (takenDown) return <Pill label="Taken down" tone="bad" />;

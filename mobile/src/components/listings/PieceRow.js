@@ -1,6 +1,7 @@
 import { corners } from '../../theme';
 import { Row, Stack } from '../layout';
-import { Photo, Text } from '../ui';
+import { Text } from '../ui';
+import { Photo } from '../ui/Photo';
 import { Designer } from './ListingCard';
 
 /** A small picture and name of a listing, bag line or rental, with `children` beneath. */

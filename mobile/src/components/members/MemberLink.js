@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { countryName } from '../../services/countries';
 import { Row, Stack } from '../layout';
-import { Avatar, Heading, Icon, Quiet, Text, Touchable } from '../ui';
+import { Heading, Icon, Quiet, Text, Touchable } from '../ui';
+import { Avatar } from '../ui/Avatar';
 
 export function MemberLink({ person, detail = 'See her closet' }) {
   const navigation = useNavigation();

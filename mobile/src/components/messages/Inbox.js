@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../services/wording';
 import { PagedList, Row, Stack } from '../layout';
-import { ActionButton, Avatar, Badge, Panel, Quiet, Text } from '../ui';
+import { ActionButton, Badge, Panel, Quiet, Text } from '../ui';
+import { Avatar } from '../ui/Avatar';
 
 export const SUPPORT = { displayName: 'Club support' };
 

@@ -1,7 +1,8 @@
 import { labelOf } from '../../services/labels';
 import { corners } from '../../theme';
 import { Row } from '../layout';
-import { Facts, Photo, Text } from '../ui';
+import { Facts, Text } from '../ui';
+import { Photo } from '../ui/Photo';
 
 const EVIDENCE = {
   width: 280,

@@ -1,7 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useTapRest } from '../../hooks/useTapRest';
 import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -53,6 +52,7 @@ export function Button({
   const tone = TONES[kind];
   return (
     <Touchable
+      once
       aria-busy={busy}
       disabled={Boolean(disabled || busy || (writes && !isOnline))}
       style={[styles.button, compact && styles.compact, styles[kind], style]}
@@ -67,15 +67,8 @@ export function Button({
   );
 }
 
-/** A button that performs one write, also when a double tap outlasts it. */
+/** A button that performs one write. */
 export function ActionButton({ write, question, done, onDone, ...props }) {
   const { run, isPending } = useAction(write, { question, done, onDone });
-  const [isResting, rest] = useTapRest();
-  function press() {
-    rest();
-    run();
-  }
-  return (
-    <Button writes busy={isPending || isResting} onPress={press} {...props} />
-  );
+  return <Button writes busy={isPending} onPress={run} {...props} />;
 }

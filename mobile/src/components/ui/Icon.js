@@ -1,7 +1,7 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '../../theme';
+import { IconSet } from './iconSet';
 
 export function Icon({ name, size = 20, tone = 'text' }) {
   const { colours } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={colours[tone]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colours[tone]} />;
 }

@@ -1,10 +1,12 @@
 import { Image } from 'expo-image';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SERVER_URL } from '../../api/address';
-import { useSession } from '../../stores/session';
+import { onSignOut, useSession } from '../../stores/session';
 import { useTheme } from '../../theme';
 import { Icon } from './Icon';
+
+onSignOut(() => Platform.OS !== 'web' && Image.clearDiskCache());
 
 // Memoised, as on the web each new source is fetched again.
 const MembersImage = memo(function MembersImage({ path, label, fit }) {

@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { guardPlaceOf, isSecondTap } from '../../services/tapGuard';
 import { columnWidths, corners, GUTTER, stylesHook } from '../../theme';
 import { Row } from '../layout/Stack';
 import { IconButton } from './IconButton';
@@ -52,7 +53,11 @@ export function Sheet({ title, onClose, hasOwnScroll, holdsTyping, children }) {
           style={StyleSheet.absoluteFill}
           // A stray tap outside must not throw away what she typed.
           onStartShouldSetResponder={() => !holdsTyping}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => {
+            if (isSecondTap(event)) return;
+            guardPlaceOf(event);
+            onClose();
+          }}
         />
         <View
           style={[
@@ -64,7 +69,7 @@ export function Sheet({ title, onClose, hasOwnScroll, holdsTyping, children }) {
         >
           <Row spread style={styles.header}>
             <Heading>{title}</Heading>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton once icon="close" label="Close" onPress={onClose} />
           </Row>
           {hasOwnScroll ? (
             <View style={[styles.content, { flex: 1 }]}>{children}</View>

@@ -1,10 +1,15 @@
 import { Pressable } from 'react-native';
+import { guardPlaceOf, isSecondTap } from '../../services/tapGuard';
 
-/** Everything that can be pressed: it dims under a finger and works by keyboard. */
+/**
+ * Everything that can be pressed: it dims under a finger and works by keyboard.
+ * With `once`, the second tap of a double tap presses nothing.
+ */
 export function Touchable({
   role = 'button',
   style,
   disabled,
+  once,
   onPress,
   ...props
 }) {
@@ -15,11 +20,17 @@ export function Touchable({
     onPress();
   }
 
+  function press(event) {
+    if (isSecondTap(event)) return;
+    if (once) guardPlaceOf(event);
+    onPress();
+  }
+
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={press}
       onKeyDown={pressOnSpace}
       style={({ pressed, hovered }) => [
         style,

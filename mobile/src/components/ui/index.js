@@ -1,4 +1,4 @@
-export { Avatar } from './Avatar';
+// Photo and Avatar are imported by name, which keeps them out of a visitor's first script.
 export { Badge, Pill } from './Badge';
 export { ActionButton, Button } from './Button';
 export { Chips } from './Chips';
@@ -9,7 +9,7 @@ export { IconButton } from './IconButton';
 export { Menu } from './Menu';
 export { Notice } from './Notice';
 export { Panel } from './Panel';
-export { Photo } from './Photo';
+
 export { Segments } from './Segments';
 export { Sheet } from './Sheet';
 export { Heading, Quiet, Text } from './Text';

@@ -1,70 +1,97 @@
+import { Fragment } from 'react';
 import { Screen } from '../../components/layout';
 import { Heading, Menu } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';
 
+const SECTIONS = {
+  'The door': [
+    {
+      screen: 'Queue',
+      icon: 'hourglass-outline',
+      label: 'Waitlist',
+      detail: 'Approve or reject applicants',
+      badge: 'waiting',
+    },
+    {
+      screen: 'Enquiries',
+      icon: 'mail-outline',
+      label: 'Enquiries',
+      detail: 'From people who cannot sign in',
+      badge: 'enquiries',
+    },
+    {
+      screen: 'Invites',
+      icon: 'mail-open-outline',
+      label: 'Direct codes',
+      detail: 'Invite someone yourself',
+    },
+    {
+      screen: 'Members',
+      icon: 'people-outline',
+      label: 'Members',
+      detail: 'Who invited whom, suspensions and resets',
+    },
+  ],
+  Care: [
+    {
+      screen: 'Claims',
+      icon: 'shield-checkmark-outline',
+      label: 'Open claims',
+      detail: 'Decide the fit guarantee',
+      badge: 'claims',
+    },
+    {
+      screen: 'SupportInbox',
+      icon: 'help-buoy-outline',
+      label: 'Support',
+      detail: "Answer members' questions",
+      badge: 'support',
+    },
+    {
+      screen: 'Reports',
+      icon: 'flag-outline',
+      label: 'Reported listings',
+      detail: 'Dismiss or take down',
+    },
+    {
+      screen: 'Payouts',
+      icon: 'wallet-outline',
+      label: 'Payouts',
+      detail: 'Mark cash-outs sent or failed',
+    },
+  ],
+  Curation: [
+    {
+      screen: 'Collections',
+      icon: 'albums-outline',
+      label: 'Collections',
+      detail: 'What Home shows',
+    },
+    {
+      screen: 'AllStories',
+      icon: 'sparkles-outline',
+      label: 'Stories',
+      detail: 'Featured members',
+    },
+  ],
+};
+
 export function AdminScreen({ navigation }) {
-  const { waiting, claims, support } = useBadges().admin ?? {};
-  const row = (screen, icon, label, detail, count) => ({
-    icon: `${icon}-outline`,
-    label,
-    detail,
-    count,
-    onPress: () => navigation.navigate(screen),
-  });
+  const counts = useBadges().admin ?? {};
   return (
     <Screen title="Admin" width="list">
-      <Heading>The door</Heading>
-      <Menu
-        rows={[
-          row(
-            'Queue',
-            'hourglass',
-            'Waitlist',
-            'Approve or reject applicants',
-            waiting,
-          ),
-          row(
-            'Invites',
-            'mail-open',
-            'Direct codes',
-            'Invite someone yourself',
-          ),
-          row(
-            'Members',
-            'people',
-            'Members',
-            'Who invited whom, suspensions and resets',
-          ),
-        ]}
-      />
-      <Heading>Care</Heading>
-      <Menu
-        rows={[
-          row(
-            'Claims',
-            'shield-checkmark',
-            'Open claims',
-            'Decide the fit guarantee',
-            claims,
-          ),
-          row(
-            'SupportInbox',
-            'help-buoy',
-            'Support',
-            "Answer members' questions",
-            support,
-          ),
-          row('Reports', 'flag', 'Reported listings', 'Dismiss or take down'),
-          row('Payouts', 'wallet', 'Payouts', 'Mark cash-outs sent or failed'),
-        ]}
-      />
-      <Heading>Curation</Heading>
-      <Menu
-        rows={[
-          row('Collections', 'albums', 'Collections', 'What Home shows'),
-          row('AllStories', 'sparkles', 'Stories', 'Featured members'),
-        ]}
-      />
+      {Object.entries(SECTIONS).map(([title, rows]) => (
+        <Fragment key={title}>
+          <Heading>{title}</Heading>
+          <Menu
+            rows={rows.map(({ screen, badge, ...row }) => ({
+              ...row,
+              count: counts[badge],
+              onPress: () => navigation.navigate(screen),
+            }))}
+          />
+        </Fragment>
+      ))}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { signOut } from '../../api/account';
 import { myCloset } from '../../api/listings';
 import { Screen } from '../../components/layout';
 import { ListingGrid } from '../../components/listings/ListingGrid';
@@ -6,10 +5,8 @@ import { MemberHeading } from '../../components/members/MemberLink';
 import { EmptyState, Heading, IconButton, Menu } from '../../components/ui';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { forgetSession, useMe } from '../../stores/session';
-
-/** She is signed out here even when the server cannot be told. */
-const leave = () => signOut().then(forgetSession, forgetSession);
+import { leaveClub } from '../../services/signingOut';
+import { useMe } from '../../stores/session';
 
 export function ClosetScreen({ navigation }) {
   const me = useMe();
@@ -37,7 +34,7 @@ export function ClosetScreen({ navigation }) {
             label: 'Settings',
             onPress: open('Settings'),
           },
-          { icon: 'log-out-outline', label: 'Sign out', onPress: leave },
+          { icon: 'log-out-outline', label: 'Sign out', onPress: leaveClub },
         ]}
       />
       <Heading>Your pieces</Heading>

@@ -1,11 +1,7 @@
 import { checkSearch } from '../../api/listings';
-import {
-  ChoiceField,
-  Form,
-  MoneyField,
-  SubmitButton,
-  SuggestingField,
-} from '../../components/form';
+import { ChoiceField, Form, SubmitButton } from '../../components/form';
+import { MoneyField } from '../../components/form/MoneyField';
+import { SuggestingField } from '../../components/form/SuggestingField';
 import { Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { Category, Condition } from '../../generated/enums';

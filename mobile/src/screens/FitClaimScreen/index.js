@@ -2,10 +2,10 @@ import { fileClaim } from '../../api/renting';
 import {
   ChoiceField,
   Form,
-  PhotosField,
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { PhotosField } from '../../components/form/PhotosField';
 import { Screen } from '../../components/layout';
 import { Text } from '../../components/ui';
 import { ClaimReason, ReturnMethod } from '../../generated/enums';

@@ -1,18 +1,22 @@
+import { useState } from 'react';
 import { createInvite, myInvites } from '../../api/entry';
+import { Form, SubmitButton, TextField } from '../../components/form';
 import { PagedList, Screen } from '../../components/layout';
-import {
-  ActionButton,
-  EmptyState,
-  Heading,
-  Panel,
-  Quiet,
-} from '../../components/ui';
+import { EmptyState, Heading, Panel, Quiet } from '../../components/ui';
+import { InviteForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
+import { useServerForm } from '../../hooks/useServerForm';
 import { InviteCard } from './components/InviteCard';
+import { QrSheet } from './components/QrSheet';
 
 function Allowance({ remaining }) {
   const isRationed = remaining !== null;
+  const form = useServerForm({
+    rules: InviteForm,
+    submit: createInvite,
+    onDone: () => form.reset(),
+  });
   return (
     <Panel>
       <Heading>
@@ -28,12 +32,17 @@ function Allowance({ remaining }) {
           'An expired or revoked code does not come back, so create one when your friend is ready.'}
         {!isRationed && 'As an admin you have no limit.'}
       </Quiet>
-      <ActionButton
-        icon="add"
-        label="Create an invite"
-        disabled={remaining === 0}
-        write={createInvite}
-      />
+      {remaining !== 0 && (
+        <Form form={form}>
+          <TextField
+            name="label"
+            label="Who is it for? (optional)"
+            hint="Only you see this."
+            autoCapitalize="words"
+          />
+          <SubmitButton icon="add" label="Create an invite" />
+        </Form>
+      )}
     </Panel>
   );
 }
@@ -41,6 +50,8 @@ function Allowance({ remaining }) {
 export function InvitesScreen() {
   const invites = usePages(myInvites);
   const remaining = invites.firstPage?.remaining;
+  const [shownCode, setShownCode] = useState();
+  const shown = invites.items.find(({ code }) => code === shownCode);
   return (
     <Screen title="Invites" hasOwnScroll>
       <PagedList
@@ -54,9 +65,14 @@ export function InvitesScreen() {
           />
         }
         renderItem={(invite) => (
-          <InviteCard invite={invite} isRationed={remaining !== null} />
+          <InviteCard
+            invite={invite}
+            isRationed={remaining !== null}
+            onShow={() => setShownCode(invite.code)}
+          />
         )}
       />
+      {shown && <QrSheet invite={shown} onClose={() => setShownCode(null)} />}
     </Screen>
   );
 }

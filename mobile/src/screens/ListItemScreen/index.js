@@ -2,12 +2,12 @@ import { listing as listingSource, saveListing } from '../../api/listings';
 import {
   ChoiceField,
   Form,
-  MoneyField,
-  PhotosField,
   SubmitButton,
-  SuggestingField,
   TextField,
 } from '../../components/form';
+import { MoneyField } from '../../components/form/MoneyField';
+import { PhotosField } from '../../components/form/PhotosField';
+import { SuggestingField } from '../../components/form/SuggestingField';
 import { EditorScreen, Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { Category, Condition, Delivery } from '../../generated/enums';

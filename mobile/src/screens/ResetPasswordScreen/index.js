@@ -1,18 +1,48 @@
-import { resetPassword } from '../../api/entry';
-import { Form, PasswordField, SubmitButton } from '../../components/form';
-import { Screen } from '../../components/layout';
-import { EmptyState } from '../../components/ui';
-import { PasswordResetForm } from '../../generated/forms';
+import { useNavigation } from '@react-navigation/native';
+import { checkResetLink, resetPassword } from '../../api/entry';
+import { DoorScreen } from '../../components/door/DoorScreen';
+import { WriteButton } from '../../components/door/WriteButton';
+import {
+  Form,
+  PasswordField,
+  SubmitButton,
+  TextField,
+} from '../../components/form';
+import { Loaded } from '../../components/layout';
+import { Button, EmptyState, Text } from '../../components/ui';
+import { PasswordResetForm, SignInForm } from '../../generated/forms';
+import { useGuess } from '../../hooks/useGuess';
 import { useServerForm } from '../../hooks/useServerForm';
 import { beginSession, useMe } from '../../stores/session';
 
-const RULES = { password: PasswordResetForm.password };
+const RULES = { email: SignInForm.email, password: PasswordResetForm.password };
 
-export function ResetPasswordScreen({ navigation, route }) {
-  const resetToken = route.params?.resetToken;
+function StaleLink() {
+  const navigation = useNavigation();
+  const isSignedIn = Boolean(useMe().id);
+  return (
+    <EmptyState
+      icon="key-outline"
+      title="This reset link is no longer valid"
+      detail="A link works once, for a day. If you have just used it, your new password is saved."
+    >
+      <Button
+        label={isSignedIn ? 'Go to Home' : 'Sign in'}
+        onPress={() =>
+          isSignedIn ? navigation.popTo('Tabs') : navigation.navigate('SignIn')
+        }
+      />
+      <WriteButton topic="password" kind="link" label="Ask for a new link" />
+    </EmptyState>
+  );
+}
+
+function NewPassword({ resetToken, account: { email, displayName } }) {
+  const navigation = useNavigation();
   const { id: signedInAs } = useMe();
   const form = useServerForm({
     rules: RULES,
+    defaults: { email },
     submit: ({ password }) => resetPassword({ resetToken, password }),
     done: 'Your new password is saved',
     onDone(session) {
@@ -20,21 +50,31 @@ export function ResetPasswordScreen({ navigation, route }) {
       if (session.user.id === signedInAs) navigation.popTo('Tabs');
     },
   });
-
+  if (form.failure?.fields.resetToken) return <StaleLink />;
   return (
-    <Screen title="Reset your password">
-      {resetToken ? (
-        <Form form={form}>
-          <PasswordField isNew autoFocus />
-          <SubmitButton label="Save and sign in" />
-        </Form>
+    <Form form={form}>
+      <Text tone="quiet">{`Choose a new password for ${displayName}.`}</Text>
+      <TextField name="email" readOnly autoComplete="username" />
+      <PasswordField isNew autoFocus />
+      <SubmitButton label="Save and sign in" />
+    </Form>
+  );
+}
+
+export function ResetPasswordScreen({ route }) {
+  const { resetToken } = route.params;
+  const check = useGuess(checkResetLink, resetToken);
+  return (
+    <DoorScreen title="Reset your password">
+      {check.error?.status === 422 ? (
+        <StaleLink />
       ) : (
-        <EmptyState
-          icon="key-outline"
-          title="Ask an admin for a reset link"
-          detail="The club sends no email. Contact an admin, or ask the member who invited you to. The link works once, for an hour."
-        />
+        <Loaded query={check}>
+          {(account) => (
+            <NewPassword resetToken={resetToken} account={account} />
+          )}
+        </Loaded>
       )}
-    </Screen>
+    </DoorScreen>
   );
 }

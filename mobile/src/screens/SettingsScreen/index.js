@@ -2,6 +2,7 @@ import { Screen } from '../../components/layout';
 import { Segments } from '../../components/ui';
 import { usePreferences } from '../../stores/preferences';
 import { DeletionSection } from './components/DeletionSection';
+import { EmailSection } from './components/EmailSection';
 import { PasswordSection } from './components/PasswordSection';
 import { ProfileSection } from './components/ProfileSection';
 
@@ -22,6 +23,7 @@ export function SettingsScreen() {
         onChange={(chosen) => usePreferences.setState({ appearance: chosen })}
       />
       <ProfileSection />
+      <EmailSection />
       <PasswordSection />
       <DeletionSection />
     </Screen>

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { DoorScreen } from '../../components/door/DoorScreen';
 import {
   CountrySelect,
   Form,
@@ -6,7 +7,6 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { SignUpForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
@@ -18,21 +18,21 @@ import { beginSession } from '../../stores/session';
 import { CodeField } from './components/CodeField';
 
 export function SignUpScreen({ navigation, route }) {
-  const linkedCode = displayCode(codeIn(route.params?.code));
-  const { email, name } = useApplication();
+  const linkedCode = codeIn(route.params?.code);
+  const { email } = useApplication();
   const [signUp] = useState(persistentSignUp);
   const form = useServerForm({
     rules: SignUpForm,
     defaults: {
-      code: linkedCode,
+      code: displayCode(linkedCode),
       email,
-      displayName: name,
       country: localCountry(),
     },
-    submit: signUp,
+    submit: (fields) =>
+      signUp({ ...fields, code: codeIn(fields.code) || fields.code }),
     onDone(session) {
       // On a shared device the ticket may be someone else's.
-      const isHers = session.user.email === email?.trim().toLowerCase();
+      const isHers = !email || session.user.email === email.toLowerCase();
       if (isHers) forgetApplication();
       beginSession(session);
     },
@@ -41,13 +41,13 @@ export function SignUpScreen({ navigation, route }) {
   // A link can arrive while this screen is already open.
   const { setValue } = form;
   useEffect(() => {
-    if (linkedCode) setValue('code', linkedCode);
+    if (linkedCode) setValue('code', displayCode(linkedCode));
   }, [linkedCode, setValue]);
 
   return (
-    <Screen title="Accept your invitation">
+    <DoorScreen title="Accept your invitation">
       <Form form={form}>
-        <CodeField autoFocus={!linkedCode} />
+        <CodeField linkedCode={linkedCode} />
         <TextField name="email" autoComplete="username" />
         <PasswordField isNew />
         <TextField
@@ -64,6 +64,6 @@ export function SignUpScreen({ navigation, route }) {
         label="Already a member? Sign in"
         onPress={() => navigation.navigate('SignIn')}
       />
-    </Screen>
+    </DoorScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { stories } from '../../api/curation';
 import { PagedList, Screen } from '../../components/layout';
-import { EmptyState, Panel, Photo, Quiet, Text } from '../../components/ui';
+import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
+import { Photo } from '../../components/ui/Photo';
 import { usePages } from '../../hooks/useRead';
 import { corners } from '../../theme';
 

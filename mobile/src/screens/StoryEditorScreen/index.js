@@ -2,10 +2,10 @@ import { saveStory, storyToEdit } from '../../api/curation';
 import {
   ChoiceField,
   Form,
-  PhotosField,
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { PhotosField } from '../../components/form/PhotosField';
 import { EditorScreen, Screen } from '../../components/layout';
 import { StoryForm } from '../../generated/forms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

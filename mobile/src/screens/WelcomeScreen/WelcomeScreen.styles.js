@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-export const ARTWORK_RATIO = 400 / 460;
-
 export const styles = StyleSheet.create({
   stacked: {
     flex: 1,
@@ -12,6 +10,5 @@ export const styles = StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row-reverse', gap: 88 },
   words: { width: '100%', maxWidth: 420 },
-  wordmark: { fontSize: 13, letterSpacing: 5 },
   largeHeadline: { fontSize: 56, lineHeight: 60, letterSpacing: -1.6 },
 });

@@ -1,10 +1,17 @@
-import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
-import wardrobe from '../../../assets/wardrobe.webp';
-import { Screen, Stack } from '../../components/layout';
-import { Button, Heading, Text } from '../../components/ui';
+import {
+  Arch,
+  useIsWide,
+  WHAT_THE_CLUB_IS,
+  Wordmark,
+} from '../../components/door/Brand';
+import { WriteButton } from '../../components/door/WriteButton';
+import { Row, Screen, Stack } from '../../components/layout';
+import { Button, Heading, Notice, Text } from '../../components/ui';
 import { useStanding } from '../../hooks/useStanding';
-import { ARTWORK_RATIO, styles } from './WelcomeScreen.styles';
+import { useApplication } from '../../stores/application';
+import { forgetSession, useSession } from '../../stores/session';
+import { styles } from './WelcomeScreen.styles';
 
 const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 
@@ -17,33 +24,22 @@ function waitlistLabel({ isEnabled, data }) {
 }
 
 export function WelcomeScreen({ navigation }) {
-  const { width, height } = useWindowDimensions();
-  const standing = useStanding();
-  const isWide = width >= 1000;
+  const { height } = useWindowDimensions();
+  const standing = useStanding(useApplication().ticket);
+  const { whySignedOut } = useSession();
+  const isWide = useIsWide();
   // On a phone the picture gives way, so that all three choices stay in view.
   const artworkHeight = isWide
     ? clamp(height - 160, 360, 560)
-    : clamp(height - 500, 130, 400);
+    : clamp(height - (whySignedOut ? 650 : 500), 130, 400);
 
   return (
     <Screen width="grid">
       <View style={[styles.stacked, isWide && styles.sideBySide]}>
-        <Image
-          source={wardrobe}
-          accessibilityLabel="A gown, a suit and a slip dress on a brass rail in a lit archway"
-          contentFit="contain"
-          style={{ height: artworkHeight, aspectRatio: ARTWORK_RATIO }}
-        />
+        <Arch height={artworkHeight} />
         <Stack gap={isWide ? 36 : 24} style={styles.words}>
           <Stack gap={isWide ? 20 : 12}>
-            <Text
-              variant="caps"
-              tone="accent"
-              centred={!isWide}
-              style={styles.wordmark}
-            >
-              Peer Peer
-            </Text>
+            <Wordmark centred={!isWide} />
             <Heading
               level={1}
               variant="display"
@@ -53,10 +49,22 @@ export function WelcomeScreen({ navigation }) {
               {'Great wardrobes,\nshared.'}
             </Heading>
             <Text tone="quiet" centred={!isWide}>
-              A community of women who lend and borrow designer fashion from one
-              another, by invitation.
+              {WHAT_THE_CLUB_IS}
             </Text>
           </Stack>
+          {whySignedOut ? (
+            <Notice tone="caution" text={whySignedOut}>
+              <Row wrap gap={8}>
+                <WriteButton />
+                <Button
+                  compact
+                  kind="secondary"
+                  label="Dismiss"
+                  onPress={forgetSession}
+                />
+              </Row>
+            </Notice>
+          ) : null}
           <Stack gap={10}>
             <Button
               label="I have an invite"

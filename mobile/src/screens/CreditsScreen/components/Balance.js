@@ -1,9 +1,6 @@
 import { cashOut, myPayouts } from '../../../api/renting';
-import {
-  FormSheetButton,
-  MoneyField,
-  TextField,
-} from '../../../components/form';
+import { FormSheetButton, TextField } from '../../../components/form';
+import { MoneyField } from '../../../components/form/MoneyField';
 import { Loaded, Row } from '../../../components/layout';
 import { Panel, Pill, Quiet, Text } from '../../../components/ui';
 import { CashOutForm } from '../../../generated/forms';

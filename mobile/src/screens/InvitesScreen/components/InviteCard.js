@@ -1,21 +1,21 @@
 import { revokeInvite } from '../../../api/entry';
-import {
-  InviteCode,
-  SendInviteButtons,
-} from '../../../components/invites/InviteCode';
+import { InviteCode } from '../../../components/invites/InviteCode';
+import { SendButtons } from '../../../components/invites/SendButtons';
 import { Row } from '../../../components/layout';
 import {
   ActionButton,
-  Avatar,
+  Button,
   Panel,
   Quiet,
   Text,
 } from '../../../components/ui';
+import { Avatar } from '../../../components/ui/Avatar';
 import { TERMS } from '../../../generated/terms';
+import { invitationLetter } from '../../../services/letters';
 import { daysLeft, shortDate } from '../../../services/wording';
 
-export function InviteCard({ invite, isRationed }) {
-  const { code, status, guest, expiresAt } = invite;
+export function InviteCard({ invite, isRationed, onShow }) {
+  const { code, status, revoked, label, guest, expiresAt } = invite;
   const question = {
     title: 'Revoke this invite?',
     detail: `The code stops working at once.${isRationed ? ` It still counts as one of your ${TERMS.codesPerMember}.` : ''}`,
@@ -24,19 +24,28 @@ export function InviteCard({ invite, isRationed }) {
   };
   return (
     <Panel>
-      <InviteCode code={code} status={status} />
+      {label ? <Text variant="strong">{label}</Text> : null}
+      <InviteCode code={code} status={status} revoked={revoked} />
       {guest && (
         <Row>
           <Avatar person={guest} size={32} />
           <Text>{guest.displayName} joined</Text>
         </Row>
       )}
-      {status === 'expired' && <Quiet>Expired on {shortDate(expiresAt)}</Quiet>}
+      {status === 'expired' && (
+        <Quiet>{`${revoked ? 'Revoked' : 'Expired'} on ${shortDate(expiresAt)}`}</Quiet>
+      )}
       {status === 'active' && (
         <>
           <Quiet>{daysLeft(expiresAt)}</Quiet>
-          <Row wrap gap={8}>
-            <SendInviteButtons invite={invite} />
+          <SendButtons letter={invitationLetter(invite)}>
+            <Button
+              compact
+              kind="secondary"
+              icon="qr-code-outline"
+              label="QR code"
+              onPress={onShow}
+            />
             <ActionButton
               compact
               kind="danger"
@@ -44,7 +53,7 @@ export function InviteCard({ invite, isRationed }) {
               question={question}
               write={() => revokeInvite(code)}
             />
-          </Row>
+          </SendButtons>
         </>
       )}
     </Panel>

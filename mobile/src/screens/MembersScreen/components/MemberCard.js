@@ -1,48 +1,13 @@
-import { useState } from 'react';
 import { actOnMember } from '../../../api/account';
+import { ResetLinkButton } from '../../../components/invites/LetterButton';
 import { Row, Stack } from '../../../components/layout';
-import {
-  ActionButton,
-  Avatar,
-  Button,
-  Notice,
-  Panel,
-  Pill,
-  Quiet,
-  Text,
-} from '../../../components/ui';
-import { copyText, shareText } from '../../../services/sharing';
+import { ActionButton, Panel, Pill, Quiet, Text } from '../../../components/ui';
+import { Avatar } from '../../../components/ui/Avatar';
 import { shortDate } from '../../../services/wording';
-
-function ResetLink({ link }) {
-  return (
-    <Notice text="Send her this link. It works once, for an hour.">
-      <Text variant="small" selectable>
-        {link}
-      </Text>
-      <Row gap={8}>
-        <Button
-          compact
-          kind="secondary"
-          icon="copy-outline"
-          label="Copy"
-          onPress={() => copyText(link)}
-        />
-        <Button
-          compact
-          kind="secondary"
-          icon="share-outline"
-          label="Share"
-          onPress={() => shareText(link)}
-        />
-      </Row>
-    </Notice>
-  );
-}
 
 export function MemberCard({ member }) {
   const { id, displayName, email, role, status, inviter } = member;
-  const [reset, setReset] = useState();
+
   const isActive = status === 'active';
   const button = (action) => ({
     compact: true,
@@ -68,13 +33,7 @@ export function MemberCard({ member }) {
       </Row>
       <Row wrap gap={8}>
         {!isActive && <ActionButton {...button('restore')} label="Restore" />}
-        {isActive && (
-          <ActionButton
-            {...button('reset-link')}
-            label="Reset link"
-            onDone={setReset}
-          />
-        )}
+        {isActive && <ResetLinkButton member={member} />}
         {isActive && role !== 'admin' && (
           <ActionButton
             {...button('promote')}
@@ -102,7 +61,6 @@ export function MemberCard({ member }) {
           />
         )}
       </Row>
-      {isActive && reset && <ResetLink link={reset.link} />}
     </Panel>
   );
 }

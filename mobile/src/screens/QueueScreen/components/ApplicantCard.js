@@ -1,7 +1,5 @@
-import {
-  InviteCode,
-  SendInviteButtons,
-} from '../../../components/invites/InviteCode';
+import { InviteCode } from '../../../components/invites/InviteCode';
+import { SendButtons } from '../../../components/invites/SendButtons';
 import { Row, Stack } from '../../../components/layout';
 import {
   Icon,
@@ -11,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { invitationLetter } from '../../../services/letters';
 import { daysLeft, shortDate } from '../../../services/wording';
 
 const asHandle = (handle) => (/[/\s]/.test(handle) ? handle : `@${handle}`);
@@ -44,9 +43,7 @@ export function ApplicantCard({ entry, isSelected, onToggle }) {
       {codeStatus === 'active' && (
         <>
           <Quiet>{daysLeft(entry.expiresAt)}</Quiet>
-          <Row wrap gap={8}>
-            <SendInviteButtons invite={entry} />
-          </Row>
+          <SendButtons letter={invitationLetter(entry)} />
         </>
       )}
     </Panel>

@@ -2,11 +2,11 @@ import { updateProfile } from '../../../api/account';
 import {
   CountrySelect,
   Form,
-  PhotosField,
   SubmitButton,
   TextField,
 } from '../../../components/form';
-import { Heading, Panel, Quiet } from '../../../components/ui';
+import { PhotosField } from '../../../components/form/PhotosField';
+import { Heading, Panel } from '../../../components/ui';
 import { SignUpForm } from '../../../generated/forms';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { refreshUser, useMe } from '../../../stores/session';
@@ -18,7 +18,7 @@ const RULES = {
 };
 
 export function ProfileSection() {
-  const { email, displayName, country, avatarUrl } = useMe();
+  const { displayName, country, avatarUrl } = useMe();
   const form = useServerForm({
     rules: RULES,
     defaults: { displayName, country, photos: avatarUrl && [avatarUrl] },
@@ -30,7 +30,7 @@ export function ProfileSection() {
   return (
     <Panel>
       <Heading>Profile</Heading>
-      <Quiet>{email}</Quiet>
+
       <Form form={form} label="Profile">
         <PhotosField name="photos" />
         <TextField name="displayName" autoComplete="name" />

@@ -1,73 +1,78 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { checkCode } from '../../../api/entry';
+import { Invitation } from '../../../components/door/Invitation';
+import { WriteButton } from '../../../components/door/WriteButton';
 import { TextField, useField } from '../../../components/form';
-import { Stack } from '../../../components/layout';
+import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet } from '../../../components/ui';
+import { useGuess } from '../../../hooks/useGuess';
 import {
   codeIn,
-  displayCode,
   isCompleteCode,
+  tidyPasted,
 } from '../../../services/inviteCodes';
-import { daysLeft } from '../../../services/wording';
 import { typeScale } from '../../../theme';
 
 const { lineHeight: _, ...CODE_TYPE } = typeScale.code;
 
-function WaitlistOffer() {
+function WaysOn() {
   const navigation = useNavigation();
+  const { form } = useField('email');
   return (
-    <Button
-      compact
-      kind="secondary"
-      label="Join the waitlist instead"
-      onPress={() => navigation.navigate('Waitlist')}
-    />
+    <Row wrap gap={8}>
+      <Button
+        compact
+        kind="secondary"
+        label="Join the waitlist instead"
+        onPress={() => navigation.navigate('Waitlist')}
+      />
+      <WriteButton topic="code" emailOf={() => form.getValues('email')} />
+    </Row>
   );
 }
 
 function Verdict({ code }) {
-  const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['invitation', code],
-    queryFn: () => checkCode(code),
-    meta: { isFleeting: true },
-    gcTime: 0,
-    // Each refused check counts as a guess, so none is repeated unasked.
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
-  });
+  const { data, error, isFetching, refetch } = useGuess(checkCode, code);
+  const { form } = useField('displayName');
+  const guestName = data?.guestName;
+  const { getValues, setValue } = form;
+  useEffect(() => {
+    if (guestName && !getValues('displayName'))
+      setValue('displayName', guestName);
+  }, [guestName, getValues, setValue]);
+
   if (isFetching) return <Quiet role="status">Checking your code…</Quiet>;
-  if (error) {
-    return (
-      <Notice tone="bad" text={error.message}>
-        {error.status === 422 ? (
-          <WaitlistOffer />
-        ) : (
-          <Button
-            compact
-            kind="secondary"
-            label="Check again"
-            onPress={refetch}
-          />
-        )}
-      </Notice>
-    );
-  }
-  if (!data) return null;
-  const welcome = data.inviterName
-    ? `${data.inviterName} invited you. ${daysLeft(data.expiresAt)}.`
-    : "The founder's invite. You will be the club's first admin.";
-  return <Notice tone="good" text={welcome} />;
+  if (!error) return data ? <Invitation {...data} /> : null;
+  return (
+    <Notice tone="bad" text={error.message}>
+      {error.status === 422 ? (
+        <WaysOn />
+      ) : (
+        <Button
+          compact
+          kind="secondary"
+          label="Check again"
+          onPress={refetch}
+        />
+      )}
+    </Notice>
+  );
 }
 
-export function CodeField({ autoFocus }) {
+/** An invitation that came by link leads the page. One that she types follows the field. */
+export function CodeField({ linkedCode }) {
   const { value, error } = useField('code');
   const code = codeIn(value);
+  const verdict = !error && isCompleteCode(code) && <Verdict code={code} />;
+  const leads = code === linkedCode;
   return (
-    <Stack gap={8}>
+    <Stack gap={leads ? 20 : 8}>
+      {leads && verdict}
       <TextField
         name="code"
-        autoFocus={autoFocus}
+        autoFocus={!linkedCode}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -78,14 +83,14 @@ export function CodeField({ autoFocus }) {
             ? undefined
             : 'Eight characters. You can also paste your whole invitation.'
         }
-        tidy={(text) => displayCode(codeIn(text))}
-        style={CODE_TYPE}
+        tidy={tidyPasted}
+        style={[
+          CODE_TYPE,
+          Platform.select({ web: { textTransform: 'uppercase' } }),
+        ]}
       />
-      {error && code ? (
-        <WaitlistOffer />
-      ) : (
-        isCompleteCode(code) && <Verdict code={code} />
-      )}
+      {!leads && verdict}
+      {error && code ? <WaysOn /> : null}
     </Stack>
   );
 }

@@ -3,7 +3,8 @@ import { members } from '../../../api/account';
 import { Finder } from '../../../components/curation/Finder';
 import { FieldFrame, useField } from '../../../components/form';
 import { Row } from '../../../components/layout';
-import { Avatar, Button, Text } from '../../../components/ui';
+import { Button, Text } from '../../../components/ui';
+import { Avatar } from '../../../components/ui/Avatar';
 
 export function MemberField({ initial }) {
   const { onChange, ...frame } = useField('memberId');

@@ -1,4 +1,5 @@
-import { FieldFrame, UploadProgress, useField } from '../../../components/form';
+import { FieldFrame, useField } from '../../../components/form';
+import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Button } from '../../../components/ui';
 import { useUploads } from '../../../hooks/useUploads';
 import { pickFromLibrary, prepareVideo } from '../../../services/picking';

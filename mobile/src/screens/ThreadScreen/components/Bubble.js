@@ -1,5 +1,6 @@
 import { Stack } from '../../../components/layout';
-import { Photo, Quiet, Text } from '../../../components/ui';
+import { Quiet, Text } from '../../../components/ui';
+import { Photo } from '../../../components/ui/Photo';
 import { dateAndTime } from '../../../services/wording';
 import { corners, stylesHook } from '../../../theme';
 

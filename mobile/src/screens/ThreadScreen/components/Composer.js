@@ -1,15 +1,11 @@
 import { Platform } from 'react-native';
 import { sendMessage } from '../../../api/messages';
 import { uniqueKey } from '../../../api/uniqueKey';
-import { Input, UploadProgress } from '../../../components/form';
+import { Input } from '../../../components/form';
+import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Row, Stack } from '../../../components/layout';
-import {
-  Button,
-  IconButton,
-  Notice,
-  Photo,
-  Quiet,
-} from '../../../components/ui';
+import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
+import { Photo } from '../../../components/ui/Photo';
 import { MessageForm } from '../../../generated/forms';
 import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';

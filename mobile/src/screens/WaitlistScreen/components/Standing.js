@@ -1,108 +1,130 @@
-import { useNavigation } from '@react-navigation/native';
-import { Loaded, Stack } from '../../../components/layout';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { leaveWaitlist } from '../../../api/entry';
+import { WriteButton } from '../../../components/door/WriteButton';
+import { SendButtons } from '../../../components/invites/SendButtons';
+import { Loaded, Row, Stack } from '../../../components/layout';
 import {
+  ActionButton,
   Button,
   EmptyState,
-  Heading,
+  Icon,
   Panel,
+  Quiet,
   Text,
 } from '../../../components/ui';
 import { useStanding } from '../../../hooks/useStanding';
-import { displayCode } from '../../../services/inviteCodes';
-import { forgetApplication } from '../../../stores/application';
+import { placeLetter } from '../../../services/letters';
+import { shareText } from '../../../services/sharing';
+import { useApplication } from '../../../stores/application';
 import { ask } from '../../../stores/overlays';
+import { Outcome } from './Outcome';
+
+const HERE = Platform.select({ web: 'browser', default: 'app' });
 
 const FORGET = {
-  title: 'Forget your place on this device?',
-  detail:
-    'You stay on the waitlist, but this device will no longer show your place or your code.',
+  title: `Forget this application in this ${HERE}?`,
+  detail: 'It stays on the waitlist, but only its private link will show it.',
   yes: 'Forget it',
   isDestructive: true,
 };
 
-export const Place = ({ position, detail }) => (
-  <Panel style={{ paddingVertical: 36 }}>
-    <Stack centred gap={12}>
-      <Heading centred>{"You're on the waitlist"}</Heading>
-      <Text variant="caps" tone="quiet">
-        Your place
-      </Text>
-      <Text
-        variant="display"
-        tone="accent"
-        style={{ fontSize: 64, lineHeight: 72 }}
-      >
-        {`No. ${position.toLocaleString()}`}
-      </Text>
-      <Text tone="quiet" centred>
-        {detail}
-      </Text>
-    </Stack>
-  </Panel>
-);
+const LEAVE = {
+  title: 'Leave the waitlist?',
+  detail:
+    'Your application is erased, and any code of yours stops working. You can apply again, at the back.',
+  yes: 'Yes, leave',
+  isDestructive: true,
+};
 
-function Outcome({ status, position, code, codeStatus }) {
-  const navigation = useNavigation();
-  if (status === 'waiting') {
-    return (
-      <Place
-        position={position}
-        detail="Come back on this device. Your invite code will appear here once you are approved."
-      />
-    );
-  }
-  if (status === 'rejected') {
-    return (
-      <EmptyState
-        icon="moon-outline"
-        title="Not this time"
-        detail="We can't offer you a place just now. A member's invite still lets you in."
-      />
-    );
-  }
-  if (code) {
-    return (
-      <EmptyState
-        icon="sparkles-outline"
-        title="You're invited"
-        detail="This code is yours, and works once."
-      >
-        <Text variant="code" selectable>
-          {displayCode(code)}
-        </Text>
-        <Button
-          label="Create my account"
-          onPress={() => navigation.navigate('SignUp', { code })}
-        />
-      </EmptyState>
-    );
-  }
-  if (codeStatus === 'expired') {
-    return (
-      <EmptyState
-        icon="hourglass-outline"
-        title="Your code has expired"
-        detail="Ask the club to approve you again. Your new code will appear here."
-      />
-    );
-  }
+/** An unknown ticket means that an earlier try went through. */
+const leave = (ticket) =>
+  leaveWaitlist(ticket).catch(
+    (error) => error.status === 422 || Promise.reject(error),
+  );
+
+function PrivateLink({ standing: { name, link }, email }) {
   return (
-    <EmptyState icon="checkmark-circle-outline" title="You have already joined">
-      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
-    </EmptyState>
+    <Panel>
+      <Row gap={8}>
+        <Icon name="lock-closed" size={16} tone="accent" />
+        <Text variant="strong">Your private link</Text>
+      </Row>
+      <Quiet>
+        The club sends no reminders, so keep it. It opens this page in any
+        browser. Anyone who has it can take your invitation.
+      </Quiet>
+      <Text variant="small" selectable numberOfLines={1}>
+        {link}
+      </Text>
+      <SendButtons
+        letter={placeLetter({ email, name, link })}
+        text={link}
+        mailLabel="Mail it to myself"
+      />
+    </Panel>
   );
 }
 
-export function Standing() {
-  const standing = useStanding();
+export function Standing({ ticket, onForget }) {
+  const query = useStanding(ticket);
+  const kept = useApplication();
+  const email = kept.ticket === ticket ? kept.email : null;
+
+  // A link that works is kept here too, unless someone else's already is.
+  const { isSuccess } = query;
+  useEffect(() => {
+    if (isSuccess && !useApplication.getState().ticket)
+      useApplication.setState({ ticket });
+  }, [isSuccess, ticket]);
+
+  if (query.error?.status === 422) {
+    return (
+      <EmptyState
+        icon="link-outline"
+        title="This link no longer works"
+        detail="It may be cut short or replaced, or the application was erased."
+      >
+        <Button label="Apply again" onPress={onForget} />
+        <WriteButton topic="link" kind="link" />
+      </EmptyState>
+    );
+  }
+  const quietly = { compact: true, kind: 'link' };
   return (
-    <>
-      <Loaded query={standing}>{(outcome) => <Outcome {...outcome} />}</Loaded>
-      <Button
-        kind="link"
-        label="Use a different email"
-        onPress={async () => (await ask(FORGET)) && forgetApplication()}
-      />
-    </>
+    <Loaded query={query}>
+      {(standing) => (
+        <>
+          <Outcome {...standing} />
+          {standing.codeStatus !== 'used' && (
+            <PrivateLink standing={standing} email={email} />
+          )}
+          <Stack gap={0}>
+            <Button
+              {...quietly}
+              label="Share a plain link with friends"
+              onPress={() => shareText(standing.plainLink)}
+            />
+            <Button
+              {...quietly}
+              label="Not you?"
+              onPress={async () =>
+                (!email || (await ask(FORGET))) && onForget()
+              }
+            />
+            {standing.codeStatus !== 'used' && (
+              <ActionButton
+                {...quietly}
+                label="Leave the waitlist"
+                question={LEAVE}
+                write={() => leave(ticket)}
+                done="You have left the waitlist"
+                onDone={onForget}
+              />
+            )}
+          </Stack>
+        </>
+      )}
+    </Loaded>
   );
 }

@@ -1,0 +1,122 @@
+import { actOnMember } from '../../../api/account';
+import {
+  closeEnquiry,
+  createInvite,
+  decideApplicants,
+  replacePrivateLink,
+} from '../../../api/entry';
+import {
+  LetterButton,
+  ResetLinkButton,
+} from '../../../components/invites/LetterButton';
+import { Row } from '../../../components/layout';
+import {
+  ActionButton,
+  Button,
+  Panel,
+  Pill,
+  Quiet,
+  Text,
+} from '../../../components/ui';
+import { InviteForm } from '../../../generated/forms';
+import {
+  invitationLetter,
+  placeLetter,
+  replyLetter,
+} from '../../../services/letters';
+import { openMail } from '../../../services/sharing';
+import { dateAndTime } from '../../../services/wording';
+
+const CLOSE = {
+  title: 'Close this enquiry?',
+  detail: 'It is erased for every admin.',
+  yes: 'Close enquiry',
+  isDestructive: true,
+};
+
+function whoHasTheEmail({ member, applicant }) {
+  if (member)
+    return `${member.displayName}, ${member.status === 'active' ? 'a member' : 'a suspended member'}`;
+  if (applicant) return `${applicant.name}, an applicant (${applicant.status})`;
+  return 'No member or applicant';
+}
+
+function Remedies({ enquiry: { email, member, applicant } }) {
+  if (member?.status === 'active') return <ResetLinkButton member={member} />;
+  if (member) {
+    return (
+      <ActionButton
+        compact
+        kind="secondary"
+        label="Restore"
+        write={(_, intent) => actOnMember(member.id, 'restore', intent)}
+      />
+    );
+  }
+  const canApprove = applicant && applicant.codeStatus !== 'used';
+  const invite = async (_, intent) =>
+    canApprove
+      ? (await decideApplicants('approve', [applicant.id])).items[0]
+      : {
+          ...(await createInvite(
+            { label: email.slice(0, InviteForm.label.maxLength) },
+            intent,
+          )),
+          email,
+        };
+  return (
+    <>
+      <LetterButton
+        label={applicant?.status === 'invited' ? 'Invitation' : 'Invite her'}
+        note="Its code lets one person in."
+        write={async (...call) => invitationLetter(await invite(...call))}
+      />
+      {applicant && (
+        <LetterButton
+          label="New private link"
+          note="Her old link has stopped working."
+          write={async (_, intent) =>
+            placeLetter({
+              ...applicant,
+              ...(await replacePrivateLink(applicant.id, intent)),
+            })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function EnquiryCard({ enquiry }) {
+  const { id, email, message, member, applicant, createdAt } = enquiry;
+  return (
+    <Panel>
+      <Row spread wrap gap={4}>
+        <Text variant="strong" selectable>
+          {email}
+        </Text>
+        <Pill label="Unproven" tone="caution" />
+      </Row>
+      <Text selectable>{message}</Text>
+      <Quiet>{`${dateAndTime(createdAt)} · On file with this email: ${whoHasTheEmail(enquiry)}. Anyone can type an address, so answer only to it.`}</Quiet>
+      <Row wrap gap={8}>
+        <Remedies enquiry={enquiry} />
+        <Button
+          compact
+          kind="secondary"
+          label="Reply"
+          onPress={() =>
+            openMail(replyLetter(email, member?.displayName ?? applicant?.name))
+          }
+        />
+        <ActionButton
+          compact
+          kind="danger"
+          label="Close"
+          question={CLOSE}
+          write={() => closeEnquiry(id)}
+        />
+      </Row>
+    </Panel>
+  );
+}

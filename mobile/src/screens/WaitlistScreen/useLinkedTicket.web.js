@@ -1,0 +1,33 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { ticketIn } from '../../services/tickets';
+
+const inAddress = () => ticketIn(window.location.hash);
+
+/** The ticket stands in the address bar, so that "Open in browser" takes it along. */
+export function useLinkedTicket() {
+  const [ticket, setTicket] = useState(inAddress);
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    const follow = () => inAddress() && setTicket(inAddress());
+    window.addEventListener('hashchange', follow);
+    return () => window.removeEventListener('hashchange', follow);
+  }, []);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    // After the navigator has written this screen's own address.
+    const timer = setTimeout(() => {
+      const { history, location } = window;
+      history.replaceState(
+        history.state,
+        '',
+        location.pathname + (ticket ? `#${ticket}` : ''),
+      );
+    }, 50);
+    return () => clearTimeout(timer);
+  }, [ticket, isFocused]);
+
+  return [ticket, setTicket];
+}
