@@ -46,7 +46,7 @@ const WRITERS = {
   rentals: 'rental',
   reports: 'report',
   stories: 'story',
-  waitlist: 'waitlistEntry',
+  waitlist: 'waitlistEntry|waitlistImport',
 };
 
 const importingNoneOf = (folders) => ({

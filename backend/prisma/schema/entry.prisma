@@ -23,6 +23,10 @@ model WaitlistEntry {
   name       String
   handle     String?
   about      String?
+  profileUrl String?
+  stage      String    @default("waiting")
+  codeExpiresAt DateTime? @db.Timestamptz(3)
+  importId   String?   @db.Uuid
   memberId   String?   @db.Uuid
   status     String    @default("waiting")
   ticketHash String    @unique
@@ -33,6 +37,7 @@ model WaitlistEntry {
   createdAt  DateTime  @db.Timestamptz(3)
 
   invite InviteCode? @relation(fields: [inviteId], references: [id])
+  member User?       @relation(fields: [memberId], references: [id])
 
   @@map("waitlist_entries")
 }
@@ -46,11 +51,27 @@ model Enquiry {
   @@map("enquiries")
 }
 
+model WaitlistImport {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  touchedAt DateTime @db.Timestamptz(3)
+
+  @@map("waitlist_imports")
+}
+
+model DailyTally {
+  subject String
+  day     DateTime @db.Date
+  added   Int
+
+  @@id([subject, day])
+  @@map("daily_tallies")
+}
+
 model WaitlistTally {
-  status  String
+  stage   String
   block   Int
   entries Int
 
-  @@id([status, block])
+  @@id([stage, block])
   @@map("waitlist_tallies")
 }

@@ -19,6 +19,7 @@ model User {
   invitesCreated InviteCode[] @relation("createdBy")
   invitesUsed    InviteCode[] @relation("usedBy")
   passwordReset  PasswordReset?
+  entries        WaitlistEntry[]
   listings       Listing[]
   stories        Story[]
   reports        Report[]

@@ -39,6 +39,14 @@ export class AccountsController {
     return this.standing.restore(admin, id);
   }
 
+  @Post('admin/members/:id/demote')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @Gives(Member)
+  demote(admin, id) {
+    return this.standing.demote(admin, id);
+  }
+
   @Post('admin/members/:id/promote')
   @AdminsOnly()
   @Takes(caller, pathId)

@@ -5,6 +5,7 @@ import { Publisher } from '../events/publisher.js';
 import { conflict } from '../faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
+import { asSeenByAdmin, refuseIfSenior } from '../members/powers.js';
 import { haltWritesOf } from '../writes/holds.js';
 import { Writes } from '../writes/writes.js';
 
@@ -26,11 +27,19 @@ export class StandingService {
     this.publisher = publisher;
   }
 
-  suspend(admin, id) {
+  #change(admin, id, change) {
     return this.writes.by(admin, async (tx) => {
       await haltWritesOf(tx, id);
+      const changed = await change(tx, await this.members.lock(tx, id));
+      afterCommit(tx, () => this.publisher.setRole(changed));
+      return asSeenByAdmin(admin, changed);
+    });
+  }
+
+  suspend(admin, id) {
+    return this.#change(admin, id, async (tx, member) => {
+      refuseIfSenior(member, admin);
       await this.members.refuseIfLastAdmin(tx, id);
-      await this.members.lock(tx, id);
       await this.invites.expireOwnCodes(tx, id);
       await this.sessions.endAll(tx, id, 'suspension');
       return this.members.suspend(tx, id);
@@ -38,18 +47,23 @@ export class StandingService {
   }
 
   restore(admin, id) {
-    return this.writes.by(admin, async (tx) => {
-      await this.members.lock(tx, id);
-      return this.members.restore(tx, id);
-    });
+    return this.#change(admin, id, (tx) => this.members.restore(tx, id));
   }
 
   promote(admin, id) {
-    return this.writes.by(admin, async (tx) => {
-      const { status } = await this.members.lock(tx, id);
+    return this.#change(admin, id, async (tx, { status }) => {
       if (status !== 'active') throw conflict('Restore her membership first.');
-      afterCommit(tx, () => this.publisher.promote(id));
+      // An admin who is now her junior may have made it.
+      await this.sessions.endResetLink(tx, id);
       return this.members.promote(tx, id);
+    });
+  }
+
+  demote(admin, id) {
+    return this.#change(admin, id, async (tx, member) => {
+      refuseIfSenior(member, admin);
+      await this.members.refuseIfLastAdmin(tx, id);
+      return this.members.demote(tx, id);
     });
   }
 }

@@ -3,6 +3,7 @@ import { Database } from '../database/database.js';
 import { conflict, invalid } from '../faults/refusals.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
+import { refuseIfSenior } from '../members/powers.js';
 import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { after, Clock, DAY_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
@@ -72,7 +73,7 @@ export class PasswordsService {
     return this.writes.by(member, async (tx) => {
       const latest = await this.members.lock(tx, member.id);
       // A link may be on its way to the old address.
-      await tx.passwordReset.deleteMany({ where: { userId: member.id } });
+      await this.sessions.endResetLink(tx, member.id);
       return this.members.setEmail(tx, latest, email);
     });
   }
@@ -137,8 +138,10 @@ export class PasswordsService {
     const expiresAt = after(this.clock.now(), DAY_MS);
     const reset = { tokenHash: hashToken(token), expiresAt };
     return this.writes.by(admin, async (tx) => {
-      const { status } = await this.members.lock(tx, userId);
-      if (status !== 'active') throw conflict('Restore her membership first.');
+      const member = await this.members.lock(tx, userId);
+      refuseIfSenior(member, admin);
+      if (member.status !== 'active')
+        throw conflict('Restore her membership first.');
       await tx.passwordReset.upsert({
         where: { userId },
         create: { userId, ...reset },

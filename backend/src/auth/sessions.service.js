@@ -84,13 +84,17 @@ export class SessionsService {
     this.publisher.disconnect(sessionId);
   }
 
+  endResetLink(tx, userId) {
+    return tx.passwordReset.deleteMany({ where: { userId } });
+  }
+
   /** Ends all of a member's sessions, and her reset link. */
   async endAll(tx, userId, endedBy) {
     await tx.session.updateMany({
       where: { userId, endedBy: null },
       data: { endedBy },
     });
-    await tx.passwordReset.deleteMany({ where: { userId } });
+    await this.endResetLink(tx, userId);
     afterCommit(tx, () => this.publisher.disconnect(userId));
   }
 

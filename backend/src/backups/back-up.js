@@ -12,6 +12,7 @@ import {
 
 /** Short-lived, or rebuilt as the other tables are loaded. */
 const LEFT_OUT = [
+  'daily_tallies',
   'intents',
   'migrations',
   'rate_limits',

@@ -6,7 +6,7 @@ import { Refusal } from '../faults/refusals.js';
 const FRAMEWORK_REFUSALS = {
   400: [422, "We couldn't read that request. Check its format."],
   404: [404, "We couldn't find that page."],
-  413: [413, 'That is too large. Files may be 10 MB, and forms 100 kB.'],
+  413: [413, 'That is too large. A form can be at most 100 kB.'],
   415: [422, "We couldn't read that request. Check its content type."],
 };
 

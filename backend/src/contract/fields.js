@@ -133,8 +133,14 @@ export const Day = (label, { optional } = {}) =>
     rules: [[isDay, 'must be a date such as 2027-03-10']],
   });
 
-export const Flag = (label) =>
+/** With `inQuery` it is optional, and written `true` or `false`. */
+export const Flag = (label, { inQuery } = {}) =>
   field(label, {
+    optional: inQuery,
+    clean: inQuery
+      ? (value) =>
+          ['true', 'false'].includes(value) ? value === 'true' : value
+      : undefined,
     schema: { type: 'boolean' },
     rules: [[check.isBoolean, 'must be true or false']],
   });

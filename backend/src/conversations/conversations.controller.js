@@ -48,6 +48,14 @@ export class ConversationsController {
     return this.conversations.openWithSupport(member);
   }
 
+  @Post('admin/members/:id/conversation')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @Opens()
+  openWithMember(admin, id) {
+    return this.conversations.openWithSupport(admin, id);
+  }
+
   @Get('conversations')
   @Takes(caller, query(PageQuery))
   @Gives(ConversationPage)

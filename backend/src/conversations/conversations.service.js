@@ -91,12 +91,15 @@ export class ConversationsService {
     });
   }
 
-  openWithSupport(member) {
-    return this.#open(member, {
-      listingId: null,
-      askerId: member.id,
-      hostId: null,
-    });
+  /** An admin can open another member's. */
+  async openWithSupport(member, askerId = member.id) {
+    if (
+      !(await this.db.user.count({
+        where: { id: askerId, status: { not: 'deleted' } },
+      }))
+    )
+      throw notFound('member');
+    return this.#open(member, { listingId: null, askerId, hostId: null });
   }
 
   async read(member, id) {

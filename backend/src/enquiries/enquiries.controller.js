@@ -24,10 +24,10 @@ export class EnquiriesController {
 
   @Get('admin/enquiries')
   @AdminsOnly()
-  @Takes(query(PageQuery))
+  @Takes(caller, query(PageQuery))
   @Gives(EnquiryPage)
-  list(page) {
-    return this.enquiries.list(page);
+  list(admin, page) {
+    return this.enquiries.list(admin, page);
   }
 
   @Delete('admin/enquiries/:id')

@@ -9,6 +9,7 @@ import { afterCommit, Database } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { RateLimits } from '../limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
+import { asSeenByAdmin } from '../members/powers.js';
 import { Clock } from '../settings/clock.js';
 import { QueueService } from '../waitlist/queue.service.js';
 import { Writes } from '../writes/writes.js';
@@ -45,7 +46,7 @@ export class EnquiriesService {
     });
   }
 
-  async list(page) {
+  async list(admin, page) {
     const enquiries = await readPage(this.db.enquiry, page, {
       order: OLDEST_FIRST,
     });
@@ -54,7 +55,9 @@ export class EnquiriesService {
     const applicants = await this.queue.byEmail(emails);
     return mapPage(enquiries, (enquiry) => ({
       ...enquiry,
-      member: members.get(enquiry.email) ?? null,
+      member: members.has(enquiry.email)
+        ? asSeenByAdmin(admin, members.get(enquiry.email))
+        : null,
       applicant: applicants.get(enquiry.email) ?? null,
     }));
   }

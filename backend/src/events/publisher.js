@@ -21,8 +21,9 @@ export class Publisher {
     this.#io?.to(memberIds).emit(event, payload);
   }
 
-  promote(memberId) {
-    this.#io?.in(memberId).socketsJoin(ADMINS);
+  setRole({ id, role }) {
+    this.#io?.in(id)[role === 'admin' ? 'socketsJoin' : 'socketsLeave'](ADMINS);
+    this.tell([id], 'account:update');
   }
 
   disconnect(memberOrSessionId) {

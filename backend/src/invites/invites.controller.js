@@ -1,27 +1,29 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { Public } from '../contract/access.js';
+import { AdminsOnly, Public } from '../contract/access.js';
 import { body, caller, pathText, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
 import { Gives } from '../contract/replies.js';
 import { clientNetwork } from '../limits/client-network.js';
 import { Creates } from '../writes/creates.js';
 import {
   Invitation,
   Invite,
+  InviteBatch,
+  InviteBatchDto,
   InviteCodeDto,
   InviteDto,
   InvitePage,
+  InviteQuery,
 } from './dto/invite.dto.js';
 import { InvitesService } from './invites.service.js';
 
-@Controller('invites')
+@Controller()
 @Dependencies(InvitesService)
 export class InvitesController {
   constructor(invites) {
     this.invites = invites;
   }
 
-  @Post('check')
+  @Post('invites/check')
   @Public()
   @Takes(body(InviteCodeDto), clientNetwork)
   @Gives(Invitation)
@@ -29,21 +31,29 @@ export class InvitesController {
     return this.invites.check(code, network);
   }
 
-  @Get()
-  @Takes(caller, query(PageQuery))
+  @Get('invites')
+  @Takes(caller, query(InviteQuery))
   @Gives(InvitePage)
   list(member, page) {
     return this.invites.list(member, page);
   }
 
-  @Post()
+  @Post('invites')
   @Takes(caller, body(InviteDto))
   @Creates(Invite)
   create(member, { label }) {
     return this.invites.create(member, label);
   }
 
-  @Post(':code/revoke')
+  @Post('admin/invites')
+  @AdminsOnly()
+  @Takes(caller, body(InviteBatchDto))
+  @Creates(InviteBatch)
+  createBatch(admin, form) {
+    return this.invites.createBatch(admin, form);
+  }
+
+  @Post('invites/:code/revoke')
   @Takes(caller, pathText('code'))
   @Gives(Invite)
   revoke(member, code) {

@@ -44,11 +44,15 @@ export class InvitesService {
     this.publisher = publisher;
   }
 
+  linkTo(code) {
+    return this.settings.appLink(`invite/${code}`);
+  }
+
   describe(invite) {
     return {
       ...invite,
       status: inviteStatus(invite, this.clock.now()),
-      link: this.settings.appLink(`invite/${invite.code}`),
+      link: this.linkTo(invite.code),
     };
   }
 
@@ -154,9 +158,15 @@ export class InvitesService {
     });
   }
 
+  createBatch(admin, { count, label }) {
+    return this.writes.by(admin, async (tx) => ({
+      items: await this.issue(tx, { ...personalTo(admin), label }, count),
+    }));
+  }
+
   async list(member, page) {
     const { items, nextCursor } = await readPage(this.db.inviteCode, page, {
-      where: personalTo(member),
+      where: { ...personalTo(member), label: page.label ?? undefined },
       include: { guest: PERSON_COLUMNS },
       order: NEWEST_FIRST,
     });

@@ -1,31 +1,26 @@
-import {
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-  Res,
-  UseInterceptors,
-} from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
-import { ApiBody, ApiConsumes, ApiQuery } from '@nestjs/swagger';
+import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
 import { Public } from '../contract/access.js';
 import { caller, fromRequest, pathId, Takes } from '../contract/arguments.js';
-import { Answers, Gives } from '../contract/replies.js';
+import {
+  GivesFile,
+  rawResponse,
+  TakesFile,
+  uploadedBytes,
+} from '../contract/files.js';
+import { Gives } from '../contract/replies.js';
 import { notFound, Refusal } from '../faults/refusals.js';
 import { Creates } from '../writes/creates.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf, MediaService } from './media.service.js';
 
-const UPLOAD_LIMITS = { fileSize: MOST_UPLOAD_BYTES, files: 1, fields: 4 };
 /** A file never changes, but only its viewer's own device may keep it. */
 const CACHING = {
   'Cache-Control': 'private, max-age=31536000, immutable',
   Vary: 'Authorization',
 };
 
-const uploadedBytes = fromRequest((request) => request.file?.buffer);
 const signature = fromRequest((request) => request.query.signature);
-const rawResponse = { bind: Res(), type: Object };
 
 function asRefusal(error) {
   if (error.status === 404) return notFound('file');
@@ -34,11 +29,6 @@ function asRefusal(error) {
     ? new Refusal(error.status, `${error.message}.`)
     : error;
 }
-
-const GivesFile = (type) =>
-  Answers(200, {
-    content: { [type]: { schema: { type: 'string', format: 'binary' } } },
-  });
 
 @Controller('media')
 @Dependencies(MediaService)
@@ -62,11 +52,9 @@ export class MediaController {
   }
 
   @Post()
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({ schema: { $ref: '#/components/schemas/UploadDto' } })
   @Takes(caller, uploadedBytes)
   @Creates(Upload)
-  @UseInterceptors(FileInterceptor('file', { limits: UPLOAD_LIMITS }))
+  @TakesFile('UploadDto', MOST_UPLOAD_BYTES)
   upload(member, bytes) {
     return this.media.store(member, bytes);
   }

@@ -41,7 +41,6 @@ export class MediaService {
   }
 
   async store(member, upload) {
-    if (!upload) throw invalid('file', 'Choose a file to upload.');
     await this.limits.count('uploads', member.id);
     const { mime } = (await fileTypeFromBuffer(upload)) ?? {};
     if (PHOTO_TYPES.includes(mime))

@@ -1,9 +1,15 @@
 import { Controller, Dependencies, Get, Patch } from '@nestjs/common';
 import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { SearchPageQuery } from '../contract/paging.js';
 import { Gives } from '../contract/replies.js';
-import { MemberPage, Person, ProfileDto, User } from './dto/member.dto.js';
+import {
+  Member,
+  MemberPage,
+  MemberQuery,
+  Person,
+  ProfileDto,
+  User,
+} from './dto/member.dto.js';
 import { MembersService } from './members.service.js';
 
 @Controller()
@@ -36,9 +42,17 @@ export class MembersController {
 
   @Get('admin/members')
   @AdminsOnly()
-  @Takes(query(SearchPageQuery))
+  @Takes(caller, query(MemberQuery))
   @Gives(MemberPage)
-  list(page) {
-    return this.members.list(page);
+  list(admin, page) {
+    return this.members.list(admin, page);
+  }
+
+  @Get('admin/members/:id')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @Gives(Member)
+  read(admin, id) {
+    return this.members.read(admin, id);
   }
 }

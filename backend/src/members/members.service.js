@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NEWEST_FIRST, readPage } from '../contract/paging.js';
+import { mapPage, NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { searchTextOf } from '../contract/text.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database, takeTurn } from '../database/database.js';
@@ -9,8 +9,10 @@ import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 import { PERSON_COLUMNS } from './dto/member.dto.js';
 import { matchingPeople } from './people-search.js';
+import { asSeenByAdmin } from './powers.js';
 
 const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
+const NOT_DELETED = { status: { not: 'deleted' } };
 const WITH_INVITER = { inviter: PERSON_COLUMNS };
 
 const refuseTakenEmail = (message) => (error) => {
@@ -73,6 +75,10 @@ export class MembersService {
 
   promote(tx, id) {
     return this.#change(tx, id, { role: 'admin' });
+  }
+
+  demote(tx, id) {
+    return this.#change(tx, id, { role: 'member' });
   }
 
   setPasswordHash(tx, id, passwordHash) {
@@ -144,12 +150,33 @@ export class MembersService {
     });
   }
 
-  list(page) {
-    return readPage(this.db.user, page, {
-      where: { status: { not: 'deleted' }, AND: matchingPeople(page.q) },
+  async list(admin, page) {
+    const members = await readPage(this.db.user, page, {
+      where: {
+        ...NOT_DELETED,
+        invitedBy: page.invitedBy ?? undefined,
+        AND: matchingPeople(page.q),
+      },
       include: WITH_INVITER,
       order: NEWEST_FIRST,
     });
+    return mapPage(members, (member) => asSeenByAdmin(admin, member));
+  }
+
+  async read(admin, id) {
+    const member = await this.db.user.findUnique({
+      where: { id, ...NOT_DELETED },
+      include: WITH_INVITER,
+    });
+    if (!member) throw notFound('member');
+    return asSeenByAdmin(admin, member);
+  }
+
+  async count() {
+    const [{ members }] = await this.db.$queryRaw`
+      SELECT (sum(added) - (SELECT count(*) FROM users WHERE status = 'deleted'))::integer AS members
+      FROM daily_tallies WHERE subject = 'users'`;
+    return members;
   }
 
   /** The answer holds until `tx` ends, as all who ask take turns. */

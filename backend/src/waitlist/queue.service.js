@@ -1,32 +1,65 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
-import { notFound } from '../faults/refusals.js';
-import { inviteStatus } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { matchingPeople } from '../members/people-search.js';
 import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { columnToDay } from '../settings/days.js';
+import { Stage } from './dto/waitlist.dto.js';
 
-const BY_ARRIVAL = { key: 'arrival', direction: 'asc', isUnique: true };
-const WITH_INVITE = { invite: true };
+export const WITH_CODE_AND_MEMBER = {
+  invite: true,
+  member: { select: { id: true, displayName: true, email: true } },
+};
+export const HOLDING_A_CODE = { stage: { in: ['toTell', 'told'] } };
 
-/** The waitlist as an admin runs it. */
+const ORDERS = {
+  arrival: { key: 'arrival', direction: 'asc', isUnique: true },
+  expiry: { key: 'codeExpiresAt', direction: 'asc', isInstant: true },
+};
+const WEEKS_SHOWN = 8;
+
+function whereFor({ stage, status, sort, q }) {
+  const inStage = stage
+    ? stage === 'all'
+      ? {}
+      : { stage }
+    : { status: status ?? 'waiting' };
+  return {
+    AND: [
+      inStage,
+      sort === 'expiry' ? HOLDING_A_CODE : {},
+      ...matchingPeople(q),
+    ],
+  };
+}
+
+/** The waitlist as an admin reads it. */
 @Injectable()
-@Dependencies(Database, Clock, InvitesService, MembersService, Writes)
+@Dependencies(Database, Clock, InvitesService, MembersService)
 export class QueueService {
-  constructor(db, clock, invites, members, writes) {
+  constructor(db, clock, invites, members) {
     this.db = db;
     this.clock = clock;
     this.invites = invites;
     this.members = members;
-    this.writes = writes;
   }
 
-  async #describe(entries) {
-    const emails = entries.map(({ email }) => email);
-    const members = await this.members.byEmail(this.db, emails);
+  /** Runs before stages are read, so that an expiry shows at once. */
+  async settleExpiries(db = this.db) {
+    const now = this.clock.now();
+    await db.$executeRaw`
+      UPDATE waitlist_entries SET stage = 'expired' WHERE id = ANY(ARRAY(
+        SELECT id FROM waitlist_entries WHERE stage IN ('toTell', 'told') AND "codeExpiresAt" <= ${now}
+        ORDER BY id FOR NO KEY UPDATE))`;
+  }
+
+  async describe(db, entries) {
+    const members = await this.members.byEmail(
+      db,
+      entries.map(({ email }) => email),
+    );
     return entries.map((entry) => {
       const invite = entry.invite && this.invites.describe(entry.invite);
       return {
@@ -41,83 +74,55 @@ export class QueueService {
   }
 
   async byEmail(emails) {
-    const entries = await this.#describe(
-      await this.db.waitlistEntry.findMany({
-        where: { email: { in: emails } },
-        include: WITH_INVITE,
-      }),
+    await this.settleExpiries();
+    const entries = await this.db.waitlistEntry.findMany({
+      where: { email: { in: emails } },
+      include: WITH_CODE_AND_MEMBER,
+    });
+    return new Map(
+      (await this.describe(this.db, entries)).map((entry) => [
+        entry.email,
+        entry,
+      ]),
     );
-    return new Map(entries.map((entry) => [entry.email, entry]));
   }
 
   async counts() {
     const totals = await this.db.$queryRaw`
-      SELECT status, sum(entries)::integer AS total
-      FROM waitlist_tallies GROUP BY status`;
-    const counts = { waiting: 0, invited: 0, rejected: 0 };
-    for (const { status, total } of totals) counts[status] = total;
-    return counts;
+      SELECT stage, sum(entries)::integer AS total FROM waitlist_tallies GROUP BY stage`;
+    const counts = Object.fromEntries(Stage.values.map((stage) => [stage, 0]));
+    for (const { stage, total } of totals) counts[stage] = total;
+    return {
+      ...counts,
+      invited: counts.toTell + counts.told + counts.expired + counts.joined,
+    };
   }
 
   async list(page) {
+    await this.settleExpiries();
     const { items, nextCursor } = await readPage(this.db.waitlistEntry, page, {
-      where: { status: page.status ?? 'waiting', AND: matchingPeople(page.q) },
-      include: WITH_INVITE,
-      order: BY_ARRIVAL,
+      where: whereFor(page),
+      include: WITH_CODE_AND_MEMBER,
+      order: ORDERS[page.sort ?? 'arrival'],
     });
-    const counts = await this.counts();
-    return { items: await this.#describe(items), nextCursor, counts };
+    return {
+      items: await this.describe(this.db, items),
+      nextCursor,
+      counts: await this.counts(),
+    };
   }
 
-  /** Applies `decide` to the entries, with other admins waiting their turn. */
-  async #decide(admin, ids, decide) {
-    const read = (tx) =>
-      tx.waitlistEntry.findMany({
-        where: { id: { in: ids } },
-        include: WITH_INVITE,
-        orderBy: { arrival: 'asc' },
-      });
-    const decided = await this.writes.by(admin, async (tx) => {
-      const locked = await tx.$executeRaw`
-        SELECT 1 FROM waitlist_entries WHERE id = ANY(${ids}::uuid[])
-        ORDER BY id FOR NO KEY UPDATE`;
-      if (locked < ids.length) throw notFound('applicant');
-      await decide(tx, await read(tx), this.clock.now());
-      return read(tx);
-    });
-    return { items: await this.#describe(decided) };
-  }
-
-  approve(admin, ids) {
-    return this.#decide(admin, ids, async (tx, entries, now) => {
-      const lacking = entries.filter(
-        ({ invite }) => !invite || inviteStatus(invite, now) === 'expired',
-      );
-      const source = { createdBy: admin.id, origin: 'waitlist' };
-      const invites = await this.invites.issue(tx, source, lacking.length);
-      await tx.$executeRaw`
-        UPDATE waitlist_entries e
-        SET status = 'invited', "inviteId" = given.invite,
-          "decidedBy" = ${admin.id}::uuid, "decidedAt" = ${now}
-        FROM unnest(${lacking.map(({ id }) => id)}::uuid[],
-          ${invites.map(({ id }) => id)}::uuid[]) AS given (entry, invite)
-        WHERE e.id = given.entry`;
-    });
-  }
-
-  reject(admin, ids) {
-    return this.#decide(admin, ids, async (tx, entries, now) => {
-      const inviteIds = entries.map(({ inviteId }) => inviteId).filter(Boolean);
-      await this.invites.expireCodes(tx, inviteIds);
-      // An applicant who has used her code is in, and stays invited.
-      await tx.waitlistEntry.updateMany({
-        where: {
-          id: { in: ids },
-          status: { not: 'rejected' },
-          OR: [{ inviteId: null }, { invite: { usedBy: null } }],
-        },
-        data: { status: 'rejected', decidedBy: admin.id, decidedAt: now },
-      });
-    });
+  /** The last week ends today, and its days are UTC's. */
+  async glance() {
+    const today = columnToDay(this.clock.now());
+    const weeks = await this.db.$queryRaw`
+      SELECT first AS "from",
+        coalesce(sum(added) FILTER (WHERE subject = 'waitlist_entries'), 0)::integer AS applications,
+        coalesce(sum(added) FILTER (WHERE subject = 'users'), 0)::integer AS joins
+      FROM (SELECT ${today}::date + 1 - 7 * ago AS first FROM generate_series(1, ${WEEKS_SHOWN}::integer) ago) weeks
+        LEFT JOIN daily_tallies ON day BETWEEN first AND first + 6
+      GROUP BY first ORDER BY first`;
+    const { invited: approved, joined } = await this.counts();
+    return { members: await this.members.count(), approved, joined, weeks };
   }
 }

@@ -1,14 +1,24 @@
 import { Module } from '@nestjs/common';
 import { InvitesModule } from '../invites/invites.module.js';
 import { MembersModule } from '../members/members.module.js';
+import { DecisionsService } from './decisions.service.js';
+import { ExportService } from './export.service.js';
+import { ImportService } from './import.service.js';
+import { QueueController } from './queue.controller.js';
 import { QueueService } from './queue.service.js';
 import { WaitlistController } from './waitlist.controller.js';
 import { WaitlistService } from './waitlist.service.js';
 
 @Module({
   imports: [InvitesModule, MembersModule],
-  controllers: [WaitlistController],
-  providers: [WaitlistService, QueueService],
+  controllers: [WaitlistController, QueueController],
+  providers: [
+    WaitlistService,
+    QueueService,
+    DecisionsService,
+    ImportService,
+    ExportService,
+  ],
   exports: [WaitlistService, QueueService],
 })
 export class WaitlistModule {}

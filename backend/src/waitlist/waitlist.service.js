@@ -1,5 +1,4 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { searchTextOf } from '../contract/text.js';
 import { afterCommit, Database, sql, takeTurn } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
 import { invalid, notFound } from '../faults/refusals.js';
@@ -10,6 +9,7 @@ import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { Clock } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
+import { columnsOf } from './entry-columns.js';
 
 const unknownTicket = () =>
   invalid('ticket', "We couldn't find your place on the waitlist.");
@@ -41,7 +41,8 @@ export class WaitlistService {
     return this.settings.appLink(`waitlist#${ticket}`);
   }
 
-  async join(applicant, { email, name, handle, about }) {
+  async join(applicant, application) {
+    const { email } = application;
     await this.limits.count('waitlistJoins', applicant.network);
     const ticket = newSecretToken();
     return this.writes.by(applicant, async (tx) => {
@@ -51,16 +52,8 @@ export class WaitlistService {
       if (isNew) {
         await tx.waitlistEntry.create({
           data: {
-            email,
-            name,
-            handle,
-            about,
+            ...columnsOf(application),
             ticketHash: hashToken(ticket),
-            searchText: searchTextOf(
-              name,
-              email,
-              handle && `@${handle} ${handle}`,
-            ),
             createdAt: this.clock.now(),
           },
         });
@@ -98,9 +91,18 @@ export class WaitlistService {
     if (status === 'waiting') return { ...standing, position };
     if (status === 'rejected') return standing;
     const codeStatus =
-      entry.memberId || !code ? 'used' : inviteStatus(entry, this.clock.now());
+      entry.stage === 'joined' ? 'used' : inviteStatus(entry, this.clock.now());
     if (codeStatus !== 'active') return { ...standing, codeStatus };
+    if (entry.stage === 'toTell') await this.#noteSeen(entry);
     return { ...standing, codeStatus, code, inviterName, expiresAt };
+  }
+
+  async #noteSeen({ id, inviteId }) {
+    await this.db.waitlistEntry.updateMany({
+      where: { id, inviteId, stage: 'toTell' },
+      data: { stage: 'told' },
+    });
+    this.publisher.nudgeAdmins();
   }
 
   async leave(ticket, network) {
@@ -121,7 +123,7 @@ export class WaitlistService {
     });
   }
 
-  #expireCodesOf(tx, entries) {
+  expireCodesOf(tx, entries) {
     return this.invites.expireCodes(
       tx,
       entries.map(({ inviteId }) => inviteId).filter(Boolean),
@@ -132,7 +134,7 @@ export class WaitlistService {
   async remove(tx, condition) {
     const removed =
       await tx.$queryRaw`DELETE FROM waitlist_entries WHERE ${condition} RETURNING *`;
-    await this.#expireCodesOf(tx, removed);
+    await this.expireCodesOf(tx, removed);
     afterCommit(tx, this.publisher.nudgeAdmins);
     return removed;
   }
@@ -149,13 +151,14 @@ export class WaitlistService {
       ORDER BY id FOR NO KEY UPDATE`;
   }
 
+  /** Takes entries out of the queue, and ends their unused codes. */
   async markJoined(tx, entries, member) {
     if (entries.length === 0) return;
     await tx.waitlistEntry.updateMany({
       where: { id: { in: entries.map(({ id }) => id) } },
-      data: { status: 'invited', memberId: member.id },
+      data: { status: 'invited', stage: 'joined', memberId: member.id },
     });
-    await this.#expireCodesOf(tx, entries);
+    await this.expireCodesOf(tx, entries);
     afterCommit(tx, this.publisher.nudgeAdmins);
   }
 }

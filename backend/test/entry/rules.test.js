@@ -6,7 +6,7 @@ import {
   newCode,
 } from '../../src/invites/invite-code.js';
 import { networkOf } from '../../src/limits/client-network.js';
-import { bareHandle } from '../../src/waitlist/social-handle.js';
+import { bareHandle, profileUrlIn } from '../../src/waitlist/social-handle.js';
 
 test('codes are eight characters from all 31 that have no look-alike', () => {
   const codes = Array.from({ length: 2000 }, newCode);
@@ -56,6 +56,16 @@ test.each([
   'https://linkedin.com/in/ana.wears',
 ])('the handle in %s', (typed) => {
   expect(bareHandle(typed)).toBe('ana.wears');
+});
+
+test.each([
+  ['instagram.com/ana', 'https://instagram.com/ana'],
+  ['HTTPS://tiktok.com/@ana', 'https://tiktok.com/@ana'],
+  ['http://example.com/ana', null],
+  ['javascript://example.com/%0Aalert(1)', null],
+  ['@ana', null],
+])('the link kept of %s', (typed, kept) => {
+  expect(profileUrlIn(typed)).toBe(kept);
 });
 
 test('an address is one network however a proxy writes it', () => {

@@ -61,6 +61,9 @@ test('her place moves up, then gives way to her code', async () => {
   const [{ code, decidedBy, decidedAt }] = await decide('approve', applicant);
   expect([decidedBy, typeof decidedAt]).toEqual([club.admin.id, 'string']);
   expect(await standing(applicant)).toMatchObject({ status: 'invited', code });
+  expect(await search(applicant.email, 'invited')).toMatchObject([
+    { stage: 'told' },
+  ]);
   await joinWith(club.url, code);
   expect(await standing(applicant)).toEqual({
     status: 'invited',

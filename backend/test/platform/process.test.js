@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { range } from 'es-toolkit/math';
 import {
   emptyClubEnv,
   POSTGRES_URL,
@@ -135,4 +136,26 @@ test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', asy
       output: expect.stringMatching(/^Another process is using .+\n$/),
     });
   });
+});
+
+test('after kill -9 in an import, no one from it is left', async () => {
+  const env = await emptyClubEnv();
+  const doomed = await startServer(env);
+  const founder = await doomed.found();
+  const list = range(20_000)
+    .map((n) => `row${n}@example.com`)
+    .join('\n');
+  const waiting = async (admin) =>
+    (await admin.read('/admin/waitlist')).counts.waiting;
+  const importing = founder
+    .call('post', '/admin/waitlist/import')
+    .attach('file', Buffer.from(list), 'list.csv')
+    .catch(() => 'no answer');
+  while ((await waiting(founder)) === 0) await sleep(20);
+  await doomed.stop('SIGKILL');
+
+  expect(await importing).toBe('no answer');
+  expect(
+    await waiting(new Visitor((await startServer(env)).url, founder)),
+  ).toBe(0);
 });

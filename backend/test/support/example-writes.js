@@ -162,6 +162,18 @@ const EXAMPLES = {
 
   'POST /admin/waitlist/approve': applicant,
   'POST /admin/waitlist/reject': applicant,
+  'POST /admin/waitlist/told': applicant,
+  'POST /admin/waitlist/untold': applicant,
+  'POST /admin/waitlist/delete': applicant,
+  'POST /admin/waitlist/approve-next': withBody(applicant, () => ({
+    count: 1,
+  })),
+  'POST /admin/waitlist/import': () => ({
+    file: Buffer.from(`${newEmail()}\n${newEmail()}`),
+  }),
+  'POST /admin/invites': () => ({ body: { count: 2 } }),
+  'POST /admin/members/{id}/demote': anotherMember,
+  'POST /admin/members/{id}/conversation': anotherMember,
   'POST /admin/waitlist/{id}/link': applicant,
   'DELETE /admin/enquiries/{id}': () => ({ id: randomUUID() }),
   'POST /admin/members/{id}/suspend': anotherMember,

@@ -1,5 +1,7 @@
-import { Text } from '../../contract/fields.js';
+import { Text, Whole } from '../../contract/fields.js';
+import { PageQuery } from '../../contract/paging.js';
 import {
+  arrayOf,
   enumOf,
   flag,
   instant,
@@ -24,6 +26,16 @@ export class InviteDto {
   label;
 }
 
+export class InviteBatchDto extends InviteDto {
+  @Whole('How many', { min: 1, max: 100 })
+  count;
+}
+
+export class InviteQuery extends PageQuery {
+  @Text('Label', { max: 60, optional: true })
+  label;
+}
+
 export const InviteStatus = enumOf('InviteStatus', [
   'active',
   'used',
@@ -42,6 +54,8 @@ export const Invite = shape('Invite', {
   guest: maybe(Person),
   expiresAt: instant,
 });
+
+export const InviteBatch = shape('InviteBatch', { items: arrayOf(Invite) });
 
 export const InvitePage = pageOf(Invite, { remaining: maybe(whole) });
 

@@ -1,16 +1,8 @@
 import { List, Text } from '../../contract/fields.js';
-import { namedSchemas, shape, text, uuid } from '../../contract/replies.js';
+import { shape, text, uuid } from '../../contract/replies.js';
 import { mediaIdIn } from '../media-urls.js';
 
 export const MOST_UPLOAD_BYTES = 10 * 1024 * 1024;
-
-namedSchemas.UploadDto = {
-  type: 'object',
-  required: ['file'],
-  properties: {
-    file: { type: 'string', format: 'binary', maxLength: MOST_UPLOAD_BYTES },
-  },
-};
 
 const isPhotoUrl = (url) => typeof url === 'string' && Boolean(mediaIdIn(url));
 

@@ -1,5 +1,7 @@
-import { Country, Text } from '../../contract/fields.js';
+import { Country, Id, Text } from '../../contract/fields.js';
+import { SearchPageQuery } from '../../contract/paging.js';
 import {
+  arrayOf,
   enumOf,
   instant,
   maybe,
@@ -10,6 +12,7 @@ import {
   whole,
 } from '../../contract/replies.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
+import { MEMBER_ACTIONS } from '../powers.js';
 
 export const DisplayName = (options) =>
   Text('Display name', { max: 60, ...options });
@@ -23,6 +26,11 @@ export class ProfileDto {
 
   @PhotoUrl('Photo')
   avatarUrl;
+}
+
+export class MemberQuery extends SearchPageQuery {
+  @Id('Invited by', { optional: true })
+  invitedBy;
 }
 
 /** All that one member may see of another. */
@@ -55,6 +63,8 @@ export const Member = shape('Member', {
   ...accountFields,
   status: enumOf('MemberStatus', ['active', 'suspended']),
   inviter: maybe(Person),
+  // What the admin who asks may do to her.
+  actions: arrayOf(enumOf('MemberAction', MEMBER_ACTIONS)),
 });
 
 export const MemberPage = pageOf(Member);

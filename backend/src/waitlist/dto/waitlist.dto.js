@@ -1,7 +1,16 @@
-import { Choice, Email, ID_ITEM, List, Text } from '../../contract/fields.js';
+import {
+  Choice,
+  Email,
+  Flag,
+  ID_ITEM,
+  List,
+  Text,
+  Whole,
+} from '../../contract/fields.js';
 import { SearchPageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
+  day,
   enumOf,
   flag,
   instant,
@@ -13,13 +22,22 @@ import {
   whole,
 } from '../../contract/replies.js';
 import { InviteStatus } from '../../invites/dto/invite.dto.js';
-import { bareHandle } from '../social-handle.js';
 
 export const WaitlistStatus = enumOf('WaitlistStatus', [
   'waiting',
   'invited',
   'rejected',
 ]);
+
+export const Stage = enumOf('Stage', [
+  'waiting',
+  'toTell',
+  'told',
+  'expired',
+  'joined',
+  'rejected',
+]);
+const StageFilter = enumOf('StageFilter', [...Stage.values, 'all']);
 
 export class ApplicationDto {
   @Email()
@@ -28,7 +46,7 @@ export class ApplicationDto {
   @Text('Name', { max: 100 })
   name;
 
-  @Text('Social handle', { max: 200, optional: true, clean: bareHandle })
+  @Text('Social handle', { max: 500, optional: true })
   handle;
 
   @Text('About you', { max: 300, multiline: true, optional: true })
@@ -43,6 +61,30 @@ export class TicketDto {
 export class QueueQuery extends SearchPageQuery {
   @Choice('Status', WaitlistStatus, { optional: true })
   status;
+
+  @Choice('Stage', StageFilter, { optional: true })
+  stage;
+
+  // By expiry, only entries whose code still works are listed.
+  @Choice('Sort', enumOf('QueueSort', ['arrival', 'expiry']), {
+    optional: true,
+  })
+  sort;
+}
+
+export class ExportQuery {
+  @Choice('Stage', StageFilter)
+  stage;
+}
+
+export class ImportQuery {
+  @Flag('Preview', { inQuery: true })
+  preview;
+}
+
+export class NextApplicantsDto {
+  @Whole('How many', { min: 1, max: 1000 })
+  count;
 }
 
 export class SelectionDto {
@@ -79,7 +121,13 @@ export const WaitlistEntry = shape('WaitlistEntry', {
   handle: maybe(text),
   about: maybe(text),
   status: WaitlistStatus,
+  stage: Stage,
+  profileUrl: maybe(text),
   isMember: flag,
+  // The account that came of it, which need not have her email.
+  member: maybe(
+    shape('JoinedMember', { id: uuid, displayName: text, email: text }),
+  ),
   code: maybe(text),
   codeStatus: maybe(InviteStatus),
   link: maybe(text),
@@ -91,10 +139,28 @@ export const WaitlistEntry = shape('WaitlistEntry', {
 
 export const QueuePage = pageOf(WaitlistEntry, {
   counts: shape('QueueCounts', {
-    waiting: whole,
+    ...Object.fromEntries(Stage.values.map((stage) => [stage, whole])),
     invited: whole,
-    rejected: whole,
   }),
 });
 
 export const Decisions = shape('Decisions', { items: arrayOf(WaitlistEntry) });
+
+export const ImportReport = shape('ImportReport', {
+  added: whole,
+  duplicates: whole,
+  invalid: arrayOf(shape('InvalidRow', { row: whole, message: text })),
+  // The first few rows as they were read.
+  sample: arrayOf(
+    shape('ReadRow', { name: text, email: text, handle: maybe(text) }),
+  ),
+});
+
+export const Glance = shape('Glance', {
+  members: whole,
+  approved: whole,
+  joined: whole,
+  weeks: arrayOf(
+    shape('Week', { from: day, applications: whole, joins: whole }),
+  ),
+});

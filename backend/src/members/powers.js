@@ -1,0 +1,37 @@
+// What one admin may do to a member.
+import { isAdmin } from '../contract/access.js';
+import { forbidden } from '../faults/refusals.js';
+
+const isSeniorAdmin = (member, admin) =>
+  isAdmin(member) &&
+  (member.createdAt - admin.createdAt || member.id.localeCompare(admin.id)) < 0;
+
+/** Those that would give her power over the member. */
+const OVER_JUNIORS_ONLY = ['suspend', 'demote', 'reset-link'];
+
+const APPLIES = {
+  'reset-link': ({ status }) => status === 'active',
+  promote: (member) => member.status === 'active' && !isAdmin(member),
+  demote: isAdmin,
+  suspend: ({ status }) => status === 'active',
+  restore: ({ status }) => status === 'suspended',
+};
+
+export const MEMBER_ACTIONS = Object.keys(APPLIES);
+
+export function refuseIfSenior(member, admin) {
+  if (admin.id && isSeniorAdmin(member, admin)) {
+    throw forbidden(
+      'She is an admin who joined the club before you, so you cannot do that.',
+    );
+  }
+}
+
+export const asSeenByAdmin = (admin, member) => ({
+  ...member,
+  actions: MEMBER_ACTIONS.filter(
+    (action) =>
+      APPLIES[action](member) &&
+      !(OVER_JUNIORS_ONLY.includes(action) && isSeniorAdmin(member, admin)),
+  ),
+});

@@ -1,0 +1,153 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { difference, partition } from 'es-toolkit/array';
+import { afterCommit, sql, takeTurn } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
+import { Refusal } from '../faults/refusals.js';
+import { InvitesService } from '../invites/invites.service.js';
+import { MembersService } from '../members/members.service.js';
+import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
+import { QueueService, WITH_CODE_AND_MEMBER } from './queue.service.js';
+import { WaitlistService } from './waitlist.service.js';
+
+const idsOf = (rows) => rows.map(({ id }) => id);
+
+/** Names each one, so that a screen can untick them. */
+const gone = (ids) =>
+  new Refusal(
+    404,
+    'Someone in this selection has left the waitlist, so nothing was changed.',
+    {
+      fields: Object.fromEntries(
+        ids.map((id) => [id, 'She is no longer on the waitlist.']),
+      ),
+    },
+  );
+
+/** What an admin does to applicants. */
+@Injectable()
+@Dependencies(
+  Writes,
+  Clock,
+  Publisher,
+  InvitesService,
+  MembersService,
+  QueueService,
+  WaitlistService,
+)
+export class DecisionsService {
+  constructor(writes, clock, publisher, invites, members, queue, waitlist) {
+    this.writes = writes;
+    this.clock = clock;
+    this.publisher = publisher;
+    this.invites = invites;
+    this.members = members;
+    this.queue = queue;
+    this.waitlist = waitlist;
+  }
+
+  async #read(tx, ids) {
+    const entries = await tx.waitlistEntry.findMany({
+      where: { id: { in: ids } },
+      include: WITH_CODE_AND_MEMBER,
+      orderBy: { arrival: 'asc' },
+    });
+    return { items: await this.queue.describe(tx, entries) };
+  }
+
+  /** Applies `decide` to the entries that `choose` names. Admins take turns. */
+  #decide(admin, choose, decide) {
+    return this.writes.by(admin, async (tx) => {
+      await takeTurn(tx, 'decisions');
+      await this.queue.settleExpiries(tx);
+      const ids = Array.isArray(choose) ? choose : await choose(tx);
+      const entries = await tx.$queryRaw`
+        SELECT id, email, stage, "inviteId" FROM waitlist_entries WHERE id = ANY(${ids}::uuid[])
+        ORDER BY id FOR NO KEY UPDATE`;
+      const missing = difference(ids, idsOf(entries));
+      if (missing.length > 0) throw gone(missing);
+      await decide(tx, (...stages) =>
+        entries.filter(({ stage }) => stages.includes(stage)),
+      );
+      afterCommit(tx, this.publisher.nudgeAdmins);
+      return this.#read(tx, ids);
+    });
+  }
+
+  #move(tx, entries, data) {
+    return tx.waitlistEntry.updateMany({
+      where: { id: { in: idsOf(entries) } },
+      data,
+    });
+  }
+
+  approve(admin, choose) {
+    return this.#decide(admin, choose, async (tx, inStages) => {
+      const lacking = inStages('waiting', 'expired', 'rejected');
+      const members = await this.members.byEmail(
+        tx,
+        lacking.map(({ email }) => email),
+      );
+      const [inAlready, outside] = partition(lacking, ({ email }) =>
+        members.has(email),
+      );
+      for (const entry of inAlready)
+        await this.waitlist.markJoined(tx, [entry], members.get(entry.email));
+      const invites = await this.invites.issue(
+        tx,
+        { createdBy: admin.id, origin: 'waitlist' },
+        outside.length,
+      );
+      await tx.$executeRaw`
+        UPDATE waitlist_entries e
+        SET status = 'invited', stage = 'toTell', "inviteId" = i.id, "codeExpiresAt" = i."expiresAt",
+          "decidedBy" = ${admin.id}::uuid, "decidedAt" = i."createdAt"
+        FROM unnest(${idsOf(outside)}::uuid[], ${idsOf(invites)}::uuid[]) AS given (entry, invite)
+          JOIN invite_codes i ON i.id = given.invite
+        WHERE e.id = given.entry`;
+    });
+  }
+
+  approveNext(admin, take) {
+    const next = {
+      where: { stage: 'waiting' },
+      orderBy: { arrival: 'asc' },
+      select: { id: true },
+      take,
+    };
+    return this.approve(admin, async (tx) =>
+      idsOf(await tx.waitlistEntry.findMany(next)),
+    );
+  }
+
+  /** One who has joined stays as she is. */
+  reject(admin, ids) {
+    return this.#decide(admin, ids, async (tx, inStages) => {
+      const entries = inStages('waiting', 'toTell', 'told', 'expired');
+      await this.waitlist.expireCodesOf(tx, entries);
+      await this.#move(tx, entries, {
+        status: 'rejected',
+        stage: 'rejected',
+        decidedBy: admin.id,
+        decidedAt: this.clock.now(),
+      });
+    });
+  }
+
+  setTold(admin, ids, isTold) {
+    return this.#decide(admin, ids, (tx, inStages) =>
+      this.#move(tx, inStages('toTell', 'told'), {
+        stage: isTold ? 'told' : 'toTell',
+      }),
+    );
+  }
+
+  /** Gives those that were still there. */
+  erase(admin, ids) {
+    return this.writes.by(admin, async (tx) => {
+      const erased = await this.#read(tx, ids);
+      await this.waitlist.remove(tx, sql`id = ANY(${ids}::uuid[])`);
+      return erased;
+    });
+  }
+}

@@ -1,0 +1,120 @@
+import {
+  applyDecorators,
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+} from '@nestjs/common';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, query, Takes } from '../contract/arguments.js';
+import {
+  GivesFile,
+  rawResponse,
+  TakesFile,
+  uploadedBytes,
+} from '../contract/files.js';
+import { Gives } from '../contract/replies.js';
+import { Creates } from '../writes/creates.js';
+import { DecisionsService } from './decisions.service.js';
+import {
+  Decisions,
+  ExportQuery,
+  Glance,
+  ImportQuery,
+  ImportReport,
+  NextApplicantsDto,
+  QueuePage,
+  QueueQuery,
+  SelectionDto,
+} from './dto/waitlist.dto.js';
+import { ExportService } from './export.service.js';
+import { ImportService } from './import.service.js';
+import { QueueService } from './queue.service.js';
+
+const MOST_IMPORT_BYTES = 5 * 2 ** 20;
+
+const Decision = (name) =>
+  applyDecorators(
+    Post(name),
+    AdminsOnly(),
+    Takes(caller, body(SelectionDto)),
+    Creates(Decisions, { status: 200 }),
+  );
+
+@Controller('admin/waitlist')
+@Dependencies(QueueService, DecisionsService, ImportService, ExportService)
+export class QueueController {
+  constructor(queue, decisions, importing, exporting) {
+    this.queue = queue;
+    this.decisions = decisions;
+    this.importing = importing;
+    this.exporting = exporting;
+  }
+
+  @Get()
+  @AdminsOnly()
+  @Takes(query(QueueQuery))
+  @Gives(QueuePage)
+  list(page) {
+    return this.queue.list(page);
+  }
+
+  @Get('glance')
+  @AdminsOnly()
+  @Gives(Glance)
+  glance() {
+    return this.queue.glance();
+  }
+
+  @Post('import')
+  @AdminsOnly()
+  @Takes(caller, query(ImportQuery), uploadedBytes)
+  @Creates(ImportReport, { status: 200 })
+  @TakesFile('ImportDto', MOST_IMPORT_BYTES)
+  import(admin, { preview }, bytes) {
+    return preview
+      ? this.importing.preview(bytes)
+      : this.importing.import(admin, bytes);
+  }
+
+  @Get('export')
+  @AdminsOnly()
+  @Takes(query(ExportQuery), rawResponse)
+  @GivesFile('text/csv')
+  export({ stage }, response) {
+    return this.exporting.send(stage, response);
+  }
+
+  @Post('approve-next')
+  @AdminsOnly()
+  @Takes(caller, body(NextApplicantsDto))
+  @Creates(Decisions, { status: 200 })
+  approveNext(admin, { count }) {
+    return this.decisions.approveNext(admin, count);
+  }
+
+  @Decision('approve')
+  approve(admin, { ids }) {
+    return this.decisions.approve(admin, ids);
+  }
+
+  @Decision('reject')
+  reject(admin, { ids }) {
+    return this.decisions.reject(admin, ids);
+  }
+
+  @Decision('told')
+  markTold(admin, { ids }) {
+    return this.decisions.setTold(admin, ids, true);
+  }
+
+  @Decision('untold')
+  markUntold(admin, { ids }) {
+    return this.decisions.setTold(admin, ids, false);
+  }
+
+  @Decision('delete')
+  erase(admin, { ids }) {
+    return this.decisions.erase(admin, ids);
+  }
+}
