@@ -38,17 +38,20 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
   await founder.openTab('Admin');
   await founder.audit('admin');
   await founder.press(/^Waitlist/);
-  await founder.sees('ana@example.com · @ana.wears');
+  await founder.sees('@ana.wears on instagram.com');
   await founder.find('checkbox', /Ana/).press('Space');
   await founder.audit('queue');
   await founder.press('Approve 1');
   await founder.sees('No one is waiting');
-  await founder.choose('Invited 1');
+  await founder.choose('To tell 1');
+  await founder.audit('queue-invited');
   await founder.press('Copy');
+  await founder.sees('Marked Ana as told');
+  await founder.press('Undo');
+  await founder.sees('To tell 1');
   const invitation = await founder.page.evaluate(() =>
     navigator.clipboard.readText(),
   );
-  await founder.audit('queue-invited');
 
   await applicant.page.reload();
   await applicant.sees(/code is (\S+)\./.exec(invitation)[1]);
@@ -170,8 +173,7 @@ test('sign-in, settings, suspension and a reset link', async ({
 
   const admin = await visit('admin/members', founder);
   await admin.fill({ 'Search name or email': 'cleo' });
-  await expect(admin.button('Suspend')).toHaveCount(1);
-  await admin.sees('Invited by Founder');
+  await admin.press(/Cléo.*Invited by Founder/);
   await admin.press('Suspend');
   await admin.press('Suspend member');
   await admin.sees('Suspended');

@@ -11,10 +11,11 @@ import { Browsing, PHONE } from './browsing.js';
 import { signedInStorage } from './chromium.js';
 
 export const test = base.extend({
+  settings: [{}, { option: true }],
+
   /** The built server on an empty club. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
-  async server({}, use) {
-    const env = await emptyClubEnv();
+  async server({ settings }, use) {
+    const env = { ...(await emptyClubEnv()), ...settings };
     await use(Object.assign(await startServer(env), { env }));
     await stopAllServers();
     removeScratchFolders();

@@ -13,5 +13,7 @@ export const badges = source('/badges');
 export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
 
 export const members = (filters) => source('/admin/members', filters);
+export const memberDetails = (id) =>
+  source(`/admin/members/${encodeURIComponent(id)}`);
 export const actOnMember = (id, action, intent) =>
   intent.post(`/admin/members/${id}/${action}`);

@@ -33,5 +33,30 @@ export function authoriseWith({ currentToken, onRefused }) {
   );
 }
 
+/** Every item of a list, up to `most`. */
+export async function readAll({ queryKey: [path, params] }, most) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await http.get(path, {
+      params: { ...params, cursor, limit: 100 },
+    });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor && items.length < most);
+  return items;
+}
+
+/** Sends `part` as the multipart field `file`. */
+export function postFile(intent, path, part, options) {
+  const form = new FormData();
+  form.append('file', part);
+  return intent.post(path, form, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: 180_000,
+    ...options,
+  });
+}
+
 /** Names a GET for `useQuery` or `usePages`. */
 export const source = (path, params) => ({ queryKey: [path, params ?? {}] });

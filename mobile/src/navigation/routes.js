@@ -10,11 +10,14 @@ import { CreditsScreen } from '../screens/CreditsScreen';
 import { EnquiriesScreen } from '../screens/EnquiriesScreen';
 import { FiltersScreen } from '../screens/FiltersScreen';
 import { FitClaimScreen } from '../screens/FitClaimScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { InvitesScreen } from '../screens/InvitesScreen';
 import { ItemScreen } from '../screens/ItemScreen';
 import { ListItemScreen } from '../screens/ListItemScreen';
 import { MemberClosetScreen } from '../screens/MemberClosetScreen';
+import { MemberScreen } from '../screens/MemberScreen';
 import { MembersScreen } from '../screens/MembersScreen';
+import { PartyCodesScreen } from '../screens/PartyCodesScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { QueueScreen } from '../screens/QueueScreen';
 import { RentalScreen } from '../screens/RentalScreen';
@@ -74,6 +77,9 @@ const admin = {
   ...member,
   Queue: { component: QueueScreen, path: 'admin/waitlist' },
   Enquiries: { component: EnquiriesScreen, path: 'admin/enquiries' },
+  Import: { component: ImportScreen, path: 'admin/import', options: MODAL },
+  PartyCodes: { component: PartyCodesScreen, path: 'admin/party' },
+  Member: { component: MemberScreen, path: 'admin/members/:id' },
   Members: { component: MembersScreen, path: 'admin/members' },
   Claims: { component: ClaimsScreen, path: 'admin/claims' },
   SupportInbox: { component: SupportInboxScreen, path: 'admin/support' },

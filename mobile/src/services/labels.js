@@ -5,6 +5,7 @@ const LABELS = {
   local: 'Local handover',
   fit: "Doesn't fit",
   notAsDescribed: 'Not as described',
+  toTell: 'To tell',
   price: 'Lowest price',
   priceDesc: 'Highest price',
   earning: 'Earned',

@@ -34,6 +34,9 @@ export function followClub(token, memberId) {
   socket.on('disconnect', markDown);
   socket.on('connect_error', markDown);
   socket.on('admin:update', () => refreshUnder(['/badges', '/admin']));
+  socket.on('account:update', () =>
+    refreshUnder(['/me', '/badges', '/credits', '/payouts']),
+  );
   socket.on('invite:update', () => refreshUnder(['/invites']));
   socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
   socket.on('message:new', ({ conversationId: id, senderId, text }) => {

@@ -6,12 +6,13 @@ export const useOverlays = create(() => ({ question: null, toast: null }));
 
 let toastTimer;
 
-export function showToast(text, tone = 'good') {
+/** With `undo` it offers that, and stays twice as long. */
+export function showToast(text, tone = 'good', undo) {
   clearTimeout(toastTimer);
-  useOverlays.setState({ toast: { text, tone } });
+  useOverlays.setState({ toast: { text, tone, undo } });
   toastTimer = setTimeout(
     () => useOverlays.setState({ toast: null }),
-    TOAST_MS,
+    undo ? 2 * TOAST_MS : TOAST_MS,
   );
 }
 

@@ -1,3 +1,3 @@
-export { tint } from './palettes';
+export { palettes, tint } from './palettes';
 export { stylesHook, ThemeProvider, useTheme } from './ThemeProvider';
 export * from './tokens';

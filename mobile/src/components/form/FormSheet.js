@@ -9,11 +9,17 @@ export function FormSheet({
   submitLabel,
   kind,
   onClose,
-  onDone = onClose,
+  onDone,
   children,
   ...formOptions
 }) {
-  const form = useServerForm({ ...formOptions, onDone });
+  const form = useServerForm({
+    ...formOptions,
+    onDone(...outcome) {
+      onClose();
+      onDone?.(...outcome);
+    },
+  });
   return (
     <Sheet title={title} onClose={onClose} holdsTyping={form.formState.isDirty}>
       <Form form={form} label={title}>

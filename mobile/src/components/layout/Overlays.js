@@ -10,7 +10,7 @@ const useStyles = stylesHook((colours) => ({
     left: GUTTER,
     right: GUTTER,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: columnWidths.form,
@@ -29,8 +29,22 @@ export function Overlays() {
     <>
       {toast && (
         <View style={[styles.lane, { top: top + 12 }]}>
-          <View style={styles.toast}>
-            <Notice {...toast} />
+          <View
+            style={[
+              styles.toast,
+              { pointerEvents: toast.undo ? 'auto' : 'none' },
+            ]}
+          >
+            <Notice {...toast}>
+              {toast.undo && (
+                <Button
+                  compact
+                  kind="secondary"
+                  label="Undo"
+                  onPress={toast.undo}
+                />
+              )}
+            </Notice>
           </View>
         </View>
       )}

@@ -68,7 +68,21 @@ export function Button({
 }
 
 /** A button that performs one write. */
-export function ActionButton({ write, question, done, onDone, ...props }) {
-  const { run, isPending } = useAction(write, { question, done, onDone });
+export function ActionButton({
+  write,
+  question,
+  done,
+  onDone,
+  onError,
+  refreshes,
+  ...props
+}) {
+  const { run, isPending } = useAction(write, {
+    question,
+    done,
+    onDone,
+    onError,
+    refreshes,
+  });
   return <Button writes busy={isPending} onPress={run} {...props} />;
 }

@@ -11,6 +11,7 @@ export function Touchable({
   disabled,
   once,
   onPress,
+  onShiftPress = onPress,
   ...props
 }) {
   // On the web only buttons answer the space bar by themselves.
@@ -23,7 +24,8 @@ export function Touchable({
   function press(event) {
     if (isSecondTap(event)) return;
     if (once) guardPlaceOf(event);
-    onPress();
+    if (event.shiftKey) onShiftPress();
+    else onPress();
   }
 
   return (

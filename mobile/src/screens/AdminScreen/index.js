@@ -9,7 +9,7 @@ const SECTIONS = {
       screen: 'Queue',
       icon: 'hourglass-outline',
       label: 'Waitlist',
-      detail: 'Approve or reject applicants',
+      detail: 'Import, approve and tell applicants',
       badge: 'waiting',
     },
     {
@@ -24,6 +24,12 @@ const SECTIONS = {
       icon: 'mail-open-outline',
       label: 'Direct codes',
       detail: 'Invite someone yourself',
+    },
+    {
+      screen: 'PartyCodes',
+      icon: 'ticket-outline',
+      label: 'Party codes',
+      detail: 'Many at once, on cards to print',
     },
     {
       screen: 'Members',

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { members } from '../../api/account';
 import { SearchBox } from '../../components/form';
 import { PagedList, Screen } from '../../components/layout';
+import { MemberCard } from '../../components/members/MemberCard';
 import { EmptyState } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
-import { MemberCard } from './components/MemberCard';
 
 export function MembersScreen() {
   const [search, setSearch] = useState('');

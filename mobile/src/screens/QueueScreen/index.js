@@ -2,72 +2,85 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queue } from '../../api/entry';
 import { SearchBox } from '../../components/form';
-import { PagedList, Row, Screen } from '../../components/layout';
-import { Button, EmptyState, Quiet, Segments } from '../../components/ui';
-import { WaitlistStatus } from '../../generated/enums';
-import { SelectionForm } from '../../generated/forms';
+import { PagedList, Screen } from '../../components/layout';
+import { Button, Chips, EmptyState } from '../../components/ui';
+import { Stage } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
-import { capitalised } from '../../services/wording';
-import { showToast } from '../../stores/overlays';
+import { labelOf } from '../../services/labels';
 import { ApplicantCard } from './components/ApplicantCard';
 import { DecisionBar } from './components/DecisionBar';
+import { Glance } from './components/Glance';
+import { StageTools } from './components/StageTools';
+import { useSelection } from './useSelection';
 
-const BATCH = SelectionForm.ids.maxItems;
+const PAGE_SIZE = 50;
 
 const EMPTY = {
   waiting: {
     title: 'No one is waiting',
-    detail: 'New applicants appear here, oldest first.',
+    detail:
+      'New applicants appear here, oldest first. You can also import a list.',
   },
-  invited: {
-    title: 'No one is invited yet',
-    detail: 'Approve an applicant to give her a code.',
+  toTell: {
+    title: 'No one to tell',
+    detail: 'Approved applicants wait here until they have their code.',
+  },
+  told: {
+    title: 'No one is told yet',
+    detail: 'Those who have their code, and have not used it, are here.',
+  },
+  expired: {
+    title: 'No code has expired',
+    detail: 'Approving one again makes her a new code.',
+  },
+  joined: {
+    title: 'No one has joined yet',
+    detail: 'Applicants move here when they create an account.',
   },
   rejected: {
     title: 'No one is rejected',
     detail: 'A rejected applicant can still be approved from here.',
   },
-  search: {
+  all: {
     title: 'No one matches',
     detail: 'Try part of a name, email or handle.',
   },
 };
 
-export function QueueScreen() {
-  const [status, setStatus] = useState('waiting');
+export function QueueScreen({ route, navigation }) {
+  const stage = Stage.includes(route.params?.stage)
+    ? route.params.stage
+    : 'waiting';
   const [search, setSearch] = useState('');
-  const [picked, setPicked] = useState([]);
-  const q = useSettled(search);
+  const [byExpiry, setByExpiry] = useState(false);
+  const q = useSettled(search).trim();
+  const filters = q
+    ? { stage: 'all', q }
+    : { stage, sort: byExpiry && stage === 'told' ? 'expiry' : 'arrival' };
   const entries = usePages({
-    ...queue({ status, q, limit: BATCH }),
+    ...queue({ ...filters, limit: PAGE_SIZE }),
     placeholderData: keepPreviousData,
   });
+  const selection = useSelection(entries.items);
   const counts = entries.firstPage?.counts;
-  const listed = entries.items.map(({ id }) => id);
-  // A decision applies only to applicants she can see.
-  const selected = picked.filter((id) => listed.includes(id));
 
-  function toggle(id) {
-    if (selected.includes(id))
-      setPicked(selected.filter((other) => other !== id));
-    else if (selected.length < BATCH) setPicked([...selected, id]);
-    else showToast(`You can decide ${BATCH} at a time.`, 'caution');
+  function open(chosen) {
+    setSearch('');
+    selection.clear();
+    navigation.setParams({ stage: chosen });
   }
 
-  const selectAllLabel =
-    listed.length > BATCH || entries.hasNextPage
-      ? `Select first ${BATCH}`
-      : 'Select all';
   const header = (
     <>
-      <Segments
-        label="Status"
-        value={status}
-        onChange={setStatus}
-        options={WaitlistStatus.map((value) => ({
+      <Glance />
+      <Chips
+        label="Stage"
+        chosen={q ? [] : [stage]}
+        onPress={open}
+        options={Stage.map((value) => ({
           value,
-          label: `${capitalised(value)} ${counts?.[value].toLocaleString() ?? ''}`,
+          label: `${labelOf(value)} ${counts?.[value].toLocaleString() ?? ''}`,
         }))}
       />
       <SearchBox
@@ -75,22 +88,13 @@ export function QueueScreen() {
         value={search}
         onChangeText={setSearch}
       />
-      {listed.length > 0 && (
-        <Row spread>
-          <Quiet role="status">
-            {selected.length > 0
-              ? `${selected.length} selected`
-              : 'Oldest first'}
-          </Quiet>
-          <Button
-            compact
-            kind="link"
-            label={selected.length > 0 ? 'Clear selection' : selectAllLabel}
-            onPress={() =>
-              setPicked(selected.length > 0 ? [] : listed.slice(0, BATCH))
-            }
-          />
-        </Row>
+      {entries.items.length > 0 && !entries.isPlaceholderData && (
+        <StageTools
+          filters={filters}
+          count={counts[filters.stage]}
+          selection={selection}
+          onSort={setByExpiry}
+        />
       )}
     </>
   );
@@ -100,30 +104,30 @@ export function QueueScreen() {
       title="Waitlist"
       width="list"
       hasOwnScroll
+      actions={
+        <Button
+          compact
+          kind="secondary"
+          icon="cloud-upload-outline"
+          label="Import"
+          onPress={() => navigation.navigate('Import')}
+        />
+      }
       footer={
-        selected.length > 0 && (
-          <DecisionBar
-            ids={selected}
-            status={status}
-            onDecided={() => setPicked([])}
-          />
-        )
+        selection.entries.length > 0 && <DecisionBar selection={selection} />
       }
     >
       <PagedList
         pages={entries}
         header={header}
         empty={
-          <EmptyState
-            icon="hourglass-outline"
-            {...EMPTY[q ? 'search' : status]}
-          />
+          <EmptyState icon="hourglass-outline" {...EMPTY[filters.stage]} />
         }
         renderItem={(entry) => (
           <ApplicantCard
             entry={entry}
-            isSelected={selected.includes(entry.id)}
-            onToggle={() => toggle(entry.id)}
+            showsStage={Boolean(q)}
+            selection={selection}
           />
         )}
       />

@@ -1,15 +1,12 @@
-import { actOnMember } from '../../../api/account';
 import {
   closeEnquiry,
   createInvite,
   decideApplicants,
   replacePrivateLink,
 } from '../../../api/entry';
-import {
-  LetterButton,
-  ResetLinkButton,
-} from '../../../components/invites/LetterButton';
+import { LetterButton } from '../../../components/invites/LetterButton';
 import { Row } from '../../../components/layout';
+import { MemberActionButton } from '../../../components/members/MemberActionButton';
 import {
   ActionButton,
   Button,
@@ -19,6 +16,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { InviteForm } from '../../../generated/forms';
+import { labelOf } from '../../../services/labels';
 import {
   invitationLetter,
   placeLetter,
@@ -37,23 +35,23 @@ const CLOSE = {
 function whoHasTheEmail({ member, applicant }) {
   if (member)
     return `${member.displayName}, ${member.status === 'active' ? 'a member' : 'a suspended member'}`;
-  if (applicant) return `${applicant.name}, an applicant (${applicant.status})`;
+  if (applicant)
+    return `${applicant.name}, an applicant (${labelOf(applicant.stage)})`;
   return 'No member or applicant';
 }
 
 function Remedies({ enquiry: { email, member, applicant } }) {
-  if (member?.status === 'active') return <ResetLinkButton member={member} />;
   if (member) {
-    return (
-      <ActionButton
-        compact
-        kind="secondary"
-        label="Restore"
-        write={(_, intent) => actOnMember(member.id, 'restore', intent)}
-      />
+    const remedy = member.actions.find((action) =>
+      ['reset-link', 'restore'].includes(action),
+    );
+    return remedy ? (
+      <MemberActionButton member={member} action={remedy} />
+    ) : (
+      <Quiet>Only an earlier admin can make her a reset link.</Quiet>
     );
   }
-  const canApprove = applicant && applicant.codeStatus !== 'used';
+  const canApprove = applicant && applicant.stage !== 'joined';
   const invite = async (_, intent) =>
     canApprove
       ? (await decideApplicants('approve', [applicant.id])).items[0]

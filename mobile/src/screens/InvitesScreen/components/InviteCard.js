@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { revokeInvite } from '../../../api/entry';
 import { InviteCode } from '../../../components/invites/InviteCode';
 import { SendButtons } from '../../../components/invites/SendButtons';
@@ -16,6 +17,7 @@ import { daysLeft, shortDate } from '../../../services/wording';
 
 export function InviteCard({ invite, isRationed, onShow }) {
   const { code, status, revoked, label, guest, expiresAt } = invite;
+  const navigation = useNavigation();
   const question = {
     title: 'Revoke this invite?',
     detail: `The code stops working at once.${isRationed ? ` It still counts as one of your ${TERMS.codesPerMember}.` : ''}`,
@@ -24,7 +26,19 @@ export function InviteCard({ invite, isRationed, onShow }) {
   };
   return (
     <Panel>
-      {label ? <Text variant="strong">{label}</Text> : null}
+      {label ? (
+        <Row spread>
+          <Text variant="strong">{label}</Text>
+          {!isRationed && (
+            <Button
+              compact
+              kind="link"
+              label="All with this label"
+              onPress={() => navigation.navigate('PartyCodes', { label })}
+            />
+          )}
+        </Row>
+      ) : null}
       <InviteCode code={code} status={status} revoked={revoked} />
       {guest && (
         <Row>

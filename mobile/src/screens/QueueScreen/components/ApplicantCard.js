@@ -1,7 +1,10 @@
-import { InviteCode } from '../../../components/invites/InviteCode';
+import { useNavigation } from '@react-navigation/native';
+import { Linking } from 'react-native';
+import { decideApplicants } from '../../../api/entry';
 import { SendButtons } from '../../../components/invites/SendButtons';
 import { Row, Stack } from '../../../components/layout';
 import {
+  Button,
   Icon,
   Panel,
   Pill,
@@ -9,20 +12,104 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
+import { displayCode } from '../../../services/inviteCodes';
+import { labelOf } from '../../../services/labels';
 import { invitationLetter } from '../../../services/letters';
+import { refreshUnder } from '../../../services/queryCache';
 import { daysLeft, shortDate } from '../../../services/wording';
+import { showToast } from '../../../stores/overlays';
+import { TOUCH_SIZE } from '../../../theme';
+import { outcomeOf } from '../outcomes';
 
-const asHandle = (handle) => (/[/\s]/.test(handle) ? handle : `@${handle}`);
+const BARE_HANDLE = /^[\w.]+$/;
 
-export function ApplicantCard({ entry, isSelected, onToggle }) {
-  const { name, email, handle, isMember, code, codeStatus } = entry;
-  const dates = [
-    `Applied ${shortDate(entry.createdAt)}`,
-    entry.decidedAt && `decided ${shortDate(entry.decidedAt)}`,
-  ];
+/** Says where it leads. A handle with no link is looked for on Instagram. */
+function ProfileLink({ handle, profileUrl }) {
+  const isBare = BARE_HANDLE.test(handle);
+  const address = profileUrl ?? (isBare && `https://instagram.com/${handle}`);
+  if (!address) return <Quiet selectable>{handle}</Quiet>;
+  const site = address.split('/')[2].replace(/^www\./, '');
+  return (
+    <Touchable
+      role="link"
+      onPress={() => Linking.openURL(address)}
+      style={{
+        minHeight: TOUCH_SIZE,
+        marginVertical: -10,
+        justifyContent: 'center',
+      }}
+    >
+      <Row gap={6}>
+        <Text variant="label" tone="accent" numberOfLines={1}>
+          {isBare ? `@${handle} on ${site}` : site}
+        </Text>
+        <Icon name="open-outline" size={16} tone="accent" />
+      </Row>
+    </Touchable>
+  );
+}
+
+// The card leaves its list when she is marked, so these cannot be hooks of its own.
+async function mark(verdict, { id }, undo) {
+  try {
+    const [text, tone] = outcomeOf(
+      verdict,
+      (await decideApplicants(verdict, [id])).items,
+    );
+    showToast(text, tone, undo);
+    await refreshUnder(['/admin/waitlist']);
+  } catch ({ message }) {
+    showToast(`That was not noted. ${message}`, 'bad');
+  }
+}
+
+const markTold = (entry) =>
+  entry.stage === 'toTell' && mark('told', entry, () => mark('untold', entry));
+
+function Progress({ entry }) {
+  const navigation = useNavigation();
+  const { stage, code, expiresAt, member } = entry;
+  if (member) {
+    return (
+      <Button
+        compact
+        kind="secondary"
+        label={`Joined as ${member.displayName} (${member.email})`}
+        onPress={() => navigation.navigate('Member', { id: member.id })}
+      />
+    );
+  }
+  if (stage === 'expired')
+    return <Quiet>{`Her code expired on ${shortDate(expiresAt)}.`}</Quiet>;
+  if (stage !== 'toTell' && stage !== 'told') return null;
+  return (
+    <>
+      <Row spread wrap>
+        <Text variant="code" selectable>
+          {displayCode(code)}
+        </Text>
+        <Quiet>{daysLeft(expiresAt)}</Quiet>
+      </Row>
+      <SendButtons
+        letter={invitationLetter(entry)}
+        onSent={() => markTold(entry)}
+      />
+    </>
+  );
+}
+
+export function ApplicantCard({ entry, showsStage, selection }) {
+  const { name, email, handle, about, stage, isMember } = entry;
+  const isSelected = selection.has(entry);
   return (
     <Panel>
-      <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => selection.toggle(entry)}
+        onShiftPress={() => selection.toggle(entry, true)}
+        style={{ userSelect: 'none' }}
+      >
         <Row>
           <Icon
             name={isSelected ? 'checkbox' : 'square-outline'}
@@ -32,20 +119,18 @@ export function ApplicantCard({ entry, isSelected, onToggle }) {
           <Stack grow gap={2}>
             <Row spread wrap gap={4}>
               <Text variant="strong">{name}</Text>
-              {isMember && <Pill label="Already a member" tone="accent" />}
+              {showsStage && <Pill label={labelOf(stage)} />}
+              {isMember && stage !== 'joined' && (
+                <Pill label="Already a member" tone="accent" />
+              )}
             </Row>
-            <Quiet>{handle ? `${email} · ${asHandle(handle)}` : email}</Quiet>
-            <Quiet>{dates.filter(Boolean).join(', ')}</Quiet>
+            <Quiet>{`${email} · applied ${shortDate(entry.createdAt)}`}</Quiet>
           </Stack>
         </Row>
       </Touchable>
-      {code && <InviteCode code={code} status={codeStatus} />}
-      {codeStatus === 'active' && (
-        <>
-          <Quiet>{daysLeft(entry.expiresAt)}</Quiet>
-          <SendButtons letter={invitationLetter(entry)} />
-        </>
-      )}
+      {about ? <Text variant="small">{about}</Text> : null}
+      {handle ? <ProfileLink {...entry} /> : null}
+      <Progress entry={entry} />
     </Panel>
   );
 }
