@@ -16,10 +16,10 @@ import { InvitesModule } from './invites/invites.module.js';
 import { ListingsModule } from './listings/listings.module.js';
 import { MediaModule } from './media/media.module.js';
 import { MembersModule } from './members/members.module.js';
-import { DeadlinesGuard } from './rentals/deadlines.service.js';
 import { RentalsModule } from './rentals/rentals.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { GroundModule } from './serving/ground.module.js';
+import { RequestGuard } from './serving/request.guard.js';
 import { StoriesModule } from './stories/stories.module.js';
 import { WaitlistModule } from './waitlist/waitlist.module.js';
 
@@ -45,11 +45,7 @@ import { WaitlistModule } from './waitlist/waitlist.module.js';
     BadgesModule,
     AccountsModule,
   ],
-  providers: [
-    // Deadlines first, so that the caller is read with her balance up to date.
-    { provide: APP_GUARD, useClass: DeadlinesGuard },
-    { provide: APP_GUARD, useClass: AccessGuard },
-  ],
+  providers: [AccessGuard, { provide: APP_GUARD, useClass: RequestGuard }],
 })
 export class AppModule {
   static with(settings, connection) {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import helmet from 'helmet';
 import { AppModule } from './app.module.js';
@@ -32,12 +33,14 @@ export async function openClub(settings) {
     AppModule.with(settings, connection),
     new HttpAdapter(),
     {
-      logger: ['error', 'warn'],
+      // The command line reports a failed start itself, in one line.
+      logger: false,
       bodyParser: false,
       rawBody: true,
       abortOnError: false,
     },
   );
+  app.useLogger(new ConsoleLogger({ logLevels: ['error', 'warn'] }));
   app.set('trust proxy', settings.trustProxy).set('etag', false);
   app.use(helmet(SECURITY_HEADERS));
   app.use(webApp(settings));

@@ -2,6 +2,8 @@ model Media {
   id          String   @id @db.Uuid
   ownerId     String   @db.Uuid
   contentType String
+  bytes       Int?
+  unusedSince DateTime? @db.Timestamptz(3)
   createdAt   DateTime @db.Timestamptz(3)
 
   @@map("media")

@@ -68,3 +68,10 @@ model Intent {
 
   @@map("intents")
 }
+
+model ClubSetting {
+  name  String @id
+  value String
+
+  @@map("club_settings")
+}

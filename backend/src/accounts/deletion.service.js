@@ -5,7 +5,7 @@ import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
-import { Database } from '../database/database.js';
+import { Database, sql } from '../database/database.js';
 import { EnquiriesService } from '../enquiries/enquiries.service.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { ListingsService } from '../listings/listings.service.js';
@@ -44,17 +44,16 @@ const KEEPERS_OF_HER_DETAILS = [
   PasswordsService,
   SessionsService,
   MediaService,
-  RentalsService,
   StoriesService,
   ...KEEPERS_OF_HER_DETAILS,
 )
 export class DeletionService {
-  constructor(db, passwords, sessions, media, rentals, stories, ...keepers) {
+  constructor(db, passwords, sessions, media, stories, ...keepers) {
     this.db = db;
     this.passwords = passwords;
     this.sessions = sessions;
     this.media = media;
-    this.rentals = rentals;
+
     this.stories = stories;
     this.keepers = keepers;
   }
@@ -64,11 +63,12 @@ export class DeletionService {
     await this.db.atomically(async (tx) => {
       await haltWritesOf(tx, member.id);
       await holdCaller(tx, member);
+      const inStories = await this.stories.mediaAbout(tx, member);
       for (const keeper of this.keepers) await keeper.erase(tx, member);
-      await this.media.eraseUploadsOf(tx, member.id, [
-        ...(await this.rentals.photosOfPiecesLentBy(tx, member)),
-        ...(await this.stories.mediaInUse(tx)),
-      ]);
+      await this.media.eraseIfUnused(
+        tx,
+        sql`"ownerId" = ${member.id}::uuid OR id = ANY(${inStories}::uuid[])`,
+      );
       await this.sessions.endAll(tx, member.id, 'deletion');
     });
   }

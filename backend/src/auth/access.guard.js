@@ -5,7 +5,7 @@ import { forbidden, signInNeeded } from '../faults/refusals.js';
 
 const accessOf = (context) => Reflect.getMetadata(ACCESS, context.getHandler());
 
-/** Stands before every route, so a new one is closed until marked public. */
+/** A route is closed until it is marked public. */
 @Injectable()
 export class AccessGuard extends AuthGuard('jwt') {
   canActivate(context) {

@@ -41,7 +41,7 @@ export class AuthService {
         displayName,
         country,
         invitedBy: invite.createdBy,
-        role: invite.origin === 'founder' ? 'admin' : 'member',
+        role: invite.isFounding ? 'admin' : 'member',
       });
       await this.invites.spend(tx, invite, member.id);
       await this.waitlist.markJoined(tx, entries, member);

@@ -8,7 +8,11 @@ import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
 import { after, Clock, DAY_MS } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
-import { hashPassword, passwordMatches } from './password-hash.js';
+import {
+  hashPassword,
+  passwordMatches,
+  whenACoreIsFree,
+} from './password-hash.js';
 import { SessionsService } from './sessions.service.js';
 
 const staleLink = () =>
@@ -52,12 +56,16 @@ export class PasswordsService {
       members.length > 0
         ? members.map(({ passwordHash }) => passwordHash)
         : [null];
-    const matches = await Promise.all(
-      hashes.map((hash) => passwordMatches(password, hash)),
-    );
-    const member = members[matches.indexOf(true)];
-    await underLimits(member ? 'refuseIfSpent' : 'count');
-    return member;
+    return whenACoreIsFree(async () => {
+      // Those ahead of her in the queue may have spent the limit.
+      await underLimits('refuseIfSpent');
+      const matches = await Promise.all(
+        hashes.map((hash) => passwordMatches(password, hash)),
+      );
+      const member = members[matches.indexOf(true)];
+      await underLimits(member ? 'refuseIfSpent' : 'count');
+      return member;
+    });
   }
 
   async confirm(member, password, network) {

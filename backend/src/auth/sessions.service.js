@@ -31,6 +31,13 @@ export class SessionsService {
     this.clock = clock;
     this.tokens = tokens;
     this.publisher = publisher;
+    this.findMember = db.lookUp(
+      { id: 'uuid' },
+      () => sql`
+      SELECT u.id, email, "passwordHash", "displayName", country, role, status, "avatarUrl",
+        "invitedBy", "creditCents", "payoutEmail", u."createdAt", s.id AS "sessionId", "endedBy", "lastUsedAt"
+      FROM sessions s JOIN users u ON u.id = s."userId" WHERE s.id = asked.id`,
+    );
   }
 
   async open(tx, user) {
@@ -43,10 +50,7 @@ export class SessionsService {
 
   /** The session's member, or a refusal that says why it has ended. */
   async memberOf(sessionId) {
-    const [member] = await this.db.readDirect(sql`
-      SELECT u.*, s.id AS "sessionId", s."endedBy", s."lastUsedAt"
-      FROM sessions s JOIN users u ON u.id = s."userId"
-      WHERE s.id = ${sessionId}::uuid`);
+    const member = await this.findMember({ id: sessionId });
     if (!member) throw signInNeeded(WHY_ENDED.signOut);
     if (member.endedBy) throw signInNeeded(WHY_ENDED[member.endedBy]);
     if (member.status !== 'active') throw signInNeeded();

@@ -1,5 +1,6 @@
 import { createWriteStream, existsSync, readdirSync } from 'node:fs';
-import { cp, mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Connection } from '../database/connection.js';
 import { OperatorError } from '../faults/operator-error.js';
@@ -9,6 +10,7 @@ import {
   FORMAT,
   partsOf,
 } from './backup-folder.js';
+import { copyMedia, mediaFilesOf } from './backup-media.js';
 
 /** Short-lived, or rebuilt as the other tables are loaded. */
 const LEFT_OUT = [
@@ -19,6 +21,11 @@ const LEFT_OUT = [
   'socket_io_attachments',
   'waitlist_tallies',
 ];
+
+const noClub = () =>
+  new OperatorError(
+    'There is no club to back up. Check DATA_DIR and DATABASE_URL.',
+  );
 
 async function writeTable(client, name, file) {
   let count = 0;
@@ -44,9 +51,7 @@ async function writeTables(client, folder) {
   await client.query('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY');
   const migrations = await appliedMigrations(client);
   if (migrations.length === 0) {
-    throw new OperatorError(
-      'There is no club to back up. Check DATA_DIR and DATABASE_URL.',
-    );
+    throw noClub();
   }
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const tables = await client.query(
@@ -65,23 +70,41 @@ async function writeTables(client, folder) {
   return { format: FORMAT, migrations, rows };
 }
 
-export async function backUp(settings, folder) {
+/** Writes a backup of an open database, or leaves nothing. */
+export async function writeBackup(connection, { mediaDir }, folder, options) {
   if (existsSync(folder) && readdirSync(folder).length > 0) {
     throw new OperatorError(`${folder} is not empty. Choose a new folder.`);
   }
   const parts = partsOf(folder);
-  const connection = await Connection.open(settings);
   try {
     const manifest = await connection.withClient((client) =>
       writeTables(client, folder),
     );
-    if (existsSync(settings.mediaDir))
-      await cp(settings.mediaDir, parts.media, { recursive: true });
+    await copyMedia(
+      await mediaFilesOf(folder, mediaDir, options),
+      mediaDir,
+      parts.media,
+    );
     await writeFile(parts.manifest, `${JSON.stringify(manifest, null, 2)}\n`, {
       flush: true,
     });
-    console.log(`Backed up to ${folder}. Members: ${manifest.rows.users}.`);
-  } finally {
-    await connection.close();
+    return `Backed up to ${folder}. Members: ${manifest.rows.users}.`;
+  } catch (error) {
+    // The folder itself may be a mount point.
+    for (const name of existsSync(folder) ? readdirSync(folder) : [])
+      await rm(path.join(folder, name), { recursive: true });
+    throw error;
   }
+}
+
+export async function backUp(settings, folder, options) {
+  if (
+    !settings.databaseUrl &&
+    !existsSync(path.join(settings.dataDir, 'database'))
+  )
+    throw noClub();
+  const connection = await Connection.open(settings);
+  return writeBackup(connection, settings, folder, options).finally(() =>
+    connection.close(),
+  );
 }

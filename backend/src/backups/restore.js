@@ -1,13 +1,20 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { cp, open, readFile } from 'node:fs/promises';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { attempt } from 'es-toolkit/util';
 import { Connection, MIGRATIONS } from '../database/connection.js';
+import { isBadData } from '../database/database-errors.js';
+import { DISK_FULL, isDiskFull } from '../database/disk-space.js';
 import { OperatorError } from '../faults/operator-error.js';
 import {
   appliedMigrations,
   BATCH_ROWS,
+  damaged,
   FORMAT,
+  linesIn,
   partsOf,
 } from './backup-folder.js';
+import { copyMedia, mediaFilesOf } from './backup-media.js';
 
 const RESUME_NUMBERING = `
   SELECT setval(pg_get_serial_sequence('waitlist_entries', 'arrival'), max(arrival))
@@ -17,7 +24,10 @@ async function readManifest(folder) {
   const file = partsOf(folder).manifest;
   if (!existsSync(file))
     throw new OperatorError(`${folder} is not a finished backup.`);
-  const manifest = JSON.parse(await readFile(file, 'utf8'));
+  const text = await readFile(file, 'utf8');
+  const [, manifest] = attempt(() => JSON.parse(text));
+  if (!Array.isArray(manifest?.migrations) || !manifest.rows)
+    throw damaged(file);
   const known = readdirSync(MIGRATIONS);
   if (
     manifest.format > FORMAT ||
@@ -30,73 +40,90 @@ async function readManifest(folder) {
   return manifest;
 }
 
-/** How many migrations bring an unused database to the backup's schema. */
-async function migrationsBehind(client, manifest) {
-  const applied = (await appliedMigrations(client)).length;
+async function refuseIfInUse(client) {
   const people =
     'SELECT FROM users UNION ALL SELECT FROM waitlist_entries LIMIT 1';
-  const isInUse = applied > 0 && (await client.query(people)).rowCount > 0;
-  if (isInUse || applied > manifest.migrations.length) {
+  if (
+    (await appliedMigrations(client)).length > 0 &&
+    (await client.query(people)).rowCount > 0
+  ) {
     throw new OperatorError(
       'A club is already here. Restore into a new DATA_DIR or database.',
     );
   }
-  return manifest.migrations.length - applied;
 }
 
-async function loadTable(client, table, file) {
+/** Drops what the applied migrations made, and nothing else that the database holds. */
+async function dropSchema(client) {
+  const scripts = (await appliedMigrations(client)).map((name) =>
+    readFileSync(path.join(MIGRATIONS, `${name}.sql`), 'utf8'),
+  );
+  if (scripts.length === 0) return;
+  const made = [
+    ...scripts.join('\n').matchAll(/^CREATE (TABLE|FUNCTION) (\w+) ?\(/gm),
+  ];
+  await client.query(
+    `${made.map(([, kind, name]) => `DROP ${kind} IF EXISTS ${name} CASCADE;`).join('')} DROP TABLE migrations`,
+  );
+}
+
+async function loadTable(client, name, file) {
+  const table = client.escapeIdentifier(name);
   const insert = `INSERT INTO ${table} SELECT * FROM json_populate_recordset(NULL::${table}, $1)`;
   const batch = [];
   let count = 0;
   async function flush() {
     count += (await client.query(insert, [`[${batch.splice(0)}]`])).rowCount;
   }
-  for await (const line of (await open(file)).readLines()) {
+  for await (const line of linesIn(file)) {
     if (batch.push(line) === BATCH_ROWS) await flush();
   }
   await flush();
   return count;
 }
 
+const blaming = (file) => (error) => {
+  throw isBadData(error) || error.code === 'ENOENT' ? damaged(file) : error;
+};
+
 async function loadTables(client, manifest, folder) {
-  const names = Object.keys(manifest.rows);
   await client.query('BEGIN; SET CONSTRAINTS ALL DEFERRED');
-  // A first start leaves a token secret and a founder invite.
-  await client.query(`TRUNCATE ${names.map(client.escapeIdentifier)}`);
-  for (const name of names) {
+  for (const [name, expected] of Object.entries(manifest.rows)) {
     const file = partsOf(folder).table(name);
-    const count = await loadTable(
-      client,
-      client.escapeIdentifier(name),
-      file,
-    ).catch(() => null);
-    if (count !== manifest.rows[name]) {
-      await client.query('ROLLBACK');
-      throw new OperatorError(
-        `${file} is missing, damaged or cut off. Nothing was restored.`,
-      );
-    }
+    if ((await loadTable(client, name, file).catch(blaming(file))) !== expected)
+      throw damaged(file);
   }
-  await client.query(`${RESUME_NUMBERING}; COMMIT; ANALYZE`);
+  await client
+    .query(`${RESUME_NUMBERING}; ANALYZE; COMMIT`)
+    .catch(blaming(folder));
 }
 
 /** Loads the rows under the schema they were saved with, then migrates as usual. */
-export async function restore(settings, folder) {
+export async function restore(settings, folder, options) {
   const manifest = await readManifest(folder);
   const { media } = partsOf(folder);
-  const connection = await Connection.open(settings);
+  const files = await mediaFilesOf(folder, media, options);
+  const connection = await Connection.open(settings, { alone: true });
+  const copied = [];
   try {
-    const behind = await connection.withClient((client) =>
-      migrationsBehind(client, manifest),
-    );
-    if (behind > 0) await connection.migrate(behind);
-    if (existsSync(media))
-      await cp(media, settings.mediaDir, { recursive: true });
+    await connection.withClient(refuseIfInUse);
+    await copyMedia(files, media, settings.mediaDir, copied);
+    // A first start leaves a later schema, a token secret and a founder invite.
+    await connection.withClient(dropSchema);
+    await connection.migrate(manifest.migrations.length);
     await connection.withClient((client) =>
       loadTables(client, manifest, folder),
     );
+    // The rows are in, so their files must stay. A start would migrate them too.
+    copied.length = 0;
     await connection.migrate();
-    console.log(`Restored from ${folder}. Members: ${manifest.rows.users}.`);
+    return `Restored from ${folder}. Members: ${manifest.rows.users}.`;
+  } catch (error) {
+    const cause = isDiskFull(settings.dataDir)
+      ? new OperatorError(DISK_FULL)
+      : error;
+    for (const file of copied) await rm(file, { force: true });
+    throw cause;
   } finally {
     await connection.close();
   }

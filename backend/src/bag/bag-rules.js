@@ -9,16 +9,16 @@ import {
 } from '../rules/dates.js';
 
 /** What a line's terms depend on, as JSON columns of listing `l`. */
-export const pieceFor = (memberId, span, exceptLine) => sql`
+export const pieceFor = (memberId, span, moment, exceptLine) => sql`
   l."lenderId", l.designer, l.title, l."photoUrls", l."price7Cents", l."price14Cents", l.delivery,
-  ${ON_OFFER} AS "isOnOffer", ${isFreeFor(memberId, span, exceptLine)} AS "isFree"`;
+  ${ON_OFFER} AS "isOnOffer", ${isFreeFor(memberId, span, moment, exceptLine)} AS "isFree"`;
 
 const LINE_SPAN = { from: sql`b."startDate"`, to: sql`b."endDate"` };
 
 /** Bag line `b` of a member, with its piece as it is now. */
-export const lineWithPiece = ({ id }) => sql`
+export const lineWithPiece = ({ id }, moment) => sql`
   b.*, (SELECT to_json(piece) FROM (
-    SELECT ${pieceFor(id, LINE_SPAN, sql`b.id`)}
+    SELECT ${pieceFor(id, LINE_SPAN, moment, sql`b.id`)}
     FROM listings l WHERE l.id = b."listingId") piece) AS piece`;
 
 /** Why a piece cannot be rented on these terms, or nothing if it can. */

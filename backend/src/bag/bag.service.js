@@ -44,7 +44,7 @@ export class BagService {
       await this.members.lock(tx, member.id);
       await this.listings.find(tx, member, listingId);
       const [piece] = await tx.$queryRaw`
-        SELECT ${pieceFor(member.id, span)} FROM listings l WHERE l.id = ${listingId}::uuid`;
+        SELECT ${pieceFor(member.id, span, this.clock.moment())} FROM listings l WHERE l.id = ${listingId}::uuid`;
       if (piece.lenderId === member.id)
         throw invalid('listingId', 'You cannot rent your own piece.');
       const objection = objectionTo(
@@ -84,7 +84,7 @@ export class BagService {
 
   async read(member, creditsCents) {
     const stored = await this.db.readDirect(sql`
-      SELECT ${lineWithPiece(member)} FROM bag_lines b
+      SELECT ${lineWithPiece(member, this.clock.moment())} FROM bag_lines b
       WHERE b."userId" = ${member.id}::uuid ORDER BY b.id`);
     const lines = stored.map((line) => reviewed(line, this.clock.today()));
     const dropped = lines.filter(
@@ -108,7 +108,7 @@ export class BagService {
     const removed = await tx.$queryRaw`
       DELETE FROM bag_lines b WHERE b."userId" = ${member.id}::uuid
         AND (b.id = ANY(${lineIds}::uuid[]) OR b.notice IS NOT NULL)
-      RETURNING ${lineWithPiece(member)}`;
+      RETURNING ${lineWithPiece(member, this.clock.moment())}`;
     return removed.map((line) => reviewed(line, this.clock.today()));
   }
 

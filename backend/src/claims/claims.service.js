@@ -11,7 +11,6 @@ import { roleIn } from '../rentals/transitions.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 
-const OPEN = { status: 'open' };
 const VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
 
 @Injectable()
@@ -66,9 +65,18 @@ export class ClaimsService {
     });
   }
 
+  /** One that is past its deadline is approved, whether or not the sweep has got to it. */
+  #open() {
+    const now = this.clock.now();
+    return {
+      status: 'open',
+      rental: { OR: [{ dueAt: null }, { dueAt: { gt: now } }] },
+    };
+  }
+
   listOpen(page) {
     return readPage(this.db.fitClaim, page, {
-      where: OPEN,
+      where: this.#open(),
       include: {
         rental: {
           include: { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS },
@@ -79,7 +87,7 @@ export class ClaimsService {
   }
 
   countOpen() {
-    return countForBadge(this.db.fitClaim, OPEN);
+    return countForBadge(this.db.fitClaim, this.#open());
   }
 
   async decide(admin, id, step, rejectionReason) {

@@ -7,17 +7,14 @@ import { openClub } from '../server.js';
 /** No member, so no standing to hold. */
 const OPERATOR = {};
 
-export async function printResetLink(settings, email) {
+export async function resetLinkIn(app, email) {
+  const [member] = await app.get(MembersService).signingInAs(cleanEmail(email));
+  if (!member) throw new OperatorError(`No member has the email ${email}.`);
+  return (await app.get(PasswordsService).createResetLink(OPERATOR, member.id))
+    .link;
+}
+
+export async function resetLink(settings, email) {
   const { app, close } = await openClub(settings);
-  try {
-    const members = app.get(MembersService);
-    const [member] = await members.signingInAs(cleanEmail(email));
-    if (!member) throw new OperatorError(`No member has the email ${email}.`);
-    const { link } = await app
-      .get(PasswordsService)
-      .createResetLink(OPERATOR, member.id);
-    console.log(link);
-  } finally {
-    await close();
-  }
+  return resetLinkIn(app, email).finally(close);
 }

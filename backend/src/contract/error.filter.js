@@ -1,7 +1,11 @@
 import { Catch, HttpException } from '@nestjs/common';
-import { isDatabaseUnreachable } from '../database/database-errors.js';
-import { logFault } from '../faults/log-fault.js';
-import { Refusal } from '../faults/refusals.js';
+import {
+  isDatabaseUnreachable,
+  isOutOfSpace,
+} from '../database/database-errors.js';
+import { DISK_FULL } from '../database/disk-space.js';
+import { logFault, logOutage } from '../faults/log-fault.js';
+import { Refusal, unavailable } from '../faults/refusals.js';
 
 const FRAMEWORK_REFUSALS = {
   400: [422, "We couldn't read that request. Check its format."],
@@ -16,10 +20,11 @@ export function toRefusal(error, doing) {
     const known = FRAMEWORK_REFUSALS[error.getStatus()];
     return new Refusal(...(known ?? [error.getStatus(), error.message]));
   }
-  if (isDatabaseUnreachable(error)) {
-    return new Refusal(503, 'The club is briefly unavailable. Try again.', {
-      retryAfterSeconds: 2,
-    });
+  if (isOutOfSpace(error) || isDatabaseUnreachable(error)) {
+    logOutage(
+      isOutOfSpace(error) ? DISK_FULL : 'The database is not answering.',
+    );
+    return unavailable();
   }
   logFault(error, doing);
   return new Refusal(500, 'Something went wrong on our side. Try again.');

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { orderBy } from 'es-toolkit/array';
 import { isAdmin } from '../contract/access.js';
-import { mapPage, readPage } from '../contract/paging.js';
+import { mapPage, pageSize, readPage, toPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { invalid, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
@@ -121,10 +122,17 @@ export class ConversationsService {
     );
   }
 
-  inbox(member, page) {
-    return this.#list(member, page, {
-      OR: [{ askerId: member.id }, { hostId: member.id }],
-    });
+  /** Each side has an index in this order, and the two together would need a sort of all. */
+  async inbox(member, page) {
+    const longer = { ...page, limit: pageSize(page) + 1 };
+    const asked = await this.#list(member, longer, { askerId: member.id });
+    const hosted = await this.#list(member, longer, { hostId: member.id });
+    const rows = orderBy(
+      [...asked.items, ...hosted.items],
+      ['lastMessageAt', 'id'],
+      ['desc'],
+    );
+    return toPage(rows, page, LATEST_FIRST);
   }
 
   supportInbox(admin, page) {
@@ -138,7 +146,7 @@ export class ConversationsService {
     const [{ unread }] = await this.db.$queryRaw`
       SELECT coalesce(sum(CASE "askerId" WHEN ${id}::uuid THEN "askerUnread" ELSE "hostUnread" END), 0)::integer AS unread
       FROM conversations
-      WHERE "askerId" = ${id}::uuid OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;
+      WHERE ("askerId" = ${id}::uuid AND "askerUnread" > 0) OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;
     return unread;
   }
 

@@ -1,5 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
+import DataLoader from 'dataloader';
 import { Prisma, PrismaClient } from '../../prisma/client/index.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
@@ -50,13 +51,39 @@ export class Database extends PrismaClient {
       if (!isDeadlock(error) || retries === 0) throw error;
       return this.atomically(work, retries - 1);
     }
-    for (const followUp of followUps) await followUp();
+    await Promise.all(followUps.map((followUp) => followUp()));
     return result;
   }
 
   /** A busy read outside any transaction. It skips Prisma's client, which costs more than the query. */
   readDirect(query) {
     return readFromPool(this.connection.pool, query, statementName(query.text));
+  }
+
+  /**
+   * Gives a look-up of one row by key. Those asked for in one turn of the event
+   * loop share a round trip, and nothing is cached. `rowFor()` is SQL that reads
+   * its key from `asked`, whose columns have the `types` given.
+   */
+  lookUp(types, rowFor) {
+    const names = Object.keys(types);
+    const loader = new DataLoader(
+      async (keys) => {
+        const lists = names.map(
+          (name) => sql`${keys.map((key) => key[name])}::${raw(types[name])}[]`,
+        );
+        // The limit keeps each key an index probe, whatever the planner expects of the list.
+        const rows = await this.readDirect(sql`
+          SELECT place::integer, found.*
+          FROM unnest(${join(lists)}) WITH ORDINALITY asked (${raw(names.join())}, place),
+            LATERAL (${rowFor()} LIMIT 1) found`);
+        const found = keys.map(() => null);
+        for (const row of rows) found[row.place - 1] = row;
+        return found;
+      },
+      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+    );
+    return (key) => loader.load(key);
   }
 
   /** As `readDirect`, for a query whose best index depends on its values. */

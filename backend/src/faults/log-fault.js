@@ -1,4 +1,5 @@
 import { Logger } from '@nestjs/common';
+import { memoize } from 'es-toolkit/function';
 
 const logger = new Logger('Server');
 
@@ -9,3 +10,9 @@ export function logFault(error, doing) {
   const frames = error?.stack?.match(/^\s+at .*$/gm)?.join('\n');
   logger.error(`${doing}: ${mayQuoteData ? kind : error}`, frames);
 }
+
+/** Every request meets an outage, so its cause is logged only now and then. */
+export const logOutage = memoize((cause) => {
+  logger.error(cause);
+  setTimeout(() => logOutage.cache.delete(cause), 60_000).unref();
+});

@@ -17,6 +17,10 @@ export const notFound = (thing) =>
 export const conflict = (message, field) =>
   new Refusal(409, message, field && { fields: { [field]: message } });
 
+export const unavailable = (
+  message = 'The club is briefly unavailable. Try again.',
+) => new Refusal(503, message, { retryAfterSeconds: 2 });
+
 /** `problems` are `[field, message]` pairs. The first is also the headline. */
 export const invalidFields = (problems) =>
   new Refusal(422, problems[0][1], { fields: Object.fromEntries(problems) });

@@ -1,5 +1,6 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
+import { allowSilence } from '../database/server-limits.js';
 import { logFault } from '../faults/log-fault.js';
 
 /** The adapter never gives back a listening connection that has dropped. */
@@ -7,6 +8,7 @@ const sharedWithAdapter = (pool) => ({
   query: (...query) => pool.query(...query),
   async connect() {
     const client = await pool.connect();
+    allowSilence(client);
     return client.once('end', () => client.release(true));
   },
 });

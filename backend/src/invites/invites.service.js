@@ -42,6 +42,14 @@ export class InvitesService {
     this.members = members;
     this.writes = writes;
     this.publisher = publisher;
+    this.findInvitation = db.lookUp(
+      { code: 'text' },
+      () => sql`
+      SELECT id, "createdBy", "usedBy", revoked, "expiresAt", origin = 'founder' AS "isFounding",
+        (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName",
+        (SELECT name FROM waitlist_entries WHERE "inviteId" = i.id) AS "guestName"
+      FROM invite_codes i WHERE i.code = asked.code`,
+    );
   }
 
   linkTo(code) {
@@ -66,11 +74,7 @@ export class InvitesService {
 
   /** Finds an active code without spending it. A miss counts as a guess. */
   async check(code, network) {
-    const [invite] = await this.db.readDirect(sql`
-      SELECT i.*, i.origin = 'founder' AS "isFounding",
-        (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName",
-        (SELECT name FROM waitlist_entries WHERE "inviteId" = i.id) AS "guestName"
-      FROM invite_codes i WHERE i.code = ${code}`);
+    const invite = await this.findInvitation({ code });
     const isActive =
       invite && inviteStatus(invite, this.clock.now()) === 'active';
     return this.limits.judgeGuess(network, isActive && invite, noLongerValid);

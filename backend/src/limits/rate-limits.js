@@ -2,6 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { mapValues } from 'es-toolkit/object';
 import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
 import { Connection } from '../database/connection.js';
+import { Database, sql } from '../database/database.js';
 import { Refusal } from '../faults/refusals.js';
 
 /** `points` are allowed in each `duration`, in seconds. */
@@ -24,9 +25,14 @@ function tooMany({ msBeforeNext }) {
 }
 
 @Injectable()
-@Dependencies(Connection)
+@Dependencies(Connection, Database)
 export class RateLimits {
-  constructor({ pool }) {
+  constructor({ pool }, db) {
+    this.findCount = db.lookUp(
+      { key: 'text' },
+      () =>
+        sql`SELECT points, expire FROM rate_limits r WHERE r.key = asked.key`,
+    );
     this.limiters = mapValues(
       LIMITS,
       (limit, keyPrefix) =>
@@ -48,8 +54,10 @@ export class RateLimits {
   }
 
   async refuseIfSpent(limit, key) {
-    const state = await this.limiters[limit].get(key);
-    if (state?.remainingPoints === 0) throw tooMany(state);
+    const count = await this.findCount({ key: `${limit}:${key}` });
+    const msBeforeNext = count?.expire - Date.now();
+    if (count?.points >= LIMITS[limit].points && msBeforeNext > 0)
+      throw tooMany({ msBeforeNext });
   }
 
   /** Clears a limit for every key that begins with `prefix`. */

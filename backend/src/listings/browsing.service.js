@@ -31,7 +31,7 @@ export class BrowsingService {
   async search(memberId, search) {
     const order = ORDERS[search.sort ?? 'newest'];
     const rows = await this.db.readPlannedAfresh(
-      searchSql(memberId, search, order),
+      searchSql(memberId, search, order, this.clock.moment()),
     );
     return mapPage(toPage(rows, search, order), withThumbnail);
   }

@@ -14,6 +14,7 @@ import {
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 import {
+  CARD_SQL,
   requireComplete,
   searchColumnsOf,
   withThumbnail,
@@ -25,19 +26,21 @@ function isVisibleTo(member, listing) {
   return isAdmin(member) && listing.status !== 'draft';
 }
 
-function requireVisible(member, [listing]) {
+function requireVisible(member, listing) {
   if (!isVisibleTo(member, listing)) throw notFound('piece');
   return listing;
 }
 
-const detailSql = (member, id, today) => sql`
-  SELECT l.*, ${ON_OFFER} AS "isOnOffer",
-    ${takenSpansFor(member.id, today)} AS "takenSpans",
+/** The member and the piece are ids, or SQL. */
+const detailSql = (memberId, id, clock) => sql`
+  SELECT ${CARD_SQL}, description, "retailCents", "price14Cents", delivery, "localArea",
+    "publishedAt", "createdAt", ${ON_OFFER} AS "isOnOffer",
+    ${takenSpansFor(memberId, clock.moment())} AS "takenSpans",
     (SELECT to_json(u) FROM (
       SELECT id, "displayName", country, "avatarUrl"
       FROM users WHERE id = l."lenderId") u) AS lender,
     EXISTS (SELECT FROM saved_items
-      WHERE "userId" = ${member.id}::uuid AND "listingId" = l.id) AS "isSaved"
+      WHERE "userId" = ${memberId}::uuid AND "listingId" = l.id) AS "isSaved"
   FROM listings l WHERE l.id = ${id}::uuid`;
 
 const withCalendar = (listing, today) => ({
@@ -59,19 +62,21 @@ export class ListingsService {
     this.clock = clock;
     this.media = media;
     this.writes = writes;
+    this.findDetail = db.lookUp({ member: 'uuid', piece: 'uuid' }, () =>
+      detailSql(sql`asked.member`, sql`asked.piece`, clock),
+    );
   }
 
   async read(member, id) {
-    const today = this.clock.today();
-    const rows = await this.db.readDirect(detailSql(member, id, today));
-    return withCalendar(requireVisible(member, rows), today);
+    const listing = await this.findDetail({ member: member.id, piece: id });
+    return withCalendar(requireVisible(member, listing), this.clock.today());
   }
 
   /** A piece that she may see, without its calendar. */
   async find(tx, member, id) {
-    const rows = await tx.$queryRaw`
+    const [listing] = await tx.$queryRaw`
       SELECT l.*, ${ON_OFFER} AS "isOnOffer" FROM listings l WHERE l.id = ${id}::uuid`;
-    return requireVisible(member, rows);
+    return requireVisible(member, listing);
   }
 
   /** Every change to a listing or to its rentals takes this lock first. */
@@ -125,9 +130,10 @@ export class ListingsService {
           createdAt: this.clock.now(),
         },
       });
-      const today = this.clock.today();
-      const [listing] = await tx.$queryRaw(detailSql(member, id, today));
-      return withCalendar(listing, today);
+      const [listing] = await tx.$queryRaw(
+        detailSql(member.id, id, this.clock),
+      );
+      return withCalendar(listing, this.clock.today());
     });
   }
 

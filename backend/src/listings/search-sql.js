@@ -30,7 +30,7 @@ function beyond(cursor, order) {
 }
 
 /** One page of a search, and one row more to show whether another follows. */
-export function searchSql(memberId, search, order) {
+export function searchSql(memberId, search, order, moment) {
   const {
     designer,
     size,
@@ -63,7 +63,8 @@ export function searchSql(memberId, search, order) {
     ),
     minCents && sql`"price7Cents" >= ${minCents}`,
     maxCents !== null && sql`"price7Cents" <= ${maxCents}`,
-    (search.from || search.to) && isFreeFor(memberId, spanAskedFor(search)),
+    (search.from || search.to) &&
+      isFreeFor(memberId, spanAskedFor(search), moment),
     cursor && beyond(cursor, order),
   ];
   const direction = raw(order.direction);

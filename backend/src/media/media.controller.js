@@ -1,4 +1,10 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import {
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+  UseInterceptors,
+} from '@nestjs/common';
 import { ApiQuery } from '@nestjs/swagger';
 import { Public } from '../contract/access.js';
 import { caller, fromRequest, pathId, Takes } from '../contract/arguments.js';
@@ -12,7 +18,9 @@ import { Gives } from '../contract/replies.js';
 import { notFound, Refusal } from '../faults/refusals.js';
 import { Creates } from '../writes/creates.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
-import { fileOf, MediaService } from './media.service.js';
+import { fileOf } from './media-files.js';
+import { MediaService } from './media.service.js';
+import { UploadTurns } from './upload-turns.js';
 
 /** A file never changes, but only its viewer's own device may keep it. */
 const CACHING = {
@@ -55,6 +63,7 @@ export class MediaController {
   @Takes(caller, uploadedBytes)
   @Creates(Upload)
   @TakesFile('UploadDto', MOST_UPLOAD_BYTES)
+  @UseInterceptors(UploadTurns)
   upload(member, bytes) {
     return this.media.store(member, bytes);
   }

@@ -2,46 +2,48 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { sumBy } from 'es-toolkit/math';
 import { fileTypeFromBuffer } from 'file-type';
 import { isAdmin } from '../contract/access.js';
 import { isDatabaseUnreachable } from '../database/database-errors.js';
-import { afterCommit, Database, empty, sql } from '../database/database.js';
+import {
+  afterCommit,
+  Database,
+  empty,
+  sql,
+  takeTurn,
+} from '../database/database.js';
 import { invalid, notFound, Refusal } from '../faults/refusals.js';
-import { RateLimits } from '../limits/rate-limits.js';
 import { Tokens } from '../secrets/tokens.js';
 import { Clock } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
+import { fileOf, JPEG, RENDITIONS } from './media-files.js';
 import { mediaIdIn, mediaUrl } from './media-urls.js';
 import { PHOTO_TYPES, preparePhoto } from './photos.js';
+import { IS_IN_USE } from './references.js';
 
-const JPEG = 'image/jpeg';
+const QUOTA_GB = 2;
 const VIDEO_TYPES = [
   'video/mp4',
   'video/x-m4v',
   'video/quicktime',
   'video/webm',
 ];
-const SUFFIXES = { photo: 'jpg', thumbnail: 'small.jpg', video: 'video' };
-
-/** Where a rendition lies in the media folder. */
-export const fileOf = (id, rendition) =>
-  path.join(id.slice(0, 2), `${id}.${SUFFIXES[rendition]}`);
 
 @Injectable()
-@Dependencies(Database, Clock, Settings, RateLimits, Tokens, Writes)
+@Dependencies(Database, Clock, Settings, Tokens, Writes)
 export class MediaService {
-  constructor(db, clock, settings, limits, tokens, writes) {
+  constructor(db, clock, settings, tokens, writes) {
     this.db = db;
     this.clock = clock;
     this.folder = settings.mediaDir;
-    this.limits = limits;
+
     this.tokens = tokens;
     this.writes = writes;
   }
 
   async store(member, upload) {
-    await this.limits.count('uploads', member.id);
     const { mime } = (await fileTypeFromBuffer(upload)) ?? {};
     if (PHOTO_TYPES.includes(mime))
       return this.#keep(member, JPEG, await preparePhoto(upload));
@@ -55,19 +57,24 @@ export class MediaService {
   async #keep(member, contentType, renditions) {
     // Random, unlike other ids: only someone who was shown an address knows it.
     const id = randomUUID();
-    for (const [rendition, bytes] of Object.entries(renditions)) {
-      const file = path.join(this.folder, fileOf(id, rendition));
-      await mkdir(path.dirname(file), { recursive: true });
-      await writeFile(file, bytes, { flush: true });
-    }
+    const bytes = sumBy(Object.values(renditions), ({ length }) => length);
     try {
+      for (const [rendition, content] of Object.entries(renditions)) {
+        const file = path.join(this.folder, fileOf(id, rendition));
+        await mkdir(path.dirname(file), { recursive: true });
+        await writeFile(file, content, { flush: true });
+      }
       return await this.writes.by(member, async (tx) => {
+        await this.#requireRoom(tx, member, bytes);
+        const createdAt = this.clock.now();
         await tx.media.create({
           data: {
             id,
             ownerId: member.id,
             contentType,
-            createdAt: this.clock.now(),
+            bytes,
+            createdAt,
+            unusedSince: createdAt,
           },
         });
         return { id, url: mediaUrl(id) };
@@ -79,9 +86,21 @@ export class MediaService {
     }
   }
 
+  async #requireRoom(tx, { id: ownerId }, bytes) {
+    await takeTurn(tx, `uploads of ${ownerId}`);
+    const [{ stored }] = await tx.$queryRaw`
+      SELECT coalesce(sum(bytes), 0)::float8 AS stored FROM media WHERE "ownerId" = ${ownerId}::uuid`;
+    if (stored + bytes > QUOTA_GB * 2 ** 30) {
+      throw new Refusal(
+        413,
+        `Your uploads have reached ${QUOTA_GB} GB. Photos that you remove make room after a week.`,
+      );
+    }
+  }
+
   async #removeFiles(ids) {
     for (const id of ids) {
-      for (const rendition of Object.keys(SUFFIXES)) {
+      for (const rendition of RENDITIONS) {
         await rm(path.join(this.folder, fileOf(id, rendition)), {
           force: true,
         });
@@ -94,9 +113,8 @@ export class MediaService {
     const ids = [...new Set((urls ?? []).filter(Boolean).map(mediaIdIn))];
     if (ids.length === 0) return;
     const found = await tx.$executeRaw`
-      SELECT FROM media WHERE id = ANY(${ids}::uuid[]) AND "contentType" = ${JPEG}
-        ${ownerId ? sql`AND "ownerId" = ${ownerId}::uuid` : empty}
-      FOR KEY SHARE`;
+      UPDATE media SET "unusedSince" = NULL WHERE id = ANY(${ids}::uuid[]) AND "contentType" = ${JPEG}
+        ${ownerId ? sql`AND "ownerId" = ${ownerId}::uuid` : empty}`;
     if (found < ids.length)
       throw invalid(field, 'Use photos that you have uploaded.');
   }
@@ -122,10 +140,10 @@ export class MediaService {
     return video;
   }
 
-  async eraseUploadsOf(tx, ownerId, keptUrls) {
-    const where = { ownerId, id: { notIn: keptUrls.map(mediaIdIn) } };
-    const erased = await tx.media.findMany({ where });
-    await tx.media.deleteMany({ where });
+  /** Erases the uploads that meet a condition, unless something refers to them. */
+  async eraseIfUnused(tx, condition) {
+    const erased =
+      await tx.$queryRaw`DELETE FROM media m WHERE (${condition}) AND NOT ${IS_IN_USE} RETURNING id`;
     afterCommit(tx, () => this.#removeFiles(erased.map(({ id }) => id)));
   }
 }

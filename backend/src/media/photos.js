@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { invalid } from '../faults/refusals.js';
+import { invalid, Refusal } from '../faults/refusals.js';
 
 const PHOTO_EDGE = 1600;
 const THUMBNAIL_EDGE = 480;
@@ -23,6 +24,33 @@ const fitted = (image, edge) =>
     .jpeg({ quality: 82 })
     .toBuffer();
 
+const MOST_DECODED_BYTES = 400_000_000;
+const SMALL_DECODED_BYTES = 30_000_000;
+const small = pLimit(3);
+const large = pLimit(1);
+
+/** At worst. Progressive JPEGs and interlaced PNGs are held whole, the former at 16 bits. */
+const decodedBytesOf = ({
+  width,
+  height,
+  channels,
+  depth,
+  format,
+  isProgressive,
+}) =>
+  width *
+  height *
+  channels *
+  (depth !== 'uchar' || (format === 'jpeg' && isProgressive) ? 2 : 1);
+
+async function render(source) {
+  const photo = await fitted(
+    source.autoOrient().flatten({ background: 'white' }),
+    PHOTO_EDGE,
+  );
+  return { photo, thumbnail: await fitted(sharp(photo), THUMBNAIL_EDGE) };
+}
+
 /** An upright JPEG and its thumbnail. sharp writes no metadata unless asked to. */
 export async function preparePhoto(upload) {
   try {
@@ -30,12 +58,19 @@ export async function preparePhoto(upload) {
       failOn: 'error',
       limitInputPixels: MOST_PIXELS,
     });
-    const photo = await fitted(
-      source.autoOrient().flatten({ background: 'white' }),
-      PHOTO_EDGE,
+    const header = await source.metadata();
+    const bytes = decodedBytesOf(header);
+    if (header.isProgressive && bytes > MOST_DECODED_BYTES) {
+      throw invalid(
+        'file',
+        'That picture is too large to open. Save it smaller, or as a plain JPEG.',
+      );
+    }
+    return await (bytes > SMALL_DECODED_BYTES ? large : small)(() =>
+      render(source),
     );
-    return { photo, thumbnail: await fitted(sharp(photo), THUMBNAIL_EDGE) };
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     throw invalid(
       'file',
       /pixel limit/.test(error.message)

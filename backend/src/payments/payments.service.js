@@ -1,12 +1,19 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { chunk } from 'es-toolkit/array';
+import pLimit from 'p-limit';
 import { afterCommit, Database } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict, Refusal } from '../faults/refusals.js';
 import { after, Clock, MINUTE_MS } from '../settings/clock.js';
 import { PAYMENT_PROVIDER, PaymentRefused } from './payment-provider.js';
+import { within } from './within.js';
 
 /** How long an authorisation may wait for its order before the sweep voids it. */
 const UNCLAIMED_MS = 5 * MINUTE_MS;
+
+const CALL_TIMEOUT_MS = 10_000;
+/** How long a request waits to see money handed back, before leaving it to finish alone. */
+const PATIENCE_MS = 500;
 
 const requestFor = (step, { id, amountCents, providerRef }) => ({
   amountCents,
@@ -22,10 +29,20 @@ const requestFor = (step, { id, amountCents, providerRef }) => ({
 @Injectable()
 @Dependencies(Database, Clock, PAYMENT_PROVIDER)
 export class PaymentsService {
+  #inTurn = pLimit(8);
+  /** How many hand-backs have outlasted a request's patience. */
+  #lagging = 0;
   constructor(db, clock, provider) {
     this.db = db;
     this.clock = clock;
     this.provider = provider;
+  }
+
+  #call(step, payment) {
+    return within(
+      CALL_TIMEOUT_MS,
+      this.provider[step](requestFor(step, payment)),
+    );
   }
 
   /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
@@ -37,9 +54,7 @@ export class PaymentsService {
       FROM json_populate_recordset(NULL::payments, ${JSON.stringify(payments)}::text::json)
       ON CONFLICT DO NOTHING`;
     const outcomes = await Promise.allSettled(
-      payments.map((payment) =>
-        this.provider.authorise(requestFor('authorise', payment)),
-      ),
+      payments.map((payment) => this.#call('authorise', payment)),
     );
     const failure = outcomes.find(
       ({ status }) => status === 'rejected',
@@ -78,14 +93,14 @@ export class PaymentsService {
       where: { id: { in: ids }, status: 'pending' },
       data: { status: 'voiding', releaseAt: this.clock.now() },
     });
-    for (const id of ids) await this.#handBack(id);
+    await Promise.all(ids.map((id) => this.#inTurn(() => this.#handBack(id))));
   }
 
   /** Whether the money was taken. If unknown it is false, and `release` sorts it out. */
   async capture(id) {
     const payment = await this.db.payment.findUnique({ where: { id } });
     try {
-      await this.provider.capture(requestFor('capture', payment));
+      await this.#call('capture', payment);
     } catch (error) {
       if (!(error instanceof PaymentRefused))
         logFault(error, 'Capturing a payment');
@@ -104,14 +119,24 @@ export class PaymentsService {
       UPDATE payments SET "releaseAt" = ${this.clock.now()},
         status = CASE status WHEN 'captured' THEN 'refunding' ELSE 'voiding' END
       WHERE id = ${id}::uuid AND status IN ('authorised', 'captured')`;
-    afterCommit(tx, () => this.#handBack(id));
+    afterCommit(tx, () => this.#handBackUnlessSlow(id));
+  }
+
+  async #handBackUnlessSlow(id) {
+    const handing = this.#inTurn(() => this.#handBack(id));
+    if (this.#lagging > 0) return;
+    await within(PATIENCE_MS, handing).catch(() => {
+      this.#lagging += 1;
+      handing.finally(() => (this.#lagging -= 1));
+    });
   }
 
   async sweep() {
     const due = await this.db.payment.findMany({
       where: { releaseAt: { lte: this.clock.now() } },
     });
-    for (const { id } of due) await this.abandon([id]);
+    for (const some of chunk(due, 100))
+      await this.abandon(some.map(({ id }) => id));
   }
 
   /** A failure leaves `releaseAt` set, so the next sweep tries again. */
@@ -132,7 +157,7 @@ export class PaymentsService {
 
   async #undo(payment) {
     const attempt = (step, known) =>
-      this.provider[step](requestFor(step, known)).then(
+      this.#call(step, known).then(
         (answer) => answer ?? true,
         (error) =>
           error instanceof PaymentRefused ? null : Promise.reject(error),
@@ -146,7 +171,7 @@ export class PaymentsService {
     if (payment.status === 'voiding' && (await attempt('void', known))) {
       return { status: 'voided', providerRef };
     }
-    await this.provider.refund(requestFor('refund', known));
+    await this.#call('refund', known);
     return { status: 'refunded', providerRef };
   }
 }

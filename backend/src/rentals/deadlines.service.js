@@ -18,7 +18,8 @@ function noteFailure(error) {
 export class DeadlinesService {
   /** A stretch of time in which no deadline falls. */
   #quiet = { from: 0, until: 0 };
-  #settling;
+  #sweeping = null;
+  #isClosing = false;
 
   constructor(db, clock, lifecycle, payments) {
     this.db = db;
@@ -27,37 +28,52 @@ export class DeadlinesService {
     this.payments = payments;
   }
 
-  #isQuiet() {
+  /** A new deadline, from any process, is hours away, so what a sweep saw holds until the next. */
+  isQuiet() {
     const now = this.clock.now();
     return this.#quiet.from <= now && now < this.#quiet.until;
   }
 
-  /**
-   * Runs before each request, so a deadline holds at once on every read and
-   * action. It rarely costs a query: a new deadline, from any process, is hours
-   * away, so what is known holds for a minute.
-   */
-  async catchUp() {
-    // A round already under way may have begun before the latest deadline.
-    for (let round = 0; round < 2 && !this.#isQuiet(); round += 1)
-      await this.#settle();
-  }
-
-  #settle() {
-    this.#settling ??= this.#settleOverdue().finally(
-      () => (this.#settling = null),
-    );
-    return this.#settling;
-  }
-
-  async #settleOverdue() {
-    const now = this.clock.now();
-    const overdue = await this.db.rental.findMany({
-      where: { dueAt: { lte: now } },
+  /** Settles the deadlines that have passed among the rentals that match. */
+  async settle(where, now = this.clock.now()) {
+    const due = await this.db.rental.findMany({
+      where: { ...where, dueAt: { lte: now } },
       select: { id: true },
     });
-    for (const { id } of overdue)
+    for (const { id } of due) {
+      if (this.#isClosing) return;
       await this.lifecycle.settleDeadline(id).catch(noteFailure);
+    }
+  }
+
+  /** Settles a member's own at once. The rest are left to a sweep, which she does not wait for. */
+  async catchUp({ id }) {
+    await this.settle({ OR: [{ borrowerId: id }, { lenderId: id }] });
+    this.sweepInBackground();
+  }
+
+  @Interval(MINUTE_MS)
+  sweepInBackground() {
+    if (!this.#sweeping) this.sweep();
+  }
+
+  /** Settles deadlines, and finishes whatever a crash or the provider left undone. */
+  sweep() {
+    const sweeping = Promise.resolve(this.#sweeping)
+      .then(() => this.#sweepOnce())
+      .catch(
+        (error) =>
+          isDatabaseUnreachable(error) ||
+          this.#isClosing ||
+          logFault(error, 'Sweeping'),
+      )
+      .finally(() => this.#sweeping === sweeping && (this.#sweeping = null));
+    return (this.#sweeping = sweeping);
+  }
+
+  async #sweepOnce() {
+    const now = this.clock.now();
+    await this.settle({}, now);
     const next = await this.db.rental.findFirst({
       where: { dueAt: { gt: now } },
       orderBy: { dueAt: 'asc' },
@@ -65,40 +81,21 @@ export class DeadlinesService {
     });
     this.#quiet = {
       from: now,
-      until: Math.min(next?.dueAt ?? Infinity, now.getTime() + MINUTE_MS),
+      until: Math.min(next?.dueAt ?? Infinity, now.getTime() + 2 * MINUTE_MS),
     };
+    const unpaid = await this.db.rental.findMany({
+      where: { awaitsCapture: true },
+    });
+    for (const rental of unpaid)
+      await this.lifecycle.finishAccepting(rental).catch(noteFailure);
+    await this.payments.sweep();
   }
 
   onApplicationBootstrap() {
-    return this.sweep();
+    this.sweepInBackground();
   }
 
-  /** Settles deadlines, and finishes whatever a crash or the provider left undone. */
-  @Interval(MINUTE_MS)
-  async sweep() {
-    try {
-      await this.#settle();
-      const unpaid = await this.db.rental.findMany({
-        where: { awaitsCapture: true },
-      });
-      for (const rental of unpaid)
-        await this.lifecycle.finishAccepting(rental).catch(noteFailure);
-      await this.payments.sweep();
-    } catch (error) {
-      logFault(error, 'Sweeping');
-    }
-  }
-}
-
-@Injectable()
-@Dependencies(DeadlinesService)
-export class DeadlinesGuard {
-  constructor(deadlines) {
-    this.deadlines = deadlines;
-  }
-
-  async canActivate() {
-    await this.deadlines.catchUp();
-    return true;
+  onModuleDestroy() {
+    this.#isClosing = true;
   }
 }

@@ -112,12 +112,4 @@ export class RentalsService {
       data: { address: null },
     });
   }
-
-  async photosOfPiecesLentBy(tx, { id }) {
-    const rentals = await tx.rental.groupBy({
-      by: 'photoUrl',
-      where: { lenderId: id },
-    });
-    return rentals.map(({ photoUrl }) => photoUrl);
-  }
 }

@@ -14,28 +14,34 @@ const BOOKED = raw(BOOKED_STATUSES.map((status) => `'${status}'`).join());
 export const clashesWith = ({ from, to }) =>
   sql`"endDate" >= ${from}::date - ${BUFFER} AND "startDate" <= ${to}::date + ${BUFFER}`;
 
-/** What keeps a member from a span: anyone's bookings, and her own requests and bag. */
-const obstaclesTo = (memberId, span, exceptLine = sql`NULL`) => [
+/**
+ * What keeps a member from a span: anyone's bookings, and her own requests and bag.
+ * Every deadline ends its rental, so one that is past it no longer counts.
+ */
+const obstaclesTo = (memberId, span, { now }, exceptLine = sql`NULL`) => [
   sql`SELECT "startDate" AS "from", "endDate" AS "to" FROM rentals
-    WHERE "listingId" = l.id AND ${clashesWith(span)}
-      AND (status IN (${BOOKED})
-        OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
+    WHERE "listingId" = l.id AND ${clashesWith(span)} AND ("dueAt" <= ${now}) IS NOT TRUE
+      AND (status IN (${BOOKED}) OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
   sql`SELECT "startDate", "endDate" FROM bag_lines
     WHERE "listingId" = l.id AND ${clashesWith(span)}
       AND "userId" = ${memberId}::uuid AND notice IS NULL AND id IS DISTINCT FROM ${exceptLine}`,
 ];
 
 /** A bag line passes its id, to leave itself out. */
-export const isFreeFor = (memberId, span, exceptLine) =>
+export const isFreeFor = (memberId, span, moment, exceptLine) =>
   join(
-    obstaclesTo(memberId, span, exceptLine).map(
+    obstaclesTo(memberId, span, moment, exceptLine).map(
       (taken) => sql`NOT EXISTS (${taken})`,
     ),
     ' AND ',
   );
 
 /** Each `{ from, to }` that is taken for her, from today on. */
-export function takenSpansFor(memberId, today) {
-  const taken = obstaclesTo(memberId, { from: today, to: sql`'infinity'` });
+export function takenSpansFor(memberId, moment) {
+  const taken = obstaclesTo(
+    memberId,
+    { from: moment.today, to: sql`'infinity'` },
+    moment,
+  );
   return sql`(SELECT coalesce(json_agg(taken), '[]') FROM (${join(taken, ' UNION ALL ')}) taken)`;
 }

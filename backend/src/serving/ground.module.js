@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { ClubController } from '../club/club.controller.js';
+import { adoptStoredSettings } from '../club/stored-settings.js';
 import { Connection } from '../database/connection.js';
 import { Database } from '../database/database.js';
 import { EmbeddedUpkeep } from '../database/embedded-upkeep.js';
@@ -16,7 +17,11 @@ import { HealthController } from './health.controller.js';
 export class GroundModule {
   static with(settings, connection) {
     const shared = [
-      { provide: Settings, useValue: settings },
+      {
+        provide: Settings,
+        inject: [Database],
+        useFactory: (db) => adoptStoredSettings(db, settings),
+      },
       { provide: Connection, useValue: connection },
       Database,
       Clock,

@@ -53,8 +53,9 @@ export class Settings {
     this.databaseUrl = read('DATABASE_URL');
     this.givenOrigin = read('PUBLIC_URL') && new URL(read('PUBLIC_URL')).origin;
     this.trustProxy = parseTrustProxy(read('TRUST_PROXY') ?? 'off');
-    this.timeZone = read('CLUB_TIME_ZONE') ?? 'UTC';
-    this.currency = read('CLUB_CURRENCY')?.toUpperCase() ?? 'USD';
+    // The club's own are stored, and join these once the database is open.
+    this.timeZone = read('CLUB_TIME_ZONE');
+    this.currency = read('CLUB_CURRENCY')?.toUpperCase();
   }
 
   get publicUrl() {

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { invalid, notFound } from '../faults/refusals.js';
-import { mediaUrl } from '../media/media-urls.js';
+import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../settings/clock.js';
@@ -88,12 +88,13 @@ export class StoriesService {
     return tx.story.deleteMany({ where: { memberId: id } });
   }
 
-  async mediaInUse(tx) {
-    const stories = await tx.story.findMany({
-      select: { photoUrls: true, videoId: true },
-    });
-    return stories.flatMap(({ photoUrls, videoId }) =>
-      videoId ? [...photoUrls, mediaUrl(videoId)] : photoUrls,
-    );
+  async mediaAbout(tx, { id }) {
+    const stories = await tx.story.findMany({ where: { memberId: id } });
+    return stories
+      .flatMap(({ photoUrls, videoId }) => [
+        ...photoUrls.map(mediaIdIn),
+        videoId,
+      ])
+      .filter(Boolean);
   }
 }

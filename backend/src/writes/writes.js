@@ -16,6 +16,12 @@ export class Writes {
   constructor(db, clock) {
     this.db = db;
     this.clock = clock;
+    this.findIntent = db.lookUp(
+      { id: 'text' },
+      () => sql`
+      SELECT fingerprint, "sealedReply" FROM intents i
+      WHERE i.id = asked.id AND "createdAt" >= ${this.#forgottenBefore()}`,
+    );
   }
 
   /**
@@ -48,9 +54,7 @@ export class Writes {
 
   /** `{ reply }` if the intent has been carried out. */
   async earlierOutcome(intent) {
-    const [first] = await this.db.readDirect(sql`
-      SELECT fingerprint, "sealedReply" FROM intents
-      WHERE id = ${intent.id} AND "createdAt" >= ${this.#forgottenBefore()}`);
+    const first = await this.findIntent({ id: intent.id });
     if (!first) return null;
     if (first.fingerprint !== intent.fingerprint) {
       throw conflict(

@@ -1,7 +1,21 @@
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 import sharp from 'sharp';
+import { RateLimits } from '../../src/limits/rate-limits.js';
+import { REFERENCES } from '../../src/media/references.js';
+import { UnusedUploads } from '../../src/media/unused-uploads.js';
 import { absurdPng, cutOffJpeg } from '../support/bad-pictures.js';
-import { useClub } from '../support/club.js';
-import { newPhoto, picture, upload } from '../support/market.js';
+import { DAY, useClub } from '../support/club.js';
+import {
+  listPiece,
+  newPhoto,
+  picture,
+  rentalAt,
+  takeStep,
+  upload,
+} from '../support/market.js';
+import { closeSockets, connect } from '../support/sockets.js';
+import { atOnce, bodyOf } from '../support/visitor.js';
 
 const club = useClub();
 const MP4 = Buffer.concat([
@@ -93,4 +107,106 @@ test('a profile photo must be her own upload', async () => {
     country: 'FR',
     avatarUrl,
   });
+});
+
+test('a member past her limit is refused before her upload is read', async () => {
+  const { id, token } = await club.newMember();
+  await atOnce(300, () => club.service(RateLimits).count('uploads', id));
+  const unfinished = httpRequest(`${club.url}/media`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${token}`,
+      'Content-Type': 'multipart/form-data; boundary=x',
+      'Content-Length': 1e7,
+    },
+  });
+  unfinished.write('--x\r\n');
+  expect((await once(unfinished, 'response'))[0].statusCode).toBe(429);
+  unfinished.destroy();
+});
+
+test('a member stores at most 2 GB', async () => {
+  const hoarder = await club.newMember();
+  await newPhoto(hoarder);
+  await club.db.media.updateMany({
+    where: { ownerId: hoarder.id },
+    data: { bytes: 2 ** 31 - 1 },
+  });
+  expect(
+    (await upload(hoarder, await picture().jpeg().toBuffer()).expect(413)).body
+      .message,
+  ).toMatch(/2 GB/);
+});
+
+test('every column that can hold a media address protects its file, and the rest go after 7 days', async () => {
+  const columns = await club.db.$queryRaw`
+    SELECT table_name || '.' || column_name AS name FROM information_schema.columns
+    WHERE table_schema = 'public' AND column_name ~* 'photo|avatar|video|proof|media|image|file$'`;
+  expect(columns.map(({ name }) => name).sort()).toEqual(
+    Object.keys(REFERENCES).sort(),
+  );
+
+  const other = await club.newMember();
+  const [
+    avatar,
+    listed,
+    rented,
+    featured,
+    claimed,
+    proof,
+    sent,
+    dropped,
+    unused,
+  ] = await atOnce(9, (n) =>
+    newPhoto(n === 1 || n === 2 || n === 7 ? other : member),
+  );
+  const video = await bodyOf(upload(club.admin, MP4));
+  await member.patch('/me', { avatarUrl: avatar }).expect(200);
+  const listing = await listPiece(other, { photoUrls: [rented, dropped] });
+  const rental = await rentalAt('received', {
+    lender: other,
+    borrower: member,
+    listing,
+  });
+  await other
+    .patch(`/listings/${listing.id}`, { photoUrls: [listed] })
+    .expect(200);
+  await takeStep(member, rental, 'claim', {
+    reason: 'fit',
+    returnMethod: 'courier',
+    proof,
+    photoUrls: [claimed],
+  }).expect(201);
+  await club.admin.send('/admin/stories', {
+    memberId: other.id,
+    title: 'A',
+    body: 'B',
+    photoUrls: [featured],
+    videoId: video.id,
+    isPublished: false,
+  });
+  const { id: conversationId } = await member.send('/conversations/support');
+  await (await connect(member)).say({ conversationId, photoUrl: sent });
+  closeSockets();
+
+  const kept = [
+    avatar,
+    listed,
+    rented,
+    featured,
+    claimed,
+    proof,
+    sent,
+    `${video.url}/address`,
+  ];
+  async function goneAfter(ms) {
+    club.wait(ms);
+    await club.service(UnusedUploads).sweep();
+    const urls = [...kept, dropped, unused];
+    const replies = await Promise.all(urls.map((url) => member.get(url)));
+    return urls.filter((_, n) => !replies[n].ok);
+  }
+  expect(await goneAfter(DAY)).toEqual([]);
+  expect(await goneAfter(6 * DAY)).toEqual([unused]);
+  expect(await goneAfter(DAY)).toEqual([dropped, unused]);
 });

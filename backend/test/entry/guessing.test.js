@@ -1,3 +1,7 @@
+import { jest } from '@jest/globals';
+import bcrypt from 'bcrypt';
+import { range } from 'es-toolkit/math';
+import { whenACoreIsFree } from '../../src/auth/password-hash.js';
 import { useClub } from '../support/club.js';
 import { atOnce, newEmail, PASSWORD, tally } from '../support/visitor.js';
 
@@ -82,4 +86,27 @@ test('200 guests on one Wi-Fi all get in', async () => {
     wifi.post('/auth/signin', { email, password: PASSWORD }),
   );
   expect(tally(signIns)).toEqual({ 200: 15 });
+});
+
+test('a rush of wrong passwords past the limit is not hashed', async () => {
+  const compare = jest.spyOn(bcrypt, 'compare');
+  const visitor = club.visitor();
+  await atOnce(120, () =>
+    visitor.post('/auth/signin', {
+      email: 'rushed@example.com',
+      password: 'wrong',
+    }),
+  );
+  expect(compare.mock.calls.length).toBeLessThan(20);
+});
+
+test('the queue of hashes is bounded', async () => {
+  let finish;
+  const busy = new Promise((resolve) => (finish = resolve));
+  const code = await club.newCode();
+  expect(() => range(300).forEach(() => whenACoreIsFree(() => busy))).toThrow(
+    /busy/,
+  );
+  await club.visitor().signUp(code).expect(503);
+  finish();
 });

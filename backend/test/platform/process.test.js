@@ -1,10 +1,17 @@
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { rmSync, writeFileSync } from 'node:fs';
+import { get as httpGet } from 'node:http';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { range } from 'es-toolkit/math';
 import {
   emptyClubEnv,
   POSTGRES_URL,
   removeScratchFolders,
+  scratchFolder,
 } from '../support/environment.js';
+import { listPiece, picture, upload } from '../support/market.js';
 import {
   runCommand,
   startServer,
@@ -78,6 +85,48 @@ test('a busy port gives one clear line', async () => {
   });
 });
 
+test('the currency and time zone are kept, and the currency is fixed by a price', async () => {
+  const env = await emptyClubEnv();
+  await (await startServer(env)).stop();
+  const first = await startServer({
+    ...env,
+    CLUB_CURRENCY: 'eur',
+    CLUB_TIME_ZONE: 'Asia/Tokyo',
+  });
+  const founder = await first.found();
+  await listPiece(founder);
+  await first.stop();
+
+  expect(await runCommand({ ...env, CLUB_CURRENCY: 'USD' })).toEqual({
+    exitCode: 1,
+    output: expect.stringMatching(/^CLUB_CURRENCY is USD, but .* in EUR.*\n$/),
+  });
+  const returning = new Visitor((await startServer(env)).url, founder);
+  expect(await returning.read('/club')).toMatchObject({
+    currency: 'EUR',
+    timeZone: 'Asia/Tokyo',
+  });
+});
+
+test('a silent socket does not hold up a stop', async () => {
+  const server = await startServer(await emptyClubEnv());
+  const upgrading = httpGet(
+    `${server.url}/socket.io/?EIO=4&transport=websocket`,
+    {
+      headers: {
+        Connection: 'Upgrade',
+        Upgrade: 'websocket',
+        'Sec-WebSocket-Version': 13,
+        'Sec-WebSocket-Key': `${'A'.repeat(22)}==`,
+      },
+    },
+  );
+  const [, socket] = await once(upgrading, 'upgrade');
+  // The last resort would exit with 1.
+  expect(await server.stop()).toBe(0);
+  socket.destroy();
+});
+
 test('X-Forwarded-For is ignored without TRUST_PROXY', async () => {
   const { url } = await startServer({
     ...(await emptyClubEnv()),
@@ -128,14 +177,67 @@ test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', asy
     expect(server.output.match(/fsync/g).length).toBeGreaterThanOrEqual(10);
   });
 
-  test('refuses a second process', async () => {
+  test('refuses a second process, also while the first is frozen', async () => {
     const env = await emptyClubEnv();
-    await startServer(env);
-    expect(await runCommand(env)).toEqual({
+    const first = await startServer(env);
+    const refused = {
       exitCode: 1,
       output: expect.stringMatching(/^Another process is using .+\n$/),
-    });
+    };
+    expect(await runCommand(env)).toEqual(refused);
+    first.child.kill('SIGSTOP');
+    expect(await runCommand(env, 'backup', scratchFolder())).toEqual(refused);
+    await sleep(6000);
+    expect(await runCommand(env)).toEqual(refused);
+    first.child.kill('SIGCONT');
+    await first.found();
   });
+
+  // Only root can mount a small disk to fill.
+  (process.getuid() === 0 && process.platform === 'linux' ? test : test.skip)(
+    'answers 503 on a full disk, recovers when it is freed, and loses nothing',
+    async () => {
+      const env = await emptyClubEnv();
+      execFileSync('mount', [
+        '-t',
+        'tmpfs',
+        '-o',
+        'size=120m',
+        'tmpfs',
+        env.DATA_DIR,
+      ]);
+      try {
+        const server = await startServer(env);
+        const founder = await server.found();
+        const filler = path.join(env.DATA_DIR, 'filler');
+        expect(() => writeFileSync(filler, Buffer.alloc(2 ** 27))).toThrow(
+          /ENOSPC/,
+        );
+
+        await founder.get('/health').expect(503);
+        await upload(founder, await picture().jpeg().toBuffer()).expect(503);
+        const replies = [];
+        for (let n = 0; n < 30; n += 1)
+          replies.push(await founder.post('/admin/invites', { count: 100 }));
+
+        const { 201: made = 0, ...refusals } = tally(replies);
+        expect(Object.keys(refusals)).toEqual(['503']);
+        expect(server.output).toContain('The disk is full');
+
+        rmSync(filler);
+        for (let n = 0; n < 100 && !(await founder.get('/health')).ok; n += 1)
+          await sleep(300);
+        await founder.send('/invites');
+        expect(await founder.readAll('/invites', { limit: 100 })).toHaveLength(
+          100 * made + 1,
+        );
+        expect(await server.stop()).toBe(0);
+      } finally {
+        await stopAllServers();
+        execFileSync('umount', [env.DATA_DIR]);
+      }
+    },
+  );
 });
 
 test('after kill -9 in an import, no one from it is left', async () => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
+import pg from 'pg';
 import { startCluster } from '../../../scripts/postgres-cluster.js';
 import {
   emptyClubEnv,
@@ -150,6 +151,44 @@ const NODE_OPTIONS = `--import=${new URL('../support/shifted-clock.js', import.m
     });
     expect(statuses).toEqual(['201', '503']);
     await expectMessageToCross();
+  });
+
+  test('a frozen PostgreSQL gives 503, and service returns by itself', async () => {
+    const { rows } = await runSql(
+      env.DATABASE_URL,
+      'SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+    );
+    const pids = [cluster.pid(), ...rows.map(({ pid }) => pid)];
+    pids.forEach((pid) => process.kill(pid, 'SIGSTOP'));
+    try {
+      expect(
+        tally(await atOnce(30, (n) => via(n, admin).post('/invites'))),
+      ).toEqual({ 503: 30 });
+    } finally {
+      pids.forEach((pid) => process.kill(pid, 'SIGCONT'));
+    }
+    await admin.get('/me').expect(200);
+  });
+
+  test('a peer frozen in a transaction does not hold up the other for good', async () => {
+    const join = () =>
+      via(0).post('/waitlist', { email: newEmail(), name: 'A' });
+    const blocker = new pg.Client(env.DATABASE_URL);
+    await blocker.connect();
+    await blocker.query(
+      "BEGIN; SELECT pg_advisory_xact_lock(hashtext('waitlist'))",
+    );
+    const stuck = via(1)
+      .post('/waitlist', { email: newEmail(), name: 'A' })
+      .then(({ status }) => status);
+    await sleep(500);
+    servers[1].child.kill('SIGSTOP');
+    await blocker.end();
+
+    await join().expect(503);
+    await join().expect(201);
+    servers[1].child.kill('SIGCONT');
+    expect(await stuck).toBe(503);
   });
 
   test('killing one under load loses nothing acknowledged', async () => {

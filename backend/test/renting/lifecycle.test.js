@@ -242,3 +242,28 @@ describe('when the provider fails', () => {
     await expect(step('capture')).rejects.toThrow('voided cannot be captured');
   });
 });
+
+test("a provider that hangs holds up no one, and another's deadline frees her dates at once", async () => {
+  const requested = await withCredits('requested');
+  const claimed = await rentalAt('claimed', { ...deal, listing: null });
+  const bystander = await club.newMember();
+  let answer;
+  const hanging = new Promise((resolve) => (answer = resolve));
+  for (const step of ['void', 'refund']) {
+    const real = provider()[step].bind(provider());
+    jest
+      .spyOn(provider(), step)
+      .mockImplementation((call) => hanging.then(() => real(call)));
+  }
+  club.wait(72 * HOUR);
+
+  await club.visitor().get('/health').expect(204);
+  expect(
+    (await bystander.read(`/listings/${claimed.listingId}`)).bookedDates,
+  ).toEqual([]);
+  expect(await balanceOf(deal.borrower)).toBe(1000);
+  expect(await outcomeOf(requested)).toEqual(['declined', 'authorised']);
+  answer();
+  await sweep();
+  expect(await outcomeOf(requested)).toEqual(['declined', 'voided']);
+});

@@ -1,0 +1,81 @@
+import path from 'node:path';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { sum } from 'es-toolkit/math';
+import { OLDEST_FIRST, readPage } from '../contract/paging.js';
+import { Database, sql } from '../database/database.js';
+import { logFault } from '../faults/log-fault.js';
+import { after, Clock, DAY_MS, HOUR_MS } from '../settings/clock.js';
+import { bytesIn, filesOf } from './media-files.js';
+import { MediaService } from './media.service.js';
+import { IS_IN_USE } from './references.js';
+
+const KEPT_MS = 7 * DAY_MS;
+const BATCH = 100;
+
+/** Removes uploads that nothing has referred to for a week. */
+@Injectable()
+@Dependencies(Database, Clock, MediaService)
+export class UnusedUploads {
+  #isClosing = false;
+
+  constructor(db, clock, media) {
+    this.db = db;
+    this.clock = clock;
+    this.media = media;
+  }
+
+  async #measure(upload) {
+    const sizes = await Promise.all(
+      filesOf(upload).map((file) =>
+        bytesIn(path.join(this.media.folder, file)),
+      ),
+    );
+    await this.db.media.updateMany({
+      where: { id: upload.id },
+      data: { bytes: sum(sizes) },
+    });
+  }
+
+  async #review(uploads) {
+    const now = this.clock.now();
+    const chosen = sql`id = ANY(${uploads.map(({ id }) => id)}::uuid[])`;
+    await this.db.atomically(async (tx) => {
+      await tx.$executeRaw`
+        UPDATE media m SET "unusedSince" = CASE WHEN "unusedSince" IS NULL THEN ${now}::timestamptz END
+        WHERE ${chosen} AND ("unusedSince" IS NULL) <> ${IS_IN_USE}`;
+      await this.media.eraseIfUnused(
+        tx,
+        sql`${chosen} AND "unusedSince" <= ${after(now, -KEPT_MS)}`,
+      );
+    });
+    for (const upload of uploads.filter(({ bytes }) => bytes === null))
+      await this.#measure(upload);
+  }
+
+  @Interval(6 * HOUR_MS)
+  async sweep() {
+    try {
+      let cursor;
+      do {
+        const page = await readPage(
+          this.db.media,
+          { cursor, limit: BATCH },
+          { order: OLDEST_FIRST },
+        );
+        await this.#review(page.items);
+        cursor = page.nextCursor;
+      } while (cursor && !this.#isClosing);
+    } catch (error) {
+      if (!this.#isClosing) logFault(error, 'Removing unused uploads');
+    }
+  }
+
+  onApplicationBootstrap() {
+    this.sweep();
+  }
+
+  onModuleDestroy() {
+    this.#isClosing = true;
+  }
+}
