@@ -1,6 +1,6 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
+import { chmodSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -46,6 +46,8 @@ export async function startCluster() {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
+    pid: () =>
+      parseInt(readFileSync(path.join(home, 'data/postmaster.pid'), 'utf8')),
     async remove() {
       await crash();
       rmSync(home, { recursive: true });
