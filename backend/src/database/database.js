@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
-import DataLoader from 'dataloader';
 import { Prisma, PrismaClient } from '../../prisma/client/index.js';
+import { batchedLookUp } from './batched-look-up.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
 import { readFromPool, statementName } from './direct-reads.js';
@@ -60,30 +60,9 @@ export class Database extends PrismaClient {
     return readFromPool(this.connection.pool, query, statementName(query.text));
   }
 
-  /**
-   * Gives a look-up of one row by key. Those asked for in one turn of the event
-   * loop share a round trip, and nothing is cached. `rowFor()` is SQL that reads
-   * its key from `asked`, whose columns have the `types` given.
-   */
+  /** See `batchedLookUp`. */
   lookUp(types, rowFor) {
-    const names = Object.keys(types);
-    const loader = new DataLoader(
-      async (keys) => {
-        const lists = names.map(
-          (name) => sql`${keys.map((key) => key[name])}::${raw(types[name])}[]`,
-        );
-        // The limit keeps each key an index probe, whatever the planner expects of the list.
-        const rows = await this.readDirect(sql`
-          SELECT place::integer, found.*
-          FROM unnest(${join(lists)}) WITH ORDINALITY asked (${raw(names.join())}, place),
-            LATERAL (${rowFor()} LIMIT 1) found`);
-        const found = keys.map(() => null);
-        for (const row of rows) found[row.place - 1] = row;
-        return found;
-      },
-      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-    );
-    return (key) => loader.load(key);
+    return batchedLookUp((query) => this.readDirect(query), types, rowFor);
   }
 
   /** As `readDirect`, for a query whose best index depends on its values. */

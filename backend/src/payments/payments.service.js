@@ -5,8 +5,8 @@ import { afterCommit, Database } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict, Refusal } from '../faults/refusals.js';
 import { after, Clock, MINUTE_MS } from '../settings/clock.js';
+import { within } from '../settings/within.js';
 import { PAYMENT_PROVIDER, PaymentRefused } from './payment-provider.js';
-import { within } from './within.js';
 
 /** How long an authorisation may wait for its order before the sweep voids it. */
 const UNCLAIMED_MS = 5 * MINUTE_MS;
