@@ -30,6 +30,7 @@ model Listing {
   photoUrls    String[]
   status       String
   takenDown    Boolean   @default(false)
+  takeDownReason String?
   searchText   String
   publishedAt  DateTime? @db.Timestamptz(3)
   createdAt    DateTime  @db.Timestamptz(3)

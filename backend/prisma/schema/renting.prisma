@@ -35,6 +35,13 @@ model Rental {
   status           String
   awaitsCapture    Boolean   @default(false)
   timeline         Json      @db.JsonB
+  returnAddress    String?
+  endedBy          String?
+  unconfirmed      Boolean   @default(false)
+  problemAt        DateTime? @db.Timestamptz(3)
+  problemBy        String?   @db.Uuid
+  problemNote      String?
+  ruling           String?
   trackingOut      String?
   trackingBack     String?
   receivedAt       DateTime? @db.Timestamptz(3)

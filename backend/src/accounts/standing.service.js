@@ -6,6 +6,7 @@ import { conflict } from '../faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { asSeenByAdmin, refuseIfSenior } from '../members/powers.js';
+import { LifecycleService } from '../rentals/lifecycle.service.js';
 import { haltWritesOf } from '../writes/holds.js';
 import { Writes } from '../writes/writes.js';
 
@@ -17,14 +18,16 @@ import { Writes } from '../writes/writes.js';
   InvitesService,
   SessionsService,
   Publisher,
+  LifecycleService,
 )
 export class StandingService {
-  constructor(writes, members, invites, sessions, publisher) {
+  constructor(writes, members, invites, sessions, publisher, lifecycle) {
     this.writes = writes;
     this.members = members;
     this.invites = invites;
     this.sessions = sessions;
     this.publisher = publisher;
+    this.lifecycle = lifecycle;
   }
 
   #change(admin, id, change) {
@@ -40,6 +43,7 @@ export class StandingService {
     return this.#change(admin, id, async (tx, member) => {
       refuseIfSenior(member, admin);
       await this.members.refuseIfLastAdmin(tx, id);
+      await this.lifecycle.interruptMember(tx, id);
       await this.invites.expireOwnCodes(tx, id);
       await this.sessions.endAll(tx, id, 'suspension');
       return this.members.suspend(tx, id);

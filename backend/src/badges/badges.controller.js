@@ -1,13 +1,31 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
+import { mapValues } from 'es-toolkit/object';
 import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { isAdmin } from '../contract/access.js';
 import { caller, Takes } from '../contract/arguments.js';
 import { Gives, maybe, shape, whole } from '../contract/replies.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
+import { PayoutsService } from '../credits/payouts.service.js';
 import { EnquiriesService } from '../enquiries/enquiries.service.js';
+import { OversightService } from '../rentals/oversight.service.js';
 import { RentalsService } from '../rentals/rentals.service.js';
+import { ReportsService } from '../reports/reports.service.js';
 import { QueueService } from '../waitlist/queue.service.js';
+
+/** What waits for an admin: each badge, and who counts it. */
+const FOR_ADMINS = {
+  waiting: [QueueService, async (queue) => (await queue.counts()).waiting],
+  enquiries: [EnquiriesService, (enquiries) => enquiries.countOpen()],
+  rentals: [OversightService, (oversight) => oversight.countNeedingAttention()],
+  claims: [ClaimsService, (claims) => claims.countOpen()],
+  support: [
+    ConversationsService,
+    (conversations, admin) => conversations.countWaitingSupport(admin),
+  ],
+  reports: [ReportsService, (reports) => reports.countOpen()],
+  payouts: [PayoutsService, (payouts) => payouts.countPending()],
+};
 
 const Badges = shape('Badges', {
   bag: whole,
@@ -15,12 +33,10 @@ const Badges = shape('Badges', {
   lending: whole,
   messages: whole,
   admin: maybe(
-    shape('AdminBadges', {
-      waiting: whole,
-      enquiries: whole,
-      claims: whole,
-      support: whole,
-    }),
+    shape(
+      'AdminBadges',
+      mapValues(FOR_ADMINS, () => whole),
+    ),
   ),
 });
 
@@ -29,18 +45,14 @@ const Badges = shape('Badges', {
   BagService,
   RentalsService,
   ConversationsService,
-  QueueService,
-  ClaimsService,
-  EnquiriesService,
+  ...Object.values(FOR_ADMINS).map(([Counter]) => Counter),
 )
 export class BadgesController {
-  constructor(bag, rentals, conversations, queue, claims, enquiries) {
-    this.enquiries = enquiries;
+  constructor(bag, rentals, conversations, ...counters) {
     this.bag = bag;
     this.rentals = rentals;
     this.conversations = conversations;
-    this.queue = queue;
-    this.claims = claims;
+    this.counters = counters;
   }
 
   @Get()
@@ -56,11 +68,12 @@ export class BadgesController {
   }
 
   async #forAdmin(admin) {
-    return {
-      ...(await this.queue.counts()),
-      enquiries: await this.enquiries.countOpen(),
-      claims: await this.claims.countOpen(),
-      support: await this.conversations.countUnreadSupport(admin),
-    };
+    const counts = {};
+    for (const [place, [name, [, count]]] of Object.entries(
+      FOR_ADMINS,
+    ).entries()) {
+      counts[name] = await count(this.counters[place], admin);
+    }
+    return counts;
   }
 }

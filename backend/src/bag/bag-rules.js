@@ -7,6 +7,7 @@ import {
   latestStart,
   spanOf,
 } from '../rules/dates.js';
+import { dayInWords } from '../settings/days.js';
 
 /** What a line's terms depend on, as JSON columns of listing `l`. */
 export const pieceFor = (memberId, span, moment, exceptLine) => sql`
@@ -31,7 +32,7 @@ export function objectionTo({ span, delivery }, piece, today) {
   if (span.from < earliest) {
     return invalid(
       'startDate',
-      `With this delivery, the earliest start is ${earliest}.`,
+      `With this delivery, the earliest start is ${dayInWords(earliest)}.`,
     );
   }
   if (span.from > latestStart(today)) {

@@ -25,7 +25,7 @@ export class BagController {
   @Takes(caller, query(BagQuery))
   @Gives(Bag)
   read(member, { creditsCents }) {
-    return this.bag.read(member, creditsCents);
+    return this.bag.show(member, creditsCents);
   }
 
   @Post('bag')

@@ -1,13 +1,16 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { minBy } from 'es-toolkit/array';
 import { Database, sql } from '../database/database.js';
 import { conflict, invalid } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
 import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
+import { dueAtFor } from '../rentals/transitions.js';
 import { lastDayOf } from '../rules/dates.js';
 import { priceLines } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
 import { dayToColumn } from '../settings/days.js';
+import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 import {
   lineWithPiece,
@@ -27,15 +30,17 @@ const MOST_LINES = 20;
   MembersService,
   PAYMENT_PROVIDER,
   Writes,
+  Settings,
 )
 export class BagService {
-  constructor(db, clock, listings, members, provider, writes) {
+  constructor(db, clock, listings, members, provider, writes, settings) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.members = members;
     this.provider = provider;
     this.writes = writes;
+    this.settings = settings;
   }
 
   add(member, { listingId, periodDays, startDate, delivery }) {
@@ -68,7 +73,8 @@ export class BagService {
           endDate: dayToColumn(span.to),
         },
       });
-      return priceLines([termsOf(line, piece)], 0).lines[0];
+      return priceLines([termsOf(line, piece)], 0, this.settings.unitCents)
+        .lines[0];
     });
   }
 
@@ -95,11 +101,26 @@ export class BagService {
     }
     const kept = lines.filter(({ notice }) => !notice);
     return {
-      ...priceLines(kept, Math.min(creditsCents ?? 0, member.creditCents)),
+      ...priceLines(
+        kept,
+        Math.min(creditsCents ?? 0, member.creditCents),
+        this.settings.unitCents,
+      ),
       balanceCents: member.creditCents,
       notices: lines.filter(({ notice }) => notice),
       dropped,
       isPaymentSimulated: this.provider.isSimulated,
+    };
+  }
+
+  async show(member, creditsCents) {
+    const bag = await this.read(member, creditsCents);
+    const soonest = minBy(bag.lines, ({ startDate }) => startDate.getTime());
+    return {
+      ...bag,
+      answerBy: soonest
+        ? dueAtFor({ ...soonest, status: 'requested' }, this.clock)
+        : null,
     };
   }
 

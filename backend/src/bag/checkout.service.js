@@ -4,7 +4,7 @@ import { v5 as derivedId } from 'uuid';
 import { conflict, invalid, Refusal } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { LifecycleService } from '../rentals/lifecycle.service.js';
+import { MovesService } from '../rentals/moves.service.js';
 import { KEY_HEADER } from '../writes/intent.js';
 import { Writes } from '../writes/writes.js';
 import { BagService } from './bag.service.js';
@@ -33,16 +33,16 @@ function requirePayable(bag, { paidCents, address }) {
   BagService,
   ListingsService,
   PaymentsService,
-  LifecycleService,
+  MovesService,
 )
 export class CheckoutService {
-  constructor(writes, bag, listings, payments, lifecycle) {
+  constructor(writes, bag, listings, payments, moves) {
     this.writes = writes;
     this.bag = bag;
     this.listings = listings;
     this.payments = payments;
 
-    this.lifecycle = lifecycle;
+    this.moves = moves;
   }
 
   async checkOut(member, form) {
@@ -102,7 +102,7 @@ export class CheckoutService {
     if (!lines.every(isUnchanged)) throw bagChanged();
 
     await this.payments.keep(tx, authorised);
-    return this.lifecycle.request(
+    return this.moves.request(
       tx,
       lines.map((line) => omit(line, ['id', 'notice'])),
     );

@@ -3,14 +3,10 @@ import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
 import { Gives } from '../contract/replies.js';
-import { FitClaim } from '../rentals/dto/rental.dto.js';
+import { FitClaim, RulingDto } from '../rentals/dto/rental.dto.js';
 import { Creates } from '../writes/creates.js';
 import { ClaimsService } from './claims.service.js';
-import {
-  ClaimRejectionDto,
-  FitClaimDto,
-  OpenClaimPage,
-} from './dto/claim.dto.js';
+import { FitClaimDto, OpenClaimPage } from './dto/claim.dto.js';
 
 @Controller()
 @Dependencies(ClaimsService)
@@ -44,7 +40,7 @@ export class ClaimsController {
 
   @Post('admin/claims/:id/reject')
   @AdminsOnly()
-  @Takes(caller, pathId, body(ClaimRejectionDto))
+  @Takes(caller, pathId, body(RulingDto))
   @Gives(FitClaim)
   reject(admin, id, { reason }) {
     return this.claims.decide(admin, id, 'rejectClaim', reason);

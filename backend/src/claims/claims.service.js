@@ -1,17 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { countForBadge, OLDEST_FIRST, readPage } from '../contract/paging.js';
+import {
+  countForBadge,
+  mapPage,
+  OLDEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
 import { afterCommit, Database } from '../database/database.js';
 import { Publisher } from '../events/publisher.js';
-import { forbidden, notFound } from '../faults/refusals.js';
+import { notFound } from '../faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
-import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { roleIn } from '../rentals/transitions.js';
+import { MovesService } from '../rentals/moves.service.js';
+import { PEOPLE, RentalsService } from '../rentals/rentals.service.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 
-const VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
+const VERDICTS = { refunded: 'approved', returned: 'rejected' };
 
 @Injectable()
 @Dependencies(
@@ -21,18 +26,23 @@ const VERDICTS = { approveClaim: 'approved', rejectClaim: 'rejected' };
   LifecycleService,
   Publisher,
   Writes,
+  MovesService,
+  RentalsService,
 )
 export class ClaimsService {
-  constructor(db, clock, media, lifecycle, publisher, writes) {
+  constructor(db, clock, media, lifecycle, publisher, writes, moves, rentals) {
+    this.rentals = rentals;
     this.db = db;
     this.clock = clock;
     this.media = media;
     this.lifecycle = lifecycle;
     this.publisher = publisher;
     this.writes = writes;
-    // A deadline can decide a claim too.
-    lifecycle.whenMoved((tx, rental, step) =>
-      this.#recordVerdict(tx, rental, VERDICTS[step]),
+    // A deadline or a refund can decide a claim too.
+    moves.whenMoved(
+      (tx, before, moved) =>
+        before.status === 'claimed' &&
+        this.#recordVerdict(tx, moved, VERDICTS[moved.status]),
     );
   }
 
@@ -74,16 +84,16 @@ export class ClaimsService {
     };
   }
 
-  listOpen(page) {
-    return readPage(this.db.fitClaim, page, {
+  async listOpen(page) {
+    const claims = await readPage(this.db.fitClaim, page, {
       where: this.#open(),
-      include: {
-        rental: {
-          include: { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS },
-        },
-      },
+      include: { rental: { include: PEOPLE } },
       order: OLDEST_FIRST,
     });
+    return mapPage(claims, (claim) => ({
+      ...claim,
+      rental: this.rentals.flagged(claim.rental),
+    }));
   }
 
   countOpen() {
@@ -93,14 +103,11 @@ export class ClaimsService {
   async decide(admin, id, step, rejectionReason) {
     const claim = await this.db.fitClaim.findUnique({
       where: { id },
-      include: { rental: true },
     });
     if (!claim) throw notFound('claim');
-    if (roleIn(claim.rental, admin.id)) {
-      throw forbidden('This is your own rental, so another admin must decide.');
-    }
+
     return this.writes.by(admin, async (tx) => {
-      await this.lifecycle.takeForClub(tx, claim.rentalId, step);
+      await this.lifecycle.takeAsAdmin(tx, admin, claim.rentalId, step);
       return tx.fitClaim.update({
         where: { id },
         data: { decidedBy: admin.id, rejectionReason },

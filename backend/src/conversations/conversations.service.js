@@ -150,7 +150,7 @@ export class ConversationsService {
     return unread;
   }
 
-  countUnreadSupport(admin) {
+  countWaitingSupport(admin) {
     return this.db.conversation.count({
       where: {
         hostId: null,

@@ -10,6 +10,7 @@ import {
   Ledger,
   Payout,
   PayoutPage,
+  PayoutQuery,
   PayoutSentDto,
 } from './dto/credit.dto.js';
 import { PayoutsService } from './payouts.service.js';
@@ -45,10 +46,10 @@ export class CreditsController {
 
   @Get('admin/payouts')
   @AdminsOnly()
-  @Takes(query(PageQuery))
+  @Takes(query(PayoutQuery))
   @Gives(PayoutPage)
-  listPending(page) {
-    return this.payouts.listPending(page);
+  listAll(page) {
+    return this.payouts.listAll(page);
   }
 
   @Post('admin/payouts/:id/sent')

@@ -1,27 +1,46 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NEWEST_FIRST, OLDEST_FIRST, readPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import {
+  countForBadge,
+  NEWEST_FIRST,
+  OLDEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
+import { afterCommit, Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
 import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
+import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 import { CreditsService } from './credits.service.js';
 
 const include = { member: PERSON_COLUMNS };
 
 @Injectable()
-@Dependencies(Database, Clock, CreditsService, MembersService, Writes)
+@Dependencies(
+  Database,
+  Clock,
+  CreditsService,
+  MembersService,
+  Writes,
+  Settings,
+  Publisher,
+)
 export class PayoutsService {
-  constructor(db, clock, credits, members, writes) {
+  constructor(db, clock, credits, members, writes, settings, publisher) {
     this.db = db;
     this.clock = clock;
     this.credits = credits;
     this.members = members;
     this.writes = writes;
+    this.settings = settings;
+    this.publisher = publisher;
   }
 
   request(member, { amountCents, payoutEmail }) {
+    requireWholeUnits({ amountCents }, this.settings);
     const userId = member.id;
     const pending = { userId, amountCents, payoutEmail, status: 'pending' };
     return this.writes.by(member, async (tx) => {
@@ -48,6 +67,7 @@ export class PayoutsService {
         payoutId: payout.id,
       });
       await this.members.rememberPayoutEmail(tx, userId, payoutEmail);
+      afterCommit(tx, this.publisher.nudgeAdmins);
       return payout;
     });
   }
@@ -60,12 +80,17 @@ export class PayoutsService {
     });
   }
 
-  listPending(page) {
+  listAll(page) {
+    const status = page.status ?? 'pending';
     return readPage(this.db.payout, page, {
-      where: { status: 'pending' },
+      where: { status },
       include,
-      order: OLDEST_FIRST,
+      order: status === 'pending' ? OLDEST_FIRST : NEWEST_FIRST,
     });
+  }
+
+  countPending() {
+    return countForBadge(this.db.payout, { status: 'pending' });
   }
 
   settle(admin, id, outcome) {
@@ -76,6 +101,12 @@ export class PayoutsService {
       });
       const payout = await tx.payout.findUnique({ where: { id }, include });
       if (!payout) throw notFound('payout');
+      if (payout.userId === admin.id)
+        await this.members.refuseOwnCase(tx, admin);
+      afterCommit(tx, () =>
+        this.publisher.tell([payout.userId], 'account:update'),
+      );
+      afterCommit(tx, this.publisher.nudgeAdmins);
       if (count === 0)
         throw conflict(`This payout is already marked ${payout.status}.`);
       if (payout.status === 'failed') {

@@ -7,7 +7,7 @@ import {
   readPage,
   toPage,
 } from '../contract/paging.js';
-import { escapeLike } from '../contract/text.js';
+import { escapeLike, likeFragments } from '../contract/text.js';
 import { Database, empty, raw, sql } from '../database/database.js';
 import { ON_OFFER } from '../rules/availability.js';
 import { after, Clock, HOUR_MS } from '../settings/clock.js';
@@ -34,6 +34,16 @@ export class BrowsingService {
       searchSql(memberId, search, order, this.clock.moment()),
     );
     return mapPage(toPage(rows, search, order), withThumbnail);
+  }
+
+  /** The ids of pieces that match, whether or not they are on offer. */
+  async idsMatching(q, take) {
+    const where = {
+      AND: likeFragments(q).map((contains) => ({ searchText: { contains } })),
+    };
+    return (
+      await this.db.listing.findMany({ where, select: { id: true }, take })
+    ).map(({ id }) => id);
   }
 
   async closet(member, page) {

@@ -11,7 +11,9 @@ import {
   UNENDED_STATUSES,
   withBuffer,
 } from '../rules/dates.js';
+import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
+import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
 import {
   CARD_SQL,
@@ -55,13 +57,14 @@ const withCalendar = (listing, today) => ({
 
 /** One listing: reading it, and what its lender does with it. */
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Writes)
+@Dependencies(Database, Clock, MediaService, Writes, Settings)
 export class ListingsService {
-  constructor(db, clock, media, writes) {
+  constructor(db, clock, media, writes, settings) {
     this.db = db;
     this.clock = clock;
     this.media = media;
     this.writes = writes;
+    this.settings = settings;
     this.findDetail = db.lookUp({ member: 'uuid', piece: 'uuid' }, () =>
       detailSql(sql`asked.member`, sql`asked.piece`, clock),
     );
@@ -88,6 +91,7 @@ export class ListingsService {
 
   /** The columns that `form` changes on `current`, once the result is checked. */
   #changes(current, form) {
+    requireWholeUnits(form, this.settings);
     const changes = omitBy({ ...form }, (value) => value === undefined);
     for (const list of ['photoUrls', 'delivery']) {
       if (changes[list] === null) changes[list] = [];
@@ -175,10 +179,10 @@ export class ListingsService {
     });
   }
 
-  takeDown(tx, id) {
+  takeDown(tx, id, takeDownReason) {
     return tx.listing.updateMany({
       where: { id, status: { not: 'deleted' } },
-      data: { status: 'paused', takenDown: true },
+      data: { status: 'paused', takenDown: true, takeDownReason },
     });
   }
 

@@ -3,7 +3,7 @@ import { mapPage, NEWEST_FIRST, readPage } from '../contract/paging.js';
 import { searchTextOf } from '../contract/text.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database, takeTurn } from '../database/database.js';
-import { conflict, notFound } from '../faults/refusals.js';
+import { conflict, forbidden, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
@@ -187,6 +187,13 @@ export class MembersService {
       select: { id: true },
     });
     return admins.map(({ id }) => id);
+  }
+
+  /** An admin decides a case of her own only when there is no one else to. */
+  async refuseOwnCase(tx, { id }) {
+    if (await tx.user.count({ where: { ...ACTIVE_ADMIN, id: { not: id } } })) {
+      throw forbidden('This concerns you, so another admin must decide.');
+    }
   }
 
   async refuseIfLastAdmin(tx, id) {

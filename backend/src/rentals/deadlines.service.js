@@ -5,7 +5,7 @@ import { Database } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { Clock, MINUTE_MS } from '../settings/clock.js';
-import { LifecycleService } from './lifecycle.service.js';
+import { involving, LifecycleService } from './lifecycle.service.js';
 
 /** One rental that cannot be settled must not hold up the rest. */
 function noteFailure(error) {
@@ -48,7 +48,7 @@ export class DeadlinesService {
 
   /** Settles a member's own at once. The rest are left to a sweep, which she does not wait for. */
   async catchUp({ id }) {
-    await this.settle({ OR: [{ borrowerId: id }, { lenderId: id }] });
+    await this.settle(involving(id));
     this.sweepInBackground();
   }
 

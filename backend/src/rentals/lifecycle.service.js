@@ -1,191 +1,115 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { CreditsService } from '../credits/credits.service.js';
 import { isOverlap } from '../database/database-errors.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
+import { Database } from '../database/database.js';
 import { conflict, forbidden, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
+import { MembersService } from '../members/members.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { clashesWith } from '../rules/availability.js';
-import { spanOf } from '../rules/dates.js';
-import { earningOn } from '../rules/money.js';
+import { clashesWith, isFreeFor } from '../rules/availability.js';
+import { spanOf, UNENDED_STATUSES } from '../rules/dates.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
+import { MovesService } from './moves.service.js';
 import {
   DEADLINES,
-  dueAfter,
-  isOverdue,
+  isPastDeadline,
   mayTake,
   MONEY_GOES_BACK,
   roleIn,
+  statusAfter,
   STEPS,
+  whyNot,
 } from './transitions.js';
 
-/** Every change of a rental's status, with the money that moves with it. */
+export const involving = (id) => ({
+  OR: [{ borrowerId: id }, { lenderId: id }],
+});
+
+const datesTaken = () =>
+  conflict('Those dates are taken by another rental, or the piece is overdue.');
+
+/** Who may move a rental and when, and what follows from it. */
 @Injectable()
 @Dependencies(
   Database,
   Clock,
-  ListingsService,
-  CreditsService,
-  PaymentsService,
-  Publisher,
   Writes,
+  ListingsService,
+  MembersService,
+  PaymentsService,
+  MovesService,
 )
 export class LifecycleService {
-  #followers = [];
-  constructor(db, clock, listings, credits, payments, publisher, writes) {
+  constructor(db, clock, writes, listings, members, payments, moves) {
     this.db = db;
     this.clock = clock;
-    this.listings = listings;
-    this.credits = credits;
-    this.payments = payments;
-    this.publisher = publisher;
     this.writes = writes;
-  }
-
-  /** Lets a feature above keep its own rows in step, inside each move's transaction. */
-  whenMoved(follow) {
-    this.#followers.push(follow);
-  }
-
-  #announce(tx, { id, status, title, borrowerId, lenderId }, actorId = null) {
-    const update = { id, status, title, actorId };
-    afterCommit(tx, () =>
-      this.publisher.tell([borrowerId, lenderId], 'rental:update', update),
-    );
-  }
-
-  /** Turns paid-for terms into requests. The caller holds their listings' locks. */
-  async request(tx, terms) {
-    const now = this.clock.now();
-    const rentals = [];
-    for (const agreed of terms) {
-      const data = {
-        ...agreed,
-        status: 'requested',
-        timeline: [{ status: 'requested', at: now }],
-        dueAt: new Date(
-          Math.min(
-            dueAfter('requested', now),
-            this.clock.endOf(spanOf(agreed).from),
-          ),
-        ),
-        createdAt: now,
-      };
-      const rental = {
-        ...data,
-        ...(await tx.rental.create({ data, select: { id: true } })),
-      };
-      rentals.push(rental);
-      const { id: rentalId, borrowerId: userId, creditsUsedCents } = rental;
-      await this.credits.post(tx, {
-        userId,
-        rentalId,
-        kind: 'spend',
-        amountCents: -creditsUsedCents,
-      });
-      this.#announce(tx, rental, userId);
-    }
-    return rentals;
-  }
-
-  /** Reads a rental under its listing's lock. */
-  async #lock(tx, id) {
-    const found = await tx.rental.findUnique({
-      where: { id },
-      select: { listingId: true },
-    });
-    if (!found) throw notFound('rental');
-    await this.listings.lock(tx, [found.listingId]);
-    return tx.rental.findUnique({
-      where: { id },
-      include: { listing: { select: { takenDown: true } } },
-    });
+    this.listings = listings;
+    this.members = members;
+    this.payments = payments;
+    this.moves = moves;
   }
 
   #withRental(id, work) {
-    return this.db.atomically(async (tx) => work(tx, await this.#lock(tx, id)));
-  }
-
-  async #move(tx, rental, step, { changes, actorId } = {}) {
-    const { id: rentalId, borrowerId, lenderId, paymentId } = rental;
-    const now = this.clock.now();
-    const status = STEPS[step].to;
-    const moved = await tx.rental.update({
-      where: { id: rentalId },
-      data: {
-        status,
-        awaitsCapture: status === 'accepted',
-        receivedAt: status === 'received' ? now : undefined,
-        dueAt: dueAfter(status, now),
-        timeline: [...rental.timeline, { status, at: now }],
-
-        ...changes,
-      },
-    });
-    if (MONEY_GOES_BACK.includes(status)) {
-      await this.credits.post(tx, {
-        userId: borrowerId,
-        rentalId,
-        kind: 'refund',
-        amountCents: rental.creditsUsedCents,
-      });
-      if (paymentId) await this.payments.release(tx, paymentId);
-    }
-    if (status === 'completed') {
-      await this.credits.post(tx, {
-        userId: lenderId,
-        rentalId,
-        kind: 'earning',
-        amountCents: earningOn(rental.priceCents),
-      });
-    }
-    for (const follow of this.#followers) await follow(tx, moved, step);
-    // An acceptance is news only once it is paid for.
-    if (!moved.awaitsCapture) this.#announce(tx, moved, actorId);
-    return moved;
+    return this.db.atomically(async (tx) =>
+      work(tx, await this.moves.lock(tx, id)),
+    );
   }
 
   #requireOpen(step, role, rental) {
     const moment = this.clock.moment();
-    if (isOverdue(rental, moment.now))
+    if (isPastDeadline(rental, moment.now))
       throw conflict('The time for that has passed.');
-    if (mayTake(step, role, rental, moment)) return;
-    const isTooLate = step === 'claim' && rental.status === 'received';
-    throw conflict(
-      isTooLate
-        ? 'The fit guarantee ended 24 hours after you received this piece.'
-        : `That is not possible while this rental is ${rental.status}.`,
-    );
+    if (!mayTake(step, role, rental, moment))
+      throw conflict(whyNot(step, role, rental));
   }
 
   /** A member's step. `changesFor` may add columns, or refuse. */
   async takeAs(tx, member, id, step, changesFor) {
-    const rental = await this.#lock(tx, id);
+    const rental = await this.moves.lock(tx, id);
     const role = roleIn(rental, member.id);
     if (!role) throw notFound('rental');
     if (!STEPS[step][role]) throw forbidden(`The ${role} cannot do that.`);
     this.#requireOpen(step, role, rental);
-    return this.#move(tx, rental, step, {
-      changes: changesFor?.(rental),
+    const endedBy = MONEY_GOES_BACK.includes(statusAfter(step, rental))
+      ? role
+      : undefined;
+    return this.moves.move(tx, rental, step, {
+      ...(await changesFor?.(rental)),
+      endedBy,
       actorId: member.id,
     });
+  }
+
+  async takeAsAdmin(tx, admin, id, step, ruling) {
+    const rental = await this.moves.lock(tx, id);
+    if (roleIn(rental, admin.id)) await this.members.refuseOwnCase(tx, admin);
+    this.#requireOpen(step, 'admin', rental);
+    // A problem can outlast the end date of a piece that was never sent.
+    await this.#settleIfDue(
+      tx,
+      await this.moves.move(tx, rental, step, { ruling }),
+    );
+  }
+
+  async #requireBookable(tx, rental) {
+    const [{ takenDown, isFree }] = await tx.$queryRaw`
+      SELECT "takenDown", ${isFreeFor(null, spanOf(rental), this.clock.moment())} AS "isFree"
+      FROM listings l WHERE l.id = ${rental.listingId}::uuid`;
+    if (takenDown) throw conflict('An admin took this listing down.');
+    if (!isFree) throw datesTaken();
   }
 
   /** The dates are taken first, so that only the winner of a race is charged. */
   async accept(member, id) {
     const rental = await this.writes
       .by(member, (tx) =>
-        this.takeAs(tx, member, id, 'accept', ({ listing }) => {
-          if (listing.takenDown)
-            throw conflict('An admin took this listing down.');
-        }),
+        this.takeAs(tx, member, id, 'accept', (asked) =>
+          this.#requireBookable(tx, asked),
+        ),
       )
       .catch((error) => {
-        throw isOverlap(error)
-          ? conflict('Those dates have just been booked by another rental.')
-          : error;
+        throw isOverlap(error) ? datesTaken() : error;
       });
     if (!(await this.finishAccepting(rental))) {
       throw conflict(
@@ -199,14 +123,19 @@ export class LifecycleService {
     const isPaid = !paymentId || (await this.payments.capture(paymentId));
     await this.#withRental(id, async (tx, rental) => {
       if (!rental.awaitsCapture) return;
-      if (!isPaid) return this.#move(tx, rental, 'lapse');
+      if (!isPaid)
+        return this.moves.move(tx, rental, 'lapse', { endedBy: 'payment' });
       await tx.rental.updateMany({
         where: { id },
         data: { awaitsCapture: false },
       });
-      this.#announce(tx, rental, rental.lenderId);
-      for (const rival of await this.rivalsOf(tx, rental))
-        await this.#move(tx, rival, 'lapse', { actorId: rental.lenderId });
+      this.moves.announce(tx, rental, rental.lenderId);
+      for (const rival of await this.rivalsOf(tx, rental)) {
+        await this.moves.move(tx, rival, 'lapse', {
+          endedBy: 'booking',
+          actorId: rental.lenderId,
+        });
+      }
     });
     return isPaid;
   }
@@ -220,17 +149,60 @@ export class LifecycleService {
       ORDER BY "borrowerId"`;
   }
 
-  async takeForClub(tx, id, step) {
-    const rental = await this.#lock(tx, id);
-    this.#requireOpen(step, 'club', rental);
-    return this.#move(tx, rental, step);
+  async #settleIfDue(tx, rental) {
+    if (!isPastDeadline(rental, this.clock.now())) return false;
+    const { step } = DEADLINES[rental.status];
+    await this.moves.move(tx, rental, step, {
+      endedBy: ['lapse', 'cancelUnsent'].includes(step) ? 'timeout' : undefined,
+    });
+    return true;
   }
 
   /** Looks again under the lock, so a deadline settles once however many notice it. */
   settleDeadline(id) {
-    return this.#withRental(id, async (tx, rental) => {
-      if (!isOverdue(rental, this.clock.now())) return;
-      await this.#move(tx, rental, DEADLINES[rental.status].step);
-    });
+    return this.#withRental(id, (tx, rental) => this.#settleIfDue(tx, rental));
+  }
+
+  /** Declines the matching requests, and leaves the running rentals to an admin. */
+  async #interrupt(tx, listingIds, match, problemNote) {
+    await this.listings.lock(tx, listingIds);
+    const where = { ...match, status: { in: UNENDED_STATUSES } };
+    for (const rental of await tx.rental.findMany({
+      where,
+      orderBy: { borrowerId: 'asc' },
+    })) {
+      if (await this.#settleIfDue(tx, rental)) continue;
+      if (rental.status === 'requested')
+        await this.moves.move(tx, rental, 'lapse', { endedBy: 'club' });
+      else if (mayTake('problem', 'club', rental))
+        await this.moves.move(tx, rental, 'problem', {
+          problemNote,
+          problemBy: null,
+        });
+    }
+  }
+
+  /** All her pieces are locked, so that a checkout lands before this or finds them withdrawn. */
+  async interruptMember(tx, id) {
+    const pieces = await tx.$queryRaw`
+      SELECT id FROM listings WHERE "lenderId" = ${id}::uuid
+      UNION SELECT "listingId" FROM rentals WHERE "borrowerId" = ${id}::uuid AND status = ANY(${UNENDED_STATUSES}::text[])`;
+    const note =
+      'The club has put this rental on hold, as one of its members cannot act just now.';
+    await this.#interrupt(
+      tx,
+      pieces.map((piece) => piece.id),
+      involving(id),
+      note,
+    );
+  }
+
+  interruptPiece(tx, listingId) {
+    return this.#interrupt(
+      tx,
+      [listingId],
+      { listingId },
+      'The club has taken this piece down.',
+    );
   }
 }

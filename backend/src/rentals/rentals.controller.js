@@ -8,9 +8,11 @@ import {
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { Gives } from '../contract/replies.js';
 import {
+  ProblemDto,
   Rental,
   RentalPage,
   RentalQuery,
+  ShipmentDto,
   TrackingDto,
 } from './dto/rental.dto.js';
 import { RentalsService } from './rentals.service.js';
@@ -58,9 +60,14 @@ export class RentalsController {
     return this.rentals.act(member, id, 'cancel');
   }
 
-  @Step('ship', body(TrackingDto))
-  ship(member, id, { tracking }) {
-    return this.rentals.act(member, id, 'ship', tracking);
+  @Step('ship', body(ShipmentDto))
+  ship(member, id, form) {
+    return this.rentals.act(member, id, 'ship', form);
+  }
+
+  @Step('problem', body(ProblemDto))
+  reportProblem(member, id, form) {
+    return this.rentals.act(member, id, 'problem', form);
   }
 
   @Step('receive')
@@ -69,8 +76,8 @@ export class RentalsController {
   }
 
   @Step('return', body(TrackingDto))
-  sendBack(member, id, { tracking }) {
-    return this.rentals.act(member, id, 'return', tracking);
+  sendBack(member, id, form) {
+    return this.rentals.act(member, id, 'return', form);
   }
 
   @Step('confirm')

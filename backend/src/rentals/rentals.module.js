@@ -1,17 +1,27 @@
 import { Module } from '@nestjs/common';
 import { CreditsModule } from '../credits/credits.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
+import { MembersModule } from '../members/members.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
 import { DeadlinesService } from './deadlines.service.js';
 import { LifecycleService } from './lifecycle.service.js';
+import { MovesService } from './moves.service.js';
+import { OversightController } from './oversight.controller.js';
+import { OversightService } from './oversight.service.js';
 import { RentalsController } from './rentals.controller.js';
 import { RentalsService } from './rentals.service.js';
 
-const services = [RentalsService, LifecycleService, DeadlinesService];
+const services = [
+  RentalsService,
+  LifecycleService,
+  MovesService,
+  DeadlinesService,
+  OversightService,
+];
 
 @Module({
-  imports: [ListingsModule, CreditsModule, PaymentsModule],
-  controllers: [RentalsController],
+  imports: [ListingsModule, CreditsModule, MembersModule, PaymentsModule],
+  controllers: [RentalsController, OversightController],
   providers: services,
   exports: services,
 })

@@ -1,62 +1,121 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { countForBadge, NEWEST_FIRST, readPage } from '../contract/paging.js';
+import { isAdmin } from '../contract/access.js';
+import {
+  countForBadge,
+  mapPage,
+  NEWEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { conflict, invalid, notFound } from '../faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { UNENDED_STATUSES } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
+import { dayToColumn } from '../settings/days.js';
+import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
-import { LifecycleService } from './lifecycle.service.js';
+import { DeadlinesService } from './deadlines.service.js';
+import { involving, LifecycleService } from './lifecycle.service.js';
 import {
   claimDeadline,
+  firstSendingDay,
+  isOverdue,
   MONEY_GOES_BACK,
   roleIn,
   stepsOpenTo,
 } from './transitions.js';
 
-const PEOPLE = { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS };
-const TRACKING_COLUMNS = { ship: 'trackingOut', return: 'trackingBack' };
+export const PEOPLE = { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS };
 const ADDRESS_WITHHELD = ['requested', 'declined', 'cancelled'];
 
-const involving = (id) => ({ OR: [{ borrowerId: id }, { lenderId: id }] });
+function trackingFor({ delivery }, tracking) {
+  if (delivery === 'shipping' && !tracking)
+    throw invalid('tracking', 'Tracking number is required.');
+  return tracking;
+}
+
+/** The columns that a step's form sets. */
+const COLUMNS_OF = {
+  ship: (rental, { tracking, returnAddress }) => ({
+    trackingOut: trackingFor(rental, tracking),
+    returnAddress,
+  }),
+  return: (rental, { tracking }) => ({
+    trackingBack: trackingFor(rental, tracking),
+  }),
+  problem: (_, { note }, member) => ({
+    problemNote: note,
+    problemBy: member.id,
+  }),
+};
 
 /** Rentals as their borrower and lender see them. */
 @Injectable()
-@Dependencies(Database, Clock, LifecycleService, Writes)
+@Dependencies(
+  Database,
+  Clock,
+  Settings,
+  LifecycleService,
+  DeadlinesService,
+  Writes,
+)
 export class RentalsService {
-  constructor(db, clock, lifecycle, writes) {
+  constructor(db, clock, settings, lifecycle, deadlines, writes) {
     this.db = db;
     this.clock = clock;
+    this.settings = settings;
     this.lifecycle = lifecycle;
+    this.deadlines = deadlines;
     this.writes = writes;
   }
 
+  flagged = (rental) => ({
+    ...rental,
+    isOverdue: isOverdue(rental, this.clock.moment()),
+    hasProblem: Boolean(rental.problemAt),
+  });
+
+  /** An admin may open any, but sees no address. */
   async read(member, id) {
+    if (isAdmin(member) && !this.deadlines.isQuiet())
+      await this.deadlines.settle({ id });
     const rental = await this.db.rental.findUnique({
       where: { id },
       include: { ...PEOPLE, claim: true, payment: true },
     });
-    const role = rental && roleIn(rental, member.id);
+    const role =
+      rental && (roleIn(rental, member.id) ?? (isAdmin(member) && 'admin'));
     if (!role) throw notFound('rental');
-    const isAddressHers =
+    const { status, priceCents, awaitsCapture } = rental;
+    const moment = this.clock.moment();
+    const seesAddress =
       role === 'borrower' ||
-      !(rental.awaitsCapture || ADDRESS_WITHHELD.includes(rental.status));
+      (role === 'lender' &&
+        !awaitsCapture &&
+        !ADDRESS_WITHHELD.includes(status));
+    const isAsked = role === 'lender' && status === 'requested';
     return {
-      ...rental,
+      ...this.flagged(rental),
       role,
-      actions: stepsOpenTo(role, rental, this.clock.moment()),
-      address: isAddressHers ? rental.address : null,
-      earningCents: MONEY_GOES_BACK.includes(rental.status)
+      actions: role === 'admin' ? [] : stepsOpenTo(role, rental, moment),
+      rulings: isAdmin(member) ? stepsOpenTo('admin', rental, moment) : [],
+      address: seesAddress ? rental.address : null,
+      returnAddress: role === 'admin' ? null : rental.returnAddress,
+      earningCents: MONEY_GOES_BACK.includes(status)
         ? 0
-        : earningOn(rental.priceCents),
+        : earningOn(priceCents, this.settings.unitCents),
       paymentStatus: rental.payment?.status ?? null,
       claimBy: claimDeadline(rental),
+      sendFrom: firstSendingDay(rental),
+      rivalCount: isAsked
+        ? (await this.lifecycle.rivalsOf(this.db, rental)).length
+        : 0,
     };
   }
 
-  list(member, { role, status, ...page }) {
-    return readPage(this.db.rental, page, {
+  async list(member, { role, status, ...page }) {
+    const rentals = await readPage(this.db.rental, page, {
       where: {
         [role === 'lender' ? 'lenderId' : 'borrowerId']: member.id,
         status: status ?? undefined,
@@ -64,19 +123,15 @@ export class RentalsService {
       include: PEOPLE,
       order: NEWEST_FIRST,
     });
+    return mapPage(rentals, this.flagged);
   }
 
-  async act(member, id, step, tracking) {
-    const column = TRACKING_COLUMNS[step];
-    const withTracking = ({ delivery }) => {
-      if (delivery === 'shipping' && !tracking)
-        throw invalid('tracking', 'Tracking number is required.');
-      return { [column]: tracking };
-    };
+  async act(member, id, step, form) {
+    const columns = (rental) => COLUMNS_OF[step]?.(rental, form, member);
     if (step === 'accept') await this.lifecycle.accept(member, id);
     else
       await this.writes.by(member, (tx) =>
-        this.lifecycle.takeAs(tx, member, id, step, column && withTracking),
+        this.lifecycle.takeAs(tx, member, id, step, columns),
       );
     return this.read(member, id);
   }
@@ -84,11 +139,17 @@ export class RentalsService {
   /** How many rentals wait on her, on each side. */
   async countAwaiting({ id }) {
     const count = (where) => countForBadge(this.db.rental, where);
+    const endDate = { lt: dayToColumn(this.clock.today()) };
     return {
-      borrowing: await count({ borrowerId: id, status: 'shipped' }),
+      borrowing: await count({
+        borrowerId: id,
+        OR: [{ status: 'shipped' }, { status: 'received', endDate }],
+      }),
       lending: await count({
         lenderId: id,
         status: { in: ['requested', 'accepted', 'returned'] },
+        unconfirmed: false,
+        problemAt: null,
       }),
     };
   }
@@ -103,13 +164,13 @@ export class RentalsService {
         'You have a rental that has not ended. Finish or cancel it first.',
       );
     }
-    await tx.rental.updateMany({
-      where: involving(id),
-      data: { trackingOut: null, trackingBack: null },
-    });
-    await tx.rental.updateMany({
-      where: { borrowerId: id },
-      data: { address: null },
-    });
+    for (const [where, data] of [
+      [involving(id), { trackingOut: null, trackingBack: null }],
+      [{ borrowerId: id }, { address: null }],
+      [{ lenderId: id }, { returnAddress: null }],
+      [{ ...involving(id), problemBy: id }, { problemNote: null }],
+    ]) {
+      await tx.rental.updateMany({ where, data });
+    }
   }
 }

@@ -4,7 +4,7 @@ import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
 import { Gives, GivesNothing } from '../contract/replies.js';
 import { CreatesSilently } from '../writes/creates.js';
-import { ReportDto, ReportPage } from './dto/report.dto.js';
+import { ReportDto, ReportPage, TakeDownDto } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 
 @Controller()
@@ -39,9 +39,9 @@ export class ReportsController {
 
   @Post('admin/reports/:id/take-down')
   @AdminsOnly()
-  @Takes(caller, pathId)
+  @Takes(caller, pathId, body(TakeDownDto))
   @GivesNothing()
-  takeDown(admin, id) {
-    return this.reports.decide(admin, id, 'upheld');
+  takeDown(admin, id, { reason }) {
+    return this.reports.decide(admin, id, 'upheld', reason);
   }
 }

@@ -1,10 +1,11 @@
 import { Module } from '@nestjs/common';
 import { ListingsModule } from '../listings/listings.module.js';
+import { RentalsModule } from '../rentals/rentals.module.js';
 import { ReportsController } from './reports.controller.js';
 import { ReportsService } from './reports.service.js';
 
 @Module({
-  imports: [ListingsModule],
+  imports: [ListingsModule, RentalsModule],
   controllers: [ReportsController],
   providers: [ReportsService],
   exports: [ReportsService],

@@ -1,21 +1,28 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { mapPage, OLDEST_FIRST, readPage } from '../contract/paging.js';
+import {
+  countForBadge,
+  mapPage,
+  OLDEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
 import { Database } from '../database/database.js';
 import { conflict, notFound } from '../faults/refusals.js';
 import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { LifecycleService } from '../rentals/lifecycle.service.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 
 @Injectable()
-@Dependencies(Database, Clock, ListingsService, Writes)
+@Dependencies(Database, Clock, ListingsService, Writes, LifecycleService)
 export class ReportsService {
-  constructor(db, clock, listings, writes) {
+  constructor(db, clock, listings, writes, lifecycle) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.writes = writes;
+    this.lifecycle = lifecycle;
   }
 
   file(member, listingId, reason) {
@@ -39,6 +46,10 @@ export class ReportsService {
     });
   }
 
+  countOpen() {
+    return countForBadge(this.db.report, { status: 'open' });
+  }
+
   erase(tx, { id }) {
     return tx.report.deleteMany({ where: { reporterId: id } });
   }
@@ -56,7 +67,7 @@ export class ReportsService {
   }
 
   /** Upholding takes the listing down, which settles its other reports too. */
-  decide(admin, id, status) {
+  decide(admin, id, status, reason) {
     return this.writes.by(admin, async (tx) => {
       const report = await tx.report.findUnique({ where: { id } });
       if (!report) throw notFound('report');
@@ -64,7 +75,10 @@ export class ReportsService {
         throw conflict('This report has already been decided.');
       const { listingId } = report;
       const isUpheld = status === 'upheld';
-      if (isUpheld) await this.listings.takeDown(tx, listingId);
+      if (isUpheld) {
+        await this.listings.takeDown(tx, listingId, reason);
+        await this.lifecycle.interruptPiece(tx, listingId);
+      }
       await tx.report.updateMany({
         where: { status: 'open', ...(isUpheld ? { listingId } : { id }) },
         data: { status, decidedBy: admin.id },

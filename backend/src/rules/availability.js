@@ -1,26 +1,37 @@
 // Which pieces can be rented, and when. These are conditions on a listing `l`,
 // which the calendar, the bag, checkout, search and accepting all share.
 import { join, raw, sql } from '../database/database.js';
-import { BOOKED_STATUSES, BUFFER_DAYS } from './dates.js';
+import { BOOKED_STATUSES, BUFFER_DAYS, OUT_STATUSES } from './dates.js';
 
 /** The listings that members can find and rent. */
 export const ON_OFFER = sql`(l.status = 'active'
   AND l."lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended'))`;
 
 const BUFFER = raw(String(BUFFER_DAYS));
-const BOOKED = raw(BOOKED_STATUSES.map((status) => `'${status}'`).join());
+const listed = (statuses) =>
+  raw(statuses.map((status) => `'${status}'`).join());
+const [BOOKED, OUT] = [BOOKED_STATUSES, OUT_STATUSES].map(listed);
 
 /** Whether a rental or bag line lies too close to a span. Its ends are days, or SQL. */
-export const clashesWith = ({ from, to }) =>
-  sql`"endDate" >= ${from}::date - ${BUFFER} AND "startDate" <= ${to}::date + ${BUFFER}`;
+export const clashesWith = ({ from, to }, lastDay = sql`"endDate"`) =>
+  sql`${lastDay} >= ${from}::date - ${BUFFER} AND "startDate" <= ${to}::date + ${BUFFER}`;
+
+/** A piece that is overdue counts as ending today. */
+const lastDayOut = (today) =>
+  sql`greatest("endDate", CASE WHEN status IN (${OUT}) THEN ${today}::date END)`;
 
 /**
  * What keeps a member from a span: anyone's bookings, and her own requests and bag.
  * Every deadline ends its rental, so one that is past it no longer counts.
  */
-const obstaclesTo = (memberId, span, { now }, exceptLine = sql`NULL`) => [
-  sql`SELECT "startDate" AS "from", "endDate" AS "to" FROM rentals
-    WHERE "listingId" = l.id AND ${clashesWith(span)} AND ("dueAt" <= ${now}) IS NOT TRUE
+const obstaclesTo = (
+  memberId,
+  span,
+  { now, today },
+  exceptLine = sql`NULL`,
+) => [
+  sql`SELECT "startDate" AS "from", ${lastDayOut(today)} AS "to" FROM rentals
+    WHERE "listingId" = l.id AND ${clashesWith(span, lastDayOut(today))} AND ("dueAt" <= ${now}) IS NOT TRUE
       AND (status IN (${BOOKED}) OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
   sql`SELECT "startDate", "endDate" FROM bag_lines
     WHERE "listingId" = l.id AND ${clashesWith(span)}

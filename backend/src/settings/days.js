@@ -14,3 +14,10 @@ export const isDay = (text) =>
   /^2\d{3}-\d\d-\d\d$/.test(text) &&
   !Number.isNaN(Date.parse(text)) &&
   addDays(text, 0) === text;
+
+const IN_WORDS = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'long',
+  timeZone: 'UTC',
+});
+
+export const dayInWords = (day) => IN_WORDS.format(dayToColumn(day));

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { isPort, isTimeZone } from 'class-validator';
+import { memoize } from 'es-toolkit/function';
 import proxyAddress from 'proxy-addr';
 import { OperatorError } from '../faults/operator-error.js';
 
@@ -12,6 +13,13 @@ const isOrigin = (value) =>
 
 const isCurrency = (value) =>
   Intl.supportedValuesOf('currency').includes(value.toUpperCase());
+
+const unitCentsOf = memoize((currency) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
+    .maximumFractionDigits === 0
+    ? 100
+    : 1,
+);
 
 function parseTrustProxy(value) {
   if (['off', 'false'].includes(value)) return false;
@@ -56,6 +64,11 @@ export class Settings {
     // The club's own are stored, and join these once the database is open.
     this.timeZone = read('CLUB_TIME_ZONE');
     this.currency = read('CLUB_CURRENCY')?.toUpperCase();
+  }
+
+  /** The smallest amount there is, which is 100 where the currency has no minor unit. */
+  get unitCents() {
+    return unitCentsOf(this.currency);
   }
 
   get publicUrl() {

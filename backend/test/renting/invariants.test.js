@@ -2,6 +2,7 @@ import { jest } from '@jest/globals';
 import { Logger } from '@nestjs/common';
 import fc from 'fast-check';
 import { PaymentRefused } from '../../src/payments/payment-provider.js';
+import { RULINGS } from '../../src/rentals/transitions.js';
 import { HOUR } from '../support/club.js';
 import {
   addToBag,
@@ -74,6 +75,8 @@ const ANY_STEP = [
   'decline',
   'cancel',
   'cancel',
+  'problem',
+  'problem',
   ...Object.values(NEXT_STEPS).flat(),
 ];
 
@@ -119,6 +122,19 @@ const MOVES = {
       )
     );
   },
+  async rule(_, n) {
+    const rental = oneOf(
+      (await club.admin.read('/admin/rentals', { needsAttention: n % 2 === 0 }))
+        .items,
+      n >> 3,
+    );
+    return (
+      rental &&
+      club.admin.post(`/admin/rentals/${rental.id}/${oneOf(RULINGS, n >> 1)}`, {
+        reason: 'So',
+      })
+    );
+  },
   async cashOut(member, n) {
     const reply = await member.post('/payouts', {
       amountCents: 2000 + n,
@@ -140,6 +156,8 @@ test('random actions, clock jumps and provider failures never break the books', 
     ...Array(5).fill('rent'),
     ...Array(14).fill('step'),
     'judge',
+    'rule',
+    'rule',
     'cashOut',
     'wait',
     'sweep',

@@ -78,7 +78,7 @@ test('acceptance check 8: a claim opens at 20 hours, and is gone at 25', async (
   club.wait(1);
   await takeStep(deal.borrower, late, 'claim').expect(409);
   club.wait(HOUR);
-  expect((await latest(late)).actions).toEqual(['return']);
+  expect((await latest(late)).actions).toEqual(['return', 'problem']);
 });
 
 test('acceptance check 9: approval, however often, refunds once and earns the lender nothing', async () => {
@@ -115,7 +115,11 @@ test('a rejection needs a reason and another admin, and completes five days late
     lender: club.admin,
     borrower: deal.borrower,
   });
+  const second = await club.newMember();
+  await club.admin.send(`/admin/members/${second.id}/promote`);
   await decide(own, 'approve').expect(403);
+  await club.admin.send(`/admin/members/${second.id}/demote`);
+  await decide(own, 'approve').expect(200);
   const rental = await rentalAt('claimed', deal);
   await decide(rental, 'reject', {}).expect(422);
   await decide(rental, 'reject', { reason: 'Worn' }).expect(200);

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { earningOn, feeOn, priceLines } from '../../src/rules/money.js';
 import { Clock } from '../../src/settings/clock.js';
 import { isDay } from '../../src/settings/days.js';
+import { Settings } from '../../src/settings/settings.js';
 
 const cents = fc.integer({ min: 100, max: 10_000_000 });
 
@@ -15,6 +16,13 @@ test('rounding is half up', () => {
       expect(excess > -50 && excess <= 50).toBe(true);
     }),
   );
+});
+
+test('in a currency with no minor unit, ¥4,985 has a fee of ¥499 and earns ¥4,237', () => {
+  const { unitCents } = new Settings({ CLUB_CURRENCY: 'JPY' });
+  expect([feeOn(498_500, unitCents), earningOn(498_500, unitCents)]).toEqual([
+    49_900, 423_700,
+  ]);
 });
 
 test('credits cover up to the whole total, and no line goes negative', () => {

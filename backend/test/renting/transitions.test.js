@@ -13,6 +13,7 @@ const ACTIONS = [
   'claim',
   'return',
   'confirm',
+  'problem',
 ];
 
 // Written out from the specification, apart from the server's own table.
@@ -22,12 +23,21 @@ const ALLOWED = {
     borrower: { cancel: 'cancelled' },
   },
   accepted: {
-    lender: { ship: 'shipped', cancel: 'cancelled' },
-    borrower: { cancel: 'cancelled' },
+    lender: { ship: 'shipped', cancel: 'cancelled', problem: 'accepted' },
+    borrower: { cancel: 'cancelled', problem: 'accepted' },
   },
-  shipped: { borrower: { receive: 'received' } },
-  received: { borrower: { claim: 'claimed', return: 'returned' } },
-  returned: { lender: { confirm: 'completed' } },
+  shipped: {
+    borrower: { receive: 'received', problem: 'shipped' },
+    lender: { problem: 'shipped' },
+  },
+  received: {
+    borrower: { claim: 'claimed', return: 'returned', problem: 'received' },
+    lender: { problem: 'received' },
+  },
+  returned: {
+    lender: { confirm: 'completed', problem: 'returned' },
+    borrower: { problem: 'returned' },
+  },
 };
 
 async function freshRental(status) {
@@ -56,7 +66,12 @@ test.each([...Object.keys(PATHS), 'refunded'])(
         expect((await latest(rental)).status).toBe(allowed[action] ?? status);
       }
     }
-    await club.admin.get(`/rentals/${untouched.id}`).expect(404);
+    await (await club.newMember()).get(`/rentals/${untouched.id}`).expect(404);
+    expect(await club.admin.read(`/rentals/${untouched.id}`)).toMatchObject({
+      role: 'admin',
+      actions: [],
+      address: null,
+    });
     for (const action of ACTIONS)
       await takeStep(club.admin, untouched, action).expect(404);
   },

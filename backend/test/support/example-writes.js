@@ -70,6 +70,15 @@ async function claim({ club, other }) {
   return { id: rental.claim.id, body: { reason: 'Worn' } };
 }
 
+async function problem({ club, other }) {
+  const { id } = await rentalAt('shipped', {
+    lender: other,
+    borrower: await club.newMember(),
+  });
+  await other.send(`/rentals/${id}/problem`, { note: 'Lost' });
+  return { id, body: { reason: 'Settled' } };
+}
+
 async function report({ her, other, club }) {
   const piece = await listPiece(await club.newMember());
   await other.send(`/listings/${piece.id}/report`, { reason: 'Fake' });
@@ -145,6 +154,12 @@ const EXAMPLES = {
   'POST /rentals/{id}/ship': asLender('accepted', { tracking: 'OUT-1' }),
   'POST /rentals/{id}/receive': asBorrower('shipped'),
   'POST /rentals/{id}/return': asBorrower('received', { tracking: 'BACK-1' }),
+  'POST /rentals/{id}/problem': withBody(asBorrower('shipped'), ({ mark }) => ({
+    note: mark,
+  })),
+  'POST /admin/rentals/{id}/refund': problem,
+  'POST /admin/rentals/{id}/complete': problem,
+  'POST /admin/rentals/{id}/dismiss': problem,
   'POST /rentals/{id}/confirm': asLender('returned'),
   'POST /rentals/{id}/claim': withBody(asBorrower('received'), ({ mark }) => ({
     reason: 'fit',

@@ -74,7 +74,10 @@ const CLAIM = { reason: 'fit', returnMethod: 'courier', proof: 'BACK-1' };
 export const takeStep = (member, { id }, step, body) =>
   member.post(
     `/rentals/${id}/${step}`,
-    body ?? (step === 'claim' ? CLAIM : { tracking: 'TRACK-1' }),
+    body ??
+      (step === 'claim'
+        ? CLAIM
+        : { tracking: 'TRACK-1', note: 'It went wrong' }),
   );
 
 export const BORROWER_STEPS = ['cancel', 'receive', 'claim', 'return'];

@@ -2,6 +2,8 @@ import { Choice, Day, Id, Text, Whole } from '../../contract/fields.js';
 import {
   arrayOf,
   flag,
+  instant,
+  maybe,
   shape,
   text,
   uuid,
@@ -56,6 +58,8 @@ export const Bag = shape('Bag', {
   balanceCents: whole,
   notices: arrayOf(shape('BagNotice', { id: uuid, notice: text })),
   isPaymentSimulated: flag,
+  // The soonest that a request made now would lapse.
+  answerBy: maybe(instant),
 });
 
 export const Order = shape('Order', {

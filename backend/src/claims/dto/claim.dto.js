@@ -4,6 +4,7 @@ import { PhotoUrls } from '../../media/dto/media.dto.js';
 import {
   ClaimReason,
   FitClaim,
+  Rental,
   RentalWithPeople,
   ReturnMethod,
 } from '../../rentals/dto/rental.dto.js';
@@ -15,7 +16,8 @@ export class FitClaimDto {
   @Text('Note', { max: 2000, multiline: true, optional: true })
   note;
 
-  @PhotoUrls()
+  // Ten, and a photo of proof where there is also a tracking number.
+  @PhotoUrls(11)
   photoUrls;
 
   @Choice('Return method', ReturnMethod)
@@ -26,11 +28,12 @@ export class FitClaimDto {
   proof;
 }
 
-export class ClaimRejectionDto {
-  @Text('Reason', { max: 1000, multiline: true })
-  reason;
-}
-
 export const OpenClaimPage = pageOf(
-  shape('OpenClaim', { ...FitClaim.fields, rental: RentalWithPeople }),
+  shape('OpenClaim', {
+    ...FitClaim.fields,
+    rental: shape('ClaimedRental', {
+      ...RentalWithPeople.fields,
+      timeline: Rental.fields.timeline,
+    }),
+  }),
 );

@@ -1,4 +1,5 @@
-import { Email, Text, Whole } from '../../contract/fields.js';
+import { Choice, Email, Text, Whole } from '../../contract/fields.js';
+import { PageQuery } from '../../contract/paging.js';
 import {
   enumOf,
   instant,
@@ -17,6 +18,13 @@ export class CashOutDto {
 
   @Email('Payout email')
   payoutEmail;
+}
+
+const PayoutStatus = enumOf('PayoutStatus', ['pending', 'sent', 'failed']);
+
+export class PayoutQuery extends PageQuery {
+  @Choice('Status', PayoutStatus, { optional: true })
+  status;
 }
 
 export class PayoutSentDto {
@@ -47,7 +55,7 @@ export const Payout = shape('Payout', {
   member: Person,
   amountCents: whole,
   payoutEmail: maybe(text),
-  status: enumOf('PayoutStatus', ['pending', 'sent', 'failed']),
+  status: PayoutStatus,
   providerRef: maybe(text),
   createdAt: instant,
 });

@@ -13,11 +13,11 @@ export const PhotoUrl = (label) =>
     rules: [[isPhotoUrl, 'must be an uploaded photo']],
   });
 
-export const PhotoUrls = () =>
+export const PhotoUrls = (max = 10) =>
   List(
     'Photos',
     { schema: text.schema, accepts: isPhotoUrl, plural: 'uploaded photos' },
-    { max: 10, optional: true },
+    { max, optional: true },
   );
 
 export const Upload = shape('Upload', { id: uuid, url: text });

@@ -1,9 +1,10 @@
-import { Choice, Text } from '../../contract/fields.js';
-import { PageQuery } from '../../contract/paging.js';
+import { Choice, Flag, Text } from '../../contract/fields.js';
+import { PageQuery, SearchPageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
   day,
   enumOf,
+  flag,
   instant,
   maybe,
   pageOf,
@@ -14,7 +15,7 @@ import {
 } from '../../contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
-import { MEMBER_STEPS } from '../transitions.js';
+import { MEMBER_STEPS, RULINGS } from '../transitions.js';
 
 export const Period = enumOf('Period', [7, 14]);
 
@@ -53,6 +54,26 @@ export class TrackingDto {
   tracking;
 }
 
+export class ShipmentDto extends TrackingDto {
+  @Text('Return address', { max: 500, multiline: true, optional: true })
+  returnAddress;
+}
+
+export class ProblemDto {
+  @Text('What went wrong', { max: 2000, multiline: true })
+  note;
+}
+
+export class RulingDto {
+  @Text('Reason', { max: 1000, multiline: true })
+  reason;
+}
+
+export class OversightQuery extends SearchPageQuery {
+  @Flag('Needs attention', { inQuery: true })
+  needsAttention;
+}
+
 export const AMOUNTS = {
   priceCents: whole,
   feeCents: whole,
@@ -85,6 +106,8 @@ export const RentalSummary = shape('RentalSummary', {
 
 export const RentalWithPeople = shape('RentalWithPeople', {
   ...RentalSummary.fields,
+  isOverdue: flag,
+  hasProblem: flag,
   borrower: Person,
   lender: Person,
 });
@@ -110,7 +133,27 @@ export const FitClaim = shape('FitClaim', {
 
 export const Rental = shape('Rental', {
   ...RentalWithPeople.fields,
-  role: RentalRole,
+  role: enumOf('RentalViewer', [...RentalRole.values, 'admin']),
+  rulings: arrayOf(enumOf('Ruling', RULINGS)),
+  // Why it was declined or cancelled.
+  endedBy: maybe(
+    enumOf('EndedBy', [
+      'lender',
+      'borrower',
+      'timeout',
+      'booking',
+      'payment',
+      'club',
+    ]),
+  ),
+  problemBy: maybe(uuid),
+  problemNote: maybe(text),
+  ruling: maybe(text),
+  unconfirmed: flag,
+  returnAddress: maybe(text),
+  sendFrom: day,
+  // The requests that accepting would decline.
+  rivalCount: whole,
   actions: arrayOf(enumOf('RentalAction', MEMBER_STEPS)),
   address: maybe(text),
   earningCents: whole,

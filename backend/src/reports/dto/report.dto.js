@@ -8,6 +8,11 @@ export class ReportDto {
   reason;
 }
 
+export class TakeDownDto {
+  @Text('Reason', { max: 1000, multiline: true, optional: true })
+  reason;
+}
+
 export const ReportPage = pageOf(
   shape('Report', {
     id: uuid,

@@ -1,0 +1,56 @@
+import {
+  applyDecorators,
+  Controller,
+  Dependencies,
+  Get,
+  Post,
+} from '@nestjs/common';
+import { AdminsOnly } from '../contract/access.js';
+import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
+import { Gives } from '../contract/replies.js';
+import {
+  OversightQuery,
+  Rental,
+  RentalPage,
+  RulingDto,
+} from './dto/rental.dto.js';
+import { OversightService } from './oversight.service.js';
+
+const Ruling = (name) =>
+  applyDecorators(
+    Post(`:id/${name}`),
+    AdminsOnly(),
+    Takes(caller, pathId, body(RulingDto)),
+    Gives(Rental),
+  );
+
+@Controller('admin/rentals')
+@Dependencies(OversightService)
+export class OversightController {
+  constructor(oversight) {
+    this.oversight = oversight;
+  }
+
+  @Get()
+  @AdminsOnly()
+  @Takes(query(OversightQuery))
+  @Gives(RentalPage)
+  list(page) {
+    return this.oversight.list(page);
+  }
+
+  @Ruling('refund')
+  refund(admin, id, { reason }) {
+    return this.oversight.rule(admin, id, 'refund', reason);
+  }
+
+  @Ruling('complete')
+  complete(admin, id, { reason }) {
+    return this.oversight.rule(admin, id, 'complete', reason);
+  }
+
+  @Ruling('dismiss')
+  dismiss(admin, id, { reason }) {
+    return this.oversight.rule(admin, id, 'dismiss', reason);
+  }
+}

@@ -1,0 +1,95 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import {
+  mapPage,
+  NEWEST_FIRST,
+  OLDEST_FIRST,
+  readPage,
+} from '../contract/paging.js';
+import { Database, sql } from '../database/database.js';
+import { BrowsingService } from '../listings/browsing.service.js';
+import { matchingPeople } from '../members/people-search.js';
+import { OUT_STATUSES } from '../rules/dates.js';
+import { Clock } from '../settings/clock.js';
+import { Writes } from '../writes/writes.js';
+import { DeadlinesService } from './deadlines.service.js';
+import { LifecycleService } from './lifecycle.service.js';
+import { PEOPLE, RentalsService } from './rentals.service.js';
+
+const MOST_MATCHES = 200;
+
+/** Rentals as an admin looks after them. */
+@Injectable()
+@Dependencies(
+  Database,
+  Clock,
+  Writes,
+  LifecycleService,
+  RentalsService,
+  DeadlinesService,
+  BrowsingService,
+)
+export class OversightService {
+  constructor(db, clock, writes, lifecycle, rentals, deadlines, browsing) {
+    this.db = db;
+    this.clock = clock;
+    this.writes = writes;
+    this.lifecycle = lifecycle;
+    this.rentals = rentals;
+    this.deadlines = deadlines;
+    this.browsing = browsing;
+  }
+
+  /** Its ids, from two small indexes. Left to filter the whole table in order, the planner would. */
+  async #needingAttention() {
+    const rows = await this.db.readPlannedAfresh(sql`
+      SELECT id FROM rentals WHERE "problemAt" IS NOT NULL
+      UNION SELECT id FROM rentals WHERE status = ANY(${OUT_STATUSES}) AND "endDate" < ${this.clock.today()}::date
+      ORDER BY id LIMIT 1000`);
+    return rows.map(({ id }) => id);
+  }
+
+  async countNeedingAttention() {
+    return (await this.#needingAttention()).length;
+  }
+
+  /** By either member's name or email, or by the piece. */
+  async #matching(q) {
+    const people = await this.db.user.findMany({
+      where: { AND: matchingPeople(q) },
+      select: { id: true },
+      take: MOST_MATCHES,
+    });
+    const hers = { in: people.map(({ id }) => id) };
+    const pieces = { in: await this.browsing.idsMatching(q, MOST_MATCHES) };
+    return {
+      OR: [{ borrowerId: hers }, { lenderId: hers }, { listingId: pieces }],
+    };
+  }
+
+  async list(page) {
+    const where = {
+      ...(page.needsAttention && {
+        id: { in: await this.#needingAttention() },
+      }),
+      ...(page.q && (await this.#matching(page.q))),
+    };
+    const read = () =>
+      readPage(this.db.rental, page, {
+        where,
+        include: PEOPLE,
+        order: page.needsAttention ? OLDEST_FIRST : NEWEST_FIRST,
+      });
+    if (!this.deadlines.isQuiet())
+      await this.deadlines.settle({
+        id: { in: (await read()).items.map(({ id }) => id) },
+      });
+    return mapPage(await read(), this.rentals.flagged);
+  }
+
+  async rule(admin, id, step, reason) {
+    await this.writes.by(admin, (tx) =>
+      this.lifecycle.takeAsAdmin(tx, admin, id, step, reason),
+    );
+    return this.rentals.read(admin, id);
+  }
+}
