@@ -95,6 +95,10 @@ test('acceptance check 12: offline, what she browsed shows and writes are off', 
   await borrower.press(/Tea dress/);
   await borrower.press('Save');
   await expect(borrower.button('Remove from saved')).toBeEnabled();
+
+  await borrower.press('Next month');
+  await borrower.press(/^10 /);
+  await expect(borrower.button('Add to bag')).toBeEnabled();
   await borrower.audit('item');
 
   await borrower.page.context().setOffline(true);
@@ -182,6 +186,7 @@ test('an admin curates a collection and a story with video, and takes a listing 
   await admin.sees('A sample report.');
   await admin.audit('reports');
   await admin.press('Take down');
+  await admin.fill({ Reason: 'Not genuine' });
   await admin.press('Yes, take it down');
   await admin.sees('No open reports');
 

@@ -18,9 +18,9 @@ async function clubOfThree(server) {
   };
 }
 
-async function addTracking(person, step, number) {
+async function addTracking(person, step, number, more) {
   await person.press(step);
-  await person.fill({ 'Tracking number': number });
+  await person.fill({ 'Tracking number': number, ...more });
   await person.press('Save tracking');
 }
 
@@ -32,7 +32,10 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   });
   const listing = await listPiece(club.lender);
   const lender = await visit('', club.lender);
-  const borrower = await visit(`pieces/${declining.id}`, club.borrower);
+  const borrower = await visit(
+    `pieces/${declining.id}?from=${inDays(5)}`,
+    club.borrower,
+  );
 
   await borrower.press('Add to bag');
   await borrower.press('Check out');
@@ -45,9 +48,11 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await borrower.sees('“Declining coat” has left your bag');
 
   await borrower.page.goto(`pieces/${listing.id}`);
-  await borrower.press('Next month');
-  await borrower.press(/^10 /);
-  await borrower.sees(/^10 \w+ – 16 \w+/);
+  await expect(borrower.button('Add to bag')).toBeDisabled();
+  await borrower.page.goto(`pieces/${listing.id}?from=${inDays(10)}`);
+  await expect(borrower.button(/, chosen$/).first()).toHaveText(
+    String(Number(inDays(10).slice(8))),
+  );
   await borrower.press('Add to bag');
   await borrower.sees('US$50 + US$5 service fee');
   await borrower.audit('bag');
@@ -55,10 +60,8 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await borrower.sees('No money moves');
   await borrower.fill({ 'Shipping address': ADDRESS });
   await borrower.audit('payment');
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await borrower.page.route('**/checkout', loseReply, { times: 1 });
+  await borrower.loseNextReply('/checkout');
   await borrower.press('Pay US$55');
-  await borrower.press('Try again');
   await borrower.sees('Your request is with the lender');
   await borrower.audit('confirmation');
   await borrower.press(/Silk slip dress/);
@@ -72,9 +75,12 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await lender.audit('rental');
   await lender.press('Accept');
   await lender.sees('Example Street');
-  await addTracking(lender, 'Mark shipped', 'OUT-1');
+  await addTracking(lender, 'Mark shipped', 'OUT-1', {
+    'Return address': '2 Lender Lane',
+  });
   await borrower.press('Mark received');
   await borrower.press('Yes, I have it');
+  await borrower.sees('2 Lender Lane');
   await addTracking(borrower, 'Mark returned', 'BACK-1');
   await lender.press('Confirm return');
   await lender.press('Yes, it is back');
@@ -100,6 +106,9 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await admin.fill({ 'Transfer reference': 'BANK-1' });
   await admin.press('Save reference');
   await admin.sees('No payouts waiting');
+  await lender.sees(/^sent$/);
+  await admin.choose('Sent');
+  await admin.sees('BANK-1');
 
   await borrower.page.goto('settings');
   await borrower.press('Delete account');
@@ -127,11 +136,12 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   // The calendar opens at the first free day.
   if (inDays(11).endsWith('-01')) await borrower.press('Previous month');
   await expect(borrower.button(/, booked$/).first()).toBeDisabled();
+  await borrower.page.goto(`pieces/${listing.id}?from=${inDays(11)}`);
   await borrower.press('Add to bag');
   await borrower.fill({ 'Credits to apply': '10' });
   await borrower.press('Check out');
   await borrower.press('Pay US$45');
-  await borrower.press(/Silk slip dress.*requested/);
+  await borrower.press(/Silk slip dress.*requested/i);
   const [rental] = await club.borrower.readAll('/rentals');
   expect(rental.startDate).toBe(inDays(11));
   await club.lender.send(`/rentals/${rental.id}/accept`);
@@ -159,4 +169,58 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   await borrower.sees('Refunded');
   await borrower.audit('rental-refunded');
   expect((await club.borrower.read('/me')).creditCents).toBe(4250);
+});
+
+test('a double tap takes one step', async ({ server, visit }) => {
+  const club = await clubOfThree(server);
+  const handover = { ...club, delivery: 'local' };
+  const statusOf = async ({ id }) =>
+    (await club.lender.read(`/rentals/${id}`)).status;
+  const borrower = await visit('', club.borrower);
+  for (const gapMs of [200, 350]) {
+    const rental = await rentalAt('shipped', handover);
+    await borrower.page.goto(`orders/${rental.id}`);
+    await borrower.press('Mark received');
+    await borrower.doubleTap('Yes, I have it', gapMs);
+    await borrower.sees('Your fit guarantee runs');
+    await expect(borrower.page.getByRole('dialog')).toHaveCount(0);
+    expect(await statusOf(rental)).toBe('received');
+  }
+  await borrower.press('Mark returned');
+  await borrower.sees('This ends your fit guarantee');
+
+  const request = await rentalAt('requested', handover);
+  const lender = await visit(`orders/${request.id}`, club.lender);
+  await lender.page.route('**/decline', (route) =>
+    setTimeout(() => route.continue(), 1500),
+  );
+  await lender.press('Decline');
+  await lender.doubleTap('Decline request', 250);
+  await lender.sees('The lender said no');
+  expect(await statusOf(request)).toBe('declined');
+});
+
+test('a problem goes to an admin, whose reason both members see', async ({
+  server,
+  visit,
+}) => {
+  const club = await clubOfThree(server);
+  const { id } = await rentalAt('shipped', club);
+  const borrower = await visit(`orders/${id}`, club.borrower);
+  await borrower.press('Report a problem');
+  await borrower.fill({ 'What went wrong': 'It never came.' });
+  await borrower.press('Send to the club');
+  await borrower.sees('A problem is with the club');
+
+  const admin = await visit('admin', club.admin);
+  await admin.press(/^Rentals.*1/);
+  await admin.sees('Lena to Bea');
+  await admin.audit('admin-rentals');
+  await admin.press(/Silk slip dress/);
+  await admin.sees('Bea reported a problem');
+  await admin.audit('rental-problem');
+  await admin.press('Refund');
+  await admin.fill({ Reason: 'The courier lost it.' });
+  await admin.press('Refund the borrower');
+  await borrower.sees('The courier lost it.');
 });

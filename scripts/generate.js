@@ -14,7 +14,7 @@ const openApiText = JSON.stringify(
   api,
   (key, value) => {
     const name = value?.['x-enum-name'];
-    if (name) enums[name] = value.enum;
+    if (name) enums[name] = value.enum ?? value.schema.enum;
     return value;
   },
   2,

@@ -15,7 +15,6 @@ const TERMS = {
   bufferDays: BUFFER_DAYS,
   claimHours: CLAIM_HOURS,
   claimDecisionHours: DEADLINES.claimed.hours,
-  answerHours: DEADLINES.requested.hours,
 };
 
 /** The OpenAPI document. Preview mode reads the decorators and starts nothing. */

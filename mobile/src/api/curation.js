@@ -17,5 +17,5 @@ export const saveCollection = saveUnder('/admin/collections');
 export const deleteCollection = (id) => http.delete(`/admin/collections/${id}`);
 
 export const openReports = source('/admin/reports');
-export const decideReport = (id, verdict) =>
-  http.post(`/admin/reports/${id}/${verdict}`);
+export const decideReport = (id, verdict, form) =>
+  http.post(`/admin/reports/${id}/${verdict}`, form);

@@ -12,6 +12,10 @@ export const takeStep = (id, step, form) =>
 
 export const fileClaim = (id, form, intent) =>
   intent.post(`/rentals/${encodeURIComponent(id)}/claim`, form);
+export const allRentals = (filters) => source('/admin/rentals', filters);
+export const ruleOn = (id, ruling, form) =>
+  http.post(`/admin/rentals/${id}/${ruling}`, form);
+
 export const openClaims = source('/admin/claims');
 export const decideClaim = (id, verdict, form) =>
   http.post(`/admin/claims/${id}/${verdict}`, form);
@@ -19,6 +23,6 @@ export const decideClaim = (id, verdict, form) =>
 export const ledger = source('/credits');
 export const myPayouts = source('/payouts', { limit: 10 });
 export const cashOut = (form, intent) => intent.post('/payouts', form);
-export const pendingPayouts = source('/admin/payouts');
+export const allPayouts = (status) => source('/admin/payouts', { status });
 export const settlePayout = (id, outcome, form) =>
   http.post(`/admin/payouts/${id}/${outcome}`, form);

@@ -1,4 +1,5 @@
 // Every screen above the tabs, with its address, by who may open it.
+import { AllRentalsScreen } from '../screens/AllRentalsScreen';
 import { AllStoriesScreen } from '../screens/AllStoriesScreen';
 import { AlreadyInScreen } from '../screens/AlreadyInScreen';
 import { BagScreen } from '../screens/BagScreen';
@@ -81,6 +82,7 @@ const admin = {
   PartyCodes: { component: PartyCodesScreen, path: 'admin/party' },
   Member: { component: MemberScreen, path: 'admin/members/:id' },
   Members: { component: MembersScreen, path: 'admin/members' },
+  AllRentals: { component: AllRentalsScreen, path: 'admin/rentals' },
   Claims: { component: ClaimsScreen, path: 'admin/claims' },
   SupportInbox: { component: SupportInboxScreen, path: 'admin/support' },
   Reports: { component: ReportsScreen, path: 'admin/reports' },

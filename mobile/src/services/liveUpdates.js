@@ -1,6 +1,6 @@
 import { openSocket } from '../api/messages';
 import { useLive } from '../stores/live';
-import { labelOf } from './labels';
+import { statusLabel } from './labels';
 import { notify } from './notifications';
 import { refreshUnder } from './queryCache';
 
@@ -33,7 +33,9 @@ export function followClub(token, memberId) {
   });
   socket.on('disconnect', markDown);
   socket.on('connect_error', markDown);
-  socket.on('admin:update', () => refreshUnder(['/badges', '/admin']));
+  socket.on('admin:update', () =>
+    refreshUnder(['/badges', '/admin', '/rentals']),
+  );
   socket.on('account:update', () =>
     refreshUnder(['/me', '/badges', '/credits', '/payouts']),
   );
@@ -48,11 +50,17 @@ export function followClub(token, memberId) {
       target: ['Thread', { id }],
     });
   });
-  socket.on('rental:update', ({ id, status, title, actorId }) => {
-    refreshUnder(RENTAL_PATHS);
-    if (actorId !== memberId)
-      notify({ title, body: labelOf(status), target: ['Rental', { id }] });
-  });
+  socket.on(
+    'rental:update',
+    ({ id, status, title, delivery, hasProblem, actorId }) => {
+      refreshUnder(RENTAL_PATHS);
+      const body = hasProblem
+        ? 'A problem is with the club'
+        : statusLabel(status, delivery);
+      if (actorId !== memberId)
+        notify({ title, body, target: ['Rental', { id }] });
+    },
+  );
 
   useLive.setState({ socket });
   return () => {

@@ -99,8 +99,8 @@ export function DayPicker({ opensAt, ...choice }) {
   return (
     <Choice value={choice}>
       <Calendar
-        // It reads its theme only once.
-        key={name}
+        // It reads its theme and its month only once.
+        key={`${name} ${opensAt?.slice(0, 7)}`}
         hideExtraDays
         firstDay={1}
         current={opensAt}

@@ -17,13 +17,13 @@ export const Designer = ({ children }) => (
   </Text>
 );
 
-export function ListingCard({ listing, width }) {
+export function ListingCard({ listing, width, dates }) {
   const navigation = useNavigation();
   const money = useMoney();
   const { id, designer, title, size, price7Cents } = listing;
   return (
     <Panel
-      onPress={() => navigation.push('Item', { id })}
+      onPress={() => navigation.push('Item', { id, ...dates })}
       style={{
         width,
         gap: 0,

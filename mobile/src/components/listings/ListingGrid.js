@@ -14,7 +14,7 @@ export function useGridMeasures() {
 }
 
 /** A `PagedList` of cards, for a screen of width "grid". */
-export function ListingGrid(props) {
+export function ListingGrid({ dates, ...props }) {
   const { columns, cardWidth } = useGridMeasures();
   return (
     <PagedList
@@ -22,7 +22,7 @@ export function ListingGrid(props) {
       numColumns={columns}
       columnWrapperStyle={{ gap: GAP }}
       renderItem={(listing) => (
-        <ListingCard listing={listing} width={cardWidth} />
+        <ListingCard listing={listing} width={cardWidth} dates={dates} />
       )}
       {...props}
     />

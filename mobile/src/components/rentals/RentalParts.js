@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { formatSpan } from '../../services/days';
-import { labelOf } from '../../services/labels';
+import { labelOf, statusLabel } from '../../services/labels';
 import { Row } from '../layout';
 import { PieceRow } from '../listings/PieceRow';
-import { Facts, Panel, Pill, Quiet } from '../ui';
+import { Facts, Notice, Panel, Pill, Quiet } from '../ui';
 
 const TONES = {
   requested: 'caution',
@@ -24,8 +25,24 @@ export const Terms = ({ terms, trailing, children }) => (
   </PieceRow>
 );
 
-export const RentalPill = ({ status }) => (
-  <Pill label={status} tone={TONES[status] ?? 'accent'} />
+export function RentalPill({
+  rental: { status, delivery, hasProblem, isOverdue },
+}) {
+  if (hasProblem || isOverdue)
+    return <Pill label={hasProblem ? 'Problem' : 'Overdue'} tone="bad" />;
+  return (
+    <Pill
+      label={statusLabel(status, delivery)}
+      tone={TONES[status] ?? 'accent'}
+    />
+  );
+}
+
+export const FitGuarantee = () => (
+  <Notice
+    icon="shield-checkmark"
+    text={`Fit guarantee: if it doesn't fit or isn't as described, send it back within ${TERMS.claimHours} hours of receiving it for a full refund.`}
+  />
 );
 
 export function RentalCard({ rental, note }) {
@@ -34,7 +51,7 @@ export function RentalCard({ rental, note }) {
     <Panel onPress={() => navigation.navigate('Rental', { id: rental.id })}>
       <Terms terms={rental} />
       <Row spread>
-        <RentalPill status={rental.status} />
+        <RentalPill rental={rental} />
         <Quiet>{note}</Quiet>
       </Row>
     </Panel>

@@ -40,6 +40,13 @@ const SECTIONS = {
   ],
   Care: [
     {
+      screen: 'AllRentals',
+      icon: 'receipt-outline',
+      label: 'Rentals',
+      detail: 'Problems and overdue pieces',
+      badge: 'rentals',
+    },
+    {
       screen: 'Claims',
       icon: 'shield-checkmark-outline',
       label: 'Open claims',
@@ -58,12 +65,14 @@ const SECTIONS = {
       icon: 'flag-outline',
       label: 'Reported listings',
       detail: 'Dismiss or take down',
+      badge: 'reports',
     },
     {
       screen: 'Payouts',
       icon: 'wallet-outline',
       label: 'Payouts',
       detail: 'Mark cash-outs sent or failed',
+      badge: 'payouts',
     },
   ],
   Curation: [

@@ -4,13 +4,13 @@ import { bag as bagSource } from '../../api/renting';
 import { Loaded, Screen } from '../../components/layout';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Button, EmptyState, Notice } from '../../components/ui';
-import { TERMS } from '../../generated/terms';
+import { CheckoutForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
 import { parseCents } from '../../services/money';
 import { offerNotifications } from '../../services/notifications';
+import { dateAndTime } from '../../services/wording';
 import { useBagChoices } from '../../stores/bag';
-import { useMe } from '../../stores/session';
 import { BagContents, isUnreadable } from './components/BagContents';
 import { NO_MONEY_MOVES, PaymentSheet } from './components/PaymentSheet';
 
@@ -21,7 +21,7 @@ export function BagScreen({ navigation }) {
   const [order, setOrder] = useState();
   const credits = Math.min(
     parseCents(creditsText) ?? 0,
-    useMe().creditCents ?? 0,
+    CheckoutForm.creditsCents.maximum,
   );
   const query = useRead({
     ...bagSource(credits),
@@ -55,14 +55,14 @@ export function BagScreen({ navigation }) {
         <EmptyState
           icon="checkmark-circle-outline"
           title="Your request is with the lender"
-          detail={`If she does not accept within ${TERMS.answerHours} hours, you pay nothing.`}
+          detail="If she does not accept in time, you pay nothing."
         />
         {bag?.isPaymentSimulated && <Notice text={NO_MONEY_MOVES} />}
         {order.rentals.map((rental) => (
           <RentalCard
             key={rental.id}
             rental={rental}
-            note={money(rental.paidCents)}
+            note={`${money(rental.paidCents)} · answer by ${dateAndTime(rental.dueAt)}`}
           />
         ))}
       </Screen>

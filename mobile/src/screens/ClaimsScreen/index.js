@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { decideClaim, openClaims } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
 import { PagedList, Row, Screen } from '../../components/layout';
@@ -5,16 +6,16 @@ import { ClaimDetails } from '../../components/rentals/ClaimDetails';
 import { Terms } from '../../components/rentals/RentalParts';
 import {
   ActionButton,
+  Button,
   EmptyState,
   Facts,
-  Notice,
   Panel,
 } from '../../components/ui';
-import { ClaimRejectionForm } from '../../generated/forms';
+import { RulingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
+import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { dateAndTime } from '../../services/wording';
-import { useMe } from '../../stores/session';
 
 const APPROVE = {
   title: 'Approve this claim?',
@@ -24,43 +25,57 @@ const APPROVE = {
 
 function ClaimCard({ claim }) {
   const { id, rental } = claim;
-  const isOwn = [rental.borrowerId, rental.lenderId].includes(useMe().id);
+  const navigation = useNavigation();
+  const money = useMoney();
+  const timeOf = (wanted) =>
+    dateAndTime(
+      rental.timeline.find(({ status }) => status === wanted)?.at ??
+        claim.createdAt,
+    );
+  const link = (label, ...target) => (
+    <Button
+      compact
+      kind="secondary"
+      label={label}
+      onPress={() => navigation.navigate(...target)}
+    />
+  );
   return (
     <Panel>
       <Terms terms={rental} />
       <Facts
         rows={[
+          ['Refund', money(rental.priceCents + rental.feeCents), 'strong'],
           ['Borrower', rental.borrower.displayName],
           ['Lender', rental.lender.displayName],
-          ['Approves itself', dateAndTime(rental.dueAt)],
+          ['Sent', timeOf('shipped')],
+          ['Received', timeOf('received')],
+          ['Claimed', timeOf('claimed')],
+          ['Approves itself', rental.dueAt && dateAndTime(rental.dueAt)],
         ]}
       />
       <ClaimDetails claim={claim} />
-      {isOwn ? (
-        <Notice text="This is your own rental, so another admin must decide." />
-      ) : (
-        <Row gap={8}>
-          <ActionButton
-            compact
-            label="Approve"
-            question={APPROVE}
-            write={() => decideClaim(id, 'approve')}
-          />
-          <FormSheetButton
-            button={{ compact: true, kind: 'danger', label: 'Reject' }}
-            title="Reject this claim"
-            submitLabel="Reject claim"
-            rules={ClaimRejectionForm}
-            submit={(form) => decideClaim(id, 'reject', form)}
-          >
-            <TextField
-              name="reason"
-              multiline
-              hint="Both members will see it."
-            />
-          </FormSheetButton>
-        </Row>
-      )}
+      <Row gap={8}>
+        {link('See listing', 'Item', { id: rental.listingId })}
+        {link('See rental', 'Rental', { id: rental.id })}
+      </Row>
+      <Row gap={8}>
+        <ActionButton
+          compact
+          label="Approve"
+          question={APPROVE}
+          write={() => decideClaim(id, 'approve')}
+        />
+        <FormSheetButton
+          button={{ compact: true, kind: 'danger', label: 'Reject' }}
+          title="Reject this claim"
+          submitLabel="Reject claim"
+          rules={RulingForm}
+          submit={(form) => decideClaim(id, 'reject', form)}
+        >
+          <TextField name="reason" multiline hint="Both members will see it." />
+        </FormSheetButton>
+      </Row>
     </Panel>
   );
 }

@@ -17,6 +17,10 @@ import { useServerForm } from '../../hooks/useServerForm';
 // The server takes one proof. The form offers it as a number or as a photo.
 const RULES = {
   ...FitClaimForm,
+  photoUrls: {
+    ...FitClaimForm.photoUrls,
+    maxItems: FitClaimForm.photoUrls.maxItems - 1,
+  },
   proof: { ...FitClaimForm.proof, required: false },
   proofPhotos: { title: 'Or a photo as proof of return', maxItems: 1 },
 };

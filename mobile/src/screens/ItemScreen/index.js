@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { listing as listingSource, setSaved } from '../../api/listings';
 import {
@@ -8,6 +9,7 @@ import {
 } from '../../components/layout';
 import { Carousel } from '../../components/listings/Carousel';
 import { BagButton } from '../../components/rentals/BagButton';
+import { FitGuarantee } from '../../components/rentals/RentalParts';
 import { IconButton } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -32,7 +34,7 @@ function SaveButton({ listing: { id, isSaved } }) {
 }
 
 function Item({ listing, query }) {
-  const booking = useBooking(listing);
+  const booking = useBooking(listing, useRoute().params);
   const isOwn = useMe().id === listing.lenderId;
   const isWide = useWindowDimensions().width >= 860;
   const Bar = isOwn ? LenderBar : BorrowerBar;
@@ -60,6 +62,7 @@ function Item({ listing, query }) {
           {listing.status !== 'draft' && (
             <BookingPanel listing={listing} booking={booking} isOwn={isOwn} />
           )}
+          {!isOwn && <FitGuarantee />}
           {!isOwn && <LenderPanel listing={listing} />}
         </Stack>
       </View>

@@ -1,16 +1,29 @@
 import { useState } from 'react';
 import { addDays, touchesAny } from '../../services/days';
 
-/** Her period, delivery and start date, among the days that the server says are free. */
-export function useBooking({
-  delivery: offered,
-  bookedDates,
-  earliestStart,
-  latestStart,
-  price7Cents,
-  price14Cents,
-}) {
-  const [chosen, setChosen] = useState({ periodDays: 7 });
+/** Her period, delivery and start date, among the days that the server says are free. `searched` is her `{ from, to }`. */
+export function useBooking(
+  {
+    delivery: offered,
+    bookedDates,
+    earliestStart,
+    latestStart,
+    price7Cents,
+    price14Cents,
+  },
+  searched,
+) {
+  const [chosen, setChosen] = useState({
+    startDate:
+      /^\d{4}-\d\d-\d\d$/.test(searched.from) && Date.parse(searched.from)
+        ? searched.from
+        : undefined,
+    delivery: offered.find((method) => earliestStart[method] <= searched.from),
+    periodDays:
+      Date.parse(searched.to) - Date.parse(searched.from) >= 7 * 86_400_000
+        ? 14
+        : 7,
+  });
   const { periodDays } = chosen;
   const delivery = offered.includes(chosen.delivery)
     ? chosen.delivery
@@ -26,14 +39,14 @@ export function useBooking({
   const firstFree = [earliest, ...bookedDates.map(({ to }) => addDays(to, 1))]
     .sort()
     .find(canStart);
-  const wanted = chosen.startDate ?? firstFree;
+  const wanted = chosen.startDate;
   const startDate = wanted && canStart(wanted) ? wanted : null;
 
   return {
     terms: { periodDays, delivery, startDate },
     endDate: startDate && endOf(startDate),
     priceCents: periodDays === 7 ? price7Cents : price14Cents,
-    opensAt: wanted ?? earliest,
+    opensAt: wanted ?? firstFree ?? earliest,
     canStart,
     choose: (change) => setChosen({ ...chosen, ...change }),
   };

@@ -30,7 +30,8 @@ export function OrdersScreen({ route, navigation }) {
 
   const [status, setStatus] = useState(null);
   // It opens on the side that waits for her, and then stays put.
-  const [busierSide] = useState(lending > borrowing ? 'lender' : 'borrower');
+  const [busierSide, setBusierSide] = useState('borrower');
+  if (busierSide === 'borrower' && lending > borrowing) setBusierSide('lender');
   const role = route.params?.role ?? busierSide;
   const sides = [
     { value: 'borrower', label: withCount('Borrowing', borrowing) },

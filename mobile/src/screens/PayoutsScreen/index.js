@@ -1,10 +1,19 @@
-import { pendingPayouts, settlePayout } from '../../api/renting';
+import { useState } from 'react';
+import { allPayouts, settlePayout } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
 import { PagedList, Row, Screen } from '../../components/layout';
-import { ActionButton, EmptyState, Facts, Panel } from '../../components/ui';
+import {
+  ActionButton,
+  EmptyState,
+  Facts,
+  Panel,
+  Segments,
+} from '../../components/ui';
+import { PayoutStatus } from '../../generated/enums';
 import { PayoutSentForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
+import { optionsFrom } from '../../services/labels';
 import { shortDate } from '../../services/wording';
 
 const FAIL = {
@@ -15,7 +24,15 @@ const FAIL = {
 };
 
 function PayoutCard({
-  payout: { id, member, amountCents, payoutEmail, createdAt },
+  payout: {
+    id,
+    member,
+    amountCents,
+    payoutEmail,
+    status,
+    providerRef,
+    createdAt,
+  },
 }) {
   const money = useMoney();
   return (
@@ -25,46 +42,64 @@ function PayoutCard({
           [member.displayName, money(amountCents), 'strong'],
           ['Pay to', payoutEmail],
           ['Requested', shortDate(createdAt)],
+          ['Reference', providerRef],
         ]}
       />
-      <Row gap={8}>
-        <FormSheetButton
-          button={{ compact: true, label: 'Mark sent' }}
-          title="Mark sent"
-          submitLabel="Save reference"
-          rules={PayoutSentForm}
-          submit={(form) => settlePayout(id, 'sent', form)}
-        >
-          <TextField
-            name="providerRef"
-            autoFocus
-            hint="From the bank or service that you paid her through."
+      {status === 'pending' && (
+        <Row gap={8}>
+          <FormSheetButton
+            button={{ compact: true, label: 'Mark sent' }}
+            title="Mark sent"
+            submitLabel="Save reference"
+            rules={PayoutSentForm}
+            submit={(form) => settlePayout(id, 'sent', form)}
+          >
+            <TextField
+              name="providerRef"
+              autoFocus
+              hint="From the bank or service that you paid her through."
+            />
+          </FormSheetButton>
+          <ActionButton
+            compact
+            kind="danger"
+            label="Mark failed"
+            question={FAIL}
+            write={() => settlePayout(id, 'failed')}
           />
-        </FormSheetButton>
-        <ActionButton
-          compact
-          kind="danger"
-          label="Mark failed"
-          question={FAIL}
-          write={() => settlePayout(id, 'failed')}
-        />
-      </Row>
+        </Row>
+      )}
     </Panel>
   );
 }
 
-export const PayoutsScreen = () => (
-  <Screen title="Payouts" width="list" hasOwnScroll>
-    <PagedList
-      pages={usePages(pendingPayouts)}
-      empty={
-        <EmptyState
-          icon="wallet-outline"
-          title="No payouts waiting"
-          detail="Pay each cash-out yourself, then mark it here."
-        />
-      }
-      renderItem={(payout) => <PayoutCard payout={payout} />}
-    />
-  </Screen>
-);
+export function PayoutsScreen() {
+  const [status, setStatus] = useState('pending');
+  return (
+    <Screen title="Payouts" width="list" hasOwnScroll>
+      <PagedList
+        pages={usePages(allPayouts(status))}
+        header={
+          <Segments
+            label="Status"
+            options={optionsFrom(PayoutStatus)}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            title={
+              status === 'pending'
+                ? 'No payouts waiting'
+                : `No ${status} payouts`
+            }
+            detail="Pay each cash-out yourself, then mark it here."
+          />
+        }
+        renderItem={(payout) => <PayoutCard payout={payout} />}
+      />
+    </Screen>
+  );
+}

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { actOnMember } from '../../api/account';
 import { openAboutRental } from '../../api/messages';
 import { rental as rentalSource } from '../../api/renting';
 import { Loaded, Screen } from '../../components/layout';
@@ -9,50 +11,108 @@ import {
   RentalPill,
   Terms,
 } from '../../components/rentals/RentalParts';
-import { Facts, Heading, Panel } from '../../components/ui';
+import { Facts, Heading, Icon, Notice, Panel, Text } from '../../components/ui';
+import { RentalRole } from '../../generated/enums';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
 import { labelOf } from '../../services/labels';
+import { Rulings } from './components/Rulings';
 import { StepButton } from './components/StepButton';
 import { Timeline } from './components/Timeline';
+import { nextStepOf } from './nextStep';
+
+const PAYMENTS = {
+  authorised: 'Held, not yet charged',
+  captured: 'Paid',
+  voiding: 'Being released',
+  voided: 'Not charged',
+  refunding: 'Being refunded',
+  refunded: 'Refunded',
+};
+
+function Problem({
+  rental: { problemNote, problemBy, ruling, lender, borrower },
+}) {
+  if (!problemNote && !ruling) return null;
+  const reporter = [lender, borrower].find(({ id }) => id === problemBy);
+  return (
+    <Panel>
+      {problemNote ? (
+        <>
+          <Text variant="strong">
+            {reporter
+              ? `${reporter.displayName} reported a problem`
+              : 'From the club'}
+          </Text>
+          <Text selectable>{problemNote}</Text>
+        </>
+      ) : null}
+      {ruling ? (
+        <>
+          <Text variant="strong">{"The club's decision"}</Text>
+          <Text selectable>{ruling}</Text>
+        </>
+      ) : null}
+    </Panel>
+  );
+}
 
 function RentalDetails({ rental }) {
+  const navigation = useNavigation();
   const money = useMoney();
-  const isLender = rental.role === 'lender';
-  const otherRole = isLender ? 'borrower' : 'lender';
-
+  const { id, role } = rental;
+  const isLender = role === 'lender';
+  const nextStep = nextStepOf(rental);
   return (
     <>
-      <Panel>
-        <Terms terms={rental} />
+      {nextStep ? <Notice {...nextStep} /> : null}
+      <Panel
+        onPress={() => navigation.navigate('Item', { id: rental.listingId })}
+      >
+        <Terms
+          terms={rental}
+          trailing={<Icon name="chevron-forward" size={18} tone="quiet" />}
+        />
       </Panel>
-      <Timeline rental={rental} />
-      {rental.claim && (
-        <Panel>
-          <Heading>Fit claim</Heading>
-          <ClaimDetails claim={rental.claim} />
-        </Panel>
-      )}
+      <Problem rental={rental} />
+      {rental.rulings.length > 0 && <Rulings rental={rental} />}
       <Panel>
         {!isLender && <Amounts of={rental} />}
         <Facts
           rows={[
             ['Price', isLender && money(rental.priceCents)],
             ['Your credits', isLender && money(rental.earningCents), 'strong'],
-            ['Payment', rental.paymentStatus && labelOf(rental.paymentStatus)],
+            ['Payment', PAYMENTS[rental.paymentStatus]],
             ['Ship to', rental.address],
+            ['Send back to', rental.returnAddress],
             ['Tracking out', rental.trackingOut],
             ['Tracking back', rental.trackingBack],
           ]}
         />
       </Panel>
-      <Panel>
-        <MemberLink person={rental[otherRole]} detail={labelOf(otherRole)} />
-        <MessageButton
-          label={`Message ${otherRole}`}
-          open={(_, intent) => openAboutRental(rental.id, intent)}
-        />
-      </Panel>
+      {rental.claim && (
+        <Panel>
+          <Heading>Fit claim</Heading>
+          <ClaimDetails claim={rental.claim} />
+        </Panel>
+      )}
+      <Timeline rental={rental} />
+      {RentalRole.filter((side) => side !== role).map((side) => (
+        <Panel key={side}>
+          <MemberLink person={rental[side]} detail={labelOf(side)} />
+          <MessageButton
+            label={`Message ${side}`}
+            open={(_, intent) =>
+              role === 'admin'
+                ? actOnMember(rental[side].id, 'conversation', intent)
+                : openAboutRental(id, intent)
+            }
+          />
+        </Panel>
+      ))}
+      {rental.actions.includes('problem') && (
+        <StepButton rental={rental} step="problem" />
+      )}
     </>
   );
 }
@@ -64,13 +124,13 @@ export function RentalScreen({ route }) {
     refetchInterval: 60_000,
   });
   const rental = query.data;
-  const steps = rental?.actions.map((step) => (
-    <StepButton key={step} rental={rental} step={step} />
-  ));
+  const steps = rental?.actions
+    .filter((step) => step !== 'problem')
+    .map((step) => <StepButton key={step} rental={rental} step={step} />);
   return (
     <Screen
       title="Rental"
-      actions={rental && <RentalPill status={rental.status} />}
+      actions={rental && <RentalPill rental={rental} />}
       footer={steps?.length > 0 && steps}
     >
       <Loaded query={query}>{() => <RentalDetails rental={rental} />}</Loaded>

@@ -1,4 +1,5 @@
 import { decideReport, openReports } from '../../api/curation';
+import { FormSheetButton, TextField } from '../../components/form';
 import { PagedList, Row, Screen } from '../../components/layout';
 import { PieceRow } from '../../components/listings/PieceRow';
 import {
@@ -9,15 +10,11 @@ import {
   Quiet,
   Text,
 } from '../../components/ui';
+import { TakeDownForm } from '../../generated/forms';
 import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../services/wording';
 
-const TAKE_DOWN = {
-  title: 'Take this listing down?',
-  detail: 'It is hidden for good. Rentals already accepted carry on.',
-  yes: 'Yes, take it down',
-  isDestructive: true,
-};
+const TAKE_DOWN_RULES = { reason: { ...TakeDownForm.reason, required: true } };
 
 export const ReportsScreen = ({ navigation }) => (
   <Screen title="Reported listings" width="list" hasOwnScroll>
@@ -49,13 +46,24 @@ export const ReportsScreen = ({ navigation }) => (
               label="Dismiss"
               write={() => decideReport(id, 'dismiss')}
             />
-            <ActionButton
-              compact
+            <FormSheetButton
+              button={{ compact: true, kind: 'danger', label: 'Take down' }}
+              title="Take this listing down?"
+              submitLabel="Yes, take it down"
               kind="danger"
-              label="Take down"
-              question={TAKE_DOWN}
-              write={() => decideReport(id, 'take-down')}
-            />
+              rules={TAKE_DOWN_RULES}
+              submit={(form) => decideReport(id, 'take-down', form)}
+            >
+              <Text tone="quiet">
+                It is hidden for good. Its requests are declined, and its
+                running rentals come to you as problems.
+              </Text>
+              <TextField
+                name="reason"
+                multiline
+                hint="The lender will see it."
+              />
+            </FormSheetButton>
           </Row>
         </Panel>
       )}

@@ -64,7 +64,14 @@ export function SearchScreen({ navigation }) {
 
   return (
     <Screen title="Search" width="grid" hasOwnScroll actions={<BagButton />}>
-      <ListingGrid pages={results} header={header} empty={empty} />
+      <ListingGrid
+        pages={results}
+        header={header}
+        empty={empty}
+        dates={
+          filters.from && { from: filters.from, to: filters.to ?? undefined }
+        }
+      />
     </Screen>
   );
 }

@@ -1,25 +1,37 @@
+import { useState } from 'react';
 import { checkOut } from '../../../api/renting';
 import { FormSheet, TextField } from '../../../components/form';
-import { Amounts } from '../../../components/rentals/RentalParts';
+import { Amounts, FitGuarantee } from '../../../components/rentals/RentalParts';
 import { Notice, Quiet } from '../../../components/ui';
 import { CheckoutForm } from '../../../generated/forms';
-import { TERMS } from '../../../generated/terms';
 import { useMoney } from '../../../hooks/useClub';
+import { dateAndTime } from '../../../services/wording';
 import { useBagChoices } from '../../../stores/bag';
 
 export const NO_MONEY_MOVES =
   'Payments here are simulated. No money moves, and no card is needed.';
 
-export function PaymentSheet({ bag, onPaid, onClose }) {
+export function PaymentSheet({ bag: latest, onPaid, onClose }) {
+  // If a reply is lost, the bag empties while she is still waiting for her order.
+  const [bag, setBag] = useState(latest);
+  if (latest !== bag && latest.lines.length > 0) setBag(latest);
   const money = useMoney();
 
   const ships = bag.lines.some(({ delivery }) => delivery === 'shipping');
 
   function pay({ address }, intent) {
     if (address) useBagChoices.setState({ address });
-    return checkOut(
-      { address, creditsCents: bag.creditsUsedCents, paidCents: bag.paidCents },
-      intent,
+    const send = () =>
+      checkOut(
+        {
+          address,
+          creditsCents: bag.creditsUsedCents,
+          paidCents: bag.paidCents,
+        },
+        intent,
+      );
+    return send().catch((error) =>
+      error.isOutage ? send() : Promise.reject(error),
     );
   }
 
@@ -46,8 +58,9 @@ export function PaymentSheet({ bag, onPaid, onClose }) {
       )}
       <Amounts of={bag} />
       <Quiet>
-        {`You are charged when the lender accepts. She has up to ${TERMS.answerHours} hours to answer.`}
+        {`You are charged when the lender accepts. She has until ${dateAndTime(bag.answerBy)} to answer.`}
       </Quiet>
+      <FitGuarantee />
     </FormSheet>
   );
 }

@@ -19,7 +19,7 @@ export function BorrowerBar({ listing, booking }) {
         <Quiet>
           {terms.startDate
             ? formatSpan(terms.startDate, endDate)
-            : 'Choose a free start date'}
+            : 'Choose a start date in the calendar'}
         </Quiet>
       </Stack>
       <ActionButton

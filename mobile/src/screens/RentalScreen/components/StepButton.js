@@ -1,96 +1,197 @@
 import { useNavigation } from '@react-navigation/native';
+import { useIsMutating } from '@tanstack/react-query';
 import { takeStep } from '../../../api/renting';
 import { FormSheetButton, TextField } from '../../../components/form';
-import { ActionButton, Button } from '../../../components/ui';
-import { TrackingForm } from '../../../generated/forms';
+import { ActionButton, Button, Notice } from '../../../components/ui';
+import {
+  ProblemForm,
+  ShipmentForm,
+  TrackingForm,
+} from '../../../generated/forms';
 import { TERMS } from '../../../generated/terms';
+import { counted } from '../../../services/wording';
 
-const TRACKING_RULES = {
-  tracking: { ...TrackingForm.tracking, required: true },
-};
+const required = (rule) => ({ ...rule, required: true });
+
+const ENDS_THE_GUARANTEE =
+  'This ends your fit guarantee. If it does not fit, claim the guarantee instead.';
+
+const question = (title, detail, yes, isDestructive) => ({
+  title,
+  detail,
+  yes,
+  isDestructive,
+});
+
+const Tracking = () => (
+  <TextField
+    name="tracking"
+    autoFocus
+    autoCapitalize="characters"
+    autoCorrect={false}
+  />
+);
 
 // How each step looks. Which steps are open is the server's to say.
 const LOOKS = {
-  accept: { label: 'Accept' },
-  decline: {
+  accept: ({ rivalCount }) => ({
+    label: 'Accept',
+    question:
+      rivalCount > 0 &&
+      question(
+        'Accept this request?',
+        `It declines ${counted(rivalCount, 'other request')} for the same dates.`,
+        'Accept this one',
+      ),
+  }),
+  decline: () => ({
     label: 'Decline',
     kind: 'danger',
-    question: {
-      title: 'Decline this request?',
-      detail: 'She will not be charged.',
-      yes: 'Decline request',
-      isDestructive: true,
-    },
-  },
-  cancel: {
+    question: question(
+      'Decline this request?',
+      'She will not be charged.',
+      'Decline request',
+      true,
+    ),
+  }),
+  cancel: () => ({
     label: 'Cancel rental',
     kind: 'danger',
-    question: {
-      title: 'Cancel this rental?',
-      detail: 'The borrower gets everything back, the fee included.',
-      yes: 'Yes, cancel it',
-      isDestructive: true,
-    },
-  },
-  ship: {
-    label: 'Mark shipped',
-    handoverLabel: 'Mark handed over',
-    needsTracking: true,
-  },
-  receive: {
+    question: question(
+      'Cancel this rental?',
+      'The borrower gets everything back, the fee included.',
+      'Yes, cancel it',
+      true,
+    ),
+  }),
+  ship: ({ delivery }) =>
+    delivery === 'local'
+      ? {
+          label: 'Mark handed over',
+          question: question(
+            'Does she have the piece?',
+            'After this, the rental cannot be cancelled.',
+            'Yes, she has it',
+          ),
+        }
+      : {
+          label: 'Mark shipped',
+          submitLabel: 'Save tracking',
+          rules: {
+            tracking: required(ShipmentForm.tracking),
+            returnAddress: required(ShipmentForm.returnAddress),
+          },
+          fields: (
+            <>
+              <Tracking />
+              <TextField
+                name="returnAddress"
+                multiline
+                autoComplete="street-address"
+                hint="Where she sends it back to."
+              />
+            </>
+          ),
+        },
+  receive: () => ({
     label: 'Mark received',
-    question: {
-      title: 'Do you have the piece?',
-      detail: `Your ${TERMS.claimHours}-hour fit guarantee starts now.`,
-      yes: 'Yes, I have it',
-    },
+    question: question(
+      'Do you have the piece?',
+      `Your ${TERMS.claimHours}-hour fit guarantee starts now.`,
+      'Yes, I have it',
+    ),
+  }),
+  return({ delivery, actions }) {
+    const isGuaranteed = actions.includes('claim');
+    const look = {
+      label: 'Mark returned',
+      kind: isGuaranteed ? 'secondary' : 'primary',
+    };
+    if (delivery === 'local') {
+      const detail = isGuaranteed
+        ? ENDS_THE_GUARANTEE
+        : 'The lender will be asked to confirm.';
+      return {
+        ...look,
+        question: question(
+          'Have you handed it back?',
+          detail,
+          'Yes, she has it',
+        ),
+      };
+    }
+    return {
+      ...look,
+      submitLabel: 'Save tracking',
+      rules: { tracking: required(TrackingForm.tracking) },
+      fields: (
+        <>
+          {isGuaranteed && <Notice tone="caution" text={ENDS_THE_GUARANTEE} />}
+          <Tracking />
+        </>
+      ),
+    };
   },
-  return: { label: 'Mark returned', needsTracking: true },
-  claim: { label: 'Claim fit guarantee', kind: 'secondary' },
-  confirm: {
+  confirm: ({ status }) => ({
     label: 'Confirm return',
-    question: {
-      title: 'Is the piece back with you?',
-      detail: 'This completes the rental and adds your credits.',
-      yes: 'Yes, it is back',
-    },
-  },
+    question: question(
+      'Is the piece back with you?',
+      status === 'shipped'
+        ? 'She never marked it received, so your credits follow in five days.'
+        : 'This completes the rental and adds your credits.',
+      'Yes, it is back',
+    ),
+  }),
+  problem: () => ({
+    label: 'Report a problem',
+    kind: 'link',
+    submitLabel: 'Send to the club',
+    rules: ProblemForm,
+    fields: (
+      <TextField
+        name="note"
+        multiline
+        autoFocus
+        hint="She and the admins will see it. Deadlines stop until an admin settles it."
+      />
+    ),
+  }),
 };
 
-export function StepButton({ rental: { id, delivery }, step }) {
+export function StepButton({ rental, step }) {
   const navigation = useNavigation();
-  const { needsTracking, handoverLabel, ...look } = LOOKS[step];
-  if (step === 'claim')
+  // While one step is on its way, no other can be pressed.
+  const disabled = useIsMutating() > 0;
+  const { id } = rental;
+  if (step === 'claim') {
     return (
       <Button
         writes
-        {...look}
+        kind="secondary"
+        label="Claim fit guarantee"
+        disabled={disabled}
         onPress={() => navigation.navigate('FitClaim', { id })}
       />
     );
-  if (!needsTracking || delivery === 'local') {
+  }
+  const { fields, rules, submitLabel, ...look } = LOOKS[step](rental);
+  if (!fields)
     return (
       <ActionButton
         {...look}
-        label={handoverLabel ?? look.label}
+        disabled={disabled}
         write={() => takeStep(id, step)}
       />
     );
-  }
   return (
     <FormSheetButton
-      button={look}
+      button={{ ...look, disabled }}
       title={look.label}
-      submitLabel="Save tracking"
-      rules={TRACKING_RULES}
+      submitLabel={submitLabel}
+      rules={rules}
       submit={(form) => takeStep(id, step, form)}
     >
-      <TextField
-        name="tracking"
-        autoFocus
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      {fields}
     </FormSheetButton>
   );
 }
