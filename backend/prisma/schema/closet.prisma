@@ -31,6 +31,7 @@ model Listing {
   status       String
   takenDown    Boolean   @default(false)
   takeDownReason String?
+  words Unsupported("tsvector")?
   searchText   String
   publishedAt  DateTime? @db.Timestamptz(3)
   createdAt    DateTime  @db.Timestamptz(3)

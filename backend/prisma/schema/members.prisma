@@ -20,6 +20,7 @@ model User {
   invitesUsed    InviteCode[] @relation("usedBy")
   passwordReset  PasswordReset?
   entries        WaitlistEntry[]
+  messages       Message[]
   listings       Listing[]
   stories        Story[]
   reports        Report[]

@@ -7,6 +7,7 @@ model Conversation {
   askerUnread   Int      @default(0)
   hostUnread    Int      @default(0)
   preview       String?
+  isWaiting     Boolean  @default(false)
   lastMessageAt DateTime @db.Timestamptz(3)
 
   listing Listing? @relation(fields: [listingId], references: [id])
@@ -26,6 +27,8 @@ model Message {
   photoUrl       String?
   sentAt         DateTime  @db.Timestamptz(3)
   readAt         DateTime? @db.Timestamptz(3)
+
+  sender User @relation(fields: [senderId], references: [id])
 
   @@map("messages")
 }

@@ -3,6 +3,7 @@ import {
   Delete,
   Dependencies,
   Get,
+  Patch,
   Post,
   Put,
 } from '@nestjs/common';
@@ -13,6 +14,7 @@ import { Creates } from '../writes/creates.js';
 import { CollectionsService } from './collections.service.js';
 import {
   Collection,
+  CollectionChangesDto,
   CollectionDto,
   CollectionPage,
   Home,
@@ -51,7 +53,15 @@ export class CollectionsController {
   @Takes(caller, pathId, body(CollectionDto))
   @Gives(Collection)
   replace(admin, id, form) {
-    return this.collections.replace(admin, id, form);
+    return this.collections.update(admin, id, form);
+  }
+
+  @Patch('admin/collections/:id')
+  @AdminsOnly()
+  @Takes(caller, pathId, body(CollectionChangesDto))
+  @Gives(Collection)
+  update(admin, id, form) {
+    return this.collections.update(admin, id, form);
   }
 
   @Delete('admin/collections/:id')

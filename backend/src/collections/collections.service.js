@@ -5,8 +5,8 @@ import { BrowsingService } from '../listings/browsing.service.js';
 import { Writes } from '../writes/writes.js';
 
 const MOST_COLLECTIONS = 20;
-/** The editor keeps paused pieces, which return to Home when their lender resumes. */
-const isStillListed = ({ status }) => status !== 'deleted';
+/** The editor also shows pieces that are gone. A paused one returns to Home when it resumes. */
+const everyOne = () => true;
 
 @Injectable()
 @Dependencies(Database, BrowsingService, Writes)
@@ -54,19 +54,15 @@ export class CollectionsService {
 
   async list() {
     return {
-      items: await this.#withListings(
-        this.db,
-        await this.#all(),
-        isStillListed,
-      ),
+      items: await this.#withListings(this.db, await this.#all(), everyOne),
       nextCursor: null,
     };
   }
 
   async #checked(tx, form) {
-    const [collection] = await this.#withListings(tx, [form], isStillListed);
+    const [collection] = await this.#withListings(tx, [form], everyOne);
     if (collection.listings.length < form.listingIds.length) {
-      throw invalid('listingIds', 'One of these pieces is no longer listed.');
+      throw invalid('listingIds', 'One of these pieces has never been listed.');
     }
     return collection;
   }
@@ -87,14 +83,14 @@ export class CollectionsService {
     });
   }
 
-  replace(admin, id, form) {
+  update(admin, id, form) {
     return this.writes.by(admin, async (tx) => {
-      const { count } = await tx.collection.updateMany({
+      const [changed] = await tx.collection.updateManyAndReturn({
         where: { id },
-        data: { ...form },
+        data: { id, ...form },
       });
-      if (count === 0) throw notFound('collection');
-      return { ...(await this.#checked(tx, form)), id };
+      if (!changed) throw notFound('collection');
+      return this.#checked(tx, changed);
     });
   }
 

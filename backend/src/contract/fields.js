@@ -8,11 +8,15 @@ import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
 
 export const CLEANERS = Symbol('cleaners');
 
+const DECLARED = Symbol('declared');
+
 const onText = (clean) => (value) =>
   typeof value === 'string' ? clean(value) || null : value;
 
-function field(label, { schema, clean = (value) => value, rules, optional }) {
+function field(label, options) {
+  const { schema, clean = (value) => value, rules, optional } = options;
   return (prototype, name) => {
+    prototype[DECLARED] = { ...prototype[DECLARED], [name]: [label, options] };
     prototype[CLEANERS] = { ...prototype[CLEANERS], [name]: clean };
     ApiProperty({ title: label, required: !optional, ...schema })(
       prototype,
@@ -30,6 +34,21 @@ function field(label, { schema, clean = (value) => value, rules, optional }) {
     }
   };
 }
+
+/** Gives a class every field of `Dto`, each optional, for a PATCH. What `Dto` requires cannot be cleared. */
+export const ChangesTo = (Dto) => (Changes) => {
+  for (const [name, [label, options]] of Object.entries(
+    Dto.prototype[DECLARED],
+  )) {
+    const { clean = (value) => value, optional } = options;
+    const keepingIfBlank = (value) => clean(value) ?? undefined;
+    field(label, {
+      ...options,
+      optional: true,
+      clean: optional ? clean : keepingIfBlank,
+    })(Changes.prototype, name);
+  }
+};
 
 export function Text(label, options) {
   const { min = 1, max, multiline, optional, format, rules = [] } = options;
@@ -146,11 +165,16 @@ export const Flag = (label, { inQuery } = {}) =>
   });
 
 /** A list without repeats. `item` gives its members' schema, test and name. */
-export function List(label, item, { min = 0, max, optional }) {
+export function List(
+  label,
+  item,
+  { min = 0, max, optional, gather = (value) => value },
+) {
   return field(label, {
     optional,
     schema: { type: 'array', items: item.schema, minItems: min, maxItems: max },
-    clean: (value) => (Array.isArray(value) ? [...new Set(value)] : value),
+    clean: (value) =>
+      Array.isArray(gather(value)) ? [...new Set(gather(value))] : value,
     rules: [
       [check.isArray, 'must be a list'],
       [(list) => list.length >= min, `must have at least ${min}`],
@@ -159,6 +183,22 @@ export function List(label, item, { min = 0, max, optional }) {
     ],
   });
 }
+
+/** A line of text that a query string may give several times. */
+export const Repeated = (label, maxLength) =>
+  List(
+    label,
+    {
+      schema: { type: 'string', maxLength },
+      accepts: (text) => text.length <= maxLength,
+      plural: `${maxLength} characters each`,
+    },
+    {
+      max: 12,
+      optional: true,
+      gather: (given) => [given].flat().map(cleanLine).filter(Boolean),
+    },
+  );
 
 export const ID_ITEM = {
   schema: { type: 'string', format: 'uuid' },

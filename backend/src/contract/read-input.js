@@ -1,4 +1,5 @@
 import { validateSync } from 'class-validator';
+import { omitBy } from 'es-toolkit/object';
 import { isPlainObject } from 'es-toolkit/predicate';
 import { invalidFields, Refusal } from '../faults/refusals.js';
 import { CLEANERS } from './fields.js';
@@ -21,3 +22,7 @@ export function readInput(Dto, raw = {}) {
   if (problems.length > 0) throw invalidFields(problems);
   return input;
 }
+
+/** The fields that a checked PATCH really holds. */
+export const givenIn = (form) =>
+  omitBy({ ...form }, (value) => value === undefined);

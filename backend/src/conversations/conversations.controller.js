@@ -3,7 +3,7 @@ import { ApiExtraModels } from '@nestjs/swagger';
 import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
-import { Gives } from '../contract/replies.js';
+import { Gives, GivesNothing } from '../contract/replies.js';
 import { Creates } from '../writes/creates.js';
 import { ConversationsService } from './conversations.service.js';
 import {
@@ -12,6 +12,7 @@ import {
   ConversationPage,
   MessageDto,
   MessagePage,
+  SupportQuery,
 } from './dto/conversation.dto.js';
 import { MessagesService } from './messages.service.js';
 
@@ -79,9 +80,17 @@ export class ConversationsController {
 
   @Get('admin/support')
   @AdminsOnly()
-  @Takes(caller, query(PageQuery))
+  @Takes(caller, query(SupportQuery))
   @Gives(ConversationPage)
   supportInbox(admin, page) {
     return this.conversations.supportInbox(admin, page);
+  }
+
+  @Post('admin/support/:id/close')
+  @AdminsOnly()
+  @Takes(caller, pathId)
+  @GivesNothing()
+  closeSupport(admin, id) {
+    return this.conversations.closeSupport(admin, id);
   }
 }

@@ -1,8 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { orderBy } from 'es-toolkit/array';
 import { isAdmin } from '../contract/access.js';
-import { mapPage, pageSize, readPage, toPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import {
+  countForBadge,
+  mapPage,
+  pageSize,
+  readPage,
+  toPage,
+} from '../contract/paging.js';
+import { afterCommit, Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
 import { invalid, notFound } from '../faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
@@ -10,9 +17,17 @@ import { RentalsService } from '../rentals/rentals.service.js';
 import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 
+const PARTY = { select: { ...PERSON_COLUMNS.select, status: true } };
+
+/** Why a member in each standing cannot be written to. */
+export const OUT_OF_REACH = {
+  suspended: 'This member cannot receive messages just now.',
+  deleted: 'This member has left the club.',
+};
+
 const include = {
-  asker: PERSON_COLUMNS,
-  host: PERSON_COLUMNS,
+  asker: PARTY,
+  host: PARTY,
   listing: { select: { title: true } },
 };
 const LATEST_FIRST = {
@@ -37,23 +52,33 @@ function asSeenBy(member, conversation) {
   const { askerId, hostId, asker, host, askerUnread, hostUnread } =
     conversation;
   const isAsker = askerId === member.id;
+  const other = isAsker ? host : asker;
   return {
     ...conversation,
+    closedBecause: OUT_OF_REACH[other?.status] ?? null,
     memberIds: hostId ? [askerId, hostId] : [askerId],
-    other: isAsker ? host : asker,
+    other,
     unreadCount: isAsker ? askerUnread : hostUnread,
   };
 }
 
 @Injectable()
-@Dependencies(Database, Clock, ListingsService, RentalsService, Writes)
+@Dependencies(
+  Database,
+  Clock,
+  ListingsService,
+  RentalsService,
+  Writes,
+  Publisher,
+)
 export class ConversationsService {
-  constructor(db, clock, listings, rentals, writes) {
+  constructor(db, clock, listings, rentals, writes, publisher) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.rentals = rentals;
     this.writes = writes;
+    this.publisher = publisher;
   }
 
   #open(member, parties) {
@@ -81,10 +106,12 @@ export class ConversationsService {
   }
 
   async openAboutRental(member, rentalId) {
-    const { listingId, borrowerId, lenderId } = await this.rentals.read(
+    const { listingId, borrowerId, lenderId, role } = await this.rentals.read(
       member,
       rentalId,
     );
+    // An admin may open their rental, but not their conversation.
+    if (role === 'admin') throw notFound('rental');
     return this.#open(member, {
       listingId,
       askerId: borrowerId,
@@ -139,6 +166,19 @@ export class ConversationsService {
     return this.#list(admin, page, {
       hostId: null,
       askerId: { not: admin.id },
+      ...(page.waiting && { isWaiting: true }),
+    });
+  }
+
+  /** For a question that needs no answer. */
+  closeSupport(admin, id) {
+    return this.writes.by(admin, async (tx) => {
+      const { count } = await tx.conversation.updateMany({
+        where: { id, hostId: null },
+        data: { isWaiting: false },
+      });
+      if (count === 0) throw notFound('conversation');
+      afterCommit(tx, this.publisher.nudgeAdmins);
     });
   }
 
@@ -151,12 +191,9 @@ export class ConversationsService {
   }
 
   countWaitingSupport(admin) {
-    return this.db.conversation.count({
-      where: {
-        hostId: null,
-        askerId: { not: admin.id },
-        hostUnread: { gt: 0 },
-      },
+    return countForBadge(this.db.conversation, {
+      isWaiting: true,
+      askerId: { not: admin.id },
     });
   }
 
@@ -169,6 +206,10 @@ export class ConversationsService {
     await tx.conversation.updateMany({
       where: { OR: [{ askerId: id }, { hostId: id }] },
       data: { preview: null },
+    });
+    await tx.conversation.updateMany({
+      where: { askerId: id },
+      data: { isWaiting: false },
     });
   }
 }

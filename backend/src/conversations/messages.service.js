@@ -1,14 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { readPage } from '../contract/paging.js';
+import { mapPage, readPage } from '../contract/paging.js';
 import { isDuplicate } from '../database/database-errors.js';
 import { Database } from '../database/database.js';
 import { ADMINS, Publisher } from '../events/publisher.js';
 import { conflict, invalid } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../settings/clock.js';
 import { holdMember } from '../writes/holds.js';
 import { Writes } from '../writes/writes.js';
-import { requireParty } from './conversations.service.js';
+import { OUT_OF_REACH, requireParty } from './conversations.service.js';
 import { Message } from './dto/conversation.dto.js';
 
 const LATEST_FIRST = { key: 'number', direction: 'desc', isUnique: true };
@@ -36,11 +37,20 @@ export class MessagesService {
   }
 
   async list(member, conversationId, page) {
-    await this.#conversation(member, conversationId);
-    return readPage(this.db.message, page, {
+    const { hostId, askerId } = await this.#conversation(
+      member,
+      conversationId,
+    );
+    const isSupporting = !hostId && askerId !== member.id;
+    const messages = await readPage(this.db.message, page, {
       where: { conversationId },
+      include: { sender: isSupporting && PERSON_COLUMNS },
       order: LATEST_FIRST,
     });
+    return mapPage(messages, (message) => ({
+      ...message,
+      senderName: message.sender?.displayName,
+    }));
   }
 
   async send(
@@ -55,9 +65,9 @@ export class MessagesService {
     const sentAt = this.clock.now();
     try {
       const stored = await this.writes.by(member, async (tx) => {
-        if (otherId && (await holdMember(tx, otherId)).status === 'deleted') {
-          throw conflict('This member has left the club.');
-        }
+        const refusal =
+          otherId && OUT_OF_REACH[(await holdMember(tx, otherId)).status];
+        if (refusal) throw conflict(refusal);
         await this.media.requirePhotos(tx, 'photoUrl', [photoUrl], member.id);
         // The conversation's row lock numbers its messages in order, with no gap.
         const { messageCount: number } = await tx.conversation.update({
@@ -66,6 +76,7 @@ export class MessagesService {
             messageCount: { increment: 1 },
             [isAsker ? 'hostUnread' : 'askerUnread']: { increment: 1 },
             preview: previewOf(text),
+            isWaiting: isAsker && !conversation.hostId,
             lastMessageAt: sentAt,
           },
         });
@@ -91,24 +102,28 @@ export class MessagesService {
     }
   }
 
-  async markRead(member, conversationId) {
+  async markRead(member, { conversationId, upTo }) {
     const conversation = await this.#conversation(member, conversationId);
     const { askerId } = conversation;
     const isAsker = askerId === member.id;
     const readAt = this.clock.now();
-    const { count } = await this.writes.by(member, async (tx) => {
-      await tx.conversation.updateMany({
-        where: { id: conversationId },
-        data: isAsker ? { askerUnread: 0 } : { hostUnread: 0 },
-      });
-      return tx.message.updateMany({
+    const count = await this.writes.by(member, async (tx) => {
+      const read = await tx.message.updateMany({
         where: {
           conversationId,
           readAt: null,
           senderId: isAsker ? { not: askerId } : askerId,
+          number: { lte: upTo ?? undefined },
         },
         data: { readAt },
       });
+      await tx.conversation.updateMany({
+        where: { id: conversationId },
+        data: {
+          [isAsker ? 'askerUnread' : 'hostUnread']: { decrement: read.count },
+        },
+      });
+      return read.count;
     });
     if (count === 0) return;
     this.publisher.tell(audienceOf(conversation), 'message:read', {

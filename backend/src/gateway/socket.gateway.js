@@ -68,12 +68,8 @@ export class SocketGateway {
           message: await this.messages.send(member, form),
         }),
       );
-      this.#answer(
-        socket,
-        'message:read',
-        ReadReceiptDto,
-        (member, { conversationId }) =>
-          this.messages.markRead(member, conversationId),
+      this.#answer(socket, 'message:read', ReadReceiptDto, (member, receipt) =>
+        this.messages.markRead(member, receipt),
       );
     });
   }

@@ -7,17 +7,13 @@ import {
   readPage,
   toPage,
 } from '../contract/paging.js';
-import { escapeLike, likeFragments } from '../contract/text.js';
+import { escapeLike } from '../contract/text.js';
 import { Database, empty, raw, sql } from '../database/database.js';
 import { ON_OFFER } from '../rules/availability.js';
 import { after, Clock, HOUR_MS } from '../settings/clock.js';
-import {
-  CARD_COLUMNS,
-  CARD_SQL,
-  keyOf,
-  withThumbnail,
-} from './listing-rules.js';
-import { ORDERS, searchSql } from './search-sql.js';
+import { CARD_COLUMNS, CARD_SQL, withThumbnail } from './listing-rules.js';
+import { allMet, ORDERS, searchSql } from './search-sql.js';
+import { KEYS, matchesTerms } from './search-terms.js';
 
 /** Lists of listings, as cards. */
 @Injectable()
@@ -38,12 +34,19 @@ export class BrowsingService {
 
   /** The ids of pieces that match, whether or not they are on offer. */
   async idsMatching(q, take) {
-    const where = {
-      AND: likeFragments(q).map((contains) => ({ searchText: { contains } })),
-    };
-    return (
-      await this.db.listing.findMany({ where, select: { id: true }, take })
-    ).map(({ id }) => id);
+    const rows = await this.db.readPlannedAfresh(
+      sql`SELECT id FROM listings l WHERE ${matchesTerms({ q }) || sql`false`} LIMIT ${take}`,
+    );
+    return rows.map(({ id }) => id);
+  }
+
+  /** How she offered her latest piece. */
+  async usualDelivery(member) {
+    const latest = await this.db.listing.findFirst({
+      where: { lenderId: member.id, delivery: { isEmpty: false } },
+      orderBy: { id: 'desc' },
+    });
+    return latest ?? { delivery: [], localArea: null };
   }
 
   async closet(member, page) {
@@ -88,20 +91,20 @@ export class BrowsingService {
     );
   }
 
-  /** Values now in use, each in its earliest spelling. It hops from value to value in the index. */
+  /** The commonest values among the latest pieces that match, each in its commonest spelling. */
   async suggest({ field, q }) {
     // `field` is one of three column names, checked by SuggestionQuery.
     const [label, key] = [raw(`"${field}"`), raw(`"${field}Key"`)];
-    const rows = await this.db.$queryRaw`
-      WITH RECURSIVE used (key, label) AS (
-        SELECT ''::text, NULL::text
-        UNION ALL
-        SELECT next.* FROM used, LATERAL (
-          SELECT ${key}, ${label} FROM listings l
-          WHERE ${ON_OFFER} AND ${key} > used.key
-          ORDER BY ${key}, "publishedAt" LIMIT 1) next)
-      SELECT label FROM used
-      WHERE key <> '' AND key LIKE ${`%${escapeLike(keyOf(q) ?? '')}%`} LIMIT 8`;
+    const conditions = allMet([
+      ON_OFFER,
+      matchesTerms({ q }),
+      q && sql`${key} LIKE ${`%${escapeLike(KEYS[field](q))}%`}`,
+    ]);
+    const rows = await this.db.readPlannedAfresh(sql`
+      SELECT mode() WITHIN GROUP (ORDER BY ${label}) AS label FROM (
+        SELECT ${key}, ${label} FROM listings l WHERE ${conditions}
+        ORDER BY "publishedAt" DESC LIMIT ${q ? 200 : 1000}) latest
+      GROUP BY ${key} ORDER BY count(*) DESC, ${key} LIMIT 12`);
     return { items: rows.map((row) => row.label) };
   }
 }

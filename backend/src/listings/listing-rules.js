@@ -1,4 +1,3 @@
-import { fold, searchTextOf } from '../contract/text.js';
 import { raw } from '../database/database.js';
 import { invalid, invalidFields } from '../faults/refusals.js';
 import { thumbnailOf } from '../media/media-urls.js';
@@ -56,30 +55,4 @@ export function requireComplete(listing) {
       'The 14-day price cannot be below the 7-day price.',
     );
   }
-}
-
-export const keyOf = (text) => (text ? fold(text) : null);
-
-export function searchColumnsOf({
-  designer,
-  title,
-  description,
-  size,
-  colour,
-  category,
-}) {
-  const categoryWords = category?.replace(/[A-Z]/g, '-$&');
-  return {
-    designerKey: keyOf(designer),
-    sizeKey: keyOf(size),
-    colourKey: keyOf(colour),
-    searchText: searchTextOf(
-      designer,
-      title,
-      colour,
-      size,
-      categoryWords,
-      description,
-    ),
-  };
 }

@@ -20,6 +20,7 @@ import {
   ListingSearchQuery,
   SuggestionQuery,
   Suggestions,
+  UsualDelivery,
 } from './dto/listing.dto.js';
 import { ListingsService } from './listings.service.js';
 
@@ -80,6 +81,13 @@ export class ListingsController {
   @Gives(ListingCardPage)
   closet(member, page) {
     return this.browsing.closet(member, page);
+  }
+
+  @Get('closet/delivery')
+  @Takes(caller)
+  @Gives(UsualDelivery)
+  usualDelivery(member) {
+    return this.browsing.usualDelivery(member);
   }
 
   @Get('saved')

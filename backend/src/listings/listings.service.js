@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { omitBy } from 'es-toolkit/object';
 import { isAdmin } from '../contract/access.js';
+import { givenIn } from '../contract/read-input.js';
 import { Database, sql } from '../database/database.js';
 import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
@@ -15,12 +15,8 @@ import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../settings/clock.js';
 import { Settings } from '../settings/settings.js';
 import { Writes } from '../writes/writes.js';
-import {
-  CARD_SQL,
-  requireComplete,
-  searchColumnsOf,
-  withThumbnail,
-} from './listing-rules.js';
+import { CARD_SQL, requireComplete, withThumbnail } from './listing-rules.js';
+import { searchColumnsOf } from './search-terms.js';
 
 function isVisibleTo(member, listing) {
   if (!listing || listing.status === 'deleted') return false;
@@ -33,10 +29,12 @@ function requireVisible(member, listing) {
   return listing;
 }
 
+const COLUMNS = sql`${CARD_SQL}, description, "retailCents", "price14Cents", delivery, "localArea",
+  "takeDownReason", "publishedAt", "createdAt", ${ON_OFFER} AS "isOnOffer"`;
+
 /** The member and the piece are ids, or SQL. */
 const detailSql = (memberId, id, clock) => sql`
-  SELECT ${CARD_SQL}, description, "retailCents", "price14Cents", delivery, "localArea",
-    "publishedAt", "createdAt", ${ON_OFFER} AS "isOnOffer",
+  SELECT ${COLUMNS},
     ${takenSpansFor(memberId, clock.moment())} AS "takenSpans",
     (SELECT to_json(u) FROM (
       SELECT id, "displayName", country, "avatarUrl"
@@ -78,7 +76,7 @@ export class ListingsService {
   /** A piece that she may see, without its calendar. */
   async find(tx, member, id) {
     const [listing] = await tx.$queryRaw`
-      SELECT l.*, ${ON_OFFER} AS "isOnOffer" FROM listings l WHERE l.id = ${id}::uuid`;
+      SELECT ${COLUMNS} FROM listings l WHERE l.id = ${id}::uuid`;
     return requireVisible(member, listing);
   }
 
@@ -92,12 +90,12 @@ export class ListingsService {
   /** The columns that `form` changes on `current`, once the result is checked. */
   #changes(current, form) {
     requireWholeUnits(form, this.settings);
-    const changes = omitBy({ ...form }, (value) => value === undefined);
+    const changes = givenIn(form);
     for (const list of ['photoUrls', 'delivery']) {
       if (changes[list] === null) changes[list] = [];
     }
     const status = form.status ?? current.status;
-    if (status === 'active' && current.takenDown) {
+    if (current.takenDown) {
       throw conflict('An admin took this listing down. Contact support.');
     }
     if (status === (current.publishedAt ? 'draft' : 'paused')) {
@@ -200,10 +198,15 @@ export class ListingsService {
       where: { lenderId: id },
       data: {
         status: 'deleted',
+        // Others' conversations and bags still name it.
+        title: 'Removed piece',
+        designer: null,
+        size: null,
+        colour: null,
         description: null,
         localArea: null,
         photoUrls: [],
-        searchText: '',
+        ...searchColumnsOf({}),
       },
     });
     await tx.savedItem.deleteMany({ where: { userId: id } });

@@ -1,11 +1,17 @@
 import { pageSize, readCursor } from '../contract/paging.js';
-import { likeFragments } from '../contract/text.js';
 import { join, raw, sql } from '../database/database.js';
 import { invalid } from '../faults/refusals.js';
 import { isFreeFor, ON_OFFER } from '../rules/availability.js';
-import { lastDayOf } from '../rules/dates.js';
+import {
+  earliestStart,
+  lastDayOf,
+  latestStart,
+  PERIOD_DAYS,
+} from '../rules/dates.js';
 import { addDays } from '../settings/days.js';
-import { CARD_SQL, keyOf } from './listing-rules.js';
+import { Delivery } from './dto/listing.dto.js';
+import { CARD_SQL } from './listing-rules.js';
+import { KEYS, matchesTerms } from './search-terms.js';
 
 export const ORDERS = {
   newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
@@ -14,13 +20,30 @@ export const ORDERS = {
 };
 
 const column = (name) => raw(`"${name}"`);
+export const allMet = (conditions) => join(conditions.filter(Boolean), ' AND ');
 
-/** With only one date given, the search is for the week that it starts or ends. */
+/** The shortest rental that covers her dates. With only one given, it is the week that it starts or ends. */
 function spanAskedFor({ from, to }) {
-  const span = { from: from ?? addDays(to, -6), to: to ?? lastDayOf(from, 7) };
-  if (span.to < span.from)
+  const first = from ?? addDays(to, -6);
+  if (to && to < first)
     throw invalid('to', 'The last day cannot be before the first.');
-  return span;
+  const ends = PERIOD_DAYS.map((days) => lastDayOf(first, days));
+  return { from: first, to: ends.find((end) => !to || end >= to) ?? to };
+}
+
+function canBeBookedBy(memberId, span, moment) {
+  const inTime = Delivery.values.filter(
+    (method) =>
+      span.from >= earliestStart(moment.today, method) &&
+      span.from <= latestStart(moment.today),
+  );
+  if (inTime.length === 0) return sql`false`;
+  return allMet([
+    inTime.length < Delivery.values.length &&
+      sql`delivery && ${inTime}::text[]`,
+    sql`"lenderId" <> ${memberId}::uuid`,
+    isFreeFor(memberId, span, moment),
+  ]);
 }
 
 function beyond(cursor, order) {
@@ -31,44 +54,24 @@ function beyond(cursor, order) {
 
 /** One page of a search, and one row more to show whether another follows. */
 export function searchSql(memberId, search, order, moment) {
-  const {
-    designer,
-    size,
-    colour,
-    category,
-    condition,
-    lenderId,
-    minCents,
-    cursor,
-  } = search;
+  const { designer, lenderId, minCents, cursor } = search;
   const maxCents = search.maxCents ?? null;
   if (maxCents !== null && minCents > maxCents) {
     throw invalid('maxCents', 'The highest price cannot be below the lowest.');
   }
-  const equalTo = {
-    designerKey: keyOf(designer),
-    sizeKey: keyOf(size),
-    colourKey: keyOf(colour),
-    category,
-    condition,
-    lenderId,
-  };
-  const conditions = [
+  const conditions = allMet([
     ON_OFFER,
-    ...Object.entries(equalTo).map(
-      ([name, value]) => value && sql`${column(name)} = ${value}`,
-    ),
-    ...likeFragments(search.q).map(
-      (fragment) => sql`"searchText" LIKE ${`%${fragment}%`}`,
-    ),
+    matchesTerms(search),
+    designer && sql`"designerKey" = ${KEYS.designer(designer)}`,
+    lenderId && sql`"lenderId" = ${lenderId}`,
     minCents && sql`"price7Cents" >= ${minCents}`,
     maxCents !== null && sql`"price7Cents" <= ${maxCents}`,
     (search.from || search.to) &&
-      isFreeFor(memberId, spanAskedFor(search), moment),
+      canBeBookedBy(memberId, spanAskedFor(search), moment),
     cursor && beyond(cursor, order),
-  ];
+  ]);
   const direction = raw(order.direction);
   return sql`
-    SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${join(conditions.filter(Boolean), ' AND ')}
+    SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${conditions}
     ORDER BY ${column(order.key)} ${direction}, id ${direction} LIMIT ${pageSize(search) + 1}`;
 }

@@ -46,11 +46,11 @@ export class MediaService {
   async store(member, upload) {
     const { mime } = (await fileTypeFromBuffer(upload)) ?? {};
     if (PHOTO_TYPES.includes(mime))
-      return this.#keep(member, JPEG, await preparePhoto(upload));
+      return this.#keep(member, JPEG, await preparePhoto(upload, mime));
     if (isAdmin(member) && VIDEO_TYPES.includes(mime))
       return this.#keep(member, mime, { video: upload });
     const videos = isAdmin(member) ? ', or an MP4, MOV or WebM video' : '';
-    throw invalid('file', `Choose a JPEG, PNG or WebP photo${videos}.`);
+    throw invalid('file', `Choose a JPEG, PNG, WebP or HEIC photo${videos}.`);
   }
 
   /** The files reach the disk before the row, so a row always has its files. */

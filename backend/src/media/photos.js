@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../faults/refusals.js';
@@ -7,7 +9,15 @@ const THUMBNAIL_EDGE = 480;
 /** Enough for a phone's 50-megapixel mode. */
 const MOST_PIXELS = 64_000_000;
 
+const HEIC_TYPES = [
+  'image/heic',
+  'image/heif',
+  'image/heic-sequence',
+  'image/heif-sequence',
+];
+
 export const PHOTO_TYPES = [
+  ...HEIC_TYPES,
   'image/jpeg',
   'image/png',
   'image/webp',
@@ -51,9 +61,24 @@ async function render(source) {
   return { photo, thumbnail: await fitted(sharp(photo), THUMBNAIL_EDGE) };
 }
 
+async function renderHeic(buffer) {
+  const worker = new Worker(new URL('heic-worker.js', import.meta.url), {
+    workerData: { buffer, mostPixels: MOST_PIXELS },
+    // The library prints each file that it cannot read.
+    stdout: true,
+  });
+  const [{ data, width, height }] = await once(worker, 'message', {
+    signal: AbortSignal.timeout(60_000),
+  }).finally(() => worker.terminate());
+  return render(
+    sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } }),
+  );
+}
+
 /** An upright JPEG and its thumbnail. sharp writes no metadata unless asked to. */
-export async function preparePhoto(upload) {
+export async function preparePhoto(upload, type) {
   try {
+    if (HEIC_TYPES.includes(type)) return await large(() => renderHeic(upload));
     const source = sharp(upload, {
       failOn: 'error',
       limitInputPixels: MOST_PIXELS,

@@ -6,7 +6,7 @@ import {
   Member,
   MemberPage,
   MemberQuery,
-  Person,
+  Profile,
   ProfileDto,
   User,
 } from './dto/member.dto.js';
@@ -35,9 +35,9 @@ export class MembersController {
 
   @Get('members/:id')
   @Takes(pathId)
-  @Gives(Person)
-  readPerson(id) {
-    return this.members.readPerson(id);
+  @Gives(Profile)
+  readProfile(id) {
+    return this.members.readProfile(id);
   }
 
   @Get('admin/members')

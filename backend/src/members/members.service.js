@@ -106,13 +106,21 @@ export class MembersService {
     return count > 0;
   }
 
-  async readPerson(id) {
-    const person = await this.db.user.findUnique({
+  async readProfile(id) {
+    const member = await this.db.user.findUnique({
       where: { id, status: 'active' },
-      ...PERSON_COLUMNS,
+      include: WITH_INVITER,
     });
-    if (!person) throw notFound('member');
-    return person;
+    if (!member) throw notFound('member');
+    const completed = (side) =>
+      this.db.rental.count({ where: { [side]: id, status: 'completed' } });
+    return {
+      ...member,
+      joinedAt: member.createdAt,
+      inviterName: member.inviter?.displayName ?? null,
+      completedRentals:
+        (await completed('borrowerId')) + (await completed('lenderId')),
+    };
   }
 
   updateProfile(member, profile) {

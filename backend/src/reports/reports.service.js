@@ -5,7 +5,8 @@ import {
   OLDEST_FIRST,
   readPage,
 } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import { afterCommit, Database } from '../database/database.js';
+import { Publisher } from '../events/publisher.js';
 import { conflict, notFound } from '../faults/refusals.js';
 import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
@@ -15,14 +16,22 @@ import { Clock } from '../settings/clock.js';
 import { Writes } from '../writes/writes.js';
 
 @Injectable()
-@Dependencies(Database, Clock, ListingsService, Writes, LifecycleService)
+@Dependencies(
+  Database,
+  Clock,
+  ListingsService,
+  Writes,
+  LifecycleService,
+  Publisher,
+)
 export class ReportsService {
-  constructor(db, clock, listings, writes, lifecycle) {
+  constructor(db, clock, listings, writes, lifecycle, publisher) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.writes = writes;
     this.lifecycle = lifecycle;
+    this.publisher = publisher;
   }
 
   file(member, listingId, reason) {
@@ -43,6 +52,7 @@ export class ReportsService {
         throw conflict(
           'You have already reported this piece. An admin will look at it.',
         );
+      afterCommit(tx, this.publisher.nudgeAdmins);
     });
   }
 
@@ -69,7 +79,10 @@ export class ReportsService {
   /** Upholding takes the listing down, which settles its other reports too. */
   decide(admin, id, status, reason) {
     return this.writes.by(admin, async (tx) => {
-      const report = await tx.report.findUnique({ where: { id } });
+      const report = await tx.report.findUnique({
+        where: { id },
+        include: { listing: true },
+      });
       if (!report) throw notFound('report');
       if (report.status !== 'open')
         throw conflict('This report has already been decided.');
@@ -78,6 +91,13 @@ export class ReportsService {
       if (isUpheld) {
         await this.listings.takeDown(tx, listingId, reason);
         await this.lifecycle.interruptPiece(tx, listingId);
+        const { lenderId, title } = report.listing;
+        afterCommit(tx, () =>
+          this.publisher.tell([lenderId], 'listing:takenDown', {
+            id: listingId,
+            title,
+          }),
+        );
       }
       await tx.report.updateMany({
         where: { status: 'open', ...(isUpheld ? { listingId } : { id }) },

@@ -4,6 +4,8 @@ export const BUFFER_DAYS = 3;
 const NOTICE_DAYS = { shipping: 3, local: 1 };
 const HORIZON_DAYS = 365;
 
+export const PERIOD_DAYS = [7, 14];
+
 export const BOOKED_STATUSES = [
   'accepted',
   'shipped',

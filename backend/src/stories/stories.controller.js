@@ -3,15 +3,22 @@ import {
   Delete,
   Dependencies,
   Get,
+  Patch,
   Post,
   Put,
 } from '@nestjs/common';
 import { AdminsOnly } from '../contract/access.js';
 import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
 import { PageQuery } from '../contract/paging.js';
+import { givenIn } from '../contract/read-input.js';
 import { Gives, GivesNothing } from '../contract/replies.js';
 import { Creates } from '../writes/creates.js';
-import { Story, StoryDto, StoryPage } from './dto/story.dto.js';
+import {
+  Story,
+  StoryChangesDto,
+  StoryDto,
+  StoryPage,
+} from './dto/story.dto.js';
 import { StoriesService } from './stories.service.js';
 
 @Controller()
@@ -64,7 +71,15 @@ export class StoriesController {
   @Takes(caller, pathId, body(StoryDto))
   @Gives(Story)
   replace(admin, id, form) {
-    return this.stories.replace(admin, id, form);
+    return this.stories.update(admin, id, form);
+  }
+
+  @Patch('admin/stories/:id')
+  @AdminsOnly()
+  @Takes(caller, pathId, body(StoryChangesDto))
+  @Gives(Story)
+  update(admin, id, form) {
+    return this.stories.update(admin, id, givenIn(form));
   }
 
   @Delete('admin/stories/:id')

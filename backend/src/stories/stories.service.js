@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { omit } from 'es-toolkit/object';
 import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import { Database, takeTurn } from '../database/database.js';
 import { invalid, notFound } from '../faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
@@ -69,9 +70,15 @@ export class StoriesService {
     );
   }
 
-  replace(admin, id, form) {
+  update(admin, id, changes) {
     return this.writes.by(admin, async (tx) => {
-      const { publishedAt } = await this.read(id, {}, tx);
+      await takeTurn(tx, 'stories');
+      const { publishedAt, ...story } = await this.read(id, {}, tx);
+      const form = {
+        ...omit(story, ['id', 'member']),
+        isPublished: Boolean(publishedAt),
+        ...changes,
+      };
       return tx.story.update({
         where: { id },
         data: await this.#columns(tx, form, publishedAt),

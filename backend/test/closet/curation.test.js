@@ -80,7 +80,7 @@ test('a report is dismissed, or takes the listing down for good', async () => {
   await other.get(path).expect(200);
   await reportAnd('take-down');
   await other.get(path).expect(404);
-  await lender.patch(path, { takenDown: false }).expect(200);
+  await lender.patch(path, { takenDown: false }).expect(409);
   await lender.patch(path, { status: 'active' }).expect(409);
   expect(await club.admin.readAll('/admin/reports')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import sharp from 'sharp';
 import { RateLimits } from '../../src/limits/rate-limits.js';
@@ -47,6 +48,22 @@ test('a photo is turned upright, capped, stripped and given a thumbnail', async 
     height: 480,
   });
   await club.visitor().get(url).expect(401);
+});
+
+test('a HEIC photo is read, and a cut-out stands on white', async () => {
+  const sample = (name) =>
+    readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
+  const stored = async (name) =>
+    sharp((await member.get(await newPhoto(member, sample(name)))).body);
+
+  expect(await (await stored('photo.heic')).metadata()).toMatchObject({
+    width: 600,
+    height: 800,
+  });
+  expect(
+    (await (await stored('cutout.webp')).raw().toBuffer())[0],
+  ).toBeGreaterThan(250);
+  await upload(member, sample('photo.heic').subarray(0, 300)).expect(422);
 });
 
 test('what is not a whole photo gets a clear message', async () => {
@@ -106,6 +123,9 @@ test('a profile photo must be her own upload', async () => {
     displayName: member.user.displayName,
     country: 'FR',
     avatarUrl,
+    joinedAt: member.user.createdAt,
+    inviterName: 'Founder',
+    completedRentals: 0,
   });
 });
 

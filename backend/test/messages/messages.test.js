@@ -120,6 +120,27 @@ test('messages keep their order, and a repeat is stored once', async () => {
   ).toEqual(first.map((_, n) => [n + 1, `${n}`]));
 });
 
+test('only what she has seen is read', async () => {
+  const [asking, lending] = await Promise.all(
+    [borrower, lender].map((member) => connect(member)),
+  );
+  await atOnce(3, () => asking.say({ conversationId, text: 'Hi' }));
+  await atOnce(2, () =>
+    lending.emitWithAck('message:read', { conversationId, upTo: 2 }),
+  );
+  expect((await lender.read('/badges')).messages).toBe(1);
+});
+
+test('she is told before she writes to a suspended member', async () => {
+  await club.admin.send(`/admin/members/${lender.id}/suspend`);
+  const { closedBecause } = await borrower.read(
+    `/conversations/${conversationId}`,
+  );
+  expect(
+    await (await connect(borrower)).say({ conversationId, text: 'Hi' }),
+  ).toEqual({ status: 409, error: closedBecause });
+});
+
 test('a flood is refused', async () => {
   club.wait(0);
   const socket = await connect(borrower);
@@ -145,8 +166,14 @@ test('all admins share the support inbox, a newly promoted one too', async () =>
   const arrival = promoted.next('message:new');
   await asking.say({ conversationId: support.id, text: 'Help' });
   await arrival;
+  await promoted.emitWithAck('message:read', { conversationId: support.id });
   expect((await club.admin.read('/badges')).admin.support).toBe(1);
   await promoted.say({ conversationId: support.id, text: 'Here' });
+  expect((await club.admin.read('/badges')).admin.support).toBe(0);
+  expect((await thread(club.admin, support.id))[0].senderName).toBe(
+    lender.user.displayName,
+  );
+  expect((await thread(borrower, support.id))[0].senderName).toBeUndefined();
   expect(await club.admin.readAll('/admin/support')).toMatchObject([
     { id: support.id, preview: 'Here' },
   ]);

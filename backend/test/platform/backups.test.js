@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliDecompressSync } from 'node:zlib';
+import { omit } from 'es-toolkit/object';
 import {
   emptyClubEnv,
   FIRST_RELEASE,
@@ -159,7 +160,12 @@ test.each([
   for (const file of readdirSync(FIRST_RELEASE).filter((name) =>
     name.endsWith('.jsonl'),
   )) {
-    expect(rowsIn(copy, file)).toMatchObject(rowsIn(FIRST_RELEASE, file));
+    // A piece's search columns are worked out from the rest.
+    const derived =
+      file === 'listings.jsonl' ? ['searchText', 'designerKey'] : [];
+    expect(rowsIn(copy, file)).toMatchObject(
+      rowsIn(FIRST_RELEASE, file).map((row) => omit(row, derived)),
+    );
   }
 
   const { url } = await startServer(env);
@@ -170,5 +176,12 @@ test.each([
   const lender = new Visitor(url, session);
   const [piece] = await lender.readAll('/closet');
   await lender.get(piece.thumbnailUrl).expect(200);
+  expect(
+    await lender.readAll('/listings', {
+      q: 'gowns',
+      size: 'Small',
+      designer: 'Sample-House A',
+    }),
+  ).toHaveLength(1);
   expect(await lender.readAll('/conversations')).toHaveLength(1);
 });

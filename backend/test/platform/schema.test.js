@@ -10,7 +10,8 @@ const SQL_TYPES = { String: 'text', Int: 'int4', Boolean: 'bool' };
 function columnsInPrismaSchema() {
   const source = readdirSync(SCHEMA)
     .map((file) => readFileSync(new URL(file, SCHEMA), 'utf8'))
-    .join('\n');
+    .join('\n')
+    .replace(/Unsupported\("(\w+)"\)(\??)/g, 'Unsupported$2 @db.$1');
   return [...source.matchAll(/^model \w+ {(.*?)@@map\("(\w+)"\)/gms)].flatMap(
     ([, body, table]) =>
       [...body.matchAll(/^ {2}(\w+) +(\w+)(\?|\[])?(?:.*@db\.(\w+))?/gm)]

@@ -122,7 +122,11 @@ const EXAMPLES = {
   }),
   'POST /media': async () => ({ file: await picture().jpeg().toBuffer() }),
   'POST /listings': async ({ her, mark }) => ({
-    body: await listingForm(her, { description: mark }),
+    body: await listingForm(her, {
+      title: mark,
+      designer: mark,
+      description: mark,
+    }),
   }),
   'PATCH /listings/{id}': withBody(herPiece, ({ mark }) => ({
     description: mark,
@@ -200,6 +204,10 @@ const EXAMPLES = {
   'DELETE /admin/collections/{id}': stored('/admin/collections', collection),
   'POST /admin/stories': withBody(nothing, story),
   'PUT /admin/stories/{id}': stored('/admin/stories', story),
+  'PATCH /admin/stories/{id}': stored('/admin/stories', story),
+  'PATCH /admin/collections/{id}': stored('/admin/collections', collection),
+  'POST /admin/support/{id}/close': ({ other }) =>
+    other.send('/conversations/support'),
   'DELETE /admin/stories/{id}': stored('/admin/stories', story),
   'POST /admin/reports/{id}/dismiss': report,
   'POST /admin/reports/{id}/take-down': report,

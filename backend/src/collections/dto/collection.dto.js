@@ -1,4 +1,11 @@
-import { Choice, ID_ITEM, List, Text, Whole } from '../../contract/fields.js';
+import {
+  ChangesTo,
+  Choice,
+  ID_ITEM,
+  List,
+  Text,
+  Whole,
+} from '../../contract/fields.js';
 import {
   arrayOf,
   enumOf,
@@ -25,6 +32,9 @@ export class CollectionDto {
   @List('Pieces', ID_ITEM, { min: 1, max: 30 })
   listingIds;
 }
+
+@ChangesTo(CollectionDto)
+export class CollectionChangesDto {}
 
 export const Collection = shape('Collection', {
   id: uuid,

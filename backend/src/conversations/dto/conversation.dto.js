@@ -1,6 +1,8 @@
-import { Id, Text } from '../../contract/fields.js';
+import { Flag, Id, Text, Whole } from '../../contract/fields.js';
+import { PageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
+  flag,
   instant,
   maybe,
   pageOf,
@@ -17,12 +19,23 @@ export class ConversationDto {
   listingId;
 }
 
-export class ReadReceiptDto {
+export class SupportQuery extends PageQuery {
+  @Flag('Waiting', { inQuery: true })
+  waiting;
+}
+
+class InConversation {
   @Id('Conversation')
   conversationId;
 }
 
-export class MessageDto extends ReadReceiptDto {
+export class ReadReceiptDto extends InConversation {
+  // The latest message that she has seen. Without it, all are read.
+  @Whole('Number', { min: 1, max: 2 ** 31 - 1, optional: true })
+  upTo;
+}
+
+export class MessageDto extends InConversation {
   @Text('Message', { max: 2000, multiline: true, optional: true })
   text;
 
@@ -39,6 +52,9 @@ export const Message = shape('Message', {
   conversationId: uuid,
   number: whole,
   senderId: uuid,
+  // Given to admins in support, to show which of them replied.
+  senderName: maybe(text),
+  clientId: maybe(text),
   text: maybe(text),
   photoUrl: maybe(text),
   sentAt: instant,
@@ -57,6 +73,9 @@ export const Conversation = shape('Conversation', {
   other: maybe(Person),
   preview: maybe(text),
   unreadCount: whole,
+  // Why nothing can be sent, if so.
+  closedBecause: maybe(text),
+  isWaiting: flag,
   lastMessageAt: instant,
 });
 

@@ -1,4 +1,12 @@
-import { Choice, Day, Id, List, Text, Whole } from '../../contract/fields.js';
+import {
+  Choice,
+  Day,
+  Id,
+  List,
+  Repeated,
+  Text,
+  Whole,
+} from '../../contract/fields.js';
 import { SearchPageQuery } from '../../contract/paging.js';
 import {
   arrayOf,
@@ -117,10 +125,10 @@ export class ListingSearchQuery extends SearchPageQuery {
   @Choice('Category', Category, { optional })
   category;
 
-  @Text('Size', { max: 20, optional })
+  @Repeated('Size', 20)
   size;
 
-  @Text('Colour', { max: 30, optional })
+  @Repeated('Colour', 30)
   colour;
 
   @Choice('Condition', Condition, { optional })
@@ -153,6 +161,11 @@ export class SuggestionQuery {
   q;
 }
 
+export const UsualDelivery = shape('UsualDelivery', {
+  delivery: arrayOf(Delivery),
+  localArea: maybe(text),
+});
+
 export const Suggestions = shape('Suggestions', { items: arrayOf(text) });
 
 export const ListingCard = shape('ListingCard', {
@@ -168,6 +181,8 @@ export const ListingCard = shape('ListingCard', {
   thumbnailUrl: maybe(text),
   status: ListingStatus,
   takenDown: flag,
+  // Given where a list can hold pieces that are not.
+  isOnOffer: maybe(flag),
 });
 
 export const ListingCardPage = pageOf(ListingCard);
@@ -181,6 +196,7 @@ export const Listing = shape('Listing', {
   localArea: maybe(text),
   photoUrls: arrayOf(text),
   lender: Person,
+  takeDownReason: maybe(text),
   isSaved: flag,
   // Closed to this member, buffers included.
   bookedDates: arrayOf(shape('DateSpan', { from: day, to: day })),

@@ -11,11 +11,21 @@ import {
   uuid,
   whole,
 } from '../../contract/replies.js';
+import { fold } from '../../contract/text.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
 import { MEMBER_ACTIONS } from '../powers.js';
 
+const isNotTheClubs = (name) =>
+  !/^(the)?(clubsupport|support|peerpeer.*|formermember)$/.test(
+    fold(name).replace(/[^\p{L}\p{N}]/gu, ''),
+  );
+
 export const DisplayName = (options) =>
-  Text('Display name', { max: 60, ...options });
+  Text('Display name', {
+    max: 60,
+    rules: [[isNotTheClubs, 'could be mistaken for the club. Choose another']],
+    ...options,
+  });
 
 export class ProfileDto {
   @DisplayName({ optional: true })
@@ -39,6 +49,13 @@ export const Person = shape('Person', {
   displayName: text,
   country: text,
   avatarUrl: maybe(text),
+});
+
+export const Profile = shape('Profile', {
+  ...Person.fields,
+  joinedAt: instant,
+  inviterName: maybe(text),
+  completedRentals: whole,
 });
 
 export const PERSON_COLUMNS = {

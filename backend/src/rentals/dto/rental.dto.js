@@ -15,9 +15,10 @@ import {
 } from '../../contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
+import { PERIOD_DAYS } from '../../rules/dates.js';
 import { MEMBER_STEPS, RULINGS } from '../transitions.js';
 
-export const Period = enumOf('Period', [7, 14]);
+export const Period = enumOf('Period', PERIOD_DAYS);
 
 const RentalStatus = enumOf('RentalStatus', [
   'requested',

@@ -1,4 +1,4 @@
-import { Flag, Id, Text } from '../../contract/fields.js';
+import { ChangesTo, Flag, Id, Text } from '../../contract/fields.js';
 import {
   arrayOf,
   instant,
@@ -30,6 +30,9 @@ export class StoryDto {
   @Flag('Published')
   isPublished;
 }
+
+@ChangesTo(StoryDto)
+export class StoryChangesDto {}
 
 export const Story = shape('Story', {
   id: uuid,
