@@ -27,7 +27,7 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
   for (const [files, message] of [
     [
       file('notes.txt', Buffer.from('text'), 'text/plain'),
-      "isn't a photo or video",
+      "notes.txt: That file is damaged or isn't a photo",
     ],
     [
       file('notes.jpg', Buffer.from('text')),
@@ -45,6 +45,8 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
   }
   await lender.page.route('**/media', (route) => route.abort(), { times: 1 });
   await lender.upload('Choose photos', await photoFile('teal', 3000));
+  await lender.sees('An upload above has failed');
+  await expect(lender.button('Publish')).toBeDisabled();
   await lender.press('Retry upload');
   await lender.upload('Choose photos', [photo, await photoFile('maroon')]);
   await lender.pictureWidth('Photos 3');
@@ -64,14 +66,17 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
 
   const borrower = await visit('search', founder);
   await borrower.press('Filters');
-  await borrower.fill({ Designer: 'herm', Size: 'fr 40' });
+  await borrower.fill({ Designer: 'herm', 'Another size': 'fr 40' });
   await borrower.choose('Hermès');
   await borrower.audit('filters');
   await borrower.press('Show results');
   await borrower.sees('No matches — clear filters');
   await borrower.press(/^Filters/);
-  await borrower.fill({ Size: 'fr 38' });
+  await borrower.find('checkbox', 'FR 38').click();
   await borrower.press('Show results');
+  await borrower.sees('gown');
+  await borrower.page.reload();
+  await expect(borrower.button('Filters, 2')).toBeVisible();
   await borrower.press(/gown/);
   await borrower.sees('US$1,200');
   expect(await borrower.pictureWidth(/photo 1$/)).toBe(1200);

@@ -47,7 +47,7 @@ test('a send that is not acknowledged is repeated under the same id', async () =
   await fill({ Message: 'Hello' });
   await press('Send');
   await sees(/couldn't reach the club/);
-  await press('Send');
+  await press('Send again');
 
   await waitFor(() => expect(latestSocket.sent).toHaveLength(2));
   expect(latestSocket.sent[1]).toEqual(latestSocket.sent[0]);

@@ -13,10 +13,23 @@ export class ApiError extends Error {
   }
 }
 
-export const http = create({ baseURL: SERVER_URL, timeout: 20_000 });
+export const http = create({
+  baseURL: SERVER_URL,
+  timeout: 20_000,
+  paramsSerializer: { indexes: null },
+});
 
-/** Sends the current token with each call, and reports when it is refused. */
-export function authoriseWith({ currentToken, onRefused }) {
+/** The club's own 503 counts as an answer, as it can still say what is wrong. A proxy's does not. */
+export const clubAnswers = () =>
+  create(http.defaults)
+    .get('/health', { timeout: 8000 })
+    .then(
+      () => true,
+      ({ response }) => Boolean(response?.data?.message),
+    );
+
+/** Sends the current token with each call, and reports when it is refused or the club is silent. */
+export function authoriseWith({ currentToken, onRefused, onOutage }) {
   http.interceptors.request.use((request) => {
     request.headers.Authorization =
       currentToken() && `Bearer ${currentToken()}`;
@@ -28,6 +41,7 @@ export function authoriseWith({ currentToken, onRefused }) {
       const error = new ApiError(response);
       const token = config?.headers.Authorization?.replace('Bearer ', '');
       if (error.status === 401 && token) onRefused(token, error.message);
+      if (error.isOutage) onOutage();
       throw error;
     },
   );

@@ -1,7 +1,7 @@
 import { http, source } from './client';
 
 const saveUnder = (path) => (id, form, intent) =>
-  id ? http.put(`${path}/${id}`, form) : intent.post(path, form);
+  id ? http.patch(`${path}/${id}`, form) : intent.post(path, form);
 
 export const stories = source('/stories');
 export const story = (id) => source(`/stories/${encodeURIComponent(id)}`);

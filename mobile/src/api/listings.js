@@ -2,6 +2,7 @@ import { http, source } from './client';
 
 export const home = source('/home');
 export const myCloset = source('/closet');
+export const usualDelivery = source('/closet/delivery');
 export const savedPieces = source('/saved');
 export const search = (filters) => source('/listings', filters);
 export const checkSearch = (filters) =>

@@ -1,9 +1,10 @@
 import { io } from 'socket.io-client';
 import { SERVER_URL } from './address';
-import { ApiError, source } from './client';
+import { ApiError, http, source } from './client';
 
 export const inbox = source('/conversations');
-export const supportInbox = source('/admin/support');
+export const supportInbox = (waiting) => source('/admin/support', { waiting });
+export const closeSupport = (id) => http.post(`/admin/support/${id}/close`);
 export const conversation = (id) =>
   source(`/conversations/${encodeURIComponent(id)}`);
 export const thread = (id) =>
@@ -27,7 +28,7 @@ export const openSocket = (token) =>
 
 export async function sendMessage(socket, message) {
   // Socket.IO would hold the message and send it later.
-  if (!socket.connected) throw new ApiError();
+  if (!socket?.connected) throw new ApiError();
   const reply = await socket
     .timeout(10_000)
     .emitWithAck('message:send', message)

@@ -20,12 +20,21 @@ function resolve(rules, typed, money) {
   return { values, errors };
 }
 
+const without = (values, unchanged) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(unchanged[name]),
+    ),
+  );
+
 /** A form checked by generated `rules` and sent by `submit`. A failure keeps all she typed. */
 export function useServerForm({
   rules,
   defaults = {},
   submit,
   sendsOnEnter = true,
+  sendsChangesOnly,
   ...actionOptions
 }) {
   const queryClient = useQueryClient();
@@ -35,14 +44,29 @@ export function useServerForm({
   const [inputs] = useState(() => new Map());
   const startingValue = (name) =>
     defaults[name] ?? (rules[name].maxItems ? [] : '');
+  const start = Object.fromEntries(
+    names.map((name) => [name, startingValue(name)]),
+  );
+  /** The fields whose upload has failed. Sending now would leave it out. */
+  const [failedUploads, setFailedUploads] = useState([]);
   const form = useForm({
-    defaultValues: Object.fromEntries(
-      names.map((name) => [name, startingValue(name)]),
-    ),
+    defaultValues: start,
+    // Fresh values reach the fields that she has not touched.
+    values: sendsChangesOnly ? start : undefined,
+    resetOptions: { keepDirtyValues: sendsChangesOnly },
     resolver: (typed) => resolve(rules, typed, money),
   });
   const action = useAction(
-    ({ values, extra }, intent) => submit({ ...values, ...extra }, intent),
+    ({ values, extra }, intent) =>
+      submit(
+        {
+          ...(sendsChangesOnly
+            ? without(values, resolve(rules, start, money).values)
+            : values),
+          ...extra,
+        },
+        intent,
+      ),
     {
       ...actionOptions,
       onDone: (result, { values }) => actionOptions.onDone?.(result, values),
@@ -56,7 +80,8 @@ export function useServerForm({
 
   /** `extra` joins the values, for a form with more than one button. */
   const send = form.handleSubmit((values, extra) => {
-    if (!queryClient.isMutating(UPLOADING)) action.run({ values, extra });
+    if (!queryClient.isMutating(UPLOADING) && failedUploads.length === 0)
+      action.run({ values, extra });
   });
 
   /** Enter moves to the next required field that is empty, or else sends. */
@@ -69,10 +94,15 @@ export function useServerForm({
     else if (Date.now() - (action.succeededAt ?? 0) > DOUBLE_TAP_MS) send();
   }
 
+  // Only what is read of it is tracked.
+  void form.formState.dirtyFields;
+
   return {
     ...form,
     rules,
     inputs,
+    failedUploads,
+    setFailedUploads,
     send,
     sendAgain: () => send(action.lastInput.extra),
     advanceFrom,

@@ -16,7 +16,10 @@ import { useClubRoutes } from './useClubRoutes';
 
 const Stack = createNativeStackNavigator();
 
-const DOCUMENT_TITLE = { formatter: () => 'Peer Peer' };
+const DOCUMENT_TITLE = {
+  formatter: (options) =>
+    [options?.title, 'Peer Peer'].filter(Boolean).join(' · '),
+};
 
 /** After a sign-in or sign-out, it starts at her destination rather than at the address. */
 function Screens({ routes, followsAddress }) {

@@ -1,17 +1,32 @@
-import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { SERVER_URL } from '../api/address';
+import { clubAnswers } from '../api/client';
+import { onConnectionChange } from './connection';
+
+const RETRY_MS = 3000;
+
+let isConnected = true;
+let retry, checking;
+
+/** Online means that the club answers, whatever the device believes of the internet. */
+export function checkReachability() {
+  clearTimeout(retry);
+  checking ??= clubAnswers().then((isUp) => {
+    checking = null;
+    onlineManager.setOnline(isUp && isConnected);
+    if (!isUp && isConnected) retry = setTimeout(checkReachability, RETRY_MS);
+  });
+}
 
 export function watchConnectivity() {
-  // By default NetInfo polls a Google address.
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityMethod: 'GET',
-    useNativeReachability: false,
+  // The query library would otherwise follow the browser's own verdict too.
+  onlineManager.setEventListener(() => undefined);
+  const stop = onConnectionChange((hasConnection) => {
+    isConnected = hasConnection;
+    if (isConnected) checkReachability();
+    else onlineManager.setOnline(false);
   });
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    onlineManager.setOnline(
-      isConnected !== false && isInternetReachable !== false,
-    ),
-  );
+  return () => {
+    stop();
+    clearTimeout(retry);
+  };
 }

@@ -1,5 +1,6 @@
 import { openSocket } from '../api/messages';
 import { useLive } from '../stores/live';
+import { checkReachability } from './connectivity';
 import { statusLabel } from './labels';
 import { notify } from './notifications';
 import { refreshUnder } from './queryCache';
@@ -20,6 +21,7 @@ export function followClub(token, memberId) {
   // ended, reading /me signs her out. The pause lets a new password's token arrive.
   function markDown() {
     useLive.setState({ isConnected: false });
+    checkReachability();
     if (socket.active) return;
     retry = setTimeout(() => {
       refreshUnder(['/me']);
@@ -39,6 +41,14 @@ export function followClub(token, memberId) {
   socket.on('account:update', () =>
     refreshUnder(['/me', '/badges', '/credits', '/payouts']),
   );
+  socket.on('listing:takenDown', ({ id, title }) => {
+    refreshUnder(['/closet', '/listings']);
+    notify({
+      title,
+      body: 'An admin took this piece down',
+      target: ['Item', { id }],
+    });
+  });
   socket.on('invite:update', () => refreshUnder(['/invites']));
   socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
   socket.on('message:new', ({ conversationId: id, senderId, text }) => {
@@ -64,6 +74,7 @@ export function followClub(token, memberId) {
 
   useLive.setState({ socket });
   return () => {
+    socket.off('disconnect', markDown);
     socket.close();
     clearTimeout(retry);
     useLive.setState({ socket: null, isConnected: false });

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { UploadForm } from '../generated/forms';
 import { ask, showToast } from '../stores/overlays';
-import { openFile, requireWholePicture } from './files';
+import { isForServerToRead, launchLibrary, openFile } from './files';
 
 const LONG_SIDE = 1600;
 /** Above any phone's camera, and below what would exhaust its memory. */
@@ -18,13 +18,7 @@ async function assetsFrom(launching) {
 }
 
 export const pickFromLibrary = (limit, mediaTypes = 'images') =>
-  assetsFrom(
-    Picker.launchImageLibraryAsync({
-      mediaTypes,
-      allowsMultipleSelection: limit > 1,
-      selectionLimit: limit,
-    }),
-  );
+  assetsFrom(launchLibrary(limit, mediaTypes));
 
 export async function takePhoto(limit) {
   const { granted } = await Picker.requestCameraPermissionsAsync();
@@ -39,14 +33,15 @@ export async function takePhoto(limit) {
 }
 
 async function compress(asset) {
-  await requireWholePicture(asset);
+  if (await isForServerToRead(asset)) return openFile(asset.uri);
   const { uri, width, height } = asset;
   const editing = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > LONG_SIDE)
     editing.resize({ [width > height ? 'width' : 'height']: LONG_SIDE });
   // JPEG has no transparency, and would turn a cut-out's background black.
-  const format =
-    asset.mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const format = /jpe?g|hei[cf]/.test(asset.mimeType ?? 'jpeg')
+    ? SaveFormat.JPEG
+    : SaveFormat.PNG;
   const saved = await (
     await editing.renderAsync()
   ).saveAsync({ format, compress: 0.85 });
@@ -69,5 +64,8 @@ export async function preparePhoto(asset) {
   return withinLimit(await compress(asset).catch(damaged));
 }
 
-export const prepareVideo = async ({ uri, mimeType = 'video/mp4' }) =>
-  withinLimit(await openFile(uri, mimeType));
+export async function prepareVideo({ uri, mimeType = 'video/mp4' }) {
+  if (!mimeType.startsWith('video/'))
+    throw new Error("That file isn't a video. Choose an MP4, MOV or WebM.");
+  return withinLimit(await openFile(uri, mimeType));
+}

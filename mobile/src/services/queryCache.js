@@ -5,6 +5,8 @@ import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { authoriseWith, http } from '../api/client';
 import { onSignOut, sessionRefused, useSession } from '../stores/session';
+import { clearTabStorage } from '../stores/tabStorage';
+import { checkReachability } from './connectivity';
 
 const KEPT_MS = 7 * 24 * 3_600_000;
 /** Android cannot read back a stored value much over 2 MB. */
@@ -13,6 +15,7 @@ const MOST_STORED_CHARACTERS = 1_000_000;
 authoriseWith({
   currentToken: () => useSession.getState().token,
   onRefused: sessionRefused,
+  onOutage: checkReachability,
 });
 
 export const queryClient = new QueryClient({
@@ -61,7 +64,11 @@ export const cacheOptionsFor = (memberId = '') => ({
   persister: ownedPersister,
   buster: memberId,
   maxAge: KEPT_MS,
-  dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
+  dehydrateOptions: {
+    shouldDehydrateQuery: isWorthKeeping,
+    // An upload that waited its turn would come back as pending for ever.
+    shouldDehydrateMutation: () => false,
+  },
 });
 
 /** Reads again whatever lies at or under `paths`. */
@@ -77,6 +84,7 @@ export async function refreshUnder(paths) {
 onSignOut(() => {
   queryClient.clear();
   persister.removeClient();
+  clearTabStorage();
 });
 
 AppState.addEventListener('change', (state) =>

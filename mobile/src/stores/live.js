@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { resetAtSignOut } from './session';
+import { unfinishedStore } from './unfinished';
 
 export const useLive = create(() => ({
   socket: null,
@@ -8,4 +8,4 @@ export const useLive = create(() => ({
 }));
 
 /** What she has typed but not sent, by conversation. */
-export const useDrafts = resetAtSignOut(create(() => ({})));
+export const useDrafts = unfinishedStore('drafts', {});

@@ -1,6 +1,7 @@
-import { create } from 'zustand';
-import { resetAtSignOut } from './session';
+import { unfinishedStore } from './unfinished';
 
-export const useSearchFilters = resetAtSignOut(
-  create(() => ({ text: '', sort: 'newest', filters: {} })),
-);
+export const useSearchFilters = unfinishedStore('search', {
+  text: '',
+  sort: 'newest',
+  filters: {},
+});

@@ -11,6 +11,7 @@ class MemorySocket {
   answer = async (event, message) => ({ message });
 
   on = (event, listener) => this.incoming.on(event, listener);
+  off = (event, listener) => this.incoming.off(event, listener);
   emit = (event, payload) => this.sent.push([event, payload]);
   timeout = () => this;
   connect = () => this.receive('connect');

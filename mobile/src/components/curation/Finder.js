@@ -1,15 +1,15 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useRead } from '../../hooks/useRead';
+import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
 import { SearchBox } from '../form';
 import { Loaded } from '../layout';
-import { Quiet } from '../ui';
+import { Button, Quiet } from '../ui';
 
-/** A search box over the first few matches, for choosing inside a form. */
+/** A search box over its matches, for choosing inside a form. */
 export function Finder({ label, sourceFor, renderMatch }) {
   const [text, setText] = useState('');
-  const matches = useRead({
+  const matches = usePages({
     ...sourceFor({ q: useSettled(text), limit: 6 }),
     placeholderData: keepPreviousData,
   });
@@ -17,14 +17,23 @@ export function Finder({ label, sourceFor, renderMatch }) {
     <>
       <SearchBox label={label} value={text} onChangeText={setText} />
       <Loaded query={matches}>
-        {({ items }) =>
-          items.length > 0 ? (
-            items.map(renderMatch)
+        {() =>
+          matches.items.length > 0 ? (
+            matches.items.map(renderMatch)
           ) : (
             <Quiet>Nothing matches. Try fewer words.</Quiet>
           )
         }
       </Loaded>
+      {matches.hasNextPage && (
+        <Button
+          compact
+          kind="link"
+          label="Show more"
+          busy={matches.isFetchingNextPage}
+          onPress={matches.fetchNextPage}
+        />
+      )}
     </>
   );
 }

@@ -28,7 +28,7 @@ export function DoorScreen({ title, children }) {
   );
   // One tree for both widths, so that turning a tablet keeps what she typed.
   return (
-    <Screen width={isWide ? 'grid' : 'form'}>
+    <Screen pageTitle={title} width={isWide ? 'grid' : 'form'}>
       <View style={isWide && styles.beside}>
         <Stack gap={20} style={isWide && styles.column}>
           {isWide ? (

@@ -71,7 +71,7 @@ export function FieldFrame({ label, error, hint, noteId, children }) {
 
 /** Sends the form, and shows any failure that no field shows. */
 export function SubmitButton({ label, ...props }) {
-  const { send, sendAgain, isSending, failure, rules, control } =
+  const { send, sendAgain, isSending, failure, rules, control, failedUploads } =
     use(FormContext);
   const isUploading = useIsMutating(UPLOADING) > 0;
   const { errors } = useFormState({ control });
@@ -102,8 +102,15 @@ export function SubmitButton({ label, ...props }) {
           text={`Check: ${atFault.map((name) => rules[name].title).join(', ')}.`}
         />
       )}
+      {failedUploads.length > 0 && (
+        <Notice
+          tone="bad"
+          text="An upload above has failed. Retry it or dismiss it first."
+        />
+      )}
       <Button
         writes
+        disabled={failedUploads.length > 0}
         label={label}
         busy={isSending || isUploading}
         onPress={send}

@@ -1,5 +1,4 @@
 import { Platform, View } from 'react-native';
-import { useUploads } from '../../hooks/useUploads';
 import { pickFromLibrary, takePhoto } from '../../services/picking';
 import { corners } from '../../theme';
 import { Row } from '../layout/Stack';
@@ -7,12 +6,19 @@ import { Button, IconButton } from '../ui';
 import { Photo } from '../ui/Photo';
 import { FieldFrame, useField } from './Form';
 import { UploadProgress } from './UploadProgress';
+import { useFieldUploads } from './useFieldUploads';
 
 const TILE = { width: 102, height: 136, borderRadius: corners.field };
 
-export function PhotosField({ name = 'photoUrls', label, hint, onAdded }) {
+export function PhotosField({
+  name = 'photoUrls',
+  label,
+  hint,
+  hasCover,
+  onAdded,
+}) {
   const { value: urls, onChange, form, rule, ...frame } = useField(name, label);
-  const uploads = useUploads(({ url }) => {
+  const uploads = useFieldUploads(name, ({ url }) => {
     onChange([...form.getValues(name), url]);
     onAdded?.();
   });
@@ -57,6 +63,17 @@ export function PhotosField({ name = 'photoUrls', label, hint, onAdded }) {
                 onPress={() => onChange(urls.filter((other) => other !== url))}
                 style={{ position: 'absolute', top: 2, right: 2 }}
               />
+              {hasCover && index > 0 && (
+                <IconButton
+                  once
+                  icon="star-outline"
+                  label={`Make photo ${index + 1} the cover`}
+                  onPress={() =>
+                    onChange([url, ...urls.filter((other) => other !== url)])
+                  }
+                  style={{ position: 'absolute', bottom: 2, left: 2 }}
+                />
+              )}
             </View>
           ))}
         </Row>

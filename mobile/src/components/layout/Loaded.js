@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 import { useTheme } from '../../theme';
 import { Button, EmptyState, Notice } from '../ui';
@@ -24,6 +25,24 @@ const Retry = ({ query }) => (
   />
 );
 
+function Gone() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="moon-outline"
+      title="No longer available"
+      detail="It has been paused or removed."
+    >
+      <Button
+        compact
+        kind="secondary"
+        label="Go to Home"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+      />
+    </EmptyState>
+  );
+}
+
 /** What stands in for a query's data until there is some. */
 export function Placeholder({ query }) {
   if (query.isPaused) {
@@ -36,6 +55,7 @@ export function Placeholder({ query }) {
     );
   }
   if (!query.error) return <Spinner />;
+  if (query.error.status === 404) return <Gone />;
   return (
     <EmptyState
       icon="alert-circle-outline"

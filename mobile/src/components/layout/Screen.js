@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -54,6 +54,7 @@ export function BackButton({ closes }) {
 /** The frame of every screen. With `hasOwnScroll`, its child is a list. */
 export function Screen({
   title,
+  pageTitle = title,
   actions,
   footer,
   width = 'form',
@@ -66,6 +67,11 @@ export function Screen({
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isTab = use(IsTab);
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.setOptions({ title: pageTitle }),
+    [navigation, pageTitle],
+  );
   const column = {
     width: '100%',
     maxWidth: columnWidths[width],

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../services/wording';
 import { PagedList, Row, Stack } from '../layout';
-import { ActionButton, Badge, Panel, Quiet, Text } from '../ui';
+import { ActionButton, Badge, Panel, Pill, Quiet, Text } from '../ui';
 import { Avatar } from '../ui/Avatar';
 
-export const SUPPORT = { displayName: 'Club support' };
+export const SUPPORT = { displayName: 'Club support', isClub: true };
 
 function ConversationRow({ conversation }) {
   const navigation = useNavigation();
@@ -20,6 +20,7 @@ function ConversationRow({ conversation }) {
             <Text variant="strong" numberOfLines={1}>
               {other.displayName}
             </Text>
+            {other.isClub && <Pill label="Official" tone="accent" />}
             <Quiet style={{ flexShrink: 0 }}>{shortDate(lastMessageAt)}</Quiet>
           </Row>
           {listing && (

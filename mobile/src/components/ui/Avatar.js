@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { tint, useTheme } from '../../theme';
+import { Icon } from './Icon';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
@@ -21,14 +22,18 @@ export function Avatar({ person, size = 44 }) {
         },
       ]}
     >
-      <Text
-        variant="strong"
-        tone="accent"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
-      >
-        {initial?.toUpperCase()}
-      </Text>
+      {person.isClub ? (
+        <Icon name="help-buoy" size={size * 0.6} tone="brass" />
+      ) : (
+        <Text
+          variant="strong"
+          tone="accent"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.4, lineHeight: size * 0.6 }}
+        >
+          {initial?.toUpperCase()}
+        </Text>
+      )}
     </View>
   );
 }

@@ -15,6 +15,7 @@ import { PiecesField } from './components/PiecesField';
 function CollectionEditor({ collection = { order: 1, listings: [] } }) {
   const form = useServerForm({
     rules: CollectionForm,
+    sendsChangesOnly: Boolean(collection.id),
     defaults: { ...collection, order: String(collection.order) },
     submit: (fields, intent) => saveCollection(collection.id, fields, intent),
     done: 'Collection saved',

@@ -10,6 +10,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { centsAsInput } from '../../services/money';
 import { useSearchFilters } from '../../stores/searchFilters';
 import { DatesField } from './components/DatesField';
+import { SeveralField } from './components/SeveralField';
 
 const { cursor, limit, q, sort, lenderId, ...RULES } = ListingSearchForm;
 
@@ -48,8 +49,8 @@ export function FiltersScreen({ navigation }) {
       <Form form={form}>
         <SuggestingField name="designer" />
         <ChoiceField name="category" values={Category} />
-        <SuggestingField name="size" />
-        <SuggestingField name="colour" />
+        <SeveralField name="size" />
+        <SeveralField name="colour" />
         <ChoiceField name="condition" values={Condition} />
         <MoneyField name="minCents" hint="For 7 days." />
         <MoneyField name="maxCents" hint="For 7 days." />

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { listing as listingSource, setSaved } from '../../api/listings';
+import { openWithSupport } from '../../api/messages';
 import {
   LoadedScreen,
   RefreshFailure,
@@ -8,9 +9,10 @@ import {
   Stack,
 } from '../../components/layout';
 import { Carousel } from '../../components/listings/Carousel';
+import { MessageButton } from '../../components/messages/Inbox';
 import { BagButton } from '../../components/rentals/BagButton';
 import { FitGuarantee } from '../../components/rentals/RentalParts';
-import { IconButton } from '../../components/ui';
+import { IconButton, Notice } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRead } from '../../hooks/useRead';
@@ -41,6 +43,7 @@ function Item({ listing, query }) {
   return (
     <Screen
       title={isOwn ? 'Your piece' : 'Piece'}
+      pageTitle={listing.title ?? undefined}
       width={isWide ? 'grid' : 'form'}
       actions={
         !isOwn && (
@@ -50,9 +53,27 @@ function Item({ listing, query }) {
           </>
         )
       }
-      footer={<Bar listing={listing} booking={booking} />}
+      footer={
+        (isOwn || listing.isOnOffer) && (
+          <Bar listing={listing} booking={booking} />
+        )
+      }
     >
       <RefreshFailure query={query} />
+      {listing.takenDown && (
+        <Notice
+          tone="bad"
+          text={`An admin took this piece down. ${listing.takeDownReason ?? ''}`}
+        >
+          {isOwn && (
+            <MessageButton
+              compact
+              label="Contact support"
+              open={openWithSupport}
+            />
+          )}
+        </Notice>
+      )}
       <View style={isWide ? { flexDirection: 'row', gap: 40 } : { gap: 16 }}>
         <Stack grow={isWide}>
           <Carousel urls={listing.photoUrls} label={listing.title ?? 'Piece'} />

@@ -1,4 +1,8 @@
-import { listing as listingSource, saveListing } from '../../api/listings';
+import {
+  listing as listingSource,
+  saveListing,
+  usualDelivery,
+} from '../../api/listings';
 import {
   ChoiceField,
   Form,
@@ -9,10 +13,11 @@ import { MoneyField } from '../../components/form/MoneyField';
 import { PhotosField } from '../../components/form/PhotosField';
 import { SuggestingField } from '../../components/form/SuggestingField';
 import { EditorScreen, Screen } from '../../components/layout';
-import { Button } from '../../components/ui';
+import { Button, Notice } from '../../components/ui';
 import { Category, Condition, Delivery } from '../../generated/enums';
 import { ListingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
+import { useKeptDraft } from '../../hooks/useKeptDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { centsAsInput } from '../../services/money';
@@ -21,8 +26,9 @@ import { showToast } from '../../stores/overlays';
 
 const { status: _, ...RULES } = ListingForm;
 
-function ListingEditor({ listing = { status: 'draft' } }) {
-  const isDraft = listing.status === 'draft';
+/** A new piece has no id, and starts with her usual delivery. */
+function ListingEditor({ listing }) {
+  const isDraft = !listing.id || listing.status === 'draft';
   const form = useServerForm({
     rules: RULES,
     defaults: {
@@ -32,6 +38,7 @@ function ListingEditor({ listing = { status: 'draft' } }) {
       price14Cents: centsAsInput(listing.price14Cents),
     },
     sendsOnEnter: false,
+    sendsChangesOnly: Boolean(listing.id),
     submit: (fields, intent) =>
       saveListing(
         listing.id,
@@ -48,11 +55,18 @@ function ListingEditor({ listing = { status: 'draft' } }) {
     },
   });
   const leave = useLeaveGuard(form.formState.isDirty);
+  const wasRestored = useKeptDraft(`listing ${listing.id}`, form);
 
   return (
     <Screen title={listing.id ? 'Edit your piece' : 'List a piece'} closes>
       <Form form={form}>
-        <PhotosField hint="One to ten. The first is the cover." />
+        {wasRestored && (
+          <Notice text="What you had entered is back. It is not saved yet." />
+        )}
+        <PhotosField
+          hasCover
+          hint="One to ten. The first is the cover, and a star makes another the cover."
+        />
         <SuggestingField name="designer" />
         <ChoiceField name="category" values={Category} />
         <TextField name="title" />
@@ -93,8 +107,8 @@ function ListingEditor({ listing = { status: 'draft' } }) {
 
 export const ListItemScreen = ({ route }) => (
   <EditorScreen
-    title="Edit your piece"
-    source={route.params?.id && listingSource(route.params.id)}
+    title={route.params?.id ? 'Edit your piece' : 'List a piece'}
+    source={route.params?.id ? listingSource(route.params.id) : usualDelivery}
   >
     {(listing) => <ListingEditor listing={listing} />}
   </EditorScreen>

@@ -3,8 +3,9 @@ import { search } from '../../api/listings';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { ListingGrid } from '../../components/listings/ListingGrid';
 import { MemberHeading } from '../../components/members/MemberLink';
-import { EmptyState } from '../../components/ui';
+import { EmptyState, Quiet } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
+import { counted, shortDate } from '../../services/wording';
 
 export function MemberClosetScreen({ route }) {
   const { id } = route.params;
@@ -12,10 +13,28 @@ export function MemberClosetScreen({ route }) {
   return (
     <LoadedScreen title="Her closet" query={useRead(person(id))}>
       {(member) => (
-        <Screen title="Her closet" width="grid" hasOwnScroll>
+        <Screen
+          title="Her closet"
+          pageTitle={member.displayName}
+          width="grid"
+          hasOwnScroll
+        >
           <ListingGrid
             pages={pieces}
-            header={<MemberHeading person={member} />}
+            header={
+              <>
+                <MemberHeading person={member} />
+                <Quiet centred>
+                  {[
+                    `Joined ${shortDate(member.joinedAt)}`,
+                    member.inviterName && `invited by ${member.inviterName}`,
+                    `${counted(member.completedRentals, 'rental')} completed`,
+                  ]
+                    .filter(Boolean)
+                    .join(' · ')}
+                </Quiet>
+              </>
+            }
             empty={
               <EmptyState
                 icon="shirt-outline"

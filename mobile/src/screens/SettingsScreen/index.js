@@ -1,5 +1,7 @@
+import { me } from '../../api/account';
 import { Screen } from '../../components/layout';
 import { Segments } from '../../components/ui';
+import { useRead } from '../../hooks/useRead';
 import { usePreferences } from '../../stores/preferences';
 import { DeletionSection } from './components/DeletionSection';
 import { EmailSection } from './components/EmailSection';
@@ -13,6 +15,8 @@ const APPEARANCES = [
 ];
 
 export function SettingsScreen() {
+  // So that the profile is filled with what another device may have saved.
+  useRead(me);
   const { appearance } = usePreferences();
   return (
     <Screen title="Settings">

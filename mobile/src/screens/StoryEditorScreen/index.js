@@ -21,6 +21,7 @@ const VISIBILITY = [
 function StoryEditor({ story = {} }) {
   const form = useServerForm({
     rules: StoryForm,
+    sendsChangesOnly: Boolean(story.id),
     defaults: { ...story, isPublished: Boolean(story.publishedAt) },
     submit: (fields, intent) => saveStory(story.id, fields, intent),
     done: 'Story saved',
@@ -33,7 +34,7 @@ function StoryEditor({ story = {} }) {
         <MemberField initial={story.member} />
         <TextField name="title" />
         <TextField name="body" multiline />
-        <PhotosField />
+        <PhotosField hasCover />
         <VideoField />
         <ChoiceField
           name="isPublished"

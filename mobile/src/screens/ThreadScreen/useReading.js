@@ -6,8 +6,8 @@ import { useLive } from '../../stores/live';
 const onAppFocus = (notify) => focusManager.subscribe(notify);
 const isAppFocused = () => focusManager.isFocused();
 
-/** While she is looking at a thread, marks what arrives as read and keeps it from notifying. */
-export function useReading(conversationId, latestUnreadId) {
+/** While she is looking at a thread, marks messages `upTo` a number as read, and keeps it from notifying. */
+export function useReading(conversationId, upTo) {
   const { socket, isConnected } = useLive();
   const isInFront = useIsFocused();
   const isLooking = useSyncExternalStore(onAppFocus, isAppFocused) && isInFront;
@@ -19,7 +19,7 @@ export function useReading(conversationId, latestUnreadId) {
   }, [isLooking, conversationId]);
 
   useEffect(() => {
-    if (isLooking && isConnected && latestUnreadId)
-      socket.emit('message:read', { conversationId });
-  }, [isLooking, isConnected, latestUnreadId, socket, conversationId]);
+    if (isLooking && isConnected && upTo)
+      socket.emit('message:read', { conversationId, upTo });
+  }, [isLooking, isConnected, upTo, socket, conversationId]);
 }

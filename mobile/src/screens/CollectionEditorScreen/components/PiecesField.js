@@ -3,7 +3,7 @@ import { search } from '../../../api/listings';
 import { Finder } from '../../../components/curation/Finder';
 import { FieldFrame, useField } from '../../../components/form';
 import { PieceRow } from '../../../components/listings/PieceRow';
-import { IconButton, Panel } from '../../../components/ui';
+import { IconButton, Panel, Quiet } from '../../../components/ui';
 
 export function PiecesField({ initial }) {
   const { onChange, rule, ...frame } = useField('listingIds');
@@ -31,7 +31,13 @@ export function PiecesField({ initial }) {
               onPress={() => keep(without(piece))}
             />
           }
-        />
+        >
+          {piece.isOnOffer === false && (
+            <Quiet tone="caution">
+              No longer on offer, so Home leaves it out.
+            </Quiet>
+          )}
+        </PieceRow>
       ))}
       <Panel>
         <Finder

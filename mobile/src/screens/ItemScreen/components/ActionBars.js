@@ -71,6 +71,7 @@ export function LenderBar({ listing: { id, status, takenDown } }) {
       <Button
         {...shared}
         writes
+        disabled={takenDown}
         label="Edit"
         onPress={() => navigation.navigate('ListItem', { id })}
       />

@@ -22,10 +22,14 @@ export function ProfileSection() {
   const form = useServerForm({
     rules: RULES,
     defaults: { displayName, country, photos: avatarUrl && [avatarUrl] },
+    sendsChangesOnly: true,
     submit: ({ photos, ...profile }) =>
-      updateProfile({ ...profile, avatarUrl: photos?.[0] ?? null }),
+      updateProfile({ ...profile, avatarUrl: photos && photos[0] }),
     done: 'Profile saved',
-    onDone: refreshUser,
+    onDone(user) {
+      form.reset(form.getValues(), { keepDirtyValues: false });
+      refreshUser(user);
+    },
   });
   return (
     <Panel>

@@ -1,12 +1,16 @@
 import { FieldFrame, useField } from '../../../components/form';
 import { UploadProgress } from '../../../components/form/UploadProgress';
+import { useFieldUploads } from '../../../components/form/useFieldUploads';
 import { Button } from '../../../components/ui';
-import { useUploads } from '../../../hooks/useUploads';
 import { pickFromLibrary, prepareVideo } from '../../../services/picking';
 
 export function VideoField() {
   const { value, onChange, ...frame } = useField('videoId', 'Video (optional)');
-  const uploads = useUploads(({ id }) => onChange(id), prepareVideo);
+  const uploads = useFieldUploads(
+    'videoId',
+    ({ id }) => onChange(id),
+    prepareVideo,
+  );
   const choose = async () => uploads.add(await pickFromLibrary(1, 'videos'));
   return (
     <FieldFrame

@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect } from 'react';
 import { SERVER_URL } from '../../../api/address';
 import { videoAddress } from '../../../api/media';
 import { Loaded } from '../../../components/layout';
@@ -7,6 +9,11 @@ import { corners } from '../../../theme';
 
 function Player({ url }) {
   const player = useVideoPlayer(SERVER_URL + url);
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener('blur', () => player.pause()),
+    [navigation, player],
+  );
   return (
     <VideoView
       player={player}

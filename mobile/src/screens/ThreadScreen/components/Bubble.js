@@ -1,6 +1,7 @@
-import { Stack } from '../../../components/layout';
-import { Quiet, Text } from '../../../components/ui';
+import { Row, Stack } from '../../../components/layout';
+import { Button, Notice, Quiet, Text, Touchable } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
+import { discard, isOnItsWay, post } from '../../../services/outbox';
 import { dateAndTime } from '../../../services/wording';
 import { corners, stylesHook } from '../../../theme';
 
@@ -25,10 +26,34 @@ const useStyles = stylesHook((colours) => ({
   },
 }));
 
-export function Bubble({
-  message: { text, photoUrl, sentAt, readAt },
-  isOurs,
-}) {
+function Unsent({ message }) {
+  if (isOnItsWay(message)) return <Quiet>Sending…</Quiet>;
+  return (
+    <Notice
+      tone="bad"
+      text={`This may not have been sent. ${message.failure ?? ''}`}
+    >
+      <Row gap={8}>
+        <Button
+          compact
+          writes
+          kind="secondary"
+          label="Send again"
+          onPress={() => post(message)}
+        />
+        <Button
+          compact
+          kind="secondary"
+          label="Remove"
+          onPress={() => discard(message)}
+        />
+      </Row>
+    </Notice>
+  );
+}
+
+export function Bubble({ message, isOurs, onOpenPhoto }) {
+  const { text, photoUrl, sentAt, readAt, senderName } = message;
   const styles = useStyles();
   const words = text ?? (photoUrl ? null : 'This message was erased.');
   return (
@@ -38,12 +63,17 @@ export function Bubble({
         style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}
       >
         {photoUrl && (
-          <Photo
-            url={photoUrl}
-            fit="contain"
-            label="Sent photo"
-            style={styles.photo}
-          />
+          <Touchable
+            aria-label="Open photo"
+            onPress={() => onOpenPhoto(photoUrl)}
+          >
+            <Photo
+              url={photoUrl}
+              fit="contain"
+              label="Sent photo"
+              style={styles.photo}
+            />
+          </Touchable>
         )}
         {words && (
           <Text selectable tone={isOurs ? 'onFill' : 'text'}>
@@ -51,7 +81,19 @@ export function Bubble({
           </Text>
         )}
       </Stack>
-      <Quiet>{`${dateAndTime(sentAt)}${isOurs ? ` · ${readAt ? 'Read' : 'Sent'}` : ''}`}</Quiet>
+      {sentAt ? (
+        <Quiet>
+          {[
+            isOurs && senderName,
+            dateAndTime(sentAt),
+            isOurs && (readAt ? 'Read' : 'Sent'),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+        </Quiet>
+      ) : (
+        <Unsent message={message} />
+      )}
     </Stack>
   );
 }

@@ -1,58 +1,43 @@
 import { Platform } from 'react-native';
-import { sendMessage } from '../../../api/messages';
-import { uniqueKey } from '../../../api/uniqueKey';
 import { Input } from '../../../components/form';
 import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Row, Stack } from '../../../components/layout';
 import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
 import { MessageForm } from '../../../generated/forms';
-import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useUploads } from '../../../hooks/useUploads';
 import { readField } from '../../../services/formRules';
 import { offerNotifications } from '../../../services/notifications';
+import { post } from '../../../services/outbox';
 import { pickFromLibrary } from '../../../services/picking';
 import { useDrafts, useLive } from '../../../stores/live';
 import { corners } from '../../../theme';
 
 const BLANK = { text: '', photoUrl: null };
 
-export function Composer({ conversationId }) {
-  const { socket, isConnected } = useLive();
+export function Composer({ conversationId, onSend }) {
+  const { isConnected } = useLive();
   const isOnline = useIsOnline();
   const draft = useDrafts((drafts) => drafts[conversationId] ?? BLANK);
-  // Sending an unchanged draft again keeps its id, so the server stores it once.
   const revise = (change) =>
     useDrafts.setState((drafts) => ({
-      [conversationId]: {
-        ...BLANK,
-        ...drafts[conversationId],
-        ...change(drafts[conversationId]),
-        clientId: uniqueKey(),
-      },
+      [conversationId]: { ...BLANK, ...drafts[conversationId], ...change },
     }));
-  const uploads = useUploads(({ url }) => revise(() => ({ photoUrl: url })));
+  const uploads = useUploads(({ url }) => revise({ photoUrl: url }));
 
-  const sending = useAction(
-    (message) => sendMessage(socket, { conversationId, ...message }),
-    {
-      refreshes: false,
-      onDone(_, sent) {
-        // Whatever she typed while it was on its way stays.
-        revise(({ text }) => ({
-          photoUrl: null,
-          text: text.startsWith(sent.text)
-            ? text.slice(sent.text.length)
-            : text,
-        }));
-        offerNotifications();
-      },
-    },
-  );
+  function send() {
+    // Read afresh, as a second Enter can come before the next render.
+    const { text, photoUrl } = useDrafts.getState()[conversationId];
+    if (!text.trim() && !photoUrl) return;
+    revise(BLANK);
+    post({ conversationId, text, photoUrl });
+    onSend();
+    offerNotifications();
+  }
 
   const { value: words, problem } = readField(MessageForm.text, draft.text);
-  const isUploading = uploads.pending.some(({ error }) => !error);
+  const isUploading = uploads.pending.length > 0;
   const canSend =
     isOnline &&
     isConnected &&
@@ -64,7 +49,7 @@ export function Composer({ conversationId }) {
     const { key, shiftKey, isComposing } = event.nativeEvent;
     if (key !== 'Enter' || shiftKey || isComposing) return;
     event.preventDefault();
-    if (canSend) sending.run(draft);
+    if (canSend) send();
   }
 
   return (
@@ -86,7 +71,7 @@ export function Composer({ conversationId }) {
             compact
             kind="link"
             label="Remove photo"
-            onPress={() => revise(() => ({ photoUrl: null }))}
+            onPress={() => revise({ photoUrl: null })}
           />
         </Row>
       )}
@@ -103,7 +88,7 @@ export function Composer({ conversationId }) {
             aria-label="Message"
             placeholder="Write a message"
             value={draft.text}
-            onChangeText={(text) => revise(() => ({ text }))}
+            onChangeText={(text) => revise({ text })}
             onKeyPress={Platform.select({ web: sendOnEnter })}
             style={{ minHeight: 48, maxHeight: 120, paddingVertical: 10 }}
           />
@@ -112,8 +97,8 @@ export function Composer({ conversationId }) {
           kind="filled"
           icon="arrow-up"
           label="Send"
-          disabled={!canSend || sending.isPending}
-          onPress={() => sending.run(draft)}
+          disabled={!canSend}
+          onPress={send}
         />
       </Row>
     </>

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { resetAtSignOut } from './session';
+import { tabStorage } from './tabStorage';
+
+/** A store of what she is in the middle of. It survives a reload, and ends with her sign-in. */
+export const unfinishedStore = (name, initial) =>
+  resetAtSignOut(
+    create(
+      persist(() => initial, {
+        name,
+        storage: createJSONStorage(() => tabStorage),
+      }),
+    ),
+  );
+
+/** What she has changed in a form but not saved, by the form's name. */
+export const useFormDrafts = unfinishedStore('formDrafts', {});
