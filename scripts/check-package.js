@@ -44,7 +44,9 @@ try {
   const page = await (
     await fetch(`${server.url}/app/invite/${server.founderCode}`)
   ).text();
-  const script = await fetch(server.url + /<script src="(.+?)"/.exec(page)[1]);
+  const script = await fetch(
+    server.url + /<script src="([^"]+\/index-.+?)"/.exec(page)[1],
+  );
   assert.equal(script.status, 200);
   assert.match(script.headers.get('content-encoding'), /br|gzip/);
   assert.match(script.headers.get('cache-control'), /immutable/);

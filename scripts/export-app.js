@@ -47,5 +47,8 @@ if (process.argv[2] === 'web') {
   // Hermes ships no compiler for Linux on Arm.
   const lacksHermes = process.platform === 'linux' && process.arch === 'arm64';
   const bytecode = lacksHermes ? '--no-bytecode' : '';
-  expoExport(`-p ios -p android --output-dir dist-native ${bytecode}`);
+  expoExport(`-p ios -p android --output-dir dist-native ${bytecode}`, {
+    // These bundles are only measured, never installed.
+    EXPO_PUBLIC_API_URL: 'https://club.example.com',
+  });
 }
