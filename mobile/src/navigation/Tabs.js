@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { me } from '../api/account';
 import { IsTab } from '../components/layout/Screen';
 import { useBadges } from '../hooks/useClub';
+import { resumePicking } from '../hooks/usePicker';
 import { AdminScreen } from '../screens/AdminScreen';
 import { ClosetScreen } from '../screens/ClosetScreen';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -26,10 +27,11 @@ function useMembership(navigation) {
     if (user) refreshUser(user);
   }, [user]);
   useEffect(() => (token ? followClub(token, id) : undefined), [token, id]);
-  useEffect(
-    () => onNotificationOpened((target) => navigation.navigate(...target)),
-    [navigation],
-  );
+  useEffect(() => {
+    const open = (target) => navigation.navigate(...target);
+    resumePicking(open);
+    return onNotificationOpened(open);
+  }, [navigation]);
 }
 
 export function Tabs({ navigation }) {

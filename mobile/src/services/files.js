@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as Picker from 'expo-image-picker';
 
 /** A file on the device, as the part of an upload and its size. */
@@ -15,3 +16,7 @@ export const launchLibrary = (limit, mediaTypes) =>
 
 /** A phone's picker offers only pictures that it can show. */
 export const isForServerToRead = async () => false;
+
+/** Decodes it no larger than `longSide`. At full size, one photo can take 800 MB. */
+export const loadPicture = (uri, longSide) =>
+  Image.loadAsync(uri, { maxWidth: longSide, maxHeight: longSide });

@@ -42,3 +42,5 @@ export const isForServerToRead = ({ file }) =>
       /hei[cf]/.test(file.type) ||
       Promise.reject(error),
   );
+
+export const loadPicture = async (uri) => uri;

@@ -1,4 +1,6 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { usePreferences } from '../stores/preferences';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -9,21 +11,29 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Asks once. Call it when she has just done something that will get an answer. */
-export async function offerNotifications() {
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status !== 'undetermined') return;
-  // Android shows its prompt only once a channel exists.
+/** Android needs it before it will ask, or show anything under our name. */
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync('club', {
     name: 'Messages and orders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  await Notifications.requestPermissionsAsync();
+}
+
+/** Asks once. Call it when she has just done something that will get an answer. */
+export async function offerNotifications() {
+  if (usePreferences.getState().wasOfferedNotifications) return;
+  usePreferences.setState({ wasOfferedNotifications: true });
+  await createChannel();
+  // Not the status, which on a fresh Android 13 is already "denied".
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
 }
 
 /** `target` is the `[screen, params]` that a tap opens. */
 export async function notify({ title, body, target }) {
   if (!(await Notifications.getPermissionsAsync()).granted) return;
+  await createChannel();
   await Notifications.scheduleNotificationAsync({
     content: { title, body, data: { target } },
     trigger: { channelId: 'club' },
@@ -31,8 +41,14 @@ export async function notify({ title, body, target }) {
 }
 
 export function onNotificationOpened(open) {
-  const subscription = Notifications.addNotificationResponseReceivedListener(
-    ({ notification }) => open(notification.request.content.data.target),
-  );
+  function follow({ notification }) {
+    Notifications.clearLastNotificationResponse();
+    open(notification.request.content.data.target);
+  }
+  // The tap that started the app came before anyone was listening.
+  const first = Notifications.getLastNotificationResponse();
+  if (first) follow(first);
+  const subscription =
+    Notifications.addNotificationResponseReceivedListener(follow);
   return () => subscription.remove();
 }

@@ -2,10 +2,15 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
 import { UploadForm } from '../generated/forms';
 import { ask, showToast } from '../stores/overlays';
-import { isForServerToRead, launchLibrary, openFile } from './files';
+import {
+  isForServerToRead,
+  launchLibrary,
+  loadPicture,
+  openFile,
+} from './files';
 
 const LONG_SIDE = 1600;
-/** Above any phone's camera, and below what would exhaust its memory. */
+/** Above any phone's camera. */
 const MOST_PIXELS = 210_000_000;
 
 async function assetsFrom(launching) {
@@ -32,20 +37,30 @@ export async function takePhoto(limit) {
   return wantsLibrary ? pickFromLibrary(limit) : [];
 }
 
+/** What she picked just as Android ended the app to free memory. */
+export const pickedBeforeRestart = async () =>
+  (await Picker.getPendingResultAsync())?.assets;
+
 async function compress(asset) {
   if (await isForServerToRead(asset)) return openFile(asset.uri);
   const { uri, width, height } = asset;
-  const editing = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > LONG_SIDE)
-    editing.resize({ [width > height ? 'width' : 'height']: LONG_SIDE });
   // JPEG has no transparency, and would turn a cut-out's background black.
   const format = /jpe?g|hei[cf]/.test(asset.mimeType ?? 'jpeg')
     ? SaveFormat.JPEG
     : SaveFormat.PNG;
-  const saved = await (
-    await editing.renderAsync()
-  ).saveAsync({ format, compress: 0.85 });
-  return openFile(saved.uri, `image/${format}`);
+  let picture, editing, edited;
+  try {
+    picture = await loadPicture(uri, LONG_SIDE);
+    editing = ImageManipulator.manipulate(picture);
+    if (Math.max(width, height) > LONG_SIDE)
+      editing.resize({ [width > height ? 'width' : 'height']: LONG_SIDE });
+    edited = await editing.renderAsync();
+    const saved = await edited.saveAsync({ format, compress: 0.85 });
+    return await openFile(saved.uri, `image/${format}`);
+  } finally {
+    // The garbage collector cannot see how much native memory these hold.
+    for (const held of [edited, editing, picture]) held?.release?.();
+  }
 }
 
 function withinLimit({ part, size }) {

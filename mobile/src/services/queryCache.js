@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, QueryClient } from '@tanstack/react-query';
-import { removeOldestQuery } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
+import app from '../../app.json';
 import { authoriseWith, http } from '../api/client';
 import { onSignOut, sessionRefused, useSession } from '../stores/session';
 import { clearTabStorage } from '../stores/tabStorage';
@@ -31,17 +31,28 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Keeps the newest queries that fit. */
 function serialize(cache) {
-  const text = JSON.stringify(cache);
-  if (text.length > MOST_STORED_CHARACTERS) throw new Error('Cache too large');
-  return text;
+  let room = MOST_STORED_CHARACTERS;
+  const queries = [...cache.clientState.queries]
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .filter((query) => {
+      const { length } = JSON.stringify(query);
+      if (length > room) return false;
+      room -= length;
+      return true;
+    });
+  // No writes: an upload that waited its turn would come back as pending for ever.
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
+
+/** Another member must not see it, and another version's screens expect other shapes. */
+const ownerOf = (memberId) => `${app.expo.version} ${memberId}`;
 
 const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'browsed',
   serialize,
-  retry: removeOldestQuery,
 });
 
 // The provider keeps its first options, so the owner is read at each save.
@@ -50,7 +61,7 @@ const ownedPersister = {
   persistClient: (cache) =>
     persister.persistClient({
       ...cache,
-      buster: useSession.getState().user?.id ?? '',
+      buster: ownerOf(useSession.getState().user?.id),
     }),
 };
 
@@ -60,15 +71,11 @@ const isWorthKeeping = ({ queryKey: [path], state, meta }) =>
   !path.startsWith('/admin') &&
   Boolean(useSession.getState().token);
 
-export const cacheOptionsFor = (memberId = '') => ({
+export const cacheOptionsFor = (memberId) => ({
   persister: ownedPersister,
-  buster: memberId,
+  buster: ownerOf(memberId),
   maxAge: KEPT_MS,
-  dehydrateOptions: {
-    shouldDehydrateQuery: isWorthKeeping,
-    // An upload that waited its turn would come back as pending for ever.
-    shouldDehydrateMutation: () => false,
-  },
+  dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 });
 
 /** Reads again whatever lies at or under `paths`. */

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { announce } from '../services/announcing';
 
 const TOAST_MS = 4000;
 
@@ -8,6 +9,7 @@ let toastTimer;
 
 /** With `undo` it offers that, and stays twice as long. */
 export function showToast(text, tone = 'good', undo) {
+  announce(text);
   clearTimeout(toastTimer);
   useOverlays.setState({ toast: { text, tone, undo } });
   toastTimer = setTimeout(

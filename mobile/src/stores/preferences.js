@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const usePreferences = create(
-  persist(() => ({ appearance: 'dark' }), {
+  persist(() => ({ appearance: 'dark', wasOfferedNotifications: false }), {
     name: 'preferences',
     skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),

@@ -1,9 +1,10 @@
 import { useIsMutating } from '@tanstack/react-query';
-import { createContext, use, useId } from 'react';
+import { createContext, use, useEffect, useId } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { UPLOADING } from '../../api/media';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { announce } from '../../services/announcing';
 import { Stack } from '../layout/Stack';
 import { Button, Notice, Quiet, Text } from '../ui';
 
@@ -55,6 +56,7 @@ export function useField(name, label) {
 
 /** A label above, and the error or a hint below. */
 export function FieldFrame({ label, error, hint, noteId, children }) {
+  useEffect(() => announce(error), [error]);
   return (
     <Stack gap={8}>
       <Text variant="label">{label}</Text>

@@ -1,4 +1,5 @@
 import { Platform, View } from 'react-native';
+import { usePicker } from '../../hooks/usePicker';
 import { pickFromLibrary, takePhoto } from '../../services/picking';
 import { corners } from '../../theme';
 import { Row } from '../layout/Stack';
@@ -27,8 +28,7 @@ export function PhotosField({
   );
   const room = rule.maxItems - urls.length - onTheirWay.length;
 
-  async function add(pick) {
-    const assets = await pick(room);
+  const pickWith = usePicker(name, (assets) => {
     // A browser's picker has no limit of its own.
     if (assets.length > room) {
       const message = `You chose ${assets.length}, but there is room for ${room}. The limit is ${rule.maxItems}.`;
@@ -37,7 +37,7 @@ export function PhotosField({
       form.clearErrors(name);
       uploads.add(assets);
     }
-  }
+  });
 
   const button = {
     compact: true,
@@ -84,14 +84,14 @@ export function PhotosField({
           {...button}
           icon="images-outline"
           label={rule.maxItems > 1 ? 'Choose photos' : 'Choose a photo'}
-          onPress={() => add(pickFromLibrary)}
+          onPress={() => pickWith(() => pickFromLibrary(room))}
         />
         {Platform.OS !== 'web' && (
           <Button
             {...button}
             icon="camera-outline"
             label="Take a photo"
-            onPress={() => add(takePhoto)}
+            onPress={() => pickWith(() => takePhoto(room))}
           />
         )}
       </Row>

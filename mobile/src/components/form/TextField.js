@@ -32,6 +32,7 @@ export function TextField({
         ref={register}
         aria-label={frame.label}
         aria-describedby={frame.error || hint ? frame.noteId : undefined}
+        accessibilityHint={frame.error ?? hint}
         isInvalid={Boolean(frame.error)}
         value={value ?? ''}
         onChangeText={(text) => onChange(tidy(text, value ?? ''))}

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from '../../stores/overlays';
 import { columnWidths, corners, GUTTER, stylesHook } from '../../theme';
-import { Button, Notice, Sheet, Text } from '../ui';
+import { Button, Notice } from '../ui';
+import { Question } from './Question';
 
 const useStyles = stylesHook((colours) => ({
   lane: {
@@ -35,7 +36,7 @@ export function Overlays() {
               { pointerEvents: toast.undo ? 'auto' : 'none' },
             ]}
           >
-            <Notice {...toast}>
+            <Notice {...toast} isAnnounced={false}>
               {toast.undo && (
                 <Button
                   compact
@@ -48,21 +49,7 @@ export function Overlays() {
           </View>
         </View>
       )}
-      {question && (
-        <Sheet title={question.title} onClose={() => question.answer(false)}>
-          <Text tone="quiet">{question.detail}</Text>
-          <Button
-            label={question.yes}
-            kind={question.isDestructive ? 'danger' : 'primary'}
-            onPress={() => question.answer(true)}
-          />
-          <Button
-            label="Not now"
-            kind="secondary"
-            onPress={() => question.answer(false)}
-          />
-        </Sheet>
-      )}
+      {question && <Question {...question} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { use, useState } from 'react';
 import { FlatList } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { checkReachability } from '../../services/connectivity';
 import { Button } from '../ui';
 import { Placeholder, RefreshFailure } from './Loaded';
 import { ContentStyle } from './Screen';
@@ -13,6 +14,7 @@ export function PagedList({ pages, header, empty, renderItem, ...props }) {
     pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false });
 
   async function pull() {
+    if (!onlineManager.isOnline()) return checkReachability();
     setPulled(true);
     await pages.refetch();
     setPulled(false);
@@ -26,7 +28,10 @@ export function PagedList({ pages, header, empty, renderItem, ...props }) {
       contentContainerStyle={[use(ContentStyle), { gap: 12 }]}
       keyboardShouldPersistTaps="handled"
       refreshing={isPulled}
-      onRefresh={useIsOnline() ? pull : undefined}
+      // Always given: without it the list is another tree, and would remount.
+      onRefresh={pull}
+      // Android would detach a row under the keyboard, and with it the row's open sheet.
+      removeClippedSubviews={false}
       onEndReached={pages.error ? undefined : loadMore}
       ListHeaderComponent={
         <Stack>

@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { announce } from '../../services/announcing';
 import { corners, tint, useTheme } from '../../theme';
 import { Row } from '../layout/Stack';
 import { Icon } from './Icon';
@@ -15,8 +17,10 @@ export function Notice({
   tone = 'accent',
   icon = ICONS[tone],
   text,
+  isAnnounced = tone === 'bad',
   children,
 }) {
+  useEffect(() => announce(isAnnounced && text), [isAnnounced, text]);
   const { colours } = useTheme();
   return (
     <View

@@ -23,6 +23,7 @@ const MembersImage = memo(function MembersImage({ path, label, fit }) {
     <Image
       source={source}
       recyclingKey={path}
+      accessible={Boolean(label)}
       accessibilityLabel={label}
       contentFit={fit}
       style={StyleSheet.absoluteFill}

@@ -30,7 +30,14 @@ const useStyles = stylesHook((colours) => ({
 }));
 
 /** Rises from the bottom on a phone, and is centred on a desktop. */
-export function Sheet({ title, onClose, hasOwnScroll, holdsTyping, children }) {
+export function Sheet({
+  title,
+  onClose,
+  hasOwnScroll,
+  holdsTyping,
+  children,
+  ...modal
+}) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width <= columnWidths.form;
@@ -40,6 +47,7 @@ export function Sheet({ title, onClose, hasOwnScroll, holdsTyping, children }) {
       statusBarTranslucent
       aria-label={title}
       onRequestClose={onClose}
+      {...modal}
     >
       <KeyboardAvoidingView
         behavior="padding"

@@ -2,6 +2,7 @@ import { FieldFrame, useField } from '../../../components/form';
 import { UploadProgress } from '../../../components/form/UploadProgress';
 import { useFieldUploads } from '../../../components/form/useFieldUploads';
 import { Button } from '../../../components/ui';
+import { usePicker } from '../../../hooks/usePicker';
 import { pickFromLibrary, prepareVideo } from '../../../services/picking';
 
 export function VideoField() {
@@ -11,7 +12,8 @@ export function VideoField() {
     ({ id }) => onChange(id),
     prepareVideo,
   );
-  const choose = async () => uploads.add(await pickFromLibrary(1, 'videos'));
+  const pickWith = usePicker('videoId', uploads.add);
+  const choose = () => pickWith(() => pickFromLibrary(1, 'videos'));
   return (
     <FieldFrame
       {...frame}

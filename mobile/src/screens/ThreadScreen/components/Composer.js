@@ -6,6 +6,7 @@ import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
 import { MessageForm } from '../../../generated/forms';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { usePicker } from '../../../hooks/usePicker';
 import { useUploads } from '../../../hooks/useUploads';
 import { readField } from '../../../services/formRules';
 import { offerNotifications } from '../../../services/notifications';
@@ -25,6 +26,7 @@ export function Composer({ conversationId, onSend }) {
       [conversationId]: { ...BLANK, ...drafts[conversationId], ...change },
     }));
   const uploads = useUploads(({ url }) => revise({ photoUrl: url }));
+  const pickWith = usePicker('photoUrl', uploads.add);
 
   function send() {
     // Read afresh, as a second Enter can come before the next render.
@@ -80,7 +82,7 @@ export function Composer({ conversationId, onSend }) {
           icon="image-outline"
           label="Add a photo"
           disabled={!isOnline}
-          onPress={async () => uploads.add(await pickFromLibrary(1))}
+          onPress={() => pickWith(() => pickFromLibrary(1))}
         />
         <Stack grow>
           <Input

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Button, Sheet, Text } from '../ui';
+
+export function Question({ title, detail, yes, isDestructive, answer }) {
+  const [given, hold] = useState(null);
+  // iOS cannot present a picker or close a screen until this sheet has gone.
+  const reply = Platform.OS === 'ios' ? hold : answer;
+  return (
+    <Sheet
+      title={title}
+      visible={given === null}
+      onClose={() => reply(false)}
+      onDismiss={() => answer(given)}
+    >
+      <Text tone="quiet">{detail}</Text>
+      <Button
+        label={yes}
+        kind={isDestructive ? 'danger' : 'primary'}
+        onPress={() => reply(true)}
+      />
+      <Button label="Not now" kind="secondary" onPress={() => reply(false)} />
+    </Sheet>
+  );
+}
