@@ -7,11 +7,14 @@ import {
   admin,
   callerWith,
   fill,
+  inApp,
+  isIn,
   launch,
   newEmail,
   newMember,
   PASSWORD,
   press,
+  quit,
   sees,
   setConnected,
 } from './support/app';
@@ -21,8 +24,6 @@ const details = () => ({
   Password: PASSWORD,
   'Display name': 'Zoë',
 });
-const isIn = async () =>
-  expect(await screen.findByRole('tab', { name: 'Closet' })).toBeOnTheScreen();
 
 test('an invite link through the scheme takes one submit, and the token goes to the keychain', async () => {
   const { code } = await admin.post('/invites');
@@ -37,6 +38,9 @@ test('an invite link through the scheme takes one submit, and the token goes to 
     displayName: 'Zoë',
     country: 'SE',
   });
+  await quit();
+  launch();
+  await isIn();
 });
 
 test('a pasted invitation with a used code offers the waitlist', async () => {
@@ -69,7 +73,7 @@ test('an applicant sees her place, and her code when she comes back', async () =
   await fill({ Email: email, Name: 'Ana' });
   await press('Join the waitlist');
   await sees(/^No\. \d+$/);
-  screen.unmount();
+  await quit();
 
   const { items } = await admin.get('/admin/waitlist', {
     params: { q: email },
@@ -84,6 +88,38 @@ test('an applicant sees her place, and her code when she comes back', async () =
   await fill({ Password: PASSWORD });
   await press('Join the club');
   await isIn();
+});
+
+test('a private link opens her place, and she can leave', async () => {
+  const { link } = await callerWith().post('/waitlist', {
+    email: newEmail(),
+    name: 'Ana',
+  });
+  launch({ link: inApp(link) });
+  await press('Leave the waitlist');
+  await press('Yes, leave');
+  await sees(/No invite yet/);
+});
+
+test('a reset link signs her in with a new password', async () => {
+  const { user } = await newMember();
+  const { link } = await admin.post(`/admin/members/${user.id}/reset-link`);
+  launch({ link: inApp(link) });
+  await fill({ 'New password': 'another secret' });
+  await press('Save and sign in');
+  await isIn();
+});
+
+test('she asks for a reset link from the sign-in form', async () => {
+  const { user } = await newMember();
+  launch({ link: 'peerpeer://sign-in' });
+  await fill({ Email: user.email });
+  await press('Forgot your password?');
+  await press('Send');
+  await sees(/Your message is with the club/);
+  expect((await admin.get('/admin/enquiries')).items).toContainEqual(
+    expect.objectContaining({ email: user.email }),
+  );
 });
 
 test('a wrong password stays on the sign-in form', async () => {
@@ -102,6 +138,8 @@ test('she shares an invite through the share sheet', async () => {
   launch({ link: 'peerpeer://invites', session: await newMember() });
   await press('Create an invite');
   await sees('2 of 3 invites left');
+  await press('QR code');
+  await press('Close');
   await press('Share');
 
   expect(share).toHaveBeenCalledWith({

@@ -1,14 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import {
   callerWith,
   fill,
   launch,
   newMember,
   press,
+  quit,
   sees,
 } from './support/app';
 import { latestSocket } from './support/memorySocket';
+import { system } from './support/standIns/notifications';
 
 const deliver = (event, payload) =>
   act(async () => latestSocket.receive(event, payload));
@@ -21,7 +22,10 @@ async function openSupport() {
   return id;
 }
 
-beforeEach(() => jest.clearAllMocks());
+async function send(text) {
+  await fill({ Message: text });
+  await press('Send');
+}
 
 test('with the socket down, Send is off, nothing is queued and her text stays', async () => {
   const conversationId = await openSupport();
@@ -37,15 +41,39 @@ test('with the socket down, Send is off, nothing is queued and her text stays', 
   expect(latestSocket.sent).toMatchObject([
     ['message:send', { conversationId, text: 'Hello' }],
   ]);
-  expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a refusal of notifications is not asked again, even after a restart', async () => {
+  system.sheAllows = false;
+  const id = await openSupport();
+  await deliver('connect');
+  await send('One');
+  await waitFor(() => expect(system.prompts).toBe(1));
+  await quit();
+
+  launch({ link: `peerpeer://messages/${id}` });
+  await screen.findByLabelText('Message');
+  await deliver('connect');
+  await send('Two');
+  expect(system.prompts).toBe(1);
+});
+
+test("a notification's tap opens its thread, also when it starts the app", async () => {
+  const id = await openSupport();
+  await quit();
+  system.tap({ data: { target: ['Thread', { id }] } });
+  launch();
+  await sees('Start the conversation');
+
+  await act(async () => system.tap({ data: { target: ['Invites'] } }));
+  await sees('3 of 3 invites left');
 });
 
 test('a send that is not acknowledged is repeated under the same id', async () => {
   await openSupport();
   await deliver('connect');
   latestSocket.answer = () => Promise.reject(new Error('timed out'));
-  await fill({ Message: 'Hello' });
-  await press('Send');
+  await send('Hello');
   await sees(/couldn't reach the club/);
   await press('Send again');
 
@@ -62,16 +90,17 @@ test('she is notified only with permission, and not of the thread in front of he
     actorId: 'lender',
   };
   await deliver('rental:update', update);
-  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  expect(system.shown).toEqual([]);
 
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await deliver('connect');
+  await send('Hello');
   await deliver('message:new', {
     conversationId,
     senderId: 'admin',
     text: 'Hi',
   });
   await deliver('rental:update', update);
-  expect(Notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
-    [{ content: { title: 'Silk dress', body: 'Accepted' } }],
+  expect(system.shown).toMatchObject([
+    { title: 'Silk dress', body: 'Accepted' },
   ]);
 });

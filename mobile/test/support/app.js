@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import {
   act,
@@ -8,19 +8,25 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { create } from 'axios';
+import { AxiosError, create, getAdapter } from 'axios';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { http } from '../../src/api/client';
 import { queryClient } from '../../src/services/queryCache';
 import { isSecondTap } from '../../src/services/tapGuard';
 import { forgetApplication } from '../../src/stores/application';
+import { usePreferences } from '../../src/stores/preferences';
 import { beginSession, forgetSession } from '../../src/stores/session';
+import { keychain } from './standIns/keychain';
+import { network } from './standIns/network';
 
 export const PASSWORD = 'silk and cashmere';
 export const EMPTY_HOME = 'No listings yet — be the first to lend.';
 
-http.defaults.adapter = 'http';
+http.defaults.adapter = (request) =>
+  network.isConnected
+    ? getAdapter('http')(request)
+    : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', request));
 // The cache's week-long timers would keep Jest from exiting.
 queryClient.setQueryDefaults([], { gcTime: Infinity });
 
@@ -31,7 +37,12 @@ export function callerWith(token) {
     baseURL: process.env.EXPO_PUBLIC_API_URL,
     headers: { Authorization: `Bearer ${token}` },
   });
-  caller.interceptors.response.use(({ data }) => data);
+  caller.interceptors.response.use(
+    ({ data }) => data,
+    // Jest cannot report an axios error, which is circular.
+    ({ message, response }) =>
+      Promise.reject(new Error(response?.data.message ?? message)),
+  );
   return caller;
 }
 
@@ -59,10 +70,27 @@ export function launch({ link = null, session } = {}) {
   render(<App />);
 }
 
-export function setConnected(isConnected) {
-  const [listener] = NetInfo.addEventListener.mock.lastCall;
-  return act(async () => listener({ isConnected, isInternetReachable: null }));
+function emptyMemory() {
+  cleanup();
+  forgetSession();
+  forgetApplication();
+  usePreferences.setState(usePreferences.getInitialState());
+  queryClient.clear();
+  onlineManager.setOnline(true);
 }
+
+/** Ends the app, keeping only what it had stored on the device. */
+export async function quit() {
+  const secrets = [...keychain];
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  emptyMemory();
+  await new Promise((resolve) => setTimeout(resolve));
+  secrets.forEach((entry) => keychain.set(...entry));
+  await AsyncStorage.multiSet(stored);
+}
+
+export const setConnected = (isConnected) =>
+  act(async () => network.connect(isConnected));
 
 export async function press(name, role = 'button') {
   // Here every tap lands at 0, 0, so a quick one would pass for half of a double tap.
@@ -83,10 +111,14 @@ export async function fill(values) {
 export const sees = async (text) =>
   expect(await screen.findByText(text)).toBeOnTheScreen();
 
+export const isIn = async () =>
+  expect(await screen.findByRole('tab', { name: 'Closet' })).toBeOnTheScreen();
+
+/** The same path, through the app's own scheme. */
+export const inApp = (link) => link.replace(/^.*?\/app\//, 'peerpeer://');
+
 afterEach(() => {
-  cleanup();
-  forgetSession();
-  forgetApplication();
-  queryClient.clear();
-  onlineManager.setOnline(true);
+  emptyMemory();
+  network.connect(true);
+  jest.clearAllMocks();
 });

@@ -1,6 +1,9 @@
 // Stand-ins for what only a phone has.
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { PhoneFormData, removeCache } from './standIns/files';
+import { system } from './standIns/notifications';
+import { library } from './standIns/pictures';
 
 configure({ asyncUtilTimeout: 20_000 });
 fc.configureGlobal({ seed: Number(process.env.TEST_SEED ?? 2027) });
@@ -11,36 +14,38 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   ),
 );
 jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('./standIns/network'),
 );
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (key) => keychain.get(key) ?? null,
-    setItemAsync: async (key, value) => keychain.set(key, value),
-    deleteItemAsync: async (key) => keychain.delete(key),
-  };
-});
+jest.mock('react-native/Libraries/Modal/Modal', () =>
+  jest.requireActual('./standIns/Modal'),
+);
+jest.mock('expo-secure-store', () => jest.requireActual('./standIns/keychain'));
 jest.mock('socket.io-client', () => jest.requireActual('./memorySocket'));
 jest.mock('expo-video', () => ({}));
-jest.mock('expo-image-manipulator', () => ({}));
-jest.mock('expo-image-picker', () => ({
-  requestCameraPermissionsAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
+jest.mock('expo-image', () => ({
+  Image: Object.assign(jest.requireActual('expo-image').Image, {
+    loadAsync: jest.requireActual('./standIns/pictures').loadAsync,
+    clearDiskCache() {},
+  }),
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-}));
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('./standIns/pictures').manipulator,
+);
+jest.mock(
+  'expo-image-picker',
+  () => jest.requireActual('./standIns/pictures').picker,
+);
+jest.mock('expo-notifications', () =>
+  jest.requireActual('./standIns/notifications'),
+);
+jest.mock('expo-file-system', () => jest.requireActual('./standIns/files'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
 jest.mock('expo-linking', () => ({ createURL: () => 'peerpeer:///' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'SE' }],
@@ -50,6 +55,14 @@ jest.mock('expo-crypto', () => ({
     jest.requireActual('node:crypto').randomFillSync(array),
 }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
+
+globalThis.FormData = PhoneFormData;
+
+beforeEach(() => {
+  system.reset();
+  library.reset();
+});
+afterAll(removeCache);
 
 // Replies from the real server arrive when they will, outside any act().
 const { error } = console;

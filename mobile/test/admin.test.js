@@ -1,0 +1,83 @@
+import { readFileSync } from 'node:fs';
+import { screen, waitFor } from '@testing-library/react-native';
+import { printAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import {
+  admin,
+  callerWith,
+  fill,
+  launch,
+  newEmail,
+  newMember,
+  press,
+  sees,
+} from './support/app';
+
+async function open(path) {
+  const session = {
+    token: process.env.TEST_ADMIN_TOKEN,
+    user: await admin.get('/me'),
+  };
+  launch({ session, link: `peerpeer://admin/${path}` });
+}
+
+const firstArgumentOf = (handOff) => waitFor(() => handOff.mock.lastCall[0]);
+
+test('a pasted list is checked and imported, and the queue exports through the share sheet', async () => {
+  const email = newEmail();
+  await open('import');
+  await fill({ 'Or paste it': `Email,Name\n${email},Zoë` });
+  await press('Check the pasted list');
+  await press('Add 1 applicant');
+  await press('See the waitlist');
+  await press('Export');
+
+  expect(readFileSync(await firstArgumentOf(shareAsync), 'utf8')).toContain(
+    email,
+  );
+});
+
+test('party codes go to the printer', async () => {
+  await open('party');
+  await fill({ 'How many': '2', Label: newEmail().slice(0, 30) });
+  await press('Create codes');
+  await sees(/2 of 2 codes/);
+  await press('Print cards');
+
+  expect((await firstArgumentOf(printAsync)).html.match(/<svg/g)).toHaveLength(
+    2,
+  );
+});
+
+test("a member's reset link goes to the mail app", async () => {
+  Linking.openURL.mockResolvedValue(true);
+  const { user } = await newMember();
+  await open(`members/${user.id}`);
+  await press('Reset link');
+  await press('Mail');
+
+  const mail = decodeURIComponent(await firstArgumentOf(Linking.openURL));
+  expect(mail).toMatch(`mailto:${user.email}?`);
+  expect(mail).toMatch('/app/reset/');
+});
+
+test('an enquiry from the door is listed', async () => {
+  const email = newEmail();
+  await callerWith().post('/enquiries', {
+    email,
+    message: 'Hello',
+  });
+  await open('enquiries');
+  await sees(new RegExp(email));
+});
+
+test.each(['rentals', 'claims', 'payouts', 'support', 'members'])(
+  'admin/%s opens',
+  async (path) => {
+    await open(path);
+    expect(
+      await screen.findByRole('heading', { name: new RegExp(`${path}$`, 'i') }),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,33 @@
+// expo-file-system on a real folder, and React Native's FormData, whose parts name a file.
+import {
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import NodeFormData from 'form-data';
+
+export const Paths = { cache: mkdtempSync(path.join(tmpdir(), 'peer-peer-')) };
+export const removeCache = () => rmSync(Paths.cache, { recursive: true });
+
+export class File {
+  constructor(...parts) {
+    this.uri = path.join(...parts);
+  }
+
+  create = () => this.write('');
+  write = (content) => writeFileSync(this.uri, content);
+
+  get size() {
+    return statSync(this.uri).size;
+  }
+}
+
+export class PhoneFormData extends NodeFormData {
+  append(field, { uri, name: filename, type: contentType }) {
+    super.append(field, readFileSync(uri), { filename, contentType });
+  }
+}
