@@ -15,7 +15,7 @@ export function LetterButton({ label, write, note }) {
         kind="secondary"
         label={label}
         write={write}
-        onDone={setLetter}
+        onDone={(written) => setLetter(written)}
       />
     );
   return (

@@ -135,7 +135,7 @@ export function ImportScreen({ navigation }) {
           label={`Add ${counted(list.report.added, 'applicant')}`}
           disabled={list.report.added === 0}
           write={(_, intent) => importApplicants(list.part, intent)}
-          onDone={setOutcome}
+          onDone={(result) => setOutcome(result)}
         />
         <Button
           compact
