@@ -4,8 +4,9 @@ import { join, raw, sql } from '../database/database.js';
 import { BOOKED_STATUSES, BUFFER_DAYS, OUT_STATUSES } from './dates.js';
 
 /** The listings that members can find and rent. */
+// Not NOT IN, which PostgreSQL 19 plans as a join. For one lender it then expects no rows, and sorts them all.
 export const ON_OFFER = sql`(l.status = 'active'
-  AND l."lenderId" NOT IN (SELECT id FROM users WHERE status = 'suspended'))`;
+  AND (l."lenderId" IN (SELECT id FROM users WHERE status = 'suspended')) IS FALSE)`;
 
 const BUFFER = raw(String(BUFFER_DAYS));
 const listed = (statuses) =>
