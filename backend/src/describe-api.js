@@ -25,7 +25,7 @@ export async function describeApi() {
   });
   const heading = new DocumentBuilder()
     .setTitle('Peer Peer Luxury Rental')
-    .setVersion('1.0.0')
+    .setVersion('1.1.0')
     .addExtension('x-terms', TERMS)
     .addBearerAuth()
     .addSecurityRequirements('bearer')
