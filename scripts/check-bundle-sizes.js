@@ -5,7 +5,7 @@ import path from 'node:path';
 process.chdir(path.join(import.meta.dirname, '../mobile'));
 
 const BUDGETS = [
-  ['Web script, gzipped', 'dist/_expo/static/js/web', '.gz', 470],
+  ['Web script, gzipped', 'dist/_expo/static/js/web', '.gz', 450],
   ['iOS bundle', 'dist-native/_expo/static/js/ios', '', 3600],
   ['Android bundle', 'dist-native/_expo/static/js/android', '', 3600],
 ];
