@@ -75,7 +75,7 @@ function ChooseList({ text, onType, onRead }) {
         );
       return list && { ...list, report: await previewImport(list.part) };
     },
-    { refreshes: false, onDone: onRead, onError() {} },
+    { refreshes: false, onDone: (list) => onRead(list), onError() {} },
   );
   const button = { writes: true, disabled: reading.isPending };
   return (

@@ -36,7 +36,7 @@ const PasteLink = ({ onLink }) => (
     submitLabel="Open"
     rules={LINK_RULES}
     submit={readLink}
-    onDone={onLink}
+    onDone={(ticket) => onLink(ticket)}
   >
     <TextField
       name="link"
