@@ -28,16 +28,15 @@ export async function post({
   const message = { conversationId, text, photoUrl, clientId };
   inFlight.add(clientId);
   useOutbox.setState({ [clientId]: message });
-  let failure;
   try {
     await sendMessage(useLive.getState().socket, message);
     // Another event can cancel this read, so the thread clears it once it shows the message.
     refreshUnder([`/conversations/${conversationId}`]);
   } catch (error) {
-    failure = error.message;
+    inFlight.delete(clientId);
+    if (useOutbox.getState()[clientId])
+      useOutbox.setState({
+        [clientId]: { ...message, failure: error.message },
+      });
   }
-  if (!failure) return;
-  inFlight.delete(clientId);
-  if (useOutbox.getState()[clientId])
-    useOutbox.setState({ [clientId]: { ...message, failure } });
 }
