@@ -41,7 +41,6 @@ export class CheckoutService {
     this.bag = bag;
     this.listings = listings;
     this.payments = payments;
-
     this.moves = moves;
   }
 
@@ -54,7 +53,6 @@ export class CheckoutService {
 
     const lines = bag.lines.map((line) => ({
       ...line,
-
       address: line.delivery === 'shipping' ? form.address : null,
       paymentRef,
       paymentId:
