@@ -3,7 +3,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { format, resolveConfig } from 'prettier';
-import { describeApi } from '../backend/dist/describe-api.js';
+import { describeApi } from '../backend/dist/start/describe-api.js';
 
 process.chdir(path.join(import.meta.dirname, '..'));
 

@@ -1,24 +1,25 @@
 // The order in which folders may import each other, as ESLint settings.
 
-/** A folder imports only from those after it. Files directly in src/ import any. */
+/** A folder imports only from those after it. */
 const BACKEND = [
-  ['commands', 'backups', 'serving', 'gateway'],
+  ['start'],
   ['accounts', 'badges', 'club'],
   ['enquiries', 'auth', 'waitlist', 'invites', 'conversations'],
   ['bag', 'claims', 'reports', 'rentals', 'collections', 'listings', 'stories'],
   ['credits', 'payments', 'members', 'media'],
   ['rules'],
-  [
-    'writes',
-    'limits',
-    'secrets',
-    'contract',
-    'events',
-    'database',
-    'settings',
-    'faults',
-  ],
+  ['ground'],
 ].flat();
+
+const GROUND = [
+  'writes',
+  'limits',
+  'secrets',
+  'contract',
+  'database',
+  'time',
+  'faults',
+];
 
 const APP = [
   ['navigation'],
@@ -82,6 +83,10 @@ export const importOrder = [
       ...importingNoneOf(BACKEND.slice(0, place)),
       ...writingOnlyTheTablesOf(folder),
     },
+  })),
+  ...GROUND.map((folder, place) => ({
+    files: [`backend/src/ground/${folder}/**`],
+    rules: importingNoneOf([...BACKEND, ...GROUND.slice(0, place)]),
   })),
   ...APP.map((row, place) => ({
     files: row.map((folder) => `mobile/src/${folder}/**`),

@@ -1,8 +1,8 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, Takes } from '../contract/arguments.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { clientNetwork } from '../limits/client-network.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { clientNetwork } from '../ground/limits/client-network.js';
 import { Member } from '../members/dto/member.dto.js';
 import { DeletionService } from './deletion.service.js';
 import { AccountDeletionDto } from './dto/account.dto.js';

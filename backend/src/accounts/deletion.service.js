@@ -5,7 +5,7 @@ import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
-import { Database, sql } from '../database/database.js';
+import { Database, sql } from '../ground/database/database.js';
 import { EnquiriesService } from '../enquiries/enquiries.service.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { ListingsService } from '../listings/listings.service.js';
@@ -15,8 +15,8 @@ import { RentalsService } from '../rentals/rentals.service.js';
 import { ReportsService } from '../reports/reports.service.js';
 import { StoriesService } from '../stories/stories.service.js';
 import { WaitlistService } from '../waitlist/waitlist.service.js';
-import { haltWritesOf, holdCaller } from '../writes/holds.js';
-import { Writes } from '../writes/writes.js';
+import { haltWritesOf, holdCaller } from '../ground/writes/holds.js';
+import { Writes } from '../ground/writes/writes.js';
 
 /**
  * Each has `erase(tx, member)`, which may refuse. The first locks her listings, so

@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
-import { afterCommit } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { conflict } from '../faults/refusals.js';
+import { afterCommit } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { conflict } from '../ground/faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { asSeenByAdmin, refuseIfSenior } from '../members/powers.js';
-import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { haltWritesOf } from '../writes/holds.js';
-import { Writes } from '../writes/writes.js';
+import { StepTakingService } from '../rentals/step-taking.service.js';
+import { haltWritesOf } from '../ground/writes/holds.js';
+import { Writes } from '../ground/writes/writes.js';
 
 /** An admin's changes to a member's standing in the club. */
 @Injectable()
@@ -18,16 +18,16 @@ import { Writes } from '../writes/writes.js';
   InvitesService,
   SessionsService,
   Publisher,
-  LifecycleService,
+  StepTakingService,
 )
 export class StandingService {
-  constructor(writes, members, invites, sessions, publisher, lifecycle) {
+  constructor(writes, members, invites, sessions, publisher, steps) {
     this.writes = writes;
     this.members = members;
     this.invites = invites;
     this.sessions = sessions;
     this.publisher = publisher;
-    this.lifecycle = lifecycle;
+    this.steps = steps;
   }
 
   #change(admin, id, change) {
@@ -43,7 +43,7 @@ export class StandingService {
     return this.#change(admin, id, async (tx, member) => {
       refuseIfSenior(member, admin);
       await this.members.refuseIfLastAdmin(tx, id);
-      await this.lifecycle.interruptMember(tx, id);
+      await this.steps.interruptMember(tx, id);
       await this.invites.expireOwnCodes(tx, id);
       await this.sessions.endAll(tx, id, 'suspension');
       return this.members.suspend(tx, id);

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { AuthGuard } from '@nestjs/passport';
-import { ACCESS, isAdmin } from '../contract/access.js';
-import { forbidden, signInNeeded } from '../faults/refusals.js';
+import { ACCESS, isAdmin } from '../ground/contract/access.js';
+import { forbidden, signInNeeded } from '../ground/faults/refusals.js';
 
 const accessOf = (context) => Reflect.getMetadata(ACCESS, context.getHandler());
 

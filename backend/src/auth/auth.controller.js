@@ -1,10 +1,10 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../contract/access.js';
-import { body, caller, pathId, Takes } from '../contract/arguments.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { clientNetwork } from '../limits/client-network.js';
+import { AdminsOnly, Public } from '../ground/contract/access.js';
+import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { clientNetwork } from '../ground/limits/client-network.js';
 import { User } from '../members/dto/member.dto.js';
-import { Creates } from '../writes/creates.js';
+import { Creates } from '../ground/writes/creates.js';
 import { AuthService } from './auth.service.js';
 import {
   EmailChangeDto,

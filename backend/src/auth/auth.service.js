@@ -1,6 +1,6 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
-import { forbidden, signInNeeded } from '../faults/refusals.js';
+import { Database } from '../ground/database/database.js';
+import { forbidden, signInNeeded } from '../ground/faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { WaitlistService } from '../waitlist/waitlist.service.js';

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
-import { TOKEN_KEY } from '../secrets/token-key.js';
-import { ALGORITHMS } from '../secrets/tokens.js';
+import { TOKEN_KEY } from '../ground/secrets/token-key.js';
+import { ALGORITHMS } from '../ground/secrets/tokens.js';
 import { SESSION_AUDIENCE, SessionsService } from './sessions.service.js';
 
 @Injectable()

@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 import { availableParallelism } from 'node:os';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
-import { unavailable } from '../faults/refusals.js';
+import { unavailable } from '../ground/faults/refusals.js';
 
 export const BCRYPT_COST = 10;
 

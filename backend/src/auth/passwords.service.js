@@ -1,13 +1,13 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
-import { conflict, invalid } from '../faults/refusals.js';
-import { RateLimits } from '../limits/rate-limits.js';
+import { Database } from '../ground/database/database.js';
+import { conflict, invalid } from '../ground/faults/refusals.js';
+import { RateLimits } from '../ground/limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
 import { refuseIfSenior } from '../members/powers.js';
-import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
-import { after, Clock, DAY_MS } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
+import { after, Clock, DAY_MS } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import {
   hashPassword,
   passwordMatches,

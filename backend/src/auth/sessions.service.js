@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { afterCommit, Database, sql } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { logFault } from '../faults/log-fault.js';
-import { signInNeeded } from '../faults/refusals.js';
-import { Tokens } from '../secrets/tokens.js';
-import { after, Clock, DAY_MS, HOUR_MS } from '../settings/clock.js';
+import { afterCommit, Database, sql } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { logFault } from '../ground/faults/log-fault.js';
+import { signInNeeded } from '../ground/faults/refusals.js';
+import { Tokens } from '../ground/secrets/tokens.js';
+import { after, Clock, DAY_MS, HOUR_MS } from '../ground/time/clock.js';
 
 export const SESSION_AUDIENCE = 'session';
 

@@ -1,13 +1,13 @@
-import { sql } from '../database/database.js';
-import { conflict, invalid } from '../faults/refusals.js';
-import { isFreeFor, ON_OFFER } from '../rules/availability.js';
+import { sql } from '../ground/database/database.js';
+import { conflict, invalid } from '../ground/faults/refusals.js';
+import { isFreeFor, ON_OFFER } from '../listings/availability.js';
 import {
   BUFFER_DAYS,
   earliestStart,
   latestStart,
   spanOf,
 } from '../rules/dates.js';
-import { dayInWords } from '../settings/days.js';
+import { dayInWords } from '../ground/time/days.js';
 
 /** What a line's terms depend on, as JSON columns of listing `l`. */
 export const pieceFor = (memberId, span, moment, exceptLine) => sql`

@@ -1,7 +1,13 @@
 import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import { BagService } from './bag.service.js';
 import { CheckoutService } from './checkout.service.js';
 import {

@@ -1,17 +1,17 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { minBy } from 'es-toolkit/array';
-import { Database, sql } from '../database/database.js';
-import { conflict, invalid } from '../faults/refusals.js';
+import { Database, sql } from '../ground/database/database.js';
+import { conflict, invalid } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
 import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
-import { dueAtFor } from '../rentals/transitions.js';
+import { dueAtFor } from '../rentals/transition-table.js';
 import { lastDayOf } from '../rules/dates.js';
 import { priceLines } from '../rules/money.js';
-import { Clock } from '../settings/clock.js';
-import { dayToColumn } from '../settings/days.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { dayToColumn } from '../ground/time/days.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import {
   lineWithPiece,
   objectionTo,

@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
 import { v5 as derivedId } from 'uuid';
-import { conflict, invalid, Refusal } from '../faults/refusals.js';
+import { conflict, invalid, Refusal } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { MovesService } from '../rentals/moves.service.js';
-import { KEY_HEADER } from '../writes/intent.js';
-import { Writes } from '../writes/writes.js';
+import { RentalWriter } from '../rentals/rental-writer.js';
+import { KEY_HEADER } from '../ground/writes/intent.js';
+import { Writes } from '../ground/writes/writes.js';
 import { BagService } from './bag.service.js';
 
 const bagChanged = () =>
@@ -33,15 +33,15 @@ function requirePayable(bag, { paidCents, address }) {
   BagService,
   ListingsService,
   PaymentsService,
-  MovesService,
+  RentalWriter,
 )
 export class CheckoutService {
-  constructor(writes, bag, listings, payments, moves) {
+  constructor(writes, bag, listings, payments, writer) {
     this.writes = writes;
     this.bag = bag;
     this.listings = listings;
     this.payments = payments;
-    this.moves = moves;
+    this.writer = writer;
   }
 
   async checkOut(member, form) {
@@ -100,7 +100,7 @@ export class CheckoutService {
     if (!lines.every(isUnchanged)) throw bagChanged();
 
     await this.payments.keep(tx, authorised);
-    return this.moves.request(
+    return this.writer.request(
       tx,
       lines.map((line) => omit(line, ['id', 'notice'])),
     );

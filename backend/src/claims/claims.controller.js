@@ -1,10 +1,16 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { Gives } from '../contract/replies.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { Gives } from '../ground/contract/replies.js';
 import { FitClaim, RulingDto } from '../rentals/dto/rental.dto.js';
-import { Creates } from '../writes/creates.js';
+import { Creates } from '../ground/writes/creates.js';
 import { ClaimsService } from './claims.service.js';
 import { FitClaimDto, OpenClaimPage } from './dto/claim.dto.js';
 

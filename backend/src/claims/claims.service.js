@@ -4,17 +4,17 @@ import {
   mapPage,
   OLDEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { notFound } from '../faults/refusals.js';
+} from '../ground/contract/paging.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { notFound } from '../ground/faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
-import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { MovesService } from '../rentals/moves.service.js';
+import { StepTakingService } from '../rentals/step-taking.service.js';
+import { RentalWriter } from '../rentals/rental-writer.js';
 import { PEOPLE, RentalsService } from '../rentals/rentals.service.js';
-import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
 
 const VERDICTS = { refunded: 'approved', returned: 'rejected' };
 
@@ -23,23 +23,23 @@ const VERDICTS = { refunded: 'approved', returned: 'rejected' };
   Database,
   Clock,
   MediaService,
-  LifecycleService,
+  StepTakingService,
   Publisher,
   Writes,
-  MovesService,
+  RentalWriter,
   RentalsService,
 )
 export class ClaimsService {
-  constructor(db, clock, media, lifecycle, publisher, writes, moves, rentals) {
+  constructor(db, clock, media, steps, publisher, writes, writer, rentals) {
     this.rentals = rentals;
     this.db = db;
     this.clock = clock;
     this.media = media;
-    this.lifecycle = lifecycle;
+    this.steps = steps;
     this.publisher = publisher;
     this.writes = writes;
     // A deadline or a refund can decide a claim too.
-    moves.whenMoved(
+    writer.whenMoved(
       (tx, before, moved) =>
         before.status === 'claimed' &&
         this.#recordVerdict(tx, moved, VERDICTS[moved.status]),
@@ -54,7 +54,7 @@ export class ClaimsService {
 
   file(member, rentalId, form) {
     return this.writes.by(member, async (tx) => {
-      await this.lifecycle.takeAs(tx, member, rentalId, 'claim');
+      await this.steps.takeAs(tx, member, rentalId, 'claim');
       await this.media.requirePhotos(
         tx,
         'photoUrls',
@@ -107,7 +107,7 @@ export class ClaimsService {
     if (!claim) throw notFound('claim');
 
     return this.writes.by(admin, async (tx) => {
-      await this.lifecycle.takeAsAdmin(tx, admin, claim.rentalId, step);
+      await this.steps.takeAsAdmin(tx, admin, claim.rentalId, step);
       return tx.fitClaim.update({
         where: { id },
         data: { decidedBy: admin.id, rejectionReason },

@@ -1,7 +1,7 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
-import { day, Gives, shape, text } from '../contract/replies.js';
-import { Clock } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
+import { day, Gives, shape, text } from '../ground/contract/replies.js';
+import { Clock } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
 
 const Club = shape('Club', { currency: text, timeZone: text, today: day });
 

@@ -1,4 +1,4 @@
-import { OperatorError } from '../faults/operator-error.js';
+import { OperatorError } from '../ground/faults/operator-error.js';
 
 const DEFAULTS = { currency: 'USD', timeZone: 'UTC' };
 

@@ -7,10 +7,10 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, Takes } from '../contract/arguments.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import { CollectionsService } from './collections.service.js';
 import {
   Collection,

@@ -1,8 +1,8 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database, takeTurn } from '../database/database.js';
-import { conflict, invalid, notFound } from '../faults/refusals.js';
+import { Database, takeTurn } from '../ground/database/database.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { BrowsingService } from '../listings/browsing.service.js';
-import { Writes } from '../writes/writes.js';
+import { Writes } from '../ground/writes/writes.js';
 
 const MOST_COLLECTIONS = 20;
 /** The editor also shows pieces that are gone. A paused one returns to Home when it resumes. */

@@ -1,21 +1,21 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { orderBy } from 'es-toolkit/array';
-import { isAdmin } from '../contract/access.js';
+import { isAdmin } from '../ground/contract/access.js';
 import {
   countForBadge,
   mapPage,
   pageSize,
   readPage,
   toPage,
-} from '../contract/paging.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { invalid, notFound } from '../faults/refusals.js';
+} from '../ground/contract/paging.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { invalid, notFound } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { RentalsService } from '../rentals/rentals.service.js';
-import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
 
 const PARTY = { select: { ...PERSON_COLUMNS.select, status: true } };
 

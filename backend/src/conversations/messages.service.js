@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { mapPage, readPage } from '../contract/paging.js';
-import { isDuplicate } from '../database/database-errors.js';
-import { Database } from '../database/database.js';
-import { ADMINS, Publisher } from '../events/publisher.js';
-import { conflict, invalid } from '../faults/refusals.js';
+import { mapPage, readPage } from '../ground/contract/paging.js';
+import { isDuplicate } from '../ground/database/database-errors.js';
+import { Database } from '../ground/database/database.js';
+import { ADMINS, Publisher } from '../ground/publisher.js';
+import { conflict, invalid } from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { Clock } from '../settings/clock.js';
-import { holdMember } from '../writes/holds.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { holdMember } from '../ground/writes/holds.js';
+import { Writes } from '../ground/writes/writes.js';
 import { OUT_OF_REACH, requireParty } from './conversations.service.js';
 import { Message } from './dto/conversation.dto.js';
 

@@ -1,9 +1,15 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { Gives } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { Gives } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import { CreditsService } from './credits.service.js';
 import {
   CashOutDto,

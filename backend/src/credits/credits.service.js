@@ -1,9 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
-import { conflict } from '../faults/refusals.js';
+import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
+import { Database } from '../ground/database/database.js';
+import { conflict } from '../ground/faults/refusals.js';
 import { MembersService } from '../members/members.service.js';
-import { Clock } from '../settings/clock.js';
+import { Clock } from '../ground/time/clock.js';
 
 @Injectable()
 @Dependencies(Database, Clock, MembersService)

@@ -4,16 +4,16 @@ import {
   NEWEST_FIRST,
   OLDEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { conflict, invalid, notFound } from '../faults/refusals.js';
+} from '../ground/contract/paging.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
 import { requireWholeUnits } from '../rules/money.js';
-import { Clock } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import { CreditsService } from './credits.service.js';
 
 const include = { member: PERSON_COLUMNS };

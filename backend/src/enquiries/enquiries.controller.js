@@ -1,9 +1,15 @@
 import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { CreatesSilently, stranger } from '../writes/creates.js';
+import { AdminsOnly, Public } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { CreatesSilently, stranger } from '../ground/writes/creates.js';
 import { EnquiryDto, EnquiryPage } from './dto/enquiry.dto.js';
 import { EnquiriesService } from './enquiries.service.js';
 

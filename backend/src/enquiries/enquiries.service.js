@@ -4,15 +4,15 @@ import {
   mapPage,
   OLDEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { RateLimits } from '../limits/rate-limits.js';
+} from '../ground/contract/paging.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { RateLimits } from '../ground/limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
 import { asSeenByAdmin } from '../members/powers.js';
-import { Clock } from '../settings/clock.js';
+import { Clock } from '../ground/time/clock.js';
 import { QueueService } from '../waitlist/queue.service.js';
-import { Writes } from '../writes/writes.js';
+import { Writes } from '../ground/writes/writes.js';
 
 /** Letters to the club from people who cannot sign in. */
 @Injectable()

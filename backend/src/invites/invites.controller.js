@@ -1,9 +1,15 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../contract/access.js';
-import { body, caller, pathText, query, Takes } from '../contract/arguments.js';
-import { Gives } from '../contract/replies.js';
-import { clientNetwork } from '../limits/client-network.js';
-import { Creates } from '../writes/creates.js';
+import { AdminsOnly, Public } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathText,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { Gives } from '../ground/contract/replies.js';
+import { clientNetwork } from '../ground/limits/client-network.js';
+import { Creates } from '../ground/writes/creates.js';
 import {
   Invitation,
   Invite,

@@ -1,15 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isAdmin } from '../contract/access.js';
-import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { afterCommit, Database, sql } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { conflict, invalid, notFound } from '../faults/refusals.js';
-import { RateLimits } from '../limits/rate-limits.js';
+import { isAdmin } from '../ground/contract/access.js';
+import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
+import { afterCommit, Database, sql } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
+import { RateLimits } from '../ground/limits/rate-limits.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
-import { after, Clock, DAY_MS } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { after, Clock, DAY_MS } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import {
   bareCode,
   CODE_DAYS,

@@ -6,11 +6,11 @@ import {
   readCursor,
   readPage,
   toPage,
-} from '../contract/paging.js';
-import { escapeLike } from '../contract/text.js';
-import { Database, empty, raw, sql } from '../database/database.js';
-import { ON_OFFER } from '../rules/availability.js';
-import { after, Clock, HOUR_MS } from '../settings/clock.js';
+} from '../ground/contract/paging.js';
+import { escapeLike } from '../ground/contract/text.js';
+import { Database, empty, raw, sql } from '../ground/database/database.js';
+import { ON_OFFER } from './availability.js';
+import { after, Clock, HOUR_MS } from '../ground/time/clock.js';
 import { CARD_COLUMNS, CARD_SQL, withThumbnail } from './listing-rules.js';
 import { allMet, ORDERS, searchSql } from './search-sql.js';
 import { KEYS, matchesTerms } from './search-terms.js';

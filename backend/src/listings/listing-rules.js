@@ -1,5 +1,5 @@
-import { raw } from '../database/database.js';
-import { invalid, invalidFields } from '../faults/refusals.js';
+import { raw } from '../ground/database/database.js';
+import { invalid, invalidFields } from '../ground/faults/refusals.js';
 import { thumbnailOf } from '../media/media-urls.js';
 
 export const CARD_COLUMNS = {

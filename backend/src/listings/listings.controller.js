@@ -8,10 +8,16 @@ import {
   Put,
 } from '@nestjs/common';
 import { ApiExtraModels } from '@nestjs/swagger';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import { BrowsingService } from './browsing.service.js';
 import {
   Listing,

@@ -1,10 +1,15 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isAdmin } from '../contract/access.js';
-import { givenIn } from '../contract/read-input.js';
-import { Database, sql } from '../database/database.js';
-import { conflict, forbidden, invalid, notFound } from '../faults/refusals.js';
+import { isAdmin } from '../ground/contract/access.js';
+import { givenIn } from '../ground/contract/read-input.js';
+import { Database, sql } from '../ground/database/database.js';
+import {
+  conflict,
+  forbidden,
+  invalid,
+  notFound,
+} from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
-import { ON_OFFER, takenSpansFor } from '../rules/availability.js';
+import { ON_OFFER, takenSpansFor } from './availability.js';
 import {
   earliestStart,
   latestStart,
@@ -12,9 +17,9 @@ import {
   withBuffer,
 } from '../rules/dates.js';
 import { requireWholeUnits } from '../rules/money.js';
-import { Clock } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import { CARD_SQL, requireComplete, withThumbnail } from './listing-rules.js';
 import { searchColumnsOf } from './search-terms.js';
 

@@ -1,5 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { Database } from '../database/database.js';
+import { Database } from '../ground/database/database.js';
 import { searchColumnsOf } from './search-terms.js';
 
 const BATCH = 500;

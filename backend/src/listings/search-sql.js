@@ -1,14 +1,14 @@
-import { pageSize, readCursor } from '../contract/paging.js';
-import { join, raw, sql } from '../database/database.js';
-import { invalid } from '../faults/refusals.js';
-import { isFreeFor, ON_OFFER } from '../rules/availability.js';
+import { pageSize, readCursor } from '../ground/contract/paging.js';
+import { join, raw, sql } from '../ground/database/database.js';
+import { invalid } from '../ground/faults/refusals.js';
+import { isFreeFor, ON_OFFER } from './availability.js';
 import {
   earliestStart,
   lastDayOf,
   latestStart,
   PERIOD_DAYS,
 } from '../rules/dates.js';
-import { addDays } from '../settings/days.js';
+import { addDays } from '../ground/time/days.js';
 import { Delivery } from './dto/listing.dto.js';
 import { CARD_SQL } from './listing-rules.js';
 import { KEYS, matchesTerms } from './search-terms.js';

@@ -1,8 +1,8 @@
 // What a piece is found by, and what a search asks for. A term is a word, or a
 // facet such as "#colour:blue", which no word can be mistaken for.
 import { uniq } from 'es-toolkit/array';
-import { fold } from '../contract/text.js';
-import { sql } from '../database/database.js';
+import { fold } from '../ground/contract/text.js';
+import { sql } from '../ground/database/database.js';
 import { readSizes } from './sizes.js';
 
 const SAME_WORDS = new Map([

@@ -1,5 +1,5 @@
 // A size is read as a system and a value. None is converted, as houses differ.
-import { fold } from '../contract/text.js';
+import { fold } from '../ground/contract/text.js';
 
 const SYSTEMS = {
   uk: 'uk',

@@ -6,17 +6,22 @@ import {
   UseInterceptors,
 } from '@nestjs/common';
 import { ApiQuery } from '@nestjs/swagger';
-import { Public } from '../contract/access.js';
-import { caller, fromRequest, pathId, Takes } from '../contract/arguments.js';
+import { Public } from '../ground/contract/access.js';
+import {
+  caller,
+  fromRequest,
+  pathId,
+  Takes,
+} from '../ground/contract/arguments.js';
 import {
   GivesFile,
   rawResponse,
   TakesFile,
   uploadedBytes,
-} from '../contract/files.js';
-import { Gives } from '../contract/replies.js';
-import { notFound, Refusal } from '../faults/refusals.js';
-import { Creates } from '../writes/creates.js';
+} from '../ground/contract/files.js';
+import { Gives } from '../ground/contract/replies.js';
+import { notFound, Refusal } from '../ground/faults/refusals.js';
+import { Creates } from '../ground/writes/creates.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf } from './media-files.js';
 import { MediaService } from './media.service.js';

@@ -4,20 +4,20 @@ import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { sumBy } from 'es-toolkit/math';
 import { fileTypeFromBuffer } from 'file-type';
-import { isAdmin } from '../contract/access.js';
-import { isDatabaseUnreachable } from '../database/database-errors.js';
+import { isAdmin } from '../ground/contract/access.js';
+import { isDatabaseUnreachable } from '../ground/database/database-errors.js';
 import {
   afterCommit,
   Database,
   empty,
   sql,
   takeTurn,
-} from '../database/database.js';
-import { invalid, notFound, Refusal } from '../faults/refusals.js';
-import { Tokens } from '../secrets/tokens.js';
-import { Clock } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+} from '../ground/database/database.js';
+import { invalid, notFound, Refusal } from '../ground/faults/refusals.js';
+import { Tokens } from '../ground/secrets/tokens.js';
+import { Clock } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import { fileOf, JPEG, RENDITIONS } from './media-files.js';
 import { mediaIdIn, mediaUrl } from './media-urls.js';
 import { PHOTO_TYPES, preparePhoto } from './photos.js';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { invalid, Refusal } from '../faults/refusals.js';
+import { invalid, Refusal } from '../ground/faults/refusals.js';
 
 const PHOTO_EDGE = 1600;
 const THUMBNAIL_EDGE = 480;

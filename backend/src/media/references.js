@@ -1,4 +1,4 @@
-import { raw } from '../database/database.js';
+import { raw } from '../ground/database/database.js';
 
 const URL_OF_M = `'/media/' || m.id`;
 

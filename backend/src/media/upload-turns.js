@@ -1,7 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { from, lastValueFrom } from 'rxjs';
-import { RateLimits } from '../limits/rate-limits.js';
+import { RateLimits } from '../ground/limits/rate-limits.js';
 
 const AT_ONCE = 16;
 const AT_ONCE_FOR_ONE_MEMBER = 2;

@@ -1,7 +1,13 @@
 import { Controller, Dependencies, Get, Patch } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { Gives } from '../contract/replies.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { Gives } from '../ground/contract/replies.js';
 import {
   Member,
   MemberPage,

@@ -1,4 +1,4 @@
-import { escapeLike, likeFragments } from '../contract/text.js';
+import { escapeLike, likeFragments } from '../ground/contract/text.js';
 
 const matchingWords = (query) =>
   likeFragments(query).map((contains) => ({ searchText: { contains } }));

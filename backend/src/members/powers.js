@@ -1,6 +1,6 @@
 // What one admin may do to a member.
-import { isAdmin } from '../contract/access.js';
-import { forbidden } from '../faults/refusals.js';
+import { isAdmin } from '../ground/contract/access.js';
+import { forbidden } from '../ground/faults/refusals.js';
 
 const isSeniorAdmin = (member, admin) =>
   isAdmin(member) &&

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
-import { afterCommit, Database } from '../database/database.js';
-import { logFault } from '../faults/log-fault.js';
-import { conflict, Refusal } from '../faults/refusals.js';
-import { after, Clock, MINUTE_MS } from '../settings/clock.js';
-import { within } from '../settings/within.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { logFault } from '../ground/faults/log-fault.js';
+import { conflict, Refusal } from '../ground/faults/refusals.js';
+import { after, Clock, MINUTE_MS } from '../ground/time/clock.js';
+import { within } from '../ground/time/within.js';
 import { PAYMENT_PROVIDER, PaymentRefused } from './payment-provider.js';
 
 /** How long an authorisation may wait for its order before the sweep voids it. */

@@ -4,15 +4,15 @@ import {
   NEWEST_FIRST,
   OLDEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { Database, sql } from '../database/database.js';
+} from '../ground/contract/paging.js';
+import { Database, sql } from '../ground/database/database.js';
 import { BrowsingService } from '../listings/browsing.service.js';
 import { matchingPeople } from '../members/people-search.js';
 import { OUT_STATUSES } from '../rules/dates.js';
-import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
-import { DeadlinesService } from './deadlines.service.js';
-import { LifecycleService } from './lifecycle.service.js';
+import { Clock } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
+import { DeadlineSweep } from './deadline-sweep.js';
+import { StepTakingService } from './step-taking.service.js';
 import { PEOPLE, RentalsService } from './rentals.service.js';
 
 const MOST_MATCHES = 200;
@@ -23,17 +23,17 @@ const MOST_MATCHES = 200;
   Database,
   Clock,
   Writes,
-  LifecycleService,
+  StepTakingService,
   RentalsService,
-  DeadlinesService,
+  DeadlineSweep,
   BrowsingService,
 )
 export class OversightService {
-  constructor(db, clock, writes, lifecycle, rentals, deadlines, browsing) {
+  constructor(db, clock, writes, steps, rentals, deadlines, browsing) {
     this.db = db;
     this.clock = clock;
     this.writes = writes;
-    this.lifecycle = lifecycle;
+    this.steps = steps;
     this.rentals = rentals;
     this.deadlines = deadlines;
     this.browsing = browsing;
@@ -88,7 +88,7 @@ export class OversightService {
 
   async rule(admin, id, step, reason) {
     await this.writes.by(admin, (tx) =>
-      this.lifecycle.takeAsAdmin(tx, admin, id, step, reason),
+      this.steps.takeAsAdmin(tx, admin, id, step, reason),
     );
     return this.rentals.read(admin, id);
   }

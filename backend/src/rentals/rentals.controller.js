@@ -5,8 +5,14 @@ import {
   Get,
   Post,
 } from '@nestjs/common';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { Gives } from '../contract/replies.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { Gives } from '../ground/contract/replies.js';
 import {
   ProblemDto,
   Rental,

@@ -3,9 +3,9 @@ import { CreditsModule } from '../credits/credits.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { MembersModule } from '../members/members.module.js';
 import { PaymentsModule } from '../payments/payments.module.js';
-import { DeadlinesService } from './deadlines.service.js';
-import { LifecycleService } from './lifecycle.service.js';
-import { MovesService } from './moves.service.js';
+import { DeadlineSweep } from './deadline-sweep.js';
+import { StepTakingService } from './step-taking.service.js';
+import { RentalWriter } from './rental-writer.js';
 import { OversightController } from './oversight.controller.js';
 import { OversightService } from './oversight.service.js';
 import { RentalsController } from './rentals.controller.js';
@@ -13,9 +13,9 @@ import { RentalsService } from './rentals.service.js';
 
 const services = [
   RentalsService,
-  LifecycleService,
-  MovesService,
-  DeadlinesService,
+  StepTakingService,
+  RentalWriter,
+  DeadlineSweep,
   OversightService,
 ];
 

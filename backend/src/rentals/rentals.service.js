@@ -1,22 +1,22 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { isAdmin } from '../contract/access.js';
+import { isAdmin } from '../ground/contract/access.js';
 import {
   countForBadge,
   mapPage,
   NEWEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { Database } from '../database/database.js';
-import { conflict, invalid, notFound } from '../faults/refusals.js';
+} from '../ground/contract/paging.js';
+import { Database } from '../ground/database/database.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { UNENDED_STATUSES } from '../rules/dates.js';
 import { earningOn } from '../rules/money.js';
-import { Clock } from '../settings/clock.js';
-import { dayToColumn } from '../settings/days.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
-import { DeadlinesService } from './deadlines.service.js';
-import { involving, LifecycleService } from './lifecycle.service.js';
+import { Clock } from '../ground/time/clock.js';
+import { dayToColumn } from '../ground/time/days.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
+import { DeadlineSweep } from './deadline-sweep.js';
+import { involving, StepTakingService } from './step-taking.service.js';
 import {
   claimDeadline,
   firstSendingDay,
@@ -24,7 +24,7 @@ import {
   MONEY_GOES_BACK,
   roleIn,
   stepsOpenTo,
-} from './transitions.js';
+} from './transition-table.js';
 
 export const PEOPLE = { borrower: PERSON_COLUMNS, lender: PERSON_COLUMNS };
 const ADDRESS_WITHHELD = ['requested', 'declined', 'cancelled'];
@@ -56,16 +56,16 @@ const COLUMNS_OF = {
   Database,
   Clock,
   Settings,
-  LifecycleService,
-  DeadlinesService,
+  StepTakingService,
+  DeadlineSweep,
   Writes,
 )
 export class RentalsService {
-  constructor(db, clock, settings, lifecycle, deadlines, writes) {
+  constructor(db, clock, settings, steps, deadlines, writes) {
     this.db = db;
     this.clock = clock;
     this.settings = settings;
-    this.lifecycle = lifecycle;
+    this.steps = steps;
     this.deadlines = deadlines;
     this.writes = writes;
   }
@@ -109,7 +109,7 @@ export class RentalsService {
       claimBy: claimDeadline(rental),
       sendFrom: firstSendingDay(rental),
       rivalCount: isAsked
-        ? (await this.lifecycle.rivalsOf(this.db, rental)).length
+        ? (await this.steps.rivalsOf(this.db, rental)).length
         : 0,
     };
   }
@@ -128,10 +128,10 @@ export class RentalsService {
 
   async act(member, id, step, form) {
     const columns = (rental) => COLUMNS_OF[step]?.(rental, form, member);
-    if (step === 'accept') await this.lifecycle.accept(member, id);
+    if (step === 'accept') await this.steps.accept(member, id);
     else
       await this.writes.by(member, (tx) =>
-        this.lifecycle.takeAs(tx, member, id, step, columns),
+        this.steps.takeAs(tx, member, id, step, columns),
       );
     return this.read(member, id);
   }

@@ -1,9 +1,15 @@
 import { Controller, Dependencies, Get, Post } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { CreatesSilently } from '../writes/creates.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { CreatesSilently } from '../ground/writes/creates.js';
 import { ReportDto, ReportPage, TakeDownDto } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 

@@ -4,16 +4,16 @@ import {
   mapPage,
   OLDEST_FIRST,
   readPage,
-} from '../contract/paging.js';
-import { afterCommit, Database } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { conflict, notFound } from '../faults/refusals.js';
+} from '../ground/contract/paging.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { conflict, notFound } from '../ground/faults/refusals.js';
 import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { LifecycleService } from '../rentals/lifecycle.service.js';
-import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { StepTakingService } from '../rentals/step-taking.service.js';
+import { Clock } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
 
 @Injectable()
 @Dependencies(
@@ -21,16 +21,16 @@ import { Writes } from '../writes/writes.js';
   Clock,
   ListingsService,
   Writes,
-  LifecycleService,
+  StepTakingService,
   Publisher,
 )
 export class ReportsService {
-  constructor(db, clock, listings, writes, lifecycle, publisher) {
+  constructor(db, clock, listings, writes, steps, publisher) {
     this.db = db;
     this.clock = clock;
     this.listings = listings;
     this.writes = writes;
-    this.lifecycle = lifecycle;
+    this.steps = steps;
     this.publisher = publisher;
   }
 
@@ -90,7 +90,7 @@ export class ReportsService {
       const isUpheld = status === 'upheld';
       if (isUpheld) {
         await this.listings.takeDown(tx, listingId, reason);
-        await this.lifecycle.interruptPiece(tx, listingId);
+        await this.steps.interruptPiece(tx, listingId);
         const { lenderId, title } = report.listing;
         afterCommit(tx, () =>
           this.publisher.tell([lenderId], 'listing:takenDown', {

@@ -1,4 +1,4 @@
-import { addDays, columnToDay } from '../settings/days.js';
+import { addDays, columnToDay } from '../ground/time/days.js';
 
 export const BUFFER_DAYS = 3;
 const NOTICE_DAYS = { shipping: 3, local: 1 };

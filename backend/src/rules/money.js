@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
-import { invalid } from '../faults/refusals.js';
+import { invalid } from '../ground/faults/refusals.js';
 
 export const EARNING_PERCENT = 85;
 

@@ -7,12 +7,18 @@ import {
   Post,
   Put,
 } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, pathId, query, Takes } from '../contract/arguments.js';
-import { PageQuery } from '../contract/paging.js';
-import { givenIn } from '../contract/read-input.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { PageQuery } from '../ground/contract/paging.js';
+import { givenIn } from '../ground/contract/read-input.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import {
   Story,
   StoryChangesDto,

@@ -1,14 +1,14 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
-import { NEWEST_FIRST, readPage } from '../contract/paging.js';
-import { Database, takeTurn } from '../database/database.js';
-import { invalid, notFound } from '../faults/refusals.js';
+import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
+import { Database, takeTurn } from '../ground/database/database.js';
+import { invalid, notFound } from '../ground/faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { Clock } from '../settings/clock.js';
-import { holdMember } from '../writes/holds.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { holdMember } from '../ground/writes/holds.js';
+import { Writes } from '../ground/writes/writes.js';
 
 const include = { member: PERSON_COLUMNS };
 const IN_FEED = { publishedAt: { not: null }, member: { status: 'active' } };

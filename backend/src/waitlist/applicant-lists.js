@@ -2,8 +2,8 @@
 import { partition } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import Papa from 'papaparse';
-import { fold } from '../contract/text.js';
-import { invalid, Refusal } from '../faults/refusals.js';
+import { fold } from '../ground/contract/text.js';
+import { invalid, Refusal } from '../ground/faults/refusals.js';
 import { looksLikeHandle } from './social-handle.js';
 
 export const MOST_ROWS = 20_000;

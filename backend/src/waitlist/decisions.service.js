@@ -1,12 +1,12 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { difference, partition } from 'es-toolkit/array';
-import { afterCommit, sql, takeTurn } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { Refusal } from '../faults/refusals.js';
+import { afterCommit, sql, takeTurn } from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { Refusal } from '../ground/faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
-import { Clock } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { Clock } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
 import { QueueService, WITH_CODE_AND_MEMBER } from './queue.service.js';
 import { WaitlistService } from './waitlist.service.js';
 

@@ -1,4 +1,4 @@
-import { searchTextOf } from '../contract/text.js';
+import { searchTextOf } from '../ground/contract/text.js';
 import { bareHandle, profileUrlIn } from './social-handle.js';
 
 /** What is stored of a checked application. */

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import Papa from 'papaparse';
-import { Database, empty, sql } from '../database/database.js';
+import { Database, empty, sql } from '../ground/database/database.js';
 import { displayCode } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { FORMULA } from './applicant-lists.js';

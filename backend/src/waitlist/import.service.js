@@ -3,14 +3,19 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { chunk } from 'es-toolkit/array';
 import { v7 as newId } from 'uuid';
-import { readInput } from '../contract/read-input.js';
-import { afterCommit, Database, sql, takeTurn } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { logFault } from '../faults/log-fault.js';
-import { conflict, Refusal } from '../faults/refusals.js';
-import { newSecretToken } from '../secrets/secret-tokens.js';
-import { after, Clock, MINUTE_MS } from '../settings/clock.js';
-import { Writes } from '../writes/writes.js';
+import { readInput } from '../ground/contract/read-input.js';
+import {
+  afterCommit,
+  Database,
+  sql,
+  takeTurn,
+} from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { logFault } from '../ground/faults/log-fault.js';
+import { conflict, Refusal } from '../ground/faults/refusals.js';
+import { newSecretToken } from '../ground/secrets/secret-tokens.js';
+import { after, Clock, MINUTE_MS } from '../ground/time/clock.js';
+import { Writes } from '../ground/writes/writes.js';
 import { readApplicants } from './applicant-lists.js';
 import { ApplicationDto } from './dto/waitlist.dto.js';
 import { columnsOf } from './entry-columns.js';

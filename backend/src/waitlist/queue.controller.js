@@ -5,16 +5,16 @@ import {
   Get,
   Post,
 } from '@nestjs/common';
-import { AdminsOnly } from '../contract/access.js';
-import { body, caller, query, Takes } from '../contract/arguments.js';
+import { AdminsOnly } from '../ground/contract/access.js';
+import { body, caller, query, Takes } from '../ground/contract/arguments.js';
 import {
   GivesFile,
   rawResponse,
   TakesFile,
   uploadedBytes,
-} from '../contract/files.js';
-import { Gives } from '../contract/replies.js';
-import { Creates } from '../writes/creates.js';
+} from '../ground/contract/files.js';
+import { Gives } from '../ground/contract/replies.js';
+import { Creates } from '../ground/writes/creates.js';
 import { DecisionsService } from './decisions.service.js';
 import {
   Decisions,

@@ -1,11 +1,11 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { readPage } from '../contract/paging.js';
-import { Database } from '../database/database.js';
+import { readPage } from '../ground/contract/paging.js';
+import { Database } from '../ground/database/database.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { matchingPeople } from '../members/people-search.js';
-import { Clock } from '../settings/clock.js';
-import { columnToDay } from '../settings/days.js';
+import { Clock } from '../ground/time/clock.js';
+import { columnToDay } from '../ground/time/days.js';
 import { Stage } from './dto/waitlist.dto.js';
 
 export const WITH_CODE_AND_MEMBER = {

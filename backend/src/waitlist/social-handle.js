@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { cleanLine } from '../contract/text.js';
+import { cleanLine } from '../ground/contract/text.js';
 
 const PROFILE_LINK = /^(?:https?:\/\/)?(?:[\w-]+\.)+[a-z]{2,}\/([^?#]*)/i;
 const PATH_PREFIXES = ['in', 'u', 'user', 'c', 'channel', 'add', 'profile'];

@@ -1,9 +1,9 @@
 import { Controller, Dependencies, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../contract/access.js';
-import { body, caller, pathId, Takes } from '../contract/arguments.js';
-import { Gives, GivesNothing } from '../contract/replies.js';
-import { clientNetwork } from '../limits/client-network.js';
-import { Creates, stranger } from '../writes/creates.js';
+import { AdminsOnly, Public } from '../ground/contract/access.js';
+import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { clientNetwork } from '../ground/limits/client-network.js';
+import { Creates, stranger } from '../ground/writes/creates.js';
 import {
   ApplicationDto,
   Place,

@@ -1,14 +1,19 @@
 import { Dependencies, Injectable } from '@nestjs/common';
-import { afterCommit, Database, sql, takeTurn } from '../database/database.js';
-import { Publisher } from '../events/publisher.js';
-import { invalid, notFound } from '../faults/refusals.js';
+import {
+  afterCommit,
+  Database,
+  sql,
+  takeTurn,
+} from '../ground/database/database.js';
+import { Publisher } from '../ground/publisher.js';
+import { invalid, notFound } from '../ground/faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
-import { RateLimits } from '../limits/rate-limits.js';
-import { hashToken, newSecretToken } from '../secrets/secret-tokens.js';
-import { Clock } from '../settings/clock.js';
-import { Settings } from '../settings/settings.js';
-import { Writes } from '../writes/writes.js';
+import { RateLimits } from '../ground/limits/rate-limits.js';
+import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
+import { Clock } from '../ground/time/clock.js';
+import { Settings } from '../ground/settings.js';
+import { Writes } from '../ground/writes/writes.js';
 import { columnsOf } from './entry-columns.js';
 
 const unknownTicket = () =>

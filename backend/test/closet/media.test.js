@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import sharp from 'sharp';
-import { RateLimits } from '../../src/limits/rate-limits.js';
+import { RateLimits } from '../../src/ground/limits/rate-limits.js';
 import { REFERENCES } from '../../src/media/references.js';
 import { UnusedUploads } from '../../src/media/unused-uploads.js';
 import { absurdPng, cutOffJpeg } from '../support/bad-pictures.js';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { jest } from '@jest/globals';
 import { range } from 'es-toolkit/math';
 import Papa from 'papaparse';
-import { Writes } from '../../src/writes/writes.js';
+import { Writes } from '../../src/ground/writes/writes.js';
 import { useClub } from '../support/club.js';
 import { bodyOf } from '../support/visitor.js';
 

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
-import { cleanLine } from '../../src/contract/text.js';
+import { cleanLine } from '../../src/ground/contract/text.js';
 import {
   bareCode,
   displayCode,
   newCode,
 } from '../../src/invites/invite-code.js';
-import { networkOf } from '../../src/limits/client-network.js';
+import { networkOf } from '../../src/ground/limits/client-network.js';
 import { bareHandle, profileUrlIn } from '../../src/waitlist/social-handle.js';
 
 test('codes are eight characters from all 31 that have no look-alike', () => {

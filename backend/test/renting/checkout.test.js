@@ -1,9 +1,9 @@
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
-import { MovesService } from '../../src/rentals/moves.service.js';
-import { clashesWith } from '../../src/rules/availability.js';
+import { RentalWriter } from '../../src/rentals/rental-writer.js';
+import { clashesWith } from '../../src/listings/availability.js';
 import { lastDayOf } from '../../src/rules/dates.js';
-import { addDays } from '../../src/settings/days.js';
+import { addDays } from '../../src/ground/time/days.js';
 import { DAY } from '../support/club.js';
 import {
   ADDRESS,
@@ -178,7 +178,7 @@ describe('a crash between the authorisation and our commit', () => {
       await listPiece(deal.lender, { price7Cents }),
     );
     jest
-      .spyOn(club.service(MovesService), 'request')
+      .spyOn(club.service(RentalWriter), 'request')
       .mockRejectedValueOnce(new Error('Connection terminated'));
     await pay(deal.borrower, { paidCents }, 'key').expect(503);
   }

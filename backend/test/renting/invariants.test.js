@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { Logger } from '@nestjs/common';
 import fc from 'fast-check';
 import { PaymentRefused } from '../../src/payments/payment-provider.js';
-import { RULINGS } from '../../src/rentals/transitions.js';
+import { RULINGS } from '../../src/rentals/transition-table.js';
 import { HOUR } from '../support/club.js';
 import {
   addToBag,

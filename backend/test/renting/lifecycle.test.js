@@ -1,7 +1,7 @@
 import { jest } from '@jest/globals';
 import { Logger } from '@nestjs/common';
 import { PaymentRefused } from '../../src/payments/payment-provider.js';
-import { LifecycleService } from '../../src/rentals/lifecycle.service.js';
+import { StepTakingService } from '../../src/rentals/step-taking.service.js';
 import { DAY, HOUR } from '../support/club.js';
 import {
   inDays,
@@ -167,7 +167,7 @@ test('20 simultaneous accepts of overlapping requests make one booking', async (
 test('a cancellation racing the time-out returns credits once', async () => {
   const rental = await withCredits('requested');
   const timeOut = () =>
-    club.service(LifecycleService).settleDeadline(rental.id);
+    club.service(StepTakingService).settleDeadline(rental.id);
   club.wait(48 * HOUR - 1);
   const cancelling = atOnce(5, () => takeStep(deal.borrower, rental, 'cancel'));
   await deal.borrower.get('/health');
@@ -221,7 +221,7 @@ describe('when the provider fails', () => {
   test('an acceptance cut short is finished by the sweep, and cannot ship before', async () => {
     const rental = await rentalAt('requested', deal);
     jest
-      .spyOn(club.service(LifecycleService), 'finishAccepting')
+      .spyOn(club.service(StepTakingService), 'finishAccepting')
       .mockRejectedValueOnce(new Error('Connection terminated'));
     await takeStep(deal.lender, rental, 'accept').expect(503);
     await takeStep(deal.lender, rental, 'ship').expect(409);

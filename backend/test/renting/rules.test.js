@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { earningOn, feeOn, priceLines } from '../../src/rules/money.js';
-import { Clock } from '../../src/settings/clock.js';
-import { isDay } from '../../src/settings/days.js';
-import { Settings } from '../../src/settings/settings.js';
+import { Clock } from '../../src/ground/time/clock.js';
+import { isDay } from '../../src/ground/time/days.js';
+import { Settings } from '../../src/ground/settings.js';
 
 const cents = fc.integer({ min: 100, max: 10_000_000 });
 

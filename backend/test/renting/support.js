@@ -1,7 +1,7 @@
 import { beforeEach } from '@jest/globals';
 import { CreditsService } from '../../src/credits/credits.service.js';
 import { PAYMENT_PROVIDER } from '../../src/payments/payment-provider.js';
-import { DeadlinesService } from '../../src/rentals/deadlines.service.js';
+import { DeadlineSweep } from '../../src/rentals/deadline-sweep.js';
 import { useClub } from '../support/club.js';
 import { listPiece } from '../support/market.js';
 import { atOnce } from '../support/visitor.js';
@@ -20,7 +20,7 @@ export function useMarket(env) {
     club,
     deal,
     provider: () => club.service(PAYMENT_PROVIDER),
-    sweep: () => club.service(DeadlinesService).sweep(),
+    sweep: () => club.service(DeadlineSweep).sweep(),
     latest: ({ id }) => deal.borrower.read(`/rentals/${id}`),
     balanceOf: async (member) => (await member.read('/me')).creditCents,
     giveCredits: ({ id }, amountCents) =>

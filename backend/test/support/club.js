@@ -1,8 +1,8 @@
 import { afterAll, afterEach, beforeAll, jest } from '@jest/globals';
-import { Database } from '../../src/database/database.js';
+import { Database } from '../../src/ground/database/database.js';
 import { InvitesService } from '../../src/invites/invites.service.js';
-import { serveClub } from '../../src/server.js';
-import { Settings } from '../../src/settings/settings.js';
+import { serveClub } from '../../src/start/server.js';
+import { Settings } from '../../src/ground/settings.js';
 import { emptyClubEnv, removeScratchFolders } from './environment.js';
 import { joinWith, newEmail, Visitor } from './visitor.js';
 

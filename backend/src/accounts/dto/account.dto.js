@@ -1,4 +1,4 @@
-import { Password } from '../../contract/fields.js';
+import { Password } from '../../ground/contract/fields.js';
 
 export class AccountDeletionDto {
   @Password('Your password', { min: 1 })

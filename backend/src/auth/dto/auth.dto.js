@@ -1,5 +1,10 @@
-import { Country, Email, Password, Text } from '../../contract/fields.js';
-import { instant, shape, text } from '../../contract/replies.js';
+import {
+  Country,
+  Email,
+  Password,
+  Text,
+} from '../../ground/contract/fields.js';
+import { instant, shape, text } from '../../ground/contract/replies.js';
 import { InviteCodeDto } from '../../invites/dto/invite.dto.js';
 import { DisplayName, User } from '../../members/dto/member.dto.js';
 

@@ -1,4 +1,4 @@
-import { Choice, Day, Id, Text, Whole } from '../../contract/fields.js';
+import { Choice, Day, Id, Text, Whole } from '../../ground/contract/fields.js';
 import {
   arrayOf,
   flag,
@@ -8,7 +8,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import {
   AMOUNTS,

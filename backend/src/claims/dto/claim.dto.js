@@ -1,5 +1,5 @@
-import { Choice, Text } from '../../contract/fields.js';
-import { pageOf, shape } from '../../contract/replies.js';
+import { Choice, Text } from '../../ground/contract/fields.js';
+import { pageOf, shape } from '../../ground/contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
 import {
   ClaimReason,

@@ -5,7 +5,7 @@ import {
   List,
   Text,
   Whole,
-} from '../../contract/fields.js';
+} from '../../ground/contract/fields.js';
 import {
   arrayOf,
   enumOf,
@@ -14,7 +14,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { ListingCard } from '../../listings/dto/listing.dto.js';
 
 const CollectionKind = enumOf('CollectionKind', ['occasion', 'season']);

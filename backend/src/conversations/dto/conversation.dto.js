@@ -1,5 +1,5 @@
-import { Flag, Id, Text, Whole } from '../../contract/fields.js';
-import { PageQuery } from '../../contract/paging.js';
+import { Flag, Id, Text, Whole } from '../../ground/contract/fields.js';
+import { PageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   flag,
@@ -10,7 +10,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

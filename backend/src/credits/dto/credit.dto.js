@@ -1,5 +1,5 @@
-import { Choice, Email, Text, Whole } from '../../contract/fields.js';
-import { PageQuery } from '../../contract/paging.js';
+import { Choice, Email, Text, Whole } from '../../ground/contract/fields.js';
+import { PageQuery } from '../../ground/contract/paging.js';
 import {
   enumOf,
   instant,
@@ -9,7 +9,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { Person } from '../../members/dto/member.dto.js';
 
 export class CashOutDto {

@@ -1,4 +1,4 @@
-import { Email, Text } from '../../contract/fields.js';
+import { Email, Text } from '../../ground/contract/fields.js';
 import {
   instant,
   maybe,
@@ -6,7 +6,7 @@ import {
   shape,
   text,
   uuid,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { Member } from '../../members/dto/member.dto.js';
 import { WaitlistEntry } from '../../waitlist/dto/waitlist.dto.js';
 

@@ -1,5 +1,5 @@
-import { Text, Whole } from '../../contract/fields.js';
-import { PageQuery } from '../../contract/paging.js';
+import { Text, Whole } from '../../ground/contract/fields.js';
+import { PageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   enumOf,
@@ -11,7 +11,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { Person } from '../../members/dto/member.dto.js';
 import { bareCode } from '../invite-code.js';
 

@@ -1,5 +1,5 @@
-import { List, Text } from '../../contract/fields.js';
-import { shape, text, uuid } from '../../contract/replies.js';
+import { List, Text } from '../../ground/contract/fields.js';
+import { shape, text, uuid } from '../../ground/contract/replies.js';
 import { mediaIdIn } from '../media-urls.js';
 
 export const MOST_UPLOAD_BYTES = 10 * 1024 * 1024;

@@ -1,5 +1,5 @@
-import { Country, Id, Text } from '../../contract/fields.js';
-import { SearchPageQuery } from '../../contract/paging.js';
+import { Country, Id, Text } from '../../ground/contract/fields.js';
+import { SearchPageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   enumOf,
@@ -10,8 +10,8 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
-import { fold } from '../../contract/text.js';
+} from '../../ground/contract/replies.js';
+import { fold } from '../../ground/contract/text.js';
 import { PhotoUrl } from '../../media/dto/media.dto.js';
 import { MEMBER_ACTIONS } from '../powers.js';
 

@@ -1,5 +1,5 @@
-import { Choice, Flag, Text } from '../../contract/fields.js';
-import { PageQuery, SearchPageQuery } from '../../contract/paging.js';
+import { Choice, Flag, Text } from '../../ground/contract/fields.js';
+import { PageQuery, SearchPageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   day,
@@ -12,11 +12,11 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 import { PERIOD_DAYS } from '../../rules/dates.js';
-import { MEMBER_STEPS, RULINGS } from '../transitions.js';
+import { MEMBER_STEPS, RULINGS } from '../transition-table.js';
 
 export const Period = enumOf('Period', PERIOD_DAYS);
 

@@ -1,5 +1,11 @@
-import { Text } from '../../contract/fields.js';
-import { instant, pageOf, shape, text, uuid } from '../../contract/replies.js';
+import { Text } from '../../ground/contract/fields.js';
+import {
+  instant,
+  pageOf,
+  shape,
+  text,
+  uuid,
+} from '../../ground/contract/replies.js';
 import { ListingCard } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

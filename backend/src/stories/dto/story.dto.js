@@ -1,4 +1,4 @@
-import { ChangesTo, Flag, Id, Text } from '../../contract/fields.js';
+import { ChangesTo, Flag, Id, Text } from '../../ground/contract/fields.js';
 import {
   arrayOf,
   instant,
@@ -7,7 +7,7 @@ import {
   shape,
   text,
   uuid,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 

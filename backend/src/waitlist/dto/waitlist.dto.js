@@ -6,8 +6,8 @@ import {
   List,
   Text,
   Whole,
-} from '../../contract/fields.js';
-import { SearchPageQuery } from '../../contract/paging.js';
+} from '../../ground/contract/fields.js';
+import { SearchPageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   day,
@@ -20,7 +20,7 @@ import {
   text,
   uuid,
   whole,
-} from '../../contract/replies.js';
+} from '../../ground/contract/replies.js';
 import { InviteStatus } from '../../invites/dto/invite.dto.js';
 
 export const WaitlistStatus = enumOf('WaitlistStatus', [

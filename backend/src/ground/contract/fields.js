@@ -1,0 +1,207 @@
+// Decorators for input. Each states once how a field is cleaned, checked and
+// described in OpenAPI, from which the app's form rules are generated.
+import { ApiProperty } from '@nestjs/swagger';
+import * as check from 'class-validator';
+import { countries } from 'countries-list';
+import { isDay } from '../time/days.js';
+import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
+
+export const CLEANERS = Symbol('cleaners');
+
+const DECLARED = Symbol('declared');
+
+const onText = (clean) => (value) =>
+  typeof value === 'string' ? clean(value) || null : value;
+
+function field(label, options) {
+  const { schema, clean = (value) => value, rules, optional } = options;
+  return (prototype, name) => {
+    prototype[DECLARED] = { ...prototype[DECLARED], [name]: [label, options] };
+    prototype[CLEANERS] = { ...prototype[CLEANERS], [name]: clean };
+    ApiProperty({ title: label, required: !optional, ...schema })(
+      prototype,
+      name,
+    );
+    const presence = optional
+      ? check.IsOptional()
+      : check.IsDefined({ message: `${label} is required.` });
+    presence(prototype, name);
+    for (const [index, [validate, problem]] of rules.entries()) {
+      check.ValidateBy(
+        { name: `rule${index}`, validator: { validate } },
+        { message: `${label} ${problem}.` },
+      )(prototype, name);
+    }
+  };
+}
+
+/** Gives a class every field of `Dto`, each optional, for a PATCH. What `Dto` requires cannot be cleared. */
+export const ChangesTo = (Dto) => (Changes) => {
+  for (const [name, [label, options]] of Object.entries(
+    Dto.prototype[DECLARED],
+  )) {
+    const { clean = (value) => value, optional } = options;
+    const keepingIfBlank = (value) => clean(value) ?? undefined;
+    field(label, {
+      ...options,
+      optional: true,
+      clean: optional ? clean : keepingIfBlank,
+    })(Changes.prototype, name);
+  }
+};
+
+export function Text(label, options) {
+  const { min = 1, max, multiline, optional, format, rules = [] } = options;
+  const { clean = multiline ? cleanParagraphs : cleanLine } = options;
+  const limit = max.toLocaleString('en-US');
+  return field(label, {
+    optional,
+    schema: { type: 'string', minLength: min, maxLength: max, format },
+    clean: onText(clean),
+    rules: [
+      [check.isString, 'must be text'],
+      [
+        (text) => check.minLength(text, min),
+        `needs at least ${min} characters`,
+      ],
+      [
+        (text) => check.maxLength(text, max),
+        `can have at most ${limit} characters`,
+      ],
+      ...rules,
+    ],
+  });
+}
+
+export const Email = (label = 'Email') =>
+  Text(label, {
+    max: 254,
+    format: 'email',
+    clean: cleanEmail,
+    rules: [[(text) => check.isEmail(text), 'must look like name@example.com']],
+  });
+
+/** One password typed on two keyboards may differ in Unicode form alone. */
+export const Password = (label, { min = 8 } = {}) =>
+  Text(label, {
+    min,
+    max: 128,
+    format: 'password',
+    clean: (text) => text.normalize(),
+  });
+
+export const Country = ({ optional } = {}) =>
+  Text('Country', {
+    optional,
+    max: 60,
+    clean: (text) => text.trim().toUpperCase(),
+    rules: [
+      [(code) => Object.hasOwn(countries, code), 'must be a two-letter code'],
+    ],
+  });
+
+const digitsAsNumber = (value) =>
+  typeof value === 'string' && /^\s*\d+\s*$/.test(value)
+    ? Number(value)
+    : value;
+
+/** `inQuery` accepts digits, as a query string has no numbers. */
+export function Whole(label, { min, max, optional, inQuery, format }) {
+  const unit = format === 'cents' ? ' cents' : '';
+  const show = (number) => `${number.toLocaleString('en-US')}${unit}`;
+  return field(label, {
+    optional,
+    schema: { type: 'integer', minimum: min, maximum: max, format },
+    clean: inQuery ? (value) => digitsAsNumber(value || null) : undefined,
+    rules: [
+      [check.isInt, 'must be a whole number'],
+      [(number) => number >= min, `must be at least ${show(min)}`],
+      [(number) => number <= max, `can be at most ${show(max)}`],
+    ],
+  });
+}
+
+export function Choice(label, choices, { optional } = {}) {
+  return field(label, {
+    optional,
+    schema: choices.schema,
+    clean: onText((text) => text.trim()),
+    rules: [
+      [
+        (value) => choices.values.includes(value),
+        `must be one of: ${choices.values.join(', ')}`,
+      ],
+    ],
+  });
+}
+
+export const Id = (label, { optional } = {}) =>
+  Text(label, {
+    optional,
+    max: 36,
+    format: 'uuid',
+    clean: (text) => text.trim().toLowerCase(),
+    rules: [[(text) => check.isUUID(text, 'loose'), 'must be an id']],
+  });
+
+export const Day = (label, { optional } = {}) =>
+  Text(label, {
+    optional,
+    max: 30,
+    format: 'date',
+    rules: [[isDay, 'must be a date such as 2027-03-10']],
+  });
+
+/** With `inQuery` it is optional, and written `true` or `false`. */
+export const Flag = (label, { inQuery } = {}) =>
+  field(label, {
+    optional: inQuery,
+    clean: inQuery
+      ? (value) =>
+          ['true', 'false'].includes(value) ? value === 'true' : value
+      : undefined,
+    schema: { type: 'boolean' },
+    rules: [[check.isBoolean, 'must be true or false']],
+  });
+
+/** A list without repeats. `item` gives its members' schema, test and name. */
+export function List(
+  label,
+  item,
+  { min = 0, max, optional, gather = (value) => value },
+) {
+  return field(label, {
+    optional,
+    schema: { type: 'array', items: item.schema, minItems: min, maxItems: max },
+    clean: (value) =>
+      Array.isArray(gather(value)) ? [...new Set(gather(value))] : value,
+    rules: [
+      [check.isArray, 'must be a list'],
+      [(list) => list.length >= min, `must have at least ${min}`],
+      [(list) => list.length <= max, `can have at most ${max}`],
+      [(list) => list.every(item.accepts), `must hold only ${item.plural}`],
+    ],
+  });
+}
+
+/** A line of text that a query string may give several times. */
+export const Repeated = (label, maxLength) =>
+  List(
+    label,
+    {
+      schema: { type: 'string', maxLength },
+      accepts: (text) => text.length <= maxLength,
+      plural: `${maxLength} characters each`,
+    },
+    {
+      max: 12,
+      optional: true,
+      gather: (given) => [given].flat().map(cleanLine).filter(Boolean),
+    },
+  );
+
+export const ID_ITEM = {
+  schema: { type: 'string', format: 'uuid' },
+  accepts: (id) => check.isUUID(id, 'loose') && id === id.toLowerCase(),
+  plural: 'ids',
+};

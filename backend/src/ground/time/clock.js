@@ -1,0 +1,46 @@
+import { TZDate } from '@date-fns/tz';
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Settings } from '../settings.js';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const after = (instant, ms) => new Date(instant.getTime() + ms);
+
+/** The one source of time for every rule. */
+@Injectable()
+@Dependencies(Settings)
+export class Clock {
+  #known = {};
+  constructor({ timeZone }) {
+    this.timeZone = timeZone;
+    // Sweden writes dates as YYYY-MM-DD.
+    this.dayFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
+  }
+
+  now() {
+    return new Date(Date.now());
+  }
+
+  /** The date in the club's time zone. */
+  today() {
+    // Formatting is slow, and a date changes only on the minute.
+    const minute = Math.floor(Date.now() / MINUTE_MS);
+    if (this.#known.minute !== minute)
+      this.#known = { minute, day: this.dayFormat.format(minute * MINUTE_MS) };
+    return this.#known.day;
+  }
+
+  moment() {
+    return { now: this.now(), today: this.today() };
+  }
+
+  /** The first instant after `day` in the club's time zone. */
+  endOf(day) {
+    const [year, month, date] = day.split('-').map(Number);
+    return new Date(
+      new TZDate(year, month - 1, date + 1, this.timeZone).getTime(),
+    );
+  }
+}

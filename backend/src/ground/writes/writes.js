@@ -1,0 +1,78 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Database, sql } from '../database/database.js';
+import { logFault } from '../faults/log-fault.js';
+import { conflict } from '../faults/refusals.js';
+import { after, Clock, DAY_MS, HOUR_MS } from '../time/clock.js';
+import { holdCaller } from './holds.js';
+import { KEY_HEADER } from './intent.js';
+
+const REMEMBERED_MS = DAY_MS;
+
+/** The way in for everything that a caller changes. */
+@Injectable()
+@Dependencies(Database, Clock)
+export class Writes {
+  constructor(db, clock) {
+    this.db = db;
+    this.clock = clock;
+    this.findIntent = db.lookUp(
+      { id: 'text' },
+      () => sql`
+      SELECT fingerprint, "sealedReply" FROM intents i
+      WHERE i.id = asked.id AND "createdAt" >= ${this.#forgottenBefore()}`,
+    );
+  }
+
+  /**
+   * Runs `work` in a transaction that holds the caller's standing. Her intent is
+   * recorded in it too, so of two requests with one key, only one commits.
+   */
+  by(caller, work) {
+    return this.db.atomically(async (tx) => {
+      if (caller.id) await holdCaller(tx, caller);
+      const result = await work(tx);
+      if (caller.intent) await this.#record(tx, caller, result);
+      return result;
+    });
+  }
+
+  /** Takes the place of a forgotten intent with the same key, but never of a twin. */
+  async #record(tx, { id: userId = null, intent }, result) {
+    const isFirst = await tx.$executeRaw`
+      INSERT INTO intents (id, "userId", fingerprint, "sealedReply", "createdAt")
+      VALUES (${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()})
+      ON CONFLICT (id) DO UPDATE SET (fingerprint, "sealedReply", "createdAt")
+        = (excluded.fingerprint, excluded."sealedReply", excluded."createdAt")
+      WHERE intents."createdAt" < ${this.#forgottenBefore()}`;
+    if (!isFirst) throw conflict('That has already been done.');
+  }
+
+  #forgottenBefore() {
+    return after(this.clock.now(), -REMEMBERED_MS);
+  }
+
+  /** `{ reply }` if the intent has been carried out. */
+  async earlierOutcome(intent) {
+    const first = await this.findIntent({ id: intent.id });
+    if (!first) return null;
+    if (first.fingerprint !== intent.fingerprint) {
+      throw conflict(
+        'Your first try went through, so the changes you made after it were not saved.',
+        KEY_HEADER,
+      );
+    }
+    return intent.unseal(first.sealedReply);
+  }
+
+  @Interval(HOUR_MS)
+  async forgetOldIntents() {
+    await this.db.intent
+      .deleteMany({ where: { createdAt: { lt: this.#forgottenBefore() } } })
+      .catch((error) => logFault(error, 'Forgetting old intents'));
+  }
+
+  erase(tx, { id }) {
+    return tx.intent.deleteMany({ where: { userId: id } });
+  }
+}

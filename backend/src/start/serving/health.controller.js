@@ -1,0 +1,28 @@
+import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Public } from '../../ground/contract/access.js';
+import { GivesNothing } from '../../ground/contract/replies.js';
+import { Database } from '../../ground/database/database.js';
+import { DISK_FULL, isDiskFull } from '../../ground/database/disk-space.js';
+import { logOutage } from '../../ground/faults/log-fault.js';
+import { unavailable } from '../../ground/faults/refusals.js';
+import { Settings } from '../../ground/settings.js';
+
+@Controller('health')
+@Dependencies(Database, Settings)
+export class HealthController {
+  constructor(db, { dataDir }) {
+    this.dataDir = dataDir;
+    this.db = db;
+  }
+
+  @Get()
+  @Public()
+  @GivesNothing()
+  async check() {
+    if (isDiskFull(this.dataDir)) {
+      logOutage(DISK_FULL);
+      throw unavailable();
+    }
+    await this.db.$queryRaw`SELECT 1`;
+  }
+}

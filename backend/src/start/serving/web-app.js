@@ -1,0 +1,46 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Router } from 'express';
+import serveCompressed from 'express-static-gzip';
+
+const BUILD = fileURLToPath(
+  new URL('../../../../mobile/dist', import.meta.url),
+);
+const FINGERPRINTED = /[\da-f]{32}/;
+
+function setHeaders(response, file) {
+  const lasting = FINGERPRINTED.test(path.basename(file));
+  response.set(
+    'Cache-Control',
+    lasting ? 'public, max-age=31536000, immutable' : 'no-cache',
+  );
+  // Other sites show it in a link's preview.
+  if (file.endsWith('preview.jpg'))
+    response.set('Cross-Origin-Resource-Policy', 'cross-origin');
+}
+
+/** The web build, with its one page served at every screen's address. */
+export function webApp(settings) {
+  const files = serveCompressed(BUILD, {
+    index: false,
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: { index: false, redirect: false, setHeaders },
+  });
+
+  // The same for every address, so a preview holds no code or name and checks nothing.
+  async function sendPage(request, response) {
+    const page = await readFile(path.join(BUILD, 'index.html'), 'utf8');
+    response
+      .set('Cache-Control', 'no-cache')
+      .send(page.replaceAll('%CLUB_ADDRESS%', settings.publicUrl));
+  }
+
+  return Router()
+    .get(['/', '/waitlist', '/invite{/:code}'], (request, response) =>
+      response.redirect(`/app${request.url}`),
+    )
+    .use('/app', files)
+    .get(/^\/app(?:$|\/(?!_expo\/|assets\/))/, sendPage);
+}
