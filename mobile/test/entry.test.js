@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { Share } from 'react-native';
-import { displayCode } from '../src/services/inviteCodes';
-import { invitationLetter } from '../src/services/letters';
+import { displayCode } from '../src/utils/inviteCodes';
+import { invitationLetter } from '../src/utils/letters';
 import {
   admin,
   callerWith,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { codeIn, displayCode, tidyPasted } from '../src/services/inviteCodes';
-import { invitationLetter, mailAddressOf } from '../src/services/letters';
+import { codeIn, displayCode, tidyPasted } from '../src/utils/inviteCodes';
+import { invitationLetter, mailAddressOf } from '../src/utils/letters';
 
 const anyCode = fc.stringMatching(/^[2-9A-HJKMNP-Z]{8}$/);
 const invite = {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { centsAsInput, parseCents } from '../src/services/money';
+import { centsAsInput, parseCents } from '../src/utils/money';
 
 test.each([
   [

@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import { SERVER_URL } from './address';
+import { SERVER_URL } from '../device/address';
 
 const UNREACHABLE = "We couldn't reach the club. Check your connection.";
 

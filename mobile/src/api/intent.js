@@ -1,5 +1,5 @@
+import { uniqueKey } from '../utils/uniqueKey';
 import { http } from './client';
-import { uniqueKey } from './uniqueKey';
 
 const KEY_HEADER = 'Idempotency-Key';
 

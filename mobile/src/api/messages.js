@@ -1,5 +1,5 @@
 import { io } from 'socket.io-client';
-import { SERVER_URL } from './address';
+import { SERVER_URL } from '../device/address';
 import { ApiError, http, source } from './client';
 
 export const inbox = source('/conversations');

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { badges, club } from '../api/account';
-import { formatCents } from '../services/money';
 import { useSession } from '../stores/session';
+import { formatCents } from '../utils/money';
 
 export function useClub() {
   const enabled = useSession(({ token }) => Boolean(token));

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { UPLOADING } from '../api/media';
-import { DOUBLE_TAP_MS } from '../services/doubleTaps';
-import { isBlank, readField } from '../services/formRules';
+import { DOUBLE_TAP_MS } from '../constants/doubleTaps';
+import { isBlank, readField } from '../utils/formRules';
 import { useAction } from './useAction';
 import { useMoney } from './useClub';
 

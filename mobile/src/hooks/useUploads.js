@@ -2,8 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Intent } from '../api/intent';
 import { UPLOADING, uploadMedia } from '../api/media';
-import { uniqueKey } from '../api/uniqueKey';
 import { preparePhoto } from '../services/picking';
+import { uniqueKey } from '../utils/uniqueKey';
 
 /** Uploads picked files one after another. One that fails stays in `pending`, to retry. */
 export function useUploads(onUploaded, prepare = preparePhoto) {

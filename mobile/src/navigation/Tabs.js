@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { me } from '../api/account';
 import { IsTab } from '../components/layout/Screen';
+import { onNotificationOpened } from '../device/notifications';
 import { useBadges } from '../hooks/useClub';
 import { resumePicking } from '../hooks/usePicker';
 import { AdminScreen } from '../screens/AdminScreen';
@@ -12,7 +13,6 @@ import { MessagesScreen } from '../screens/MessagesScreen';
 import { OrdersScreen } from '../screens/OrdersScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { followClub } from '../services/liveUpdates';
-import { onNotificationOpened } from '../services/notifications';
 import { refreshUser, useMe, useSession } from '../stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 

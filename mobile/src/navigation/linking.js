@@ -1,7 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { SERVER_URL } from '../api/address';
+import { SERVER_URL } from '../device/address';
 
 const ROOT = Platform.select({ web: 'app' });
 

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { clubAnswers } from '../api/client';
-import { onConnectionChange } from './connection';
+import { onConnectionChange } from '../device/connection';
 
 const RETRY_MS = 3000;
 

@@ -1,8 +1,8 @@
 import { openSocket } from '../api/messages';
+import { notify } from '../device/notifications';
 import { useLive } from '../stores/live';
+import { statusLabel } from '../utils/labels';
 import { checkReachability } from './connectivity';
-import { statusLabel } from './labels';
-import { notify } from './notifications';
 import { refreshUnder } from './queryCache';
 
 const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];

@@ -1,8 +1,8 @@
 // Messages that have left the box but are not yet known to be stored. None is resent unasked.
 import { sendMessage } from '../api/messages';
-import { uniqueKey } from '../api/uniqueKey';
 import { useLive } from '../stores/live';
 import { unfinishedStore } from '../stores/unfinished';
+import { uniqueKey } from '../utils/uniqueKey';
 import { refreshUnder } from './queryCache';
 
 /** By client id. */

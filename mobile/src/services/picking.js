@@ -1,13 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
-import { UploadForm } from '../generated/forms';
-import { ask, showToast } from '../stores/overlays';
 import {
   isForServerToRead,
   launchLibrary,
   loadPicture,
   openFile,
-} from './files';
+} from '../device/files';
+import { UploadForm } from '../generated/forms';
+import { ask, showToast } from '../stores/overlays';
 
 const LONG_SIDE = 1600;
 /** Above any phone's camera. */

@@ -4,8 +4,8 @@ import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import app from '../../app.json';
 import { authoriseWith, http } from '../api/client';
+import { clearTabStorage } from '../device/tabStorage';
 import { onSignOut, sessionRefused, useSession } from '../stores/session';
-import { clearTabStorage } from '../stores/tabStorage';
 import { checkReachability } from './connectivity';
 
 const KEPT_MS = 7 * 24 * 3_600_000;

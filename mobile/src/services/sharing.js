@@ -1,7 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import { showToast } from '../stores/overlays';
-import { mailAddressOf } from './letters';
+import { mailAddressOf } from '../utils/letters';
 
 // Each resolves to whether the text was handed over.
 

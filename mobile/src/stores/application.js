@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { secretStorage } from './secretStorage';
+import { secretStorage } from '../device/secretStorage';
 
 const NONE = { ticket: null, email: null, tries: null };
 

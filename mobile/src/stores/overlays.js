@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { announce } from '../services/announcing';
+import { announce } from '../device/announcing';
 
 const TOAST_MS = 4000;
 

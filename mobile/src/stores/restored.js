@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
+import { onStoredElsewhere } from '../device/secretStorage';
 import { useApplication } from './application';
 import { usePreferences } from './preferences';
-import { onStoredElsewhere } from './secretStorage';
 import { useSession } from './session';
 
 const STORED = [useSession, useApplication, usePreferences];

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { secretStorage } from './secretStorage';
+import { secretStorage } from '../device/secretStorage';
 
 const SIGNED_OUT = { token: null, user: null, whySignedOut: null };
 

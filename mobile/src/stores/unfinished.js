@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { tabStorage } from '../device/tabStorage';
 import { resetAtSignOut } from './session';
-import { tabStorage } from './tabStorage';
 
 /** A store of what she is in the middle of. It survives a reload, and ends with her sign-in. */
 export const unfinishedStore = (name, initial) =>

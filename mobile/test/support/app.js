@@ -13,7 +13,7 @@ import { Linking } from 'react-native';
 import App from '../../App';
 import { http } from '../../src/api/client';
 import { queryClient } from '../../src/services/queryCache';
-import { isSecondTap } from '../../src/services/tapGuard';
+import { isSecondTap } from '../../src/device/tapGuard';
 import { forgetApplication } from '../../src/stores/application';
 import { usePreferences } from '../../src/stores/preferences';
 import { beginSession, forgetSession } from '../../src/stores/session';

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
-import { addDays, formatDay } from '../../services/days';
 import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
+import { addDays, formatDay } from '../../utils/days';
 import { Row } from '../layout/Stack';
 import { IconButton, Quiet, Text, Touchable } from '../ui';
 

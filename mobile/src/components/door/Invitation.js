@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { longDate, timeOfDay } from '../../services/wording';
 import { corners, stylesHook, tint } from '../../theme';
+import { longDate, timeOfDay } from '../../utils/wording';
 import { Stack } from '../layout';
 import { Icon, Quiet, Text } from '../ui';
 

@@ -1,4 +1,4 @@
-import { optionsFrom } from '../../services/labels';
+import { optionsFrom } from '../../utils/labels';
 import { Chips } from '../ui';
 import { FieldFrame, useField } from './Form';
 

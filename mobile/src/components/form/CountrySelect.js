@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { countryName, findCountries } from '../../services/countries';
 import { TOUCH_SIZE } from '../../theme';
+import { countryName, findCountries } from '../../utils/countries';
 import { Icon, Quiet, Sheet, Text, Touchable } from '../ui';
 import { FieldFrame, useField } from './Form';
 import { SearchBox } from './Input';

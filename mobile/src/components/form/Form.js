@@ -3,8 +3,8 @@ import { createContext, use, useEffect, useId } from 'react';
 import { useController, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { UPLOADING } from '../../api/media';
+import { announce } from '../../device/announcing';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { announce } from '../../services/announcing';
 import { Stack } from '../layout/Stack';
 import { Button, Notice, Quiet, Text } from '../ui';
 

@@ -1,5 +1,5 @@
 import { useMoney } from '../../hooks/useClub';
-import { parseCents } from '../../services/money';
+import { parseCents } from '../../utils/money';
 import { useField } from './Form';
 import { TextField } from './TextField';
 

@@ -1,4 +1,4 @@
-import { displayCode } from '../../services/inviteCodes';
+import { displayCode } from '../../utils/inviteCodes';
 import { Row } from '../layout';
 import { Pill, Text } from '../ui';
 

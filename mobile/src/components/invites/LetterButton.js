@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { actOnMember } from '../../api/account';
-import { resetLetter } from '../../services/letters';
+import { resetLetter } from '../../utils/letters';
 import { ActionButton, Notice, Text } from '../ui';
 import { SendButtons } from './SendButtons';
 

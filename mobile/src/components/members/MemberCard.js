@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { shortDate } from '../../services/wording';
 import { useMe } from '../../stores/session';
+import { shortDate } from '../../utils/wording';
 import { Row, Stack } from '../layout';
 import { Panel, Pill, Quiet, Text } from '../ui';
 import { Avatar } from '../ui/Avatar';

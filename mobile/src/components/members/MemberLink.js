@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { countryName } from '../../services/countries';
+import { countryName } from '../../utils/countries';
 import { Row, Stack } from '../layout';
 import { Heading, Icon, Quiet, Text, Touchable } from '../ui';
 import { Avatar } from '../ui/Avatar';

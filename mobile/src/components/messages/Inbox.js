@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePages } from '../../hooks/useRead';
-import { shortDate } from '../../services/wording';
+import { shortDate } from '../../utils/wording';
 import { PagedList, Row, Stack } from '../layout';
 import { ActionButton, Badge, Panel, Pill, Quiet, Text } from '../ui';
 import { Avatar } from '../ui/Avatar';

@@ -1,5 +1,5 @@
-import { labelOf } from '../../services/labels';
 import { corners } from '../../theme';
+import { labelOf } from '../../utils/labels';
 import { Row } from '../layout';
 import { Facts, Text } from '../ui';
 import { Photo } from '../ui/Photo';

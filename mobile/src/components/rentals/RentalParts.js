@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
-import { formatSpan } from '../../services/days';
-import { labelOf, statusLabel } from '../../services/labels';
+import { formatSpan } from '../../utils/days';
+import { labelOf, statusLabel } from '../../utils/labels';
 import { Row } from '../layout';
 import { PieceRow } from '../listings/PieceRow';
 import { Facts, Notice, Panel, Pill, Quiet } from '../ui';

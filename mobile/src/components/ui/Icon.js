@@ -1,5 +1,5 @@
+import { IconSet } from '../../device/iconSet';
 import { useTheme } from '../../theme';
-import { IconSet } from './iconSet';
 
 export function Icon({ name, size = 20, tone = 'text' }) {
   const { colours } = useTheme();

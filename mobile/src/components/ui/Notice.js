@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { announce } from '../../services/announcing';
+import { announce } from '../../device/announcing';
 import { corners, tint, useTheme } from '../../theme';
 import { Row } from '../layout/Stack';
 import { Icon } from './Icon';

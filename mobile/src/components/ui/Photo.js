@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { SERVER_URL } from '../../api/address';
+import { SERVER_URL } from '../../device/address';
 import { onSignOut, useSession } from '../../stores/session';
 import { useTheme } from '../../theme';
 import { Icon } from './Icon';

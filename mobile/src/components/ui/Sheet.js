@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { guardPlaceOf, isSecondTap } from '../../services/tapGuard';
+import { guardPlaceOf, isSecondTap } from '../../device/tapGuard';
 import { columnWidths, corners, GUTTER, stylesHook } from '../../theme';
 import { Row } from '../layout/Stack';
 import { IconButton } from './IconButton';

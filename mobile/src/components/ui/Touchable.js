@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { guardPlaceOf, isSecondTap } from '../../services/tapGuard';
+import { guardPlaceOf, isSecondTap } from '../../device/tapGuard';
 
 /**
  * Everything that can be pressed: it dims under a finger and works by keyboard.

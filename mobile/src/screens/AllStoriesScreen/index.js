@@ -1,6 +1,6 @@
 import { allStories, deleteStory } from '../../api/curation';
 import { CurationList } from '../../components/curation/CurationList';
-import { shortDate } from '../../services/wording';
+import { shortDate } from '../../utils/wording';
 
 export const AllStoriesScreen = () => (
   <CurationList

@@ -4,13 +4,13 @@ import { bag as bagSource } from '../../api/renting';
 import { Loaded, Screen } from '../../components/layout';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Button, EmptyState, Notice } from '../../components/ui';
+import { offerNotifications } from '../../device/notifications';
 import { CheckoutForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
-import { parseCents } from '../../services/money';
-import { offerNotifications } from '../../services/notifications';
-import { dateAndTime } from '../../services/wording';
 import { useBagChoices } from '../../stores/bag';
+import { parseCents } from '../../utils/money';
+import { dateAndTime } from '../../utils/wording';
 import { BagContents, isUnreadable } from './components/BagContents';
 import { NO_MONEY_MOVES, PaymentSheet } from './components/PaymentSheet';
 

@@ -15,7 +15,7 @@ import { RulingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { dateAndTime } from '../../services/wording';
+import { dateAndTime } from '../../utils/wording';
 
 const APPROVE = {
   title: 'Approve this claim?',

@@ -1,7 +1,7 @@
 import { allCollections, deleteCollection } from '../../api/curation';
 import { CurationList } from '../../components/curation/CurationList';
-import { labelOf } from '../../services/labels';
-import { counted } from '../../services/wording';
+import { labelOf } from '../../utils/labels';
+import { counted } from '../../utils/wording';
 
 export const CollectionsScreen = () => (
   <CurationList

@@ -4,8 +4,8 @@ import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { labelOf } from '../../services/labels';
-import { shortDate } from '../../services/wording';
+import { labelOf } from '../../utils/labels';
+import { shortDate } from '../../utils/wording';
 import { Balance } from './components/Balance';
 
 function Entry({ entry: { kind, amountCents, rental, createdAt } }) {

@@ -7,8 +7,8 @@ import { Button } from '../../components/ui';
 import { Category, Condition } from '../../generated/enums';
 import { ListingSearchForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
-import { centsAsInput } from '../../services/money';
 import { useSearchFilters } from '../../stores/searchFilters';
+import { centsAsInput } from '../../utils/money';
 import { DatesField } from './components/DatesField';
 import { SeveralField } from './components/SeveralField';
 

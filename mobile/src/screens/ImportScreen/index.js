@@ -12,12 +12,12 @@ import {
   Quiet,
   Text,
 } from '../../components/ui';
+import { pickDocument, textAsPart } from '../../device/documents';
 import { ImportForm } from '../../generated/forms';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { pickDocument, textAsPart } from '../../services/documents';
 import { copyText } from '../../services/sharing';
-import { counted } from '../../services/wording';
+import { counted } from '../../utils/wording';
 
 const MOST_LISTED = 100;
 

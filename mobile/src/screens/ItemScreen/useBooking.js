@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { addDays, touchesAny } from '../../services/days';
+import { addDays, touchesAny } from '../../utils/days';
 
 /** Her period, delivery and start date, among the days that the server says are free. `searched` is her `{ from, to }`. */
 export function useBooking(

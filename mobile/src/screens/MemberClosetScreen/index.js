@@ -5,7 +5,7 @@ import { ListingGrid } from '../../components/listings/ListingGrid';
 import { MemberHeading } from '../../components/members/MemberLink';
 import { EmptyState, Quiet } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
-import { counted, shortDate } from '../../services/wording';
+import { counted, shortDate } from '../../utils/wording';
 
 export function MemberClosetScreen({ route }) {
   const { id } = route.params;

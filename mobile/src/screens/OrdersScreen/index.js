@@ -8,7 +8,7 @@ import { Chips, EmptyState, Segments } from '../../components/ui';
 import { RentalStatus } from '../../generated/enums';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { optionsFrom } from '../../services/labels';
+import { optionsFrom } from '../../utils/labels';
 
 const STATUSES = [{ value: null, label: 'All' }, ...optionsFrom(RentalStatus)];
 

@@ -4,14 +4,14 @@ import { Form, SubmitButton, TextField } from '../../components/form';
 import { InviteCode } from '../../components/invites/InviteCode';
 import { Loaded, Row, Screen } from '../../components/layout';
 import { Button, Heading, Panel, Quiet, Text } from '../../components/ui';
+import { printPage } from '../../device/documents';
 import { InviteBatchForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { useRead } from '../../hooks/useRead';
 import { useServerForm } from '../../hooks/useServerForm';
-import { printPage } from '../../services/documents';
-import { displayCode } from '../../services/inviteCodes';
 import { copyText } from '../../services/sharing';
-import { counted } from '../../services/wording';
+import { displayCode } from '../../utils/inviteCodes';
+import { counted } from '../../utils/wording';
 import { partyCardsPage } from './partyCards';
 
 const MOST_SHOWN = 1000;

@@ -1,7 +1,7 @@
 import { renderSVG } from 'uqr';
-import { displayCode } from '../../services/inviteCodes';
-import { longDate } from '../../services/wording';
 import { palettes } from '../../theme';
+import { displayCode } from '../../utils/inviteCodes';
+import { longDate } from '../../utils/wording';
 
 const { text, quiet, accent, brass } = palettes.light;
 

@@ -13,8 +13,8 @@ import { PayoutStatus } from '../../generated/enums';
 import { PayoutSentForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { optionsFrom } from '../../services/labels';
-import { shortDate } from '../../services/wording';
+import { optionsFrom } from '../../utils/labels';
+import { shortDate } from '../../utils/wording';
 
 const FAIL = {
   title: 'Mark this payout failed?',

@@ -7,7 +7,7 @@ import { Button, Chips, EmptyState } from '../../components/ui';
 import { Stage } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
-import { labelOf } from '../../services/labels';
+import { labelOf } from '../../utils/labels';
 import { ApplicantCard } from './components/ApplicantCard';
 import { DecisionBar } from './components/DecisionBar';
 import { Glance } from './components/Glance';

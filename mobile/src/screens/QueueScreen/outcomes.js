@@ -1,4 +1,4 @@
-import { counted } from '../../services/wording';
+import { counted } from '../../utils/wording';
 
 const DONE = {
   approve: (who) => `Approved ${who}. The codes are under To tell.`,

@@ -15,7 +15,7 @@ import { Facts, Heading, Icon, Notice, Panel, Text } from '../../components/ui';
 import { RentalRole } from '../../generated/enums';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
-import { labelOf } from '../../services/labels';
+import { labelOf } from '../../utils/labels';
 import { Rulings } from './components/Rulings';
 import { StepButton } from './components/StepButton';
 import { Timeline } from './components/Timeline';

@@ -1,6 +1,6 @@
 // What a rental asks of her now, and by when.
-import { formatDay } from '../../services/days';
-import { dateAndTime } from '../../services/wording';
+import { formatDay } from '../../utils/days';
+import { dateAndTime } from '../../utils/wording';
 
 const WHY_IT_ENDED = {
   lender: 'The lender said no.',

@@ -12,7 +12,7 @@ import {
 } from '../../components/ui';
 import { TakeDownForm } from '../../generated/forms';
 import { usePages } from '../../hooks/useRead';
-import { shortDate } from '../../services/wording';
+import { shortDate } from '../../utils/wording';
 
 const TAKE_DOWN_RULES = { reason: { ...TakeDownForm.reason, required: true } };
 

@@ -8,8 +8,8 @@ import { Button, EmptyState, IconButton, Segments } from '../../components/ui';
 import { Sort } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
-import { optionsFrom } from '../../services/labels';
 import { useSearchFilters } from '../../stores/searchFilters';
+import { optionsFrom } from '../../utils/labels';
 
 const clear = () => useSearchFilters.setState({ text: '', filters: {} });
 

@@ -10,11 +10,11 @@ import {
 import { Button } from '../../components/ui';
 import { SignUpForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
-import { localCountry } from '../../services/countries';
-import { codeIn, displayCode } from '../../services/inviteCodes';
 import { persistentSignUp } from '../../services/joining';
 import { forgetApplication, useApplication } from '../../stores/application';
 import { beginSession } from '../../stores/session';
+import { localCountry } from '../../utils/countries';
+import { codeIn, displayCode } from '../../utils/inviteCodes';
 import { CodeField } from './components/CodeField';
 
 export function SignUpScreen({ navigation, route }) {

@@ -15,8 +15,8 @@ import {
 } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
 import { discard, useOutbox } from '../../services/outbox';
-import { counted } from '../../services/wording';
 import { useMe } from '../../stores/session';
+import { counted } from '../../utils/wording';
 import { Bubble } from './components/Bubble';
 import { Composer } from './components/Composer';
 import { PhotoViewer } from './components/PhotoViewer';

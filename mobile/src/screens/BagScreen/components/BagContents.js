@@ -11,8 +11,8 @@ import {
   Quiet,
 } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useClub';
-import { centsAsInput, parseCents } from '../../../services/money';
 import { useBagChoices } from '../../../stores/bag';
+import { centsAsInput, parseCents } from '../../../utils/money';
 
 const setCredits = (creditsText) => useBagChoices.setState({ creditsText });
 

@@ -5,8 +5,8 @@ import { Amounts, FitGuarantee } from '../../../components/rentals/RentalParts';
 import { Notice, Quiet } from '../../../components/ui';
 import { CheckoutForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
-import { dateAndTime } from '../../../services/wording';
 import { useBagChoices } from '../../../stores/bag';
+import { dateAndTime } from '../../../utils/wording';
 
 export const NO_MONEY_MOVES =
   'Payments here are simulated. No money moves, and no card is needed.';

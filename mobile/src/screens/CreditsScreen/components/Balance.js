@@ -6,8 +6,8 @@ import { Panel, Pill, Quiet, Text } from '../../../components/ui';
 import { CashOutForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
 import { useRead } from '../../../hooks/useRead';
-import { centsAsInput } from '../../../services/money';
 import { useMe } from '../../../stores/session';
+import { centsAsInput } from '../../../utils/money';
 
 const TONES = { pending: 'caution', sent: 'good', failed: 'bad' };
 

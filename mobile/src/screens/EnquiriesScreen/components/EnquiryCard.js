@@ -16,14 +16,14 @@ import {
   Text,
 } from '../../../components/ui';
 import { InviteForm } from '../../../generated/forms';
-import { labelOf } from '../../../services/labels';
+import { openMail } from '../../../services/sharing';
+import { labelOf } from '../../../utils/labels';
 import {
   invitationLetter,
   placeLetter,
   replyLetter,
-} from '../../../services/letters';
-import { openMail } from '../../../services/sharing';
-import { dateAndTime } from '../../../services/wording';
+} from '../../../utils/letters';
+import { dateAndTime } from '../../../utils/wording';
 
 const CLOSE = {
   title: 'Close this enquiry?',

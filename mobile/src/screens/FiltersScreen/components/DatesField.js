@@ -2,7 +2,7 @@ import { DayPicker } from '../../../components/calendar/DayPicker';
 import { FieldFrame, useField } from '../../../components/form';
 import { Button, Panel } from '../../../components/ui';
 import { useClub } from '../../../hooks/useClub';
-import { formatDay, formatSpan } from '../../../services/days';
+import { formatDay, formatSpan } from '../../../utils/days';
 
 function describe(from, to) {
   if (!from) return 'Choose your first day, then your last.';

@@ -12,8 +12,8 @@ import {
 } from '../../../components/ui';
 import { Avatar } from '../../../components/ui/Avatar';
 import { TERMS } from '../../../generated/terms';
-import { invitationLetter } from '../../../services/letters';
-import { daysLeft, shortDate } from '../../../services/wording';
+import { invitationLetter } from '../../../utils/letters';
+import { daysLeft, shortDate } from '../../../utils/wording';
 
 export function InviteCard({ invite, isRationed, onShow }) {
   const { code, status, revoked, label, guest, expiresAt } = invite;

@@ -4,7 +4,7 @@ import { addToBag } from '../../../api/renting';
 import { Row, Stack } from '../../../components/layout';
 import { ActionButton, Button, Quiet, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useClub';
-import { formatSpan } from '../../../services/days';
+import { formatSpan } from '../../../utils/days';
 
 export function BorrowerBar({ listing, booking }) {
   const navigation = useNavigation();

@@ -2,8 +2,8 @@ import { DayPicker } from '../../../components/calendar/DayPicker';
 import { Heading, Panel, Quiet, Segments } from '../../../components/ui';
 import { Period } from '../../../generated/enums';
 import { TERMS } from '../../../generated/terms';
-import { touchesAny } from '../../../services/days';
-import { optionsFrom } from '../../../services/labels';
+import { touchesAny } from '../../../utils/days';
+import { optionsFrom } from '../../../utils/labels';
 
 const PERIODS = Period.map((value) => ({ value, label: `${value} days` }));
 

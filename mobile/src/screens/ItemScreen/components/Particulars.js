@@ -11,7 +11,7 @@ import { MessageButton } from '../../../components/messages/Inbox';
 import { Facts, Heading, Panel, Text } from '../../../components/ui';
 import { ReportForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
-import { labelOf } from '../../../services/labels';
+import { labelOf } from '../../../utils/labels';
 
 export function Particulars({ listing }) {
   const money = useMoney();

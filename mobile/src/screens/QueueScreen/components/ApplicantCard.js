@@ -12,13 +12,13 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { displayCode } from '../../../services/inviteCodes';
-import { labelOf } from '../../../services/labels';
-import { invitationLetter } from '../../../services/letters';
 import { refreshUnder } from '../../../services/queryCache';
-import { daysLeft, shortDate } from '../../../services/wording';
 import { showToast } from '../../../stores/overlays';
 import { TOUCH_SIZE } from '../../../theme';
+import { displayCode } from '../../../utils/inviteCodes';
+import { labelOf } from '../../../utils/labels';
+import { invitationLetter } from '../../../utils/letters';
+import { daysLeft, shortDate } from '../../../utils/wording';
 import { outcomeOf } from '../outcomes';
 
 const BARE_HANDLE = /^[\w.]+$/;

@@ -2,8 +2,8 @@ import { decideApplicants } from '../../../api/entry';
 import { Row } from '../../../components/layout';
 import { ActionButton, Button, Quiet } from '../../../components/ui';
 import { Stage } from '../../../generated/enums';
-import { counted } from '../../../services/wording';
 import { showToast } from '../../../stores/overlays';
+import { counted } from '../../../utils/wording';
 import { outcomeOf } from '../outcomes';
 
 /** Each decision, and the stages that it is offered for. */

@@ -3,8 +3,8 @@ import { doorGlance } from '../../../api/entry';
 import { Row, Stack } from '../../../components/layout';
 import { Panel, Quiet, Text } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
-import { formatDay } from '../../../services/days';
 import { useTheme } from '../../../theme';
+import { formatDay } from '../../../utils/days';
 
 const CHART_HEIGHT = 44;
 const SERIES = { applications: 'outline', joins: 'accent' };

@@ -3,8 +3,8 @@ import { approveNext, exportStage, queue } from '../../../api/entry';
 import { FormSheetButton, TextField } from '../../../components/form';
 import { Row } from '../../../components/layout';
 import { ActionButton, Chips } from '../../../components/ui';
+import { saveCsv } from '../../../device/documents';
 import { NextApplicantsForm } from '../../../generated/forms';
-import { saveCsv } from '../../../services/documents';
 import { showToast } from '../../../stores/overlays';
 import { outcomeOf } from '../outcomes';
 

@@ -9,7 +9,7 @@ import {
   TrackingForm,
 } from '../../../generated/forms';
 import { TERMS } from '../../../generated/terms';
-import { counted } from '../../../services/wording';
+import { counted } from '../../../utils/wording';
 
 const required = (rule) => ({ ...rule, required: true });
 

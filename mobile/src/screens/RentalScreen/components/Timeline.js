@@ -1,7 +1,7 @@
 import { Row } from '../../../components/layout';
 import { Heading, Icon, Panel, Quiet, Text } from '../../../components/ui';
-import { statusLabel } from '../../../services/labels';
-import { dateAndTime } from '../../../services/wording';
+import { statusLabel } from '../../../utils/labels';
+import { dateAndTime } from '../../../utils/wording';
 
 export const Timeline = ({ rental: { timeline, delivery } }) => (
   <Panel>

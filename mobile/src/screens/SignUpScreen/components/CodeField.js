@@ -8,12 +8,8 @@ import { TextField, useField } from '../../../components/form';
 import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet } from '../../../components/ui';
 import { useGuess } from '../../../hooks/useGuess';
-import {
-  codeIn,
-  isCompleteCode,
-  tidyPasted,
-} from '../../../services/inviteCodes';
 import { typeScale } from '../../../theme';
+import { codeIn, isCompleteCode, tidyPasted } from '../../../utils/inviteCodes';
 
 const { lineHeight: _, ...CODE_TYPE } = typeScale.code;
 

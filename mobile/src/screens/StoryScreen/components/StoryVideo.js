@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect } from 'react';
-import { SERVER_URL } from '../../../api/address';
 import { videoAddress } from '../../../api/media';
 import { Loaded } from '../../../components/layout';
+import { SERVER_URL } from '../../../device/address';
 import { useRead } from '../../../hooks/useRead';
 import { corners } from '../../../theme';
 

@@ -2,8 +2,8 @@ import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet, Text, Touchable } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
 import { discard, isOnItsWay, post } from '../../../services/outbox';
-import { dateAndTime } from '../../../services/wording';
 import { corners, stylesHook } from '../../../theme';
+import { dateAndTime } from '../../../utils/wording';
 
 const useStyles = stylesHook((colours) => ({
   bubble: {

@@ -4,16 +4,16 @@ import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Row, Stack } from '../../../components/layout';
 import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
+import { offerNotifications } from '../../../device/notifications';
 import { MessageForm } from '../../../generated/forms';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePicker } from '../../../hooks/usePicker';
 import { useUploads } from '../../../hooks/useUploads';
-import { readField } from '../../../services/formRules';
-import { offerNotifications } from '../../../services/notifications';
 import { post } from '../../../services/outbox';
 import { pickFromLibrary } from '../../../services/picking';
 import { useDrafts, useLive } from '../../../stores/live';
 import { corners } from '../../../theme';
+import { readField } from '../../../utils/formRules';
 
 const BLANK = { text: '', photoUrl: null };
 

@@ -11,8 +11,8 @@ import {
 import { Button, EmptyState, Quiet, Text } from '../../../components/ui';
 import { ApplicationForm } from '../../../generated/forms';
 import { useServerForm } from '../../../hooks/useServerForm';
-import { ticketIn } from '../../../services/tickets';
 import { applicationTries, useApplication } from '../../../stores/application';
+import { ticketIn } from '../../../utils/tickets';
 import { Place } from './Place';
 
 const LINK_RULES = {

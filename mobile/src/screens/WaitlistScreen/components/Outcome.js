@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Invitation } from '../../../components/door/Invitation';
 import { WriteButton } from '../../../components/door/WriteButton';
 import { Button, EmptyState, Text } from '../../../components/ui';
-import { displayCode } from '../../../services/inviteCodes';
+import { displayCode } from '../../../utils/inviteCodes';
 import { Place } from './Place';
 
 export function Outcome({

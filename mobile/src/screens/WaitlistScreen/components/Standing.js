@@ -14,10 +14,10 @@ import {
   Text,
 } from '../../../components/ui';
 import { useStanding } from '../../../hooks/useStanding';
-import { placeLetter } from '../../../services/letters';
 import { shareText } from '../../../services/sharing';
 import { useApplication } from '../../../stores/application';
 import { ask } from '../../../stores/overlays';
+import { placeLetter } from '../../../utils/letters';
 import { Outcome } from './Outcome';
 
 const HERE = Platform.select({ web: 'browser', default: 'app' });

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from './doubleTaps';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../constants/doubleTaps';
 
 /** Covers the place of a tap for a moment, above any sheet. */
 export function guardPlaceOf({ nativeEvent }) {

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from './doubleTaps';
+import { DOUBLE_TAP_MS, DOUBLE_TAP_REACH } from '../constants/doubleTaps';
 
 let first = null;
 
