@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { DoorScreen } from '../../components/door/DoorScreen';
+import { useLinkedTicket } from '../../device/useLinkedTicket';
 import { forgetApplication, useApplication } from '../../stores/application';
 import { Application } from './components/Application';
 import { Standing } from './components/Standing';
-import { useLinkedTicket } from './useLinkedTicket';
 
 export function WaitlistScreen() {
   const { ticket: kept } = useApplication();

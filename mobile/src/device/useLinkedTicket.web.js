@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ticketIn } from '../../utils/tickets';
+import { ticketIn } from '../utils/tickets';
 
 const inAddress = () => ticketIn(window.location.hash);
 
