@@ -26,8 +26,10 @@ const APP = [
   ['screens'],
   ['components'],
   ['hooks', 'theme'],
-  ['services', 'stores'],
-  ['api'],
+  ['services'],
+  ['stores', 'api'],
+  ['device'],
+  ['utils', 'constants'],
 ];
 
 /** The one feature that writes each Prisma model. */

@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { usePreferences } from '../stores/preferences';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -20,14 +19,13 @@ async function createChannel() {
   });
 }
 
-/** Asks once. Call it when she has just done something that will get an answer. */
-export async function offerNotifications() {
-  if (usePreferences.getState().wasOfferedNotifications) return;
-  usePreferences.setState({ wasOfferedNotifications: true });
+/** Resolves to whether she has had her say. */
+export async function askToNotify() {
   await createChannel();
   // Not the status, which on a fresh Android 13 is already "denied".
   const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
+  return true;
 }
 
 /** `target` is the `[screen, params]` that a tap opens. */

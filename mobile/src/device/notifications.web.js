@@ -1,8 +1,10 @@
 let openTarget;
 
-export async function offerNotifications() {
+/** A browser remembers her answer itself, and may not have shown the question. */
+export async function askToNotify() {
   if (window.Notification?.permission === 'default')
     await Notification.requestPermission();
+  return false;
 }
 
 export async function notify({ title, body, target }) {

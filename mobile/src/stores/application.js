@@ -1,17 +1,10 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from '../device/secretStorage';
+import { keptStore } from './kept';
 
 const NONE = { ticket: null, email: null, tries: null };
 
 /** Her place on the waitlist. `email` is known only where she applied. */
-export const useApplication = create(
-  persist(() => NONE, {
-    name: 'application',
-    skipHydration: true,
-    storage: createJSONStorage(() => secretStorage),
-  }),
-);
+export const useApplication = keptStore('application', NONE, secretStorage);
 
 /** Keeps an unanswered application across a reload, since its key is the way to her ticket. */
 export const applicationTries = {

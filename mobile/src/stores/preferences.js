@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { askToNotify } from '../device/notifications';
+import { keptStore } from './kept';
 
-export const usePreferences = create(
-  persist(() => ({ appearance: 'dark', wasOfferedNotifications: false }), {
-    name: 'preferences',
-    skipHydration: true,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const usePreferences = keptStore(
+  'preferences',
+  { appearance: 'dark', wasOfferedNotifications: false },
+  AsyncStorage,
 );
+
+/** Asks once. Call it when she has just done something that will get an answer. */
+export async function offerNotifications() {
+  if (usePreferences.getState().wasOfferedNotifications) return;
+  usePreferences.setState({ wasOfferedNotifications: await askToNotify() });
+}

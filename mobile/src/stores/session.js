@@ -1,16 +1,9 @@
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { secretStorage } from '../device/secretStorage';
+import { keptStore } from './kept';
 
 const SIGNED_OUT = { token: null, user: null, whySignedOut: null };
 
-export const useSession = create(
-  persist(() => SIGNED_OUT, {
-    name: 'session',
-    skipHydration: true,
-    storage: createJSONStorage(() => secretStorage),
-  }),
-);
+export const useSession = keptStore('session', SIGNED_OUT, secretStorage);
 
 export const beginSession = ({ token, user }) =>
   useSession.setState({ token, user, whySignedOut: null });

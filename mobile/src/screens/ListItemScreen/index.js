@@ -14,7 +14,6 @@ import { PhotosField } from '../../components/form/PhotosField';
 import { SuggestingField } from '../../components/form/SuggestingField';
 import { EditorScreen, Screen } from '../../components/layout';
 import { Button, Notice } from '../../components/ui';
-import { offerNotifications } from '../../device/notifications';
 import { Category, Condition, Delivery } from '../../generated/enums';
 import { ListingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
@@ -22,6 +21,7 @@ import { useKeptDraft } from '../../hooks/useKeptDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { showToast } from '../../stores/overlays';
+import { offerNotifications } from '../../stores/preferences';
 import { centsAsInput } from '../../utils/money';
 
 const { status: _, ...RULES } = ListingForm;

@@ -4,7 +4,6 @@ import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Row, Stack } from '../../../components/layout';
 import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
-import { offerNotifications } from '../../../device/notifications';
 import { MessageForm } from '../../../generated/forms';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePicker } from '../../../hooks/usePicker';
@@ -12,6 +11,7 @@ import { useUploads } from '../../../hooks/useUploads';
 import { post } from '../../../services/outbox';
 import { pickFromLibrary } from '../../../services/picking';
 import { useDrafts, useLive } from '../../../stores/live';
+import { offerNotifications } from '../../../stores/preferences';
 import { corners } from '../../../theme';
 import { readField } from '../../../utils/formRules';
 
