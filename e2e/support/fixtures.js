@@ -1,12 +1,10 @@
 import { expect, test as base } from '@playwright/test';
-import {
-  emptyClubEnv,
-  removeScratchFolders,
-} from '../../backend/test/support/environment.js';
+import { removeScratchFolders } from '../../backend/test/support/environment.js';
 import {
   startServer,
   stopAllServers,
 } from '../../backend/test/support/server-process.js';
+import { migratedClubEnv } from '../../backend/test/support/templates.js';
 import { Browsing, PHONE } from './browsing.js';
 import { signedInStorage } from './chromium.js';
 
@@ -15,7 +13,7 @@ export const test = base.extend({
 
   /** The built server on an empty club. */
   async server({ settings }, use) {
-    const env = { ...(await emptyClubEnv()), ...settings };
+    const env = { ...(await migratedClubEnv()), ...settings };
     await use(Object.assign(await startServer(env), { env }));
     await stopAllServers();
     removeScratchFolders();

@@ -3,7 +3,8 @@ import { Database } from '../../src/ground/database/database.js';
 import { InvitesService } from '../../src/invites/invites.service.js';
 import { serveClub } from '../../src/start/server.js';
 import { Settings } from '../../src/ground/settings.js';
-import { emptyClubEnv, removeScratchFolders } from './environment.js';
+import { removeScratchFolders } from './environment.js';
+import { migratedClubEnv } from './templates.js';
 import { joinWith, newEmail, Visitor } from './visitor.js';
 
 export const HOUR = 3_600_000;
@@ -40,7 +41,7 @@ export function useClub(env) {
   };
 
   beforeAll(async () => {
-    club.settings = new Settings({ ...(await emptyClubEnv()), ...env });
+    club.settings = new Settings({ ...(await migratedClubEnv()), ...env });
     running = await serveClub(club.settings);
     club.app = running.app;
     club.url = `http://127.0.0.1:${club.settings.port}`;

@@ -12,15 +12,18 @@ export const FIRST_RELEASE = fileURLToPath(
   new URL('../fixtures/release-1.0', import.meta.url),
 );
 
-export async function runSql(connectionString, sql, values) {
+export async function withClient(connectionString, work) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   try {
-    return await client.query(sql, values);
+    return await work(client);
   } finally {
     await client.end();
   }
 }
+
+export const runSql = (connectionString, sql, values) =>
+  withClient(connectionString, (client) => client.query(sql, values));
 
 const scratchFolders = [];
 
@@ -35,8 +38,11 @@ export function removeScratchFolders() {
   }
 }
 
-/** Settings for an empty club: on the PostgreSQL server given, or embedded. */
-export async function emptyClubEnv(server = POSTGRES_URL) {
+/** Settings for a club that has never started: on the PostgreSQL server given, or embedded. */
+export async function emptyClubEnv(
+  server = POSTGRES_URL,
+  template = 'template1',
+) {
   const env = {
     PORT: '0',
     DATA_DIR: scratchFolder(),
@@ -45,6 +51,6 @@ export async function emptyClubEnv(server = POSTGRES_URL) {
   };
   if (!server) return env;
   const name = `club_${randomUUID().replaceAll('-', '')}`;
-  await runSql(server, `CREATE DATABASE ${name}`);
+  await runSql(server, `CREATE DATABASE ${name} TEMPLATE ${template}`);
   return { ...env, DATABASE_URL: new URL(name, server).href };
 }
