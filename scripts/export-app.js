@@ -7,11 +7,6 @@ import { buildIconFont } from './icons.js';
 
 process.chdir(path.join(import.meta.dirname, '../mobile'));
 
-const WITHOUT_UNUSED_CODE = {
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-};
-
 function expoExport(options, env) {
   execSync(`npx expo export ${options}`, {
     stdio: 'inherit',
@@ -40,7 +35,7 @@ function precompress(folder) {
 
 if (process.argv[2] === 'web') {
   await buildIconFont('assets/built');
-  expoExport('--platform web --output-dir dist', WITHOUT_UNUSED_CODE);
+  expoExport('--platform web --output-dir dist');
   compileWhileLoading('dist/_expo/static/js/web');
   precompress('dist');
 } else {
