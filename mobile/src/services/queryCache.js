@@ -26,8 +26,12 @@ export const queryClient = new QueryClient({
       retry: (failures, error) => error.isOutage && failures < 1,
       gcTime: KEPT_MS,
     },
-    // A write fails at once when offline. Nothing is queued for later.
-    mutations: { networkMode: 'always', gcTime: 0 },
+    mutations: {
+      // A write fails at once when offline. Nothing is queued for later.
+      networkMode: 'always',
+      // Short, as it may hold a password. Not 0: an unfinished one is polled this often.
+      gcTime: 1000,
+    },
   },
 });
 
