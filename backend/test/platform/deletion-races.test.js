@@ -1,11 +1,12 @@
-// The embedded database runs one transaction at a time, so these can fail only on PostgreSQL.
-import { setTimeout as sleep } from 'node:timers/promises';
-import { jest } from '@jest/globals';
+import { SchedulerRegistry } from '@nestjs/schedule';
 import { pickBy } from 'es-toolkit/object';
+import { Writes } from '../../src/ground/writes/writes.js';
 import { UNENDED_STATUSES } from '../../src/rules/dates.js';
 import { writeRoutes } from '../support/api-routes.js';
 import { useClub } from '../support/club.js';
+import { POSTGRES_URL } from '../support/environment.js';
 import { exampleOf, markOf } from '../support/example-writes.js';
+import { beforeCommitOf, overtake } from '../support/interleavings.js';
 import { addToBag, listPiece, pay } from '../support/market.js';
 import { closeSockets, connect } from '../support/sockets.js';
 import { tablesHolding } from '../support/stored-rows.js';
@@ -14,11 +15,32 @@ import { atOnce, PASSWORD } from '../support/visitor.js';
 const club = useClub();
 afterEach(closeSockets);
 
+// A sweep's transaction would be taken for the deletion's.
+beforeAll(() => {
+  const scheduler = club.service(SchedulerRegistry);
+  for (const name of scheduler.getIntervals()) scheduler.deleteInterval(name);
+});
+
+const statusOf = (call) => async () => (await call()).status;
+const asWrite = (send) => ({ send, opensWith: [club.service(Writes), 'by'] });
+
+const deletionOf = (her) => ({
+  send: statusOf(() => her.post('/me/delete', { currentPassword: PASSWORD })),
+  opensWith: [club.db, 'atomically'],
+});
+
+const suspensionOf = ({ id }) =>
+  asWrite(statusOf(() => club.admin.post(`/admin/members/${id}/suspend`)));
+
 const overHttp = (route) => ({
   name: route.name,
   async prepare() {
     const { her, send } = await exampleOf(club, route);
-    return { her, write: async () => (await send()).status };
+    const isDeletion = route.pattern === '/me/delete';
+    return {
+      her,
+      write: isDeletion ? deletionOf(her) : asWrite(statusOf(send)),
+    };
   },
 });
 
@@ -32,11 +54,12 @@ const overSocket = {
     // A socket that is closed first gives no answer.
     return {
       her,
-      write: () =>
+      write: asWrite(() =>
         say().then(
           ({ status = 200 }) => status,
           () => 401,
         ),
+      ),
     };
   },
 };
@@ -50,24 +73,6 @@ const WRITES = [
     .map(overHttp),
   overSocket,
 ];
-
-/** Runs `first`, and starts `second` while first's transaction is about to commit. */
-async function overlap(first, second) {
-  const atomically = club.db.atomically.bind(club.db);
-  let racing;
-  jest.spyOn(club.db, 'atomically').mockImplementationOnce((work) =>
-    atomically(async (tx) => {
-      const result = await work(tx);
-      racing = second();
-      await sleep(250);
-      return result;
-    }),
-  );
-  return [await first(), await racing];
-}
-
-const deleting = (her) => async () =>
-  (await her.post('/me/delete', { currentPassword: PASSWORD })).status;
 
 async function expectNothingLeftOf({ id, user }) {
   const { db } = club;
@@ -96,56 +101,139 @@ async function expectNothingLeftOf({ id, user }) {
   expect(pickBy(left, Boolean)).toEqual({});
 }
 
-test.each(WRITES)(
-  '$name is dealt with by a deletion that it precedes, or stops it',
-  async ({ prepare }) => {
-    const { her, write } = await prepare();
-    const [written, deleted] = await overlap(write, deleting(her));
-
-    expect(written).toBeLessThan(500);
-    expect([204, 401, 409]).toContain(deleted);
-    if (deleted === 204) await expectNothingLeftOf(her);
-  },
-);
+async function expectNothingOpenOf(her) {
+  const { db } = club;
+  await her.get('/me').expect(401);
+  const open = {
+    codes: await db.inviteCode.count({
+      where: { createdBy: her.id, revoked: false },
+    }),
+    requests: await db.rental.count({
+      where: {
+        OR: [{ lenderId: her.id }, { borrowerId: her.id }],
+        status: 'requested',
+      },
+    }),
+    sessions: await db.session.count({
+      where: { userId: her.id, endedBy: null },
+    }),
+  };
+  expect(pickBy(open, Boolean)).toEqual({});
+}
 
 // A member with a running rental cannot delete her account, so suspension meets those writes.
-const isOnRunningRental = ({ name }) =>
-  /rentals.*\/(?!conversation)\w+$/.test(name);
-
-test.each(WRITES.filter((write) => !isOnRunningRental(write)))(
-  '$name is refused once a deletion is under way',
-  async ({ prepare }) => {
-    const { her, write } = await prepare();
-    expect(await overlap(deleting(her), write)).toEqual([204, 401]);
-    await expectNothingLeftOf(her);
-  },
+const WRITES_OF_THE_DELETABLE = WRITES.filter(
+  ({ name }) => !/rentals.*\/(?!conversation)\w+$/.test(name),
 );
 
-test.each(WRITES)(
-  '$name is refused once a suspension is under way',
-  async ({ prepare }) => {
-    const { her, write } = await prepare();
-    const suspend = async () =>
-      (await club.admin.post(`/admin/members/${her.id}/suspend`)).status;
-    expect(await overlap(suspend, write)).toEqual([200, 401]);
-  },
-);
-
-test('no one requests her piece, or features her, during her deletion', async () => {
-  const [lender, featured, borrower] = await atOnce(3, () => club.newMember());
-  await addToBag(borrower, await listPiece(lender));
-  const story = {
-    memberId: featured.id,
-    title: 'A',
-    body: 'B',
-    isPublished: true,
-  };
-
-  const [, paid] = await overlap(deleting(lender), async () =>
-    pay(borrower, { paidCents: 5500 }),
+describe('past its guard, but not yet in its transaction', () => {
+  test.each(WRITES_OF_THE_DELETABLE)(
+    '$name is refused after a deletion',
+    async ({ prepare }) => {
+      const { her, write } = await prepare();
+      expect(await overtake(deletionOf(her), write)).toEqual({
+        first: 204,
+        second: 401,
+      });
+      await expectNothingLeftOf(her);
+    },
   );
-  const [, told] = await overlap(deleting(featured), async () =>
-    club.admin.post('/admin/stories', story),
+
+  test.each(WRITES)(
+    '$name is refused after a suspension',
+    async ({ prepare }) => {
+      const { her, write } = await prepare();
+      expect(await overtake(suspensionOf(her), write)).toEqual({
+        first: 200,
+        second: 401,
+      });
+      expect(await tablesHolding(club.db, markOf(her))).toEqual([]);
+    },
   );
-  expect([paid.status, told.status]).toEqual([409, 404]);
+});
+
+// The embedded database runs one transaction at a time, so nothing there waits on a lock.
+(POSTGRES_URL ? describe : describe.skip)('in two open transactions', () => {
+  test.each(WRITES)(
+    '$name is dealt with by a deletion that waits for it, or stops it',
+    async ({ prepare }) => {
+      const { her, write } = await prepare();
+      const { first, second, waited } = await beforeCommitOf(
+        write,
+        deletionOf(her),
+      );
+
+      expect(first).toBeLessThan(300);
+      expect([204, 401, 409]).toContain(second);
+      if (second === 204) await expectNothingLeftOf(her);
+      expect(waited).toBe(true);
+    },
+  );
+
+  test.each(WRITES)(
+    '$name is dealt with by a suspension that waits for it',
+    async ({ name, prepare }) => {
+      const { her, write } = await prepare();
+      const { first, second, waited } = await beforeCommitOf(
+        write,
+        suspensionOf(her),
+      );
+
+      expect(first).toBeLessThan(300);
+      expect(second).toBe(name === 'POST /me/delete' ? 404 : 200);
+      await expectNothingOpenOf(her);
+      expect(waited).toBe(true);
+    },
+  );
+
+  test.each(WRITES_OF_THE_DELETABLE)(
+    '$name waits for a deletion, and is refused',
+    async ({ prepare }) => {
+      const { her, write } = await prepare();
+      expect(await beforeCommitOf(deletionOf(her), write)).toEqual({
+        first: 204,
+        second: 401,
+        waited: true,
+      });
+      await expectNothingLeftOf(her);
+    },
+  );
+
+  test.each(WRITES)(
+    '$name waits for a suspension, and is refused',
+    async ({ prepare }) => {
+      const { her, write } = await prepare();
+      expect(await beforeCommitOf(suspensionOf(her), write)).toEqual({
+        first: 200,
+        second: 401,
+        waited: true,
+      });
+      expect(await tablesHolding(club.db, markOf(her))).toEqual([]);
+    },
+  );
+
+  test('no one requests her piece, or features her, during her deletion', async () => {
+    const [lender, featured, borrower] = await atOnce(3, () =>
+      club.newMember(),
+    );
+    await addToBag(borrower, await listPiece(lender));
+    const story = {
+      memberId: featured.id,
+      title: 'A',
+      body: 'B',
+      isPublished: true,
+    };
+    const paying = asWrite(statusOf(() => pay(borrower, { paidCents: 5500 })));
+    const telling = asWrite(
+      statusOf(() => club.admin.post('/admin/stories', story)),
+    );
+
+    expect([
+      await beforeCommitOf(deletionOf(lender), paying),
+      await beforeCommitOf(deletionOf(featured), telling),
+    ]).toEqual([
+      { first: 204, second: 409, waited: true },
+      { first: 204, second: 404, waited: true },
+    ]);
+  });
 });
