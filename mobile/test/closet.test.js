@@ -91,9 +91,10 @@ test('what she browsed shows after a cold start offline, with writes off', async
 test('a full cache keeps its newest reads', async () => {
   launch({ session: await newMember() });
   await isIn();
+  const now = Date.now();
   for (let n = 1; n <= 30; n += 1)
     queryClient.setQueryData([`/read/${n}`], ['x'.repeat(100_000)], {
-      updatedAt: Date.now() - n,
+      updatedAt: now - n,
     });
 
   await waitFor(async () => expect(await stored()).toContain('/read/9"'));

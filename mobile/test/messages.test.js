@@ -7,6 +7,7 @@ import {
   press,
   quit,
   sees,
+  settle,
 } from './support/app';
 import { latestSocket } from './support/memorySocket';
 import { system } from './support/standIns/notifications';
@@ -22,6 +23,11 @@ async function openSupport() {
   return id;
 }
 
+const leavesTheBox = () =>
+  waitFor(() =>
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(''),
+  );
+
 async function send(text) {
   await fill({ Message: text });
   await press('Send');
@@ -35,9 +41,7 @@ test('with the socket down, Send is off, nothing is queued and her text stays', 
   expect(latestSocket.sent).toEqual([]);
 
   await press('Send');
-  await waitFor(() =>
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue(''),
-  );
+  await leavesTheBox();
   expect(latestSocket.sent).toMatchObject([
     ['message:send', { conversationId, text: 'Hello' }],
   ]);
@@ -51,11 +55,15 @@ test('a refusal of notifications is not asked again, even after a restart', asyn
   await waitFor(() => expect(system.prompts).toBe(1));
   await quit();
 
+  // iOS prompts only once. With its memory wiped, only the app's can hold back.
+  system.reset();
   launch({ link: `peerpeer://messages/${id}` });
   await screen.findByLabelText('Message');
   await deliver('connect');
   await send('Two');
-  expect(system.prompts).toBe(1);
+  await leavesTheBox();
+  await settle();
+  expect(system.prompts).toBe(0);
 });
 
 test("a notification's tap opens its thread, also when it starts the app", async () => {
@@ -94,6 +102,7 @@ test('she is notified only with permission, and not of the thread in front of he
 
   await deliver('connect');
   await send('Hello');
+  await waitFor(() => expect(system.prompts).toBe(1));
   await deliver('message:new', {
     conversationId,
     senderId: 'admin',

@@ -15,6 +15,7 @@ import { http } from '../../src/api/client';
 import { queryClient } from '../../src/services/queryCache';
 import { isSecondTap } from '../../src/device/tapGuard';
 import { forgetApplication } from '../../src/stores/application';
+import { useOverlays } from '../../src/stores/overlays';
 import { usePreferences } from '../../src/stores/preferences';
 import { beginSession, forgetSession } from '../../src/stores/session';
 import { keychain } from './standIns/keychain';
@@ -23,12 +24,23 @@ import { network } from './standIns/network';
 export const PASSWORD = 'silk and cashmere';
 export const EMPTY_HOME = 'No listings yet — be the first to lend.';
 
-http.defaults.adapter = (request) =>
-  network.isConnected
-    ? getAdapter('http')(request)
-    : Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', request));
-// The cache's week-long timers would keep Jest from exiting.
-queryClient.setQueryDefaults([], { gcTime: Infinity });
+const unanswered = new Set();
+
+http.defaults.adapter = async (request) => {
+  if (!network.isConnected)
+    throw new AxiosError('Network Error', 'ERR_NETWORK', request);
+  const reply = getAdapter('http')(request);
+  unanswered.add(reply);
+  return reply.finally(() => unanswered.delete(reply));
+};
+
+/** Waits for the app's requests, and for those that their replies lead to. */
+export async function settle() {
+  do {
+    await Promise.allSettled([...unanswered]);
+    await new Promise((resolve) => setTimeout(resolve));
+  } while (unanswered.size > 0);
+}
 
 /** Calls the API as someone other than the app's user. */
 export function callerWith(token) {
@@ -70,11 +82,14 @@ export function launch({ link = null, session } = {}) {
   render(<App />);
 }
 
-function emptyMemory() {
+async function emptyMemory() {
   cleanup();
+  // A late reply would otherwise reach the next launch.
+  await settle();
   forgetSession();
   forgetApplication();
   usePreferences.setState(usePreferences.getInitialState());
+  useOverlays.setState(useOverlays.getInitialState());
   queryClient.clear();
   onlineManager.setOnline(true);
 }
@@ -83,7 +98,7 @@ function emptyMemory() {
 export async function quit() {
   const secrets = [...keychain];
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  emptyMemory();
+  await emptyMemory();
   await new Promise((resolve) => setTimeout(resolve));
   secrets.forEach((entry) => keychain.set(...entry));
   await AsyncStorage.multiSet(stored);
@@ -117,8 +132,8 @@ export const isIn = async () =>
 /** The same path, through the app's own scheme. */
 export const inApp = (link) => link.replace(/^.*?\/app\//, 'peerpeer://');
 
-afterEach(() => {
-  emptyMemory();
+afterEach(async () => {
+  await emptyMemory();
   network.connect(true);
   jest.clearAllMocks();
 });

@@ -64,6 +64,16 @@ beforeEach(() => {
 });
 afterAll(removeCache);
 
+// A phone ends an app's timers with it, such as a toast's and the cache's next save.
+const timers = [];
+const startTimer = setTimeout;
+globalThis.setTimeout = (...callbackAndDelay) => {
+  const timer = startTimer(...callbackAndDelay);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(clearTimeout));
+
 // Replies from the real server arrive when they will, outside any act().
 const { error } = console;
 console.error = (message, ...rest) =>
