@@ -21,7 +21,6 @@
     />
     <meta property="og:image" content="%CLUB_ADDRESS%/app/preview.jpg" />
     <meta name="twitter:card" content="summary_large_image" />
-    <script src="/app/early-check.js" async></script>
     <style>
       html,
       body,

@@ -1,17 +1,7 @@
 import { SelectionForm } from '../generated/forms';
-import { ApiError, http, postFile, source } from './client';
+import { http, postFile, source } from './client';
 
-/** In a browser, public/early-check.js may have asked already. Its answer serves once. */
-export async function checkCode(code) {
-  const early = globalThis.earlyCheck;
-  globalThis.earlyCheck = null;
-  const response = early?.code === code && (await early.response);
-  if (!response || response.status >= 500)
-    return http.post('/invites/check', { code });
-  const data = await response.json();
-  if (!response.ok) throw new ApiError({ status: response.status, data });
-  return data;
-}
+export const checkCode = (code) => http.post('/invites/check', { code });
 export const signUp = (form) => http.post('/auth/signup', form);
 export const signIn = (form) => http.post('/auth/signin', form);
 export const resetPassword = (form) => http.post('/auth/reset', form);
