@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { createURL } from 'expo-linking';
 
 const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0];
 const developmentPort = process.env.EXPO_PUBLIC_API_PORT ?? 3000;
@@ -7,3 +8,6 @@ const developmentPort = process.env.EXPO_PUBLIC_API_PORT ?? 3000;
 export const SERVER_URL =
   process.env.EXPO_PUBLIC_API_URL?.replace(/\/+$/, '') ??
   `http://${developmentHost ?? 'localhost'}:${developmentPort}`;
+
+/** Where links to this copy of the app begin, also inside Expo Go. */
+export const APP_URL = createURL('/');

@@ -1,7 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { SERVER_URL } from '../device/address';
+import { APP_URL, SERVER_URL } from '../device/address';
 
 const ROOT = Platform.select({ web: 'app' });
 
@@ -37,12 +36,7 @@ export function linkingFor(routes) {
   }
 
   return {
-    prefixes: [
-      `${SERVER_URL}/app`,
-      'peerpeer://app',
-      'peerpeer://',
-      createURL('/'),
-    ],
+    prefixes: [`${SERVER_URL}/app`, 'peerpeer://app', 'peerpeer://', APP_URL],
     config,
     getStateFromPath: stateFor,
     stateForDestination: ({ path, route }) =>
