@@ -1,4 +1,4 @@
-import { uniqueKey } from '../utils/uniqueKey';
+import { uniqueKey } from '../device/uniqueKey';
 import { http } from './client';
 
 const KEY_HEADER = 'Idempotency-Key';

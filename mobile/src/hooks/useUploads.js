@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Intent } from '../api/intent';
 import { UPLOADING, uploadMedia } from '../api/media';
 import { preparePhoto } from '../services/picking';
-import { uniqueKey } from '../utils/uniqueKey';
+import { uniqueKey } from '../device/uniqueKey';
 
 /** Uploads picked files one after another. One that fails stays in `pending`, to retry. */
 export function useUploads(onUploaded, prepare = preparePhoto) {

@@ -2,7 +2,7 @@
 import { sendMessage } from '../api/messages';
 import { useLive } from '../stores/live';
 import { unfinishedStore } from '../stores/unfinished';
-import { uniqueKey } from '../utils/uniqueKey';
+import { uniqueKey } from '../device/uniqueKey';
 import { refreshUnder } from './queryCache';
 
 /** By client id. */
