@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from './random';
 
 /** Cannot be guessed. `randomUUID` is missing in a browser on plain HTTP. */
 export const uniqueKey = () =>
