@@ -1,4 +1,4 @@
-import { stylesHook, TAB_BAR } from '../theme';
+import { bordered, stylesHook, TAB_BAR } from '../theme';
 
 export const useStyles = stylesHook((colours) => ({
   lane: {
@@ -15,9 +15,7 @@ export const useStyles = stylesHook((colours) => ({
     height: TAB_BAR.height,
     paddingHorizontal: 6,
     borderRadius: TAB_BAR.radius,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.panel,
+    ...bordered(colours),
     boxShadow: `0 8px 24px ${colours.shadow}`,
   },
   tab: {

@@ -1,3 +1,3 @@
-export { palettes, tint } from './palettes';
+export { bordered, palettes, tint } from './palettes';
 export { stylesHook, ThemeProvider, useTheme } from './ThemeProvider';
 export * from './tokens';

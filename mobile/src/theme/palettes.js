@@ -41,3 +41,10 @@ export const palettes = {
 
 /** A wash of a colour, faint enough to carry that colour as text. */
 export const tint = (colour) => `${colour}1f`;
+
+/** The surface of a panel, and of all that looks like one. */
+export const bordered = (colours) => ({
+  borderWidth: 1,
+  borderColor: colours.border,
+  backgroundColor: colours.panel,
+});

@@ -12,7 +12,6 @@ import { Row } from './Stack';
 const useStyles = stylesHook((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
   header: { minHeight: 72, paddingVertical: 12 },
-  title: { flex: 1 },
   offline: {
     justifyContent: 'center',
     padding: 8,
@@ -113,7 +112,7 @@ export function Screen({
             level={1}
             variant={isTab ? 'title' : 'section'}
             numberOfLines={2}
-            style={styles.title}
+            grow
           >
             {title}
           </Heading>

@@ -1,7 +1,14 @@
 import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
+import {
+  bordered,
+  corners,
+  stylesHook,
+  tint,
+  TOUCH_SIZE,
+  useTheme,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,11 +33,7 @@ const useStyles = stylesHook((colours) => ({
   },
   compact: { minHeight: TOUCH_SIZE, paddingHorizontal: 12, gap: 6 },
   primary: { backgroundColor: colours.fill },
-  secondary: {
-    backgroundColor: colours.panel,
-    borderWidth: 1,
-    borderColor: colours.border,
-  },
+  secondary: bordered(colours),
   danger: { backgroundColor: tint(colours.bad) },
 }));
 

@@ -1,4 +1,4 @@
-import { corners, stylesHook, TOUCH_SIZE } from '../../theme';
+import { bordered, corners, stylesHook, TOUCH_SIZE } from '../../theme';
 import { Row } from '../layout/Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -9,9 +9,7 @@ const useStyles = stylesHook((colours) => ({
     paddingHorizontal: 14,
     justifyContent: 'center',
     borderRadius: corners.button,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.panel,
+    ...bordered(colours),
   },
   chosen: { borderColor: colours.fill, backgroundColor: colours.fill },
 }));

@@ -1,4 +1,4 @@
-import { stylesHook, TOUCH_SIZE } from '../../theme';
+import { bordered, stylesHook, TOUCH_SIZE } from '../../theme';
 import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,11 +11,7 @@ const useStyles = stylesHook((colours) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  outlined: {
-    backgroundColor: colours.panel,
-    borderWidth: 1,
-    borderColor: colours.border,
-  },
+  outlined: bordered(colours),
   filled: { backgroundColor: colours.fill },
   badge: { position: 'absolute', top: -4, right: -4 },
 }));

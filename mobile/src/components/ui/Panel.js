@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, stylesHook } from '../../theme';
+import { bordered, corners, stylesHook } from '../../theme';
 import { Touchable } from './Touchable';
 
 const useStyles = stylesHook((colours) => ({
@@ -7,9 +7,7 @@ const useStyles = stylesHook((colours) => ({
     gap: 12,
     padding: 16,
     borderRadius: corners.panel,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.panel,
+    ...bordered(colours),
   },
 }));
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corners, stylesHook, TOUCH_SIZE } from '../../theme';
+import { bordered, corners, stylesHook, TOUCH_SIZE } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -8,9 +8,7 @@ const useStyles = stylesHook((colours) => ({
     flexDirection: 'row',
     padding: 4,
     borderRadius: corners.panel,
-    borderWidth: 1,
-    borderColor: colours.border,
-    backgroundColor: colours.panel,
+    ...bordered(colours),
   },
   segment: {
     flex: 1,

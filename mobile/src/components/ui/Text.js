@@ -5,6 +5,7 @@ export function Text({
   variant = 'body',
   tone = 'text',
   centred,
+  grow,
   style,
   ...props
 }) {
@@ -22,6 +23,7 @@ export function Text({
         typeScale[variant],
         look,
         centred && { textAlign: 'center' },
+        grow && { flex: 1 },
         style,
       ]}
       {...props}

@@ -18,6 +18,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { copyText } from '../../services/sharing';
 import { counted } from '../../utils/wording';
+import { styles } from './ImportScreen.styles';
 
 const MOST_LISTED = 100;
 
@@ -99,7 +100,7 @@ function ChooseList({ text, onType, onRead }) {
           autoCorrect={false}
           value={text}
           onChangeText={onType}
-          style={{ height: 180 }}
+          style={styles.pasted}
         />
       </FieldFrame>
       {reading.error && <Notice tone="bad" text={reading.error.message} />}

@@ -20,6 +20,7 @@ import { useMe } from '../../stores/session';
 import { BorrowerBar, LenderBar } from './components/ActionBars';
 import { BookingPanel } from './components/BookingPanel';
 import { LenderPanel, Particulars } from './components/Particulars';
+import { styles } from './ItemScreen.styles';
 import { useBooking } from './useBooking';
 
 function SaveButton({ listing: { id, isSaved } }) {
@@ -74,7 +75,7 @@ function Item({ listing, query }) {
           )}
         </Notice>
       )}
-      <View style={isWide ? { flexDirection: 'row', gap: 40 } : { gap: 16 }}>
+      <View style={isWide ? styles.sideBySide : styles.stacked}>
         <Stack grow={isWide}>
           <Carousel urls={listing.photoUrls} label={listing.title ?? 'Piece'} />
         </Stack>

@@ -3,7 +3,7 @@ import { PagedList, Screen } from '../../components/layout';
 import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
 import { Photo } from '../../components/ui/Photo';
 import { usePages } from '../../hooks/useRead';
-import { corners } from '../../theme';
+import { styles } from './StoriesScreen.styles';
 
 export const StoriesScreen = ({ navigation }) => (
   <Screen title="Featured members" hasOwnScroll>
@@ -25,12 +25,7 @@ export const StoriesScreen = ({ navigation }) => (
         videoId,
       }) => (
         <Panel onPress={() => navigation.navigate('Story', { id })}>
-          {cover && (
-            <Photo
-              url={cover}
-              style={{ aspectRatio: 4 / 3, borderRadius: corners.field }}
-            />
-          )}
+          {cover && <Photo url={cover} style={styles.cover} />}
           <Text variant="caps" tone="accent">
             {videoId
               ? `${member.displayName} · With video`

@@ -3,6 +3,7 @@ import { Row, Stack } from '../../../components/layout';
 import { ListingCard } from '../../../components/listings/ListingCard';
 import { useGridMeasures } from '../../../components/listings/ListingGrid';
 import { Button, Heading, Text } from '../../../components/ui';
+import { styles } from '../HomeScreen.styles';
 
 export function Shelf({ title, kind, listings, onSeeAll }) {
   const { cardWidth } = useGridMeasures();
@@ -32,7 +33,7 @@ export function Shelf({ title, kind, listings, onSeeAll }) {
         initialNumToRender={6}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 12 }}
+        contentContainerStyle={styles.shelf}
         // A little narrower than the grid's, so that the next card peeps in.
         renderItem={({ item }) => (
           <ListingCard listing={item} width={cardWidth - 14} />

@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../components/layout';
 import { ActionButton, Button, Quiet, Text } from '../../../components/ui';
 import { useMoney } from '../../../hooks/useClub';
 import { formatSpan } from '../../../utils/days';
+import { styles } from '../ItemScreen.styles';
 
 export function BorrowerBar({ listing, booking }) {
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ const DELETE = {
 export function LenderBar({ listing: { id, status, takenDown } }) {
   const navigation = useNavigation();
   const isActive = status === 'active';
-  const shared = { compact: true, style: { flex: 1 } };
+  const shared = { compact: true, style: styles.lenderButton };
   return (
     <Row gap={8}>
       <ActionButton

@@ -12,6 +12,7 @@ import { Facts, Heading, Panel, Text } from '../../../components/ui';
 import { ReportForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
 import { labelOf } from '../../../utils/labels';
+import { styles } from '../ItemScreen.styles';
 
 export function Particulars({ listing }) {
   const money = useMoney();
@@ -19,7 +20,7 @@ export function Particulars({ listing }) {
   const label = (value) => value && labelOf(value);
   return (
     <>
-      <Stack gap={4} style={{ alignItems: 'flex-start' }}>
+      <Stack gap={4} style={styles.names}>
         <Designer>{listing.designer}</Designer>
         <Heading variant="title">{listing.title ?? 'Untitled'}</Heading>
         <ListingStatusPill listing={listing} />

@@ -14,12 +14,12 @@ import {
 } from '../../../components/ui';
 import { refreshUnder } from '../../../services/queryCache';
 import { showToast } from '../../../stores/overlays';
-import { TOUCH_SIZE } from '../../../theme';
 import { displayCode } from '../../../utils/inviteCodes';
 import { labelOf } from '../../../utils/labels';
 import { invitationLetter } from '../../../utils/letters';
 import { daysLeft, shortDate } from '../../../utils/wording';
 import { outcomeOf } from '../outcomes';
+import { styles } from '../QueueScreen.styles';
 
 const BARE_HANDLE = /^[\w.]+$/;
 
@@ -33,11 +33,7 @@ function ProfileLink({ handle, profileUrl }) {
     <Touchable
       role="link"
       onPress={() => Linking.openURL(address)}
-      style={{
-        minHeight: TOUCH_SIZE,
-        marginVertical: -10,
-        justifyContent: 'center',
-      }}
+      style={styles.profileLink}
     >
       <Row gap={6}>
         <Text variant="label" tone="accent" numberOfLines={1}>
@@ -108,7 +104,7 @@ export function ApplicantCard({ entry, showsStage, selection }) {
         aria-checked={isSelected}
         onPress={() => selection.toggle(entry)}
         onShiftPress={() => selection.toggle(entry, true)}
-        style={{ userSelect: 'none' }}
+        style={styles.tickable}
       >
         <Row>
           <Icon

@@ -5,6 +5,7 @@ import { Stage } from '../../../generated/enums';
 import { showToast } from '../../../stores/overlays';
 import { counted } from '../../../utils/wording';
 import { outcomeOf } from '../outcomes';
+import { styles } from '../QueueScreen.styles';
 
 /** Each decision, and the stages that it is offered for. */
 const DECISIONS = [
@@ -91,7 +92,7 @@ export function DecisionBar({ selection }) {
               selection.clear();
             }}
             onError={untickTheGone}
-            style={!detail && { flexGrow: 1 }}
+            style={!detail && styles.mainDecision}
           />
         ))}
       </Row>

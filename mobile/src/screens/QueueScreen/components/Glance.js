@@ -5,9 +5,7 @@ import { Panel, Quiet, Text } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
 import { useTheme } from '../../../theme';
 import { formatDay } from '../../../utils/days';
-
-const CHART_HEIGHT = 44;
-const SERIES = { applications: 'outline', joins: 'accent' };
+import { CHART_HEIGHT, styles } from '../QueueScreen.styles';
 
 const Figure = ({ value, label }) => (
   <Stack gap={0}>
@@ -18,41 +16,36 @@ const Figure = ({ value, label }) => (
 
 function WeeklyChart({ weeks }) {
   const { colours } = useTheme();
+  const fills = { applications: colours.outline, joins: colours.accent };
   const most = Math.max(
     1,
     ...weeks.flatMap(({ applications, joins }) => [applications, joins]),
   );
+  const heightOf = (count) =>
+    count ? Math.max(4, (CHART_HEIGHT * count) / most) : 1;
   const inWords = weeks.map(
     ({ from, applications, joins }) =>
       `From ${formatDay(from)}, ${applications} applied and ${joins} joined`,
   );
   const latest = weeks.at(-1);
   return (
-    <Stack gap={6} style={{ flexGrow: 1, flexBasis: 260 }}>
+    <Stack gap={6} style={styles.chart}>
       <Row
         accessible
         role="img"
         aria-label={inWords.join('. ')}
         gap={8}
-        style={{ height: CHART_HEIGHT }}
+        style={styles.weeks}
       >
         {weeks.map((week) => (
-          <Row
-            key={week.from}
-            gap={2}
-            style={{ flex: 1, height: '100%', alignItems: 'flex-end' }}
-          >
-            {Object.entries(SERIES).map(([series, tone]) => (
+          <Row key={week.from} gap={2} style={styles.week}>
+            {Object.entries(fills).map(([series, backgroundColor]) => (
               <View
                 key={series}
-                style={{
-                  flex: 1,
-                  height: week[series]
-                    ? Math.max(4, (CHART_HEIGHT * week[series]) / most)
-                    : 1,
-                  borderRadius: 2,
-                  backgroundColor: colours[tone],
-                }}
+                style={[
+                  styles.bar,
+                  { height: heightOf(week[series]), backgroundColor },
+                ]}
               />
             ))}
           </Row>
@@ -74,14 +67,7 @@ export function Glance() {
   if (!data) return null;
   const { members, approved, joined, weeks } = data;
   return (
-    <Panel
-      style={{
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: 32,
-      }}
-    >
+    <Panel style={styles.glance}>
       <Figure
         value={members.toLocaleString()}
         label={members === 1 ? 'member' : 'members'}

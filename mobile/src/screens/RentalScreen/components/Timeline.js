@@ -16,7 +16,7 @@ export const Timeline = ({ rental: { timeline, delivery } }) => (
           }
           tone="accent"
         />
-        <Text style={{ flex: 1 }}>{statusLabel(status, delivery)}</Text>
+        <Text grow>{statusLabel(status, delivery)}</Text>
         <Quiet>{dateAndTime(at)}</Quiet>
       </Row>
     ))}

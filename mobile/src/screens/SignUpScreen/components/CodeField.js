@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { checkCode } from '../../../api/entry';
 import { Invitation } from '../../../components/door/Invitation';
 import { WriteButton } from '../../../components/door/WriteButton';
@@ -8,10 +7,8 @@ import { TextField, useField } from '../../../components/form';
 import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet } from '../../../components/ui';
 import { useGuess } from '../../../hooks/useGuess';
-import { typeScale } from '../../../theme';
 import { codeIn, isCompleteCode, tidyPasted } from '../../../utils/inviteCodes';
-
-const { lineHeight: _, ...CODE_TYPE } = typeScale.code;
+import { styles } from '../SignUpScreen.styles';
 
 function WaysOn() {
   const navigation = useNavigation();
@@ -80,10 +77,7 @@ export function CodeField({ linkedCode }) {
             : 'Eight characters. You can also paste your whole invitation.'
         }
         tidy={tidyPasted}
-        style={[
-          CODE_TYPE,
-          Platform.select({ web: { textTransform: 'uppercase' } }),
-        ]}
+        style={styles.code}
       />
       {!leads && verdict}
       {error && code ? <WaysOn /> : null}

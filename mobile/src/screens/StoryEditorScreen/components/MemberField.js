@@ -20,7 +20,7 @@ export function MemberField({ initial }) {
       {member ? (
         <Row>
           <Avatar person={member} />
-          <Text variant="strong" style={{ flex: 1 }}>
+          <Text variant="strong" grow>
             {member.displayName}
           </Text>
           <Button

@@ -5,7 +5,7 @@ import { videoAddress } from '../../../api/media';
 import { Loaded } from '../../../components/layout';
 import { SERVER_URL } from '../../../device/address';
 import { useRead } from '../../../hooks/useRead';
-import { corners } from '../../../theme';
+import { styles } from '../StoryScreen.styles';
 
 function Player({ url }) {
   const player = useVideoPlayer(SERVER_URL + url);
@@ -14,17 +14,7 @@ function Player({ url }) {
     () => navigation.addListener('blur', () => player.pause()),
     [navigation, player],
   );
-  return (
-    <VideoView
-      player={player}
-      nativeControls
-      style={{
-        width: '100%',
-        aspectRatio: 16 / 9,
-        borderRadius: corners.panel,
-      }}
-    />
-  );
+  return <VideoView player={player} nativeControls style={styles.video} />;
 }
 
 export function StoryVideo({ id }) {

@@ -2,29 +2,8 @@ import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet, Text, Touchable } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
 import { discard, isOnItsWay, post } from '../../../services/outbox';
-import { corners, stylesHook } from '../../../theme';
 import { dateAndTime } from '../../../utils/wording';
-
-const useStyles = stylesHook((colours) => ({
-  bubble: {
-    maxWidth: '85%',
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: corners.panel,
-  },
-  ours: { backgroundColor: colours.fill },
-  theirs: {
-    backgroundColor: colours.panel,
-    borderWidth: 1,
-    borderColor: colours.border,
-  },
-  photo: {
-    width: 220,
-    height: 280,
-    maxWidth: '100%',
-    borderRadius: corners.field,
-  },
-}));
+import { useStyles } from '../ThreadScreen.styles';
 
 function Unsent({ message }) {
   if (isOnItsWay(message)) return <Quiet>Sending…</Quiet>;
@@ -57,7 +36,7 @@ export function Bubble({ message, isOurs, onOpenPhoto }) {
   const styles = useStyles();
   const words = text ?? (photoUrl ? null : 'This message was erased.');
   return (
-    <Stack gap={2} style={{ alignItems: isOurs ? 'flex-end' : 'flex-start' }}>
+    <Stack gap={2} style={isOurs ? styles.ourSide : styles.theirSide}>
       <Stack
         gap={8}
         style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}

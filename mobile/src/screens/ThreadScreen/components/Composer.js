@@ -12,12 +12,13 @@ import { post } from '../../../services/outbox';
 import { pickFromLibrary } from '../../../services/picking';
 import { useDrafts, useLive } from '../../../stores/live';
 import { offerNotifications } from '../../../stores/preferences';
-import { corners } from '../../../theme';
 import { readField } from '../../../utils/formRules';
+import { useStyles } from '../ThreadScreen.styles';
 
 const BLANK = { text: '', photoUrl: null };
 
 export function Composer({ conversationId, onSend }) {
+  const styles = useStyles();
   const { isConnected } = useLive();
   const isOnline = useIsOnline();
   const draft = useDrafts((drafts) => drafts[conversationId] ?? BLANK);
@@ -67,7 +68,7 @@ export function Composer({ conversationId, onSend }) {
             small
             url={draft.photoUrl}
             label="Photo to send"
-            style={{ width: 56, height: 56, borderRadius: corners.field }}
+            style={styles.draftPhoto}
           />
           <Button
             compact
@@ -92,7 +93,7 @@ export function Composer({ conversationId, onSend }) {
             value={draft.text}
             onChangeText={(text) => revise({ text })}
             onKeyPress={Platform.select({ web: sendOnEnter })}
-            style={{ minHeight: 48, maxHeight: 120, paddingVertical: 10 }}
+            style={styles.draft}
           />
         </Stack>
         <IconButton

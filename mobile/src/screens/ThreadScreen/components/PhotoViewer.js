@@ -2,10 +2,10 @@ import { Modal } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
-import { GUTTER, useTheme } from '../../../theme';
+import { useStyles } from '../ThreadScreen.styles';
 
 export function PhotoViewer({ url, onClose }) {
-  const { colours } = useTheme();
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <Modal aria-label="Photo" onRequestClose={onClose}>
@@ -13,14 +13,14 @@ export function PhotoViewer({ url, onClose }) {
         url={url}
         fit="contain"
         label="The photo at full size"
-        style={{ flex: 1, backgroundColor: colours.page }}
+        style={styles.openPhoto}
       />
       <IconButton
         once
         icon="close"
         label="Close"
         onPress={onClose}
-        style={{ position: 'absolute', top: top + 12, right: GUTTER }}
+        style={[styles.closePhoto, { top }]}
       />
     </Modal>
   );

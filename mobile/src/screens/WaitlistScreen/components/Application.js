@@ -13,6 +13,7 @@ import { ApplicationForm } from '../../../generated/forms';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { applicationTries, useApplication } from '../../../stores/application';
 import { ticketIn } from '../../../utils/tickets';
+import { styles } from '../WaitlistScreen.styles';
 import { Place } from './Place';
 
 const LINK_RULES = {
@@ -114,7 +115,7 @@ export function Application({ onLink }) {
           name="about"
           label="A line about you (optional)"
           multiline
-          style={{ minHeight: 80 }}
+          style={styles.about}
         />
         <SubmitButton label="Join the waitlist" />
         <Quiet centred>

@@ -1,15 +1,12 @@
 import { Stack } from '../../../components/layout';
 import { Heading, Panel, Text } from '../../../components/ui';
+import { styles } from '../WaitlistScreen.styles';
 
 export const Place = ({ heading, position, detail }) => (
-  <Panel style={{ paddingVertical: 28 }}>
+  <Panel style={styles.place}>
     <Stack centred gap={8}>
       <Heading centred>{heading}</Heading>
-      <Text
-        variant="display"
-        tone="accent"
-        style={{ fontSize: 64, lineHeight: 72 }}
-      >
+      <Text variant="display" tone="accent" style={styles.position}>
         {`No. ${position.toLocaleString()}`}
       </Text>
       <Text tone="quiet" centred>
