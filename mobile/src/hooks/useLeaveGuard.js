@@ -6,7 +6,7 @@ const DISCARD = {
   title: 'Discard your changes?',
   detail: 'What you entered here has not been saved.',
   yes: 'Discard',
-  isDestructive: true,
+  kind: 'danger',
 };
 
 /** Asks before she leaves unsaved work. Gives a function that leaves without asking. */

@@ -18,7 +18,7 @@ export function showToast(text, tone = 'good', undo) {
   );
 }
 
-/** Asks `{ title, detail, yes, isDestructive }`, and resolves to her answer. */
+/** Asks `{ title, detail, yes, kind }`, and resolves to her answer. */
 export const ask = (question) =>
   new Promise((resolve) => {
     const answer = (agreed) => {

@@ -88,13 +88,7 @@ export function SubmitButton({ label, ...props }) {
       {failure && !isShownByField && (
         <Notice tone="bad" text={failure.message}>
           {failure.isOutage && (
-            <Button
-              compact
-              writes
-              kind="secondary"
-              label="Try again"
-              onPress={sendAgain}
-            />
+            <Button compact writes label="Try again" onPress={sendAgain} />
           )}
         </Notice>
       )}

@@ -39,12 +39,7 @@ export function PhotosField({
     }
   });
 
-  const button = {
-    compact: true,
-    writes: true,
-    kind: 'secondary',
-    disabled: room <= 0,
-  };
+  const button = { compact: true, writes: true, disabled: room <= 0 };
   return (
     <FieldFrame {...frame} hint={hint}>
       {urls.length > 0 && (

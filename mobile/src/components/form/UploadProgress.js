@@ -21,17 +21,11 @@ export function UploadProgress({ uploads: { pending, retry, dismiss } }) {
               <Button
                 compact
                 writes
-                kind="secondary"
                 label="Retry upload"
                 onPress={() => retry(upload)}
               />
             )}
-            <Button
-              compact
-              kind="secondary"
-              label="Dismiss"
-              onPress={() => dismiss(upload)}
-            />
+            <Button compact label="Dismiss" onPress={() => dismiss(upload)} />
           </Row>
         </Notice>
       );

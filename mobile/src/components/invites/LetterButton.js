@@ -12,7 +12,6 @@ export function LetterButton({ label, write, note }) {
     return (
       <ActionButton
         compact
-        kind="secondary"
         label={label}
         write={write}
         onDone={(written) => setLetter(written)}

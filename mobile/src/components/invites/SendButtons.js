@@ -11,7 +11,6 @@ export function SendButtons({
   children,
 }) {
   const button = (send) => ({
-    kind: 'secondary',
     compact: true,
     onPress: async () => (await send()) && onSent?.(),
   });

@@ -17,9 +17,8 @@ function Spinner() {
 
 const Retry = ({ query }) => (
   <Button
-    label="Try again"
-    kind="secondary"
     compact
+    label="Try again"
     busy={query.isFetching}
     onPress={query.refetch}
   />
@@ -35,7 +34,6 @@ function Gone() {
     >
       <Button
         compact
-        kind="secondary"
         label="Go to Home"
         onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
       />

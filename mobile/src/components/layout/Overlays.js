@@ -38,12 +38,7 @@ export function Overlays() {
           >
             <Notice {...toast} isAnnounced={false}>
               {toast.undo && (
-                <Button
-                  compact
-                  kind="secondary"
-                  label="Undo"
-                  onPress={toast.undo}
-                />
+                <Button compact label="Undo" onPress={toast.undo} />
               )}
             </Notice>
           </View>

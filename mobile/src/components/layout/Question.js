@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { Button, Sheet, Text } from '../ui';
 
-export function Question({ title, detail, yes, isDestructive, answer }) {
+export function Question({ title, detail, yes, kind, answer }) {
   const [given, hold] = useState(null);
   // iOS cannot present a picker or close a screen until this sheet has gone.
   const reply = Platform.OS === 'ios' ? hold : answer;
@@ -16,7 +16,7 @@ export function Question({ title, detail, yes, isDestructive, answer }) {
       <Text tone="quiet">{detail}</Text>
       <Button
         label={yes}
-        kind={isDestructive ? 'danger' : 'primary'}
+        kind={kind === 'danger' ? kind : 'primary'}
         onPress={() => reply(true)}
       />
       <Button label="Not now" kind="secondary" onPress={() => reply(false)} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useMoney } from '../../hooks/useClub';
 import { corners } from '../../theme';
@@ -18,12 +17,11 @@ export const Designer = ({ children }) => (
 );
 
 export function ListingCard({ listing, width, dates }) {
-  const navigation = useNavigation();
   const money = useMoney();
   const { id, designer, title, size, price7Cents } = listing;
   return (
     <Panel
-      onPress={() => navigation.push('Item', { id, ...dates })}
+      to={['Item', { id, ...dates }]}
       style={{
         width,
         gap: 0,

@@ -22,7 +22,7 @@ const LOOKS = {
         ? 'Only another admin can make you one again.'
         : 'She stays a member, and her approvals stand.',
       yes: 'Remove admin role',
-      isDestructive: true,
+      kind: 'danger',
     },
   }),
   suspend: (name, isMe) => ({
@@ -36,7 +36,6 @@ const LOOKS = {
         ? 'You will be signed out, and only another admin can let you back in.'
         : 'She is signed out, her unused codes expire and her listings are hidden.',
       yes: isMe ? 'Suspend myself' : 'Suspend member',
-      isDestructive: true,
     },
   }),
 };
@@ -48,7 +47,6 @@ export function MemberActionButton({ member, action }) {
   return (
     <ActionButton
       compact
-      kind="secondary"
       {...LOOKS[action](member.displayName, isMe)}
       write={(_, intent) => actOnMember(member.id, action, intent)}
     />

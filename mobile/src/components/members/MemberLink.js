@@ -1,28 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { countryName } from '../../utils/countries';
 import { Row, Stack } from '../layout';
 import { Heading, Icon, Quiet, Text, Touchable } from '../ui';
 import { Avatar } from '../ui/Avatar';
 
-export function MemberLink({ person, detail = 'See her closet' }) {
-  const navigation = useNavigation();
-  return (
-    <Touchable
-      onPress={() => navigation.push('MemberCloset', { id: person.id })}
-    >
-      <Row>
-        <Avatar person={person} />
-        <Stack grow gap={0}>
-          <Text variant="strong">{person.displayName}</Text>
-          <Quiet>
-            {[countryName(person.country), detail].filter(Boolean).join(' · ')}
-          </Quiet>
-        </Stack>
-        <Icon name="chevron-forward" size={18} tone="quiet" />
-      </Row>
-    </Touchable>
-  );
-}
+export const MemberLink = ({ person, detail = 'See her closet' }) => (
+  <Touchable to={['MemberCloset', { id: person.id }]}>
+    <Row>
+      <Avatar person={person} />
+      <Stack grow gap={0}>
+        <Text variant="strong">{person.displayName}</Text>
+        <Quiet>
+          {[countryName(person.country), detail].filter(Boolean).join(' · ')}
+        </Quiet>
+      </Stack>
+      <Icon name="chevron-forward" size={18} tone="quiet" />
+    </Row>
+  </Touchable>
+);
 
 export const MemberHeading = ({ person }) => (
   <Stack centred gap={4}>

@@ -8,11 +8,10 @@ import { Avatar } from '../ui/Avatar';
 export const SUPPORT = { displayName: 'Club support', isClub: true };
 
 function ConversationRow({ conversation }) {
-  const navigation = useNavigation();
   const { id, listing, preview, unreadCount, lastMessageAt } = conversation;
   const other = conversation.other ?? SUPPORT;
   return (
-    <Panel onPress={() => navigation.navigate('Thread', { id })}>
+    <Panel to={['Thread', { id }]}>
       <Row>
         <Avatar person={other} />
         <Stack grow gap={0}>

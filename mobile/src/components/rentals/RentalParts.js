@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { formatSpan } from '../../utils/days';
@@ -45,18 +44,15 @@ export const FitGuarantee = () => (
   />
 );
 
-export function RentalCard({ rental, note }) {
-  const navigation = useNavigation();
-  return (
-    <Panel onPress={() => navigation.navigate('Rental', { id: rental.id })}>
-      <Terms terms={rental} />
-      <Row spread>
-        <RentalPill rental={rental} />
-        <Quiet>{note}</Quiet>
-      </Row>
-    </Panel>
-  );
-}
+export const RentalCard = ({ rental, note }) => (
+  <Panel to={['Rental', { id: rental.id }]}>
+    <Terms terms={rental} />
+    <Row spread>
+      <RentalPill rental={rental} />
+      <Quiet>{note}</Quiet>
+    </Row>
+  </Panel>
+);
 
 export function Amounts({
   of: { priceCents, feeCents, creditsUsedCents, paidCents },

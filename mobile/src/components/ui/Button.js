@@ -37,17 +37,22 @@ const useStyles = stylesHook((colours) => ({
   danger: { backgroundColor: tint(colours.bad) },
 }));
 
-/** `writes` marks a button that needs the server, and is off while offline. */
+/**
+ * A `compact` button is secondary unless it says otherwise.
+ * `writes` marks one that needs the server, and is off while offline.
+ */
 export function Button({
   label,
-  kind = 'primary',
   icon,
   compact,
+  kind = compact ? 'secondary' : 'primary',
   busy,
   writes,
   disabled,
   style,
-  ...props
+  to,
+  onPress,
+  'aria-label': spokenLabel,
 }) {
   const styles = useStyles();
   const { colours } = useTheme();
@@ -59,7 +64,9 @@ export function Button({
       aria-busy={busy}
       disabled={Boolean(disabled || busy || (writes && !isOnline))}
       style={[styles.button, compact && styles.compact, styles[kind], style]}
-      {...props}
+      aria-label={spokenLabel}
+      to={to}
+      onPress={onPress}
     >
       {busy && <ActivityIndicator aria-hidden color={colours[tone]} />}
       {icon && !busy && <Icon name={icon} size={18} tone={tone} />}
@@ -70,22 +77,11 @@ export function Button({
   );
 }
 
-/** A button that performs one write. */
-export function ActionButton({
-  write,
-  question,
-  done,
-  onDone,
-  onError,
-  refreshes,
-  ...props
-}) {
+/** A button that performs one write. It takes `useAction`'s options too. */
+export function ActionButton({ write, question, ...props }) {
   const { run, isPending } = useAction(write, {
-    question,
-    done,
-    onDone,
-    onError,
-    refreshes,
+    ...props,
+    question: question && { kind: props.kind, ...question },
   });
   return <Button writes busy={isPending} onPress={run} {...props} />;
 }

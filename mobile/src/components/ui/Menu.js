@@ -19,15 +19,15 @@ const useStyles = stylesHook((colours) => ({
   words: { flex: 1 },
 }));
 
-/** Rows of `{ icon, label, detail, count, onPress }`. */
+/** Rows of `{ icon, label, detail, count }`, each with `to` or `onPress`. */
 export function Menu({ rows }) {
   const styles = useStyles();
   return (
     <Panel style={styles.menu}>
-      {rows.map(({ icon, label, detail, count, onPress }, index) => (
+      {rows.map(({ icon, label, detail, count, ...press }, index) => (
         <Touchable
           key={label}
-          onPress={onPress}
+          {...press}
           style={[styles.row, index > 0 && styles.divided]}
         >
           <Icon name={icon} size={22} tone="accent" />

@@ -12,6 +12,6 @@ const useStyles = stylesHook((colours) => ({
 }));
 
 export function Panel({ style, ...props }) {
-  const Box = props.onPress ? Touchable : View;
+  const Box = props.onPress || props.to ? Touchable : View;
   return <Box style={[useStyles().panel, style]} {...props} />;
 }

@@ -1,8 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import { Pressable } from 'react-native';
 import { guardPlaceOf, isSecondTap } from '../../device/tapGuard';
 
 /**
  * Everything that can be pressed: it dims under a finger and works by keyboard.
+ * With `to`, a screen or `[screen, params]`, it opens that.
  * With `once`, the second tap of a double tap presses nothing.
  */
 export function Touchable({
@@ -10,22 +13,27 @@ export function Touchable({
   style,
   disabled,
   once,
+  to,
   onPress,
-  onShiftPress = onPress,
+  onShiftPress,
   ...props
 }) {
+  // Not `useNavigation`, which throws before the screens have loaded.
+  const navigation = use(NavigationContext);
+  const act = to ? () => navigation.navigate(...[to].flat()) : onPress;
+
   // On the web only buttons answer the space bar by themselves.
   function pressOnSpace(event) {
     if (event.key !== ' ' || role === 'button' || disabled) return;
     event.preventDefault();
-    onPress();
+    act();
   }
 
   function press(event) {
     if (isSecondTap(event)) return;
     if (once) guardPlaceOf(event);
-    if (event.shiftKey) onShiftPress();
-    else onPress();
+    if (event.shiftKey && onShiftPress) onShiftPress();
+    else act();
   }
 
   return (

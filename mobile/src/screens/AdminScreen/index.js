@@ -3,36 +3,36 @@ import { Screen } from '../../components/layout';
 import { Heading, Menu } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';
 
-const SECTIONS = {
+const sectionsWith = (counts) => ({
   'The door': [
     {
-      screen: 'Queue',
+      to: 'Queue',
       icon: 'hourglass-outline',
       label: 'Waitlist',
       detail: 'Import, approve and tell applicants',
-      badge: 'waiting',
+      count: counts.waiting,
     },
     {
-      screen: 'Enquiries',
+      to: 'Enquiries',
       icon: 'mail-outline',
       label: 'Enquiries',
       detail: 'From people who cannot sign in',
-      badge: 'enquiries',
+      count: counts.enquiries,
     },
     {
-      screen: 'Invites',
+      to: 'Invites',
       icon: 'mail-open-outline',
       label: 'Direct codes',
       detail: 'Invite someone yourself',
     },
     {
-      screen: 'PartyCodes',
+      to: 'PartyCodes',
       icon: 'ticket-outline',
       label: 'Party codes',
       detail: 'Many at once, on cards to print',
     },
     {
-      screen: 'Members',
+      to: 'Members',
       icon: 'people-outline',
       label: 'Members',
       detail: 'Who invited whom, suspensions and resets',
@@ -40,71 +40,65 @@ const SECTIONS = {
   ],
   Care: [
     {
-      screen: 'AllRentals',
+      to: 'AllRentals',
       icon: 'receipt-outline',
       label: 'Rentals',
       detail: 'Problems and overdue pieces',
-      badge: 'rentals',
+      count: counts.rentals,
     },
     {
-      screen: 'Claims',
+      to: 'Claims',
       icon: 'shield-checkmark-outline',
       label: 'Open claims',
       detail: 'Decide the fit guarantee',
-      badge: 'claims',
+      count: counts.claims,
     },
     {
-      screen: 'SupportInbox',
+      to: 'SupportInbox',
       icon: 'help-buoy-outline',
       label: 'Support',
       detail: "Answer members' questions",
-      badge: 'support',
+      count: counts.support,
     },
     {
-      screen: 'Reports',
+      to: 'Reports',
       icon: 'flag-outline',
       label: 'Reported listings',
       detail: 'Dismiss or take down',
-      badge: 'reports',
+      count: counts.reports,
     },
     {
-      screen: 'Payouts',
+      to: 'Payouts',
       icon: 'wallet-outline',
       label: 'Payouts',
       detail: 'Mark cash-outs sent or failed',
-      badge: 'payouts',
+      count: counts.payouts,
     },
   ],
   Curation: [
     {
-      screen: 'Collections',
+      to: 'Collections',
       icon: 'albums-outline',
       label: 'Collections',
       detail: 'What Home shows',
     },
     {
-      screen: 'AllStories',
+      to: 'AllStories',
       icon: 'sparkles-outline',
       label: 'Stories',
       detail: 'Featured members',
     },
   ],
-};
+});
 
-export function AdminScreen({ navigation }) {
+export function AdminScreen() {
   const counts = useBadges().admin ?? {};
   return (
     <Screen title="Admin" width="list">
-      {Object.entries(SECTIONS).map(([title, rows]) => (
+      {Object.entries(sectionsWith(counts)).map(([title, rows]) => (
         <Fragment key={title}>
           <Heading>{title}</Heading>
-          <Menu
-            rows={rows.map(({ screen, badge, ...row }) => ({
-              ...row,
-              count: counts[badge],
-              onPress: () => navigation.navigate(screen),
-            }))}
-          />
+          <Menu rows={rows} />
         </Fragment>
       ))}
     </Screen>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { decideClaim, openClaims } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
 import { PagedList, Row, Screen } from '../../components/layout';
@@ -25,21 +24,12 @@ const APPROVE = {
 
 function ClaimCard({ claim }) {
   const { id, rental } = claim;
-  const navigation = useNavigation();
   const money = useMoney();
   const timeOf = (wanted) =>
     dateAndTime(
       rental.timeline.find(({ status }) => status === wanted)?.at ??
         claim.createdAt,
     );
-  const link = (label, ...target) => (
-    <Button
-      compact
-      kind="secondary"
-      label={label}
-      onPress={() => navigation.navigate(...target)}
-    />
-  );
   return (
     <Panel>
       <Terms terms={rental} />
@@ -56,12 +46,17 @@ function ClaimCard({ claim }) {
       />
       <ClaimDetails claim={claim} />
       <Row gap={8}>
-        {link('See listing', 'Item', { id: rental.listingId })}
-        {link('See rental', 'Rental', { id: rental.id })}
+        <Button
+          compact
+          label="See listing"
+          to={['Item', { id: rental.listingId }]}
+        />
+        <Button compact label="See rental" to={['Rental', { id: rental.id }]} />
       </Row>
       <Row gap={8}>
         <ActionButton
           compact
+          kind="primary"
           label="Approve"
           question={APPROVE}
           write={() => decideClaim(id, 'approve')}

@@ -8,32 +8,23 @@ import { usePages } from '../../hooks/useRead';
 import { leaveClub } from '../../services/signingOut';
 import { useMe } from '../../stores/session';
 
-export function ClosetScreen({ navigation }) {
+export function ClosetScreen() {
   const me = useMe();
   const money = useMoney();
-  const open = (screen) => () => navigation.navigate(screen);
   const header = (
     <>
       <MemberHeading person={me} />
       <Menu
         rows={[
-          {
-            icon: 'mail-open-outline',
-            label: 'Invites',
-            onPress: open('Invites'),
-          },
+          { icon: 'mail-open-outline', label: 'Invites', to: 'Invites' },
           {
             icon: 'wallet-outline',
             label: 'Credits',
             detail: `${money(me.creditCents ?? 0)} to spend or cash out`,
-            onPress: open('Credits'),
+            to: 'Credits',
           },
-          { icon: 'heart-outline', label: 'Saved', onPress: open('Saved') },
-          {
-            icon: 'settings-outline',
-            label: 'Settings',
-            onPress: open('Settings'),
-          },
+          { icon: 'heart-outline', label: 'Saved', to: 'Saved' },
+          { icon: 'settings-outline', label: 'Settings', to: 'Settings' },
           { icon: 'log-out-outline', label: 'Sign out', onPress: leaveClub },
         ]}
       />
@@ -50,7 +41,7 @@ export function ClosetScreen({ navigation }) {
           kind="filled"
           icon="add"
           label="List a piece"
-          onPress={open('ListItem')}
+          to="ListItem"
         />
       }
     >

@@ -22,10 +22,7 @@ export function HomeScreen({ navigation }) {
                 icon="shirt-outline"
                 title="No listings yet — be the first to lend."
               >
-                <Button
-                  label="List a piece"
-                  onPress={() => navigation.navigate('ListItem')}
-                />
+                <Button label="List a piece" to="ListItem" />
               </EmptyState>
             )}
             <Shelf
@@ -53,7 +50,7 @@ export function HomeScreen({ navigation }) {
                   icon: 'sparkles-outline',
                   label: 'Featured members',
                   detail: 'The women behind the wardrobes',
-                  onPress: () => navigation.navigate('Stories'),
+                  to: 'Stories',
                 },
               ]}
             />

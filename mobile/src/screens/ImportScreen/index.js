@@ -55,7 +55,6 @@ function Report({ report: { added, duplicates, invalid, sample }, isDone }) {
           <Quiet selectable>{problems.slice(0, MOST_LISTED).join('\n')}</Quiet>
           <Button
             compact
-            kind="secondary"
             icon="copy-outline"
             label={`Copy ${counted(problems.length, 'row')}`}
             onPress={() => copyText(problems.join('\n'))}

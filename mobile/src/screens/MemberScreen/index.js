@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { actOnMember, memberDetails, members } from '../../api/account';
 import { LoadedScreen, PagedList, Row, Screen } from '../../components/layout';
 import { MemberActionButton } from '../../components/members/MemberActionButton';
@@ -9,7 +8,6 @@ import { usePages, useRead } from '../../hooks/useRead';
 import { useMe } from '../../stores/session';
 
 function Details({ member }) {
-  const navigation = useNavigation();
   const { id, actions } = member;
   const isMe = useMe().id === id;
   return (
@@ -26,12 +24,7 @@ function Details({ member }) {
             open={(_, intent) => actOnMember(id, 'conversation', intent)}
           />
         )}
-        <Button
-          compact
-          kind="secondary"
-          label="Closet"
-          onPress={() => navigation.push('MemberCloset', { id })}
-        />
+        <Button compact label="Closet" to={['MemberCloset', { id }]} />
         {actions.map((action) => (
           <MemberActionButton key={action} member={member} action={action} />
         ))}

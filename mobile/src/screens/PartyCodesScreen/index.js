@@ -66,13 +66,13 @@ function Batch({ label }) {
             <Row gap={8}>
               <Button
                 {...button}
+                kind="primary"
                 icon="print-outline"
                 label="Print cards"
                 onPress={() => printPage(partyCardsPage(unused))}
               />
               <Button
                 {...button}
-                kind="secondary"
                 icon="copy-outline"
                 label="Copy all"
                 onPress={() => copyText(asLines())}

@@ -20,7 +20,6 @@ const FAIL = {
   title: 'Mark this payout failed?',
   detail: 'Her credits return to her balance.',
   yes: 'Yes, it failed',
-  isDestructive: true,
 };
 
 function PayoutCard({
@@ -48,7 +47,7 @@ function PayoutCard({
       {status === 'pending' && (
         <Row gap={8}>
           <FormSheetButton
-            button={{ compact: true, label: 'Mark sent' }}
+            button={{ compact: true, kind: 'primary', label: 'Mark sent' }}
             title="Mark sent"
             submitLabel="Save reference"
             rules={PayoutSentForm}

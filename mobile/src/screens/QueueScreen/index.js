@@ -107,10 +107,9 @@ export function QueueScreen({ route, navigation }) {
       actions={
         <Button
           compact
-          kind="secondary"
           icon="cloud-upload-outline"
           label="Import"
-          onPress={() => navigation.navigate('Import')}
+          to="Import"
         />
       }
       footer={

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { actOnMember } from '../../api/account';
 import { openAboutRental } from '../../api/messages';
 import { rental as rentalSource } from '../../api/renting';
@@ -58,7 +57,6 @@ function Problem({
 }
 
 function RentalDetails({ rental }) {
-  const navigation = useNavigation();
   const money = useMoney();
   const { id, role } = rental;
   const isLender = role === 'lender';
@@ -66,9 +64,7 @@ function RentalDetails({ rental }) {
   return (
     <>
       {nextStep ? <Notice {...nextStep} /> : null}
-      <Panel
-        onPress={() => navigation.navigate('Item', { id: rental.listingId })}
-      >
+      <Panel to={['Item', { id: rental.listingId }]}>
         <Terms
           terms={rental}
           trailing={<Icon name="chevron-forward" size={18} tone="quiet" />}

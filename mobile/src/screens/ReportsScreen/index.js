@@ -16,7 +16,7 @@ import { shortDate } from '../../utils/wording';
 
 const TAKE_DOWN_RULES = { reason: { ...TakeDownForm.reason, required: true } };
 
-export const ReportsScreen = ({ navigation }) => (
+export const ReportsScreen = () => (
   <Screen title="Reported listings" width="list" hasOwnScroll>
     <PagedList
       pages={usePages(openReports)}
@@ -36,13 +36,11 @@ export const ReportsScreen = ({ navigation }) => (
           <Row wrap gap={8}>
             <Button
               compact
-              kind="secondary"
               label="See piece"
-              onPress={() => navigation.navigate('Item', { id: listing.id })}
+              to={['Item', { id: listing.id }]}
             />
             <ActionButton
               compact
-              kind="secondary"
               label="Dismiss"
               write={() => decideReport(id, 'dismiss')}
             />

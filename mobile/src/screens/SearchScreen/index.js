@@ -13,7 +13,7 @@ import { optionsFrom } from '../../utils/labels';
 
 const clear = () => useSearchFilters.setState({ text: '', filters: {} });
 
-export function SearchScreen({ navigation }) {
+export function SearchScreen() {
   const { text, sort, filters } = useSearchFilters();
   const q = useSettled(text);
   const results = usePages({
@@ -38,7 +38,7 @@ export function SearchScreen({ navigation }) {
           icon="options-outline"
           label="Filters"
           count={filterCount}
-          onPress={() => navigation.navigate('Filters')}
+          to="Filters"
         />
       </Row>
       <Segments

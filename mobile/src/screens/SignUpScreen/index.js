@@ -17,7 +17,7 @@ import { localCountry } from '../../utils/countries';
 import { codeIn, displayCode } from '../../utils/inviteCodes';
 import { CodeField } from './components/CodeField';
 
-export function SignUpScreen({ navigation, route }) {
+export function SignUpScreen({ route }) {
   const linkedCode = codeIn(route.params?.code);
   const { email } = useApplication();
   const [signUp] = useState(persistentSignUp);
@@ -59,11 +59,7 @@ export function SignUpScreen({ navigation, route }) {
         <CountrySelect />
         <SubmitButton label="Join the club" />
       </Form>
-      <Button
-        kind="link"
-        label="Already a member? Sign in"
-        onPress={() => navigation.navigate('SignIn')}
-      />
+      <Button kind="link" label="Already a member? Sign in" to="SignIn" />
     </DoorScreen>
   );
 }

@@ -5,7 +5,7 @@ import { Photo } from '../../components/ui/Photo';
 import { usePages } from '../../hooks/useRead';
 import { styles } from './StoriesScreen.styles';
 
-export const StoriesScreen = ({ navigation }) => (
+export const StoriesScreen = () => (
   <Screen title="Featured members" hasOwnScroll>
     <PagedList
       pages={usePages(stories)}
@@ -24,7 +24,7 @@ export const StoriesScreen = ({ navigation }) => (
         photoUrls: [cover],
         videoId,
       }) => (
-        <Panel onPress={() => navigation.navigate('Story', { id })}>
+        <Panel to={['Story', { id }]}>
           {cover && <Photo url={cover} style={styles.cover} />}
           <Text variant="caps" tone="accent">
             {videoId

@@ -36,7 +36,7 @@ function useUnsent(conversationId, stored) {
     .reverse();
 }
 
-function Thread({ conversation, navigation }) {
+function Thread({ conversation }) {
   const { id, askerId, other, listing, listingId, closedBecause, isWaiting } =
     conversation;
   const messages = usePages(thread(id));
@@ -58,6 +58,7 @@ function Thread({ conversation, navigation }) {
       {!isAtEnd && unread.length > 0 && (
         <Button
           compact
+          kind="primary"
           icon="arrow-down"
           label={counted(unread.length, 'new message')}
           onPress={showEnd}
@@ -82,7 +83,7 @@ function Thread({ conversation, navigation }) {
             compact
             kind="link"
             label="See piece"
-            onPress={() => navigation.navigate('Item', { id: listingId })}
+            to={['Item', { id: listingId }]}
           />
         ) : isAsker ? (
           <Pill label="Official" tone="accent" />
@@ -90,7 +91,6 @@ function Thread({ conversation, navigation }) {
           isWaiting && (
             <ActionButton
               compact
-              kind="secondary"
               label="No answer needed"
               write={() => closeSupport(id)}
             />

@@ -23,7 +23,7 @@ function waitlistLabel({ isEnabled, data }) {
   return 'See your application';
 }
 
-export function WelcomeScreen({ navigation }) {
+export function WelcomeScreen() {
   const { height } = useWindowDimensions();
   const standing = useStanding(useApplication().ticket);
   const { whySignedOut } = useSession();
@@ -56,30 +56,18 @@ export function WelcomeScreen({ navigation }) {
             <Notice tone="caution" text={whySignedOut}>
               <Row wrap gap={8}>
                 <WriteButton />
-                <Button
-                  compact
-                  kind="secondary"
-                  label="Dismiss"
-                  onPress={forgetSession}
-                />
+                <Button compact label="Dismiss" onPress={forgetSession} />
               </Row>
             </Notice>
           ) : null}
           <Stack gap={10}>
-            <Button
-              label="I have an invite"
-              onPress={() => navigation.navigate('SignUp')}
-            />
+            <Button label="I have an invite" to="SignUp" />
             <Button
               kind="secondary"
               label={waitlistLabel(standing)}
-              onPress={() => navigation.navigate('Waitlist')}
+              to="Waitlist"
             />
-            <Button
-              kind="link"
-              label="Sign in"
-              onPress={() => navigation.navigate('SignIn')}
-            />
+            <Button kind="link" label="Sign in" to="SignIn" />
           </Stack>
         </Stack>
       </View>

@@ -53,11 +53,7 @@ function CreditsInput({ bag: { balanceCents, priceCents, feeCents } }) {
 
 export function BagContents({ bag }) {
   const money = useMoney();
-  const removal = (id) => ({
-    compact: true,
-    kind: 'secondary',
-    write: () => removeFromBag(id),
-  });
+  const removal = (id) => ({ compact: true, write: () => removeFromBag(id) });
   return (
     <>
       {bag.notices.map(({ id, notice }) => (

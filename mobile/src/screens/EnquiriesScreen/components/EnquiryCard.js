@@ -29,7 +29,6 @@ const CLOSE = {
   title: 'Close this enquiry?',
   detail: 'It is erased for every admin.',
   yes: 'Close enquiry',
-  isDestructive: true,
 };
 
 function whoHasTheEmail({ member, applicant }) {
@@ -101,7 +100,6 @@ export function EnquiryCard({ enquiry }) {
         <Remedies enquiry={enquiry} />
         <Button
           compact
-          kind="secondary"
           label="Reply"
           onPress={() =>
             openMail(replyLetter(email, member?.displayName ?? applicant?.name))

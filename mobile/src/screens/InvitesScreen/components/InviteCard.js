@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { revokeInvite } from '../../../api/entry';
 import { InviteCode } from '../../../components/invites/InviteCode';
 import { SendButtons } from '../../../components/invites/SendButtons';
@@ -17,12 +16,10 @@ import { daysLeft, shortDate } from '../../../utils/wording';
 
 export function InviteCard({ invite, isRationed, onShow }) {
   const { code, status, revoked, label, guest, expiresAt } = invite;
-  const navigation = useNavigation();
   const question = {
     title: 'Revoke this invite?',
     detail: `The code stops working at once.${isRationed ? ` It still counts as one of your ${TERMS.codesPerMember}.` : ''}`,
     yes: 'Revoke invite',
-    isDestructive: true,
   };
   return (
     <Panel>
@@ -34,7 +31,7 @@ export function InviteCard({ invite, isRationed, onShow }) {
               compact
               kind="link"
               label="All with this label"
-              onPress={() => navigation.navigate('PartyCodes', { label })}
+              to={['PartyCodes', { label }]}
             />
           )}
         </Row>
@@ -55,7 +52,6 @@ export function InviteCard({ invite, isRationed, onShow }) {
           <SendButtons letter={invitationLetter(invite)}>
             <Button
               compact
-              kind="secondary"
               icon="qr-code-outline"
               label="QR code"
               onPress={onShow}

@@ -42,7 +42,6 @@ const DELETE = {
   title: 'Delete this listing?',
   detail: 'This cannot be undone. To hide it for a while, pause it instead.',
   yes: 'Delete listing',
-  isDestructive: true,
 };
 
 export function LenderBar({ listing: { id, status, takenDown } }) {
@@ -62,7 +61,6 @@ export function LenderBar({ listing: { id, status, takenDown } }) {
       {status !== 'draft' && !takenDown && (
         <ActionButton
           {...shared}
-          kind="secondary"
           label={isActive ? 'Pause' : 'Resume'}
           write={() =>
             saveListing(id, { status: isActive ? 'paused' : 'active' })
@@ -72,9 +70,10 @@ export function LenderBar({ listing: { id, status, takenDown } }) {
       <Button
         {...shared}
         writes
+        kind="primary"
         disabled={takenDown}
         label="Edit"
-        onPress={() => navigation.navigate('ListItem', { id })}
+        to={['ListItem', { id }]}
       />
     </Row>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Linking } from 'react-native';
 import { decideApplicants } from '../../../api/entry';
 import { SendButtons } from '../../../components/invites/SendButtons';
@@ -63,15 +62,13 @@ const markTold = (entry) =>
   entry.stage === 'toTell' && mark('told', entry, () => mark('untold', entry));
 
 function Progress({ entry }) {
-  const navigation = useNavigation();
   const { stage, code, expiresAt, member } = entry;
   if (member) {
     return (
       <Button
         compact
-        kind="secondary"
         label={`Joined as ${member.displayName} (${member.email})`}
-        onPress={() => navigation.navigate('Member', { id: member.id })}
+        to={['Member', { id: member.id }]}
       />
     );
   }

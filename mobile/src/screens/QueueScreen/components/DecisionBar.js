@@ -24,16 +24,12 @@ const DECISIONS = [
     stages: ['waiting', 'toTell', 'told', 'expired'],
     detail: 'Any unused code stops working. You can still approve them later.',
   },
-  {
-    verdict: 'untold',
-    label: 'Mark not told',
-    kind: 'secondary',
-    stages: ['told'],
-  },
-  { verdict: 'told', label: 'Mark told', stages: ['toTell'] },
+  { verdict: 'untold', label: 'Mark not told', stages: ['told'] },
+  { verdict: 'told', label: 'Mark told', kind: 'primary', stages: ['toTell'] },
   {
     verdict: 'approve',
     label: 'Approve',
+    kind: 'primary',
     stages: ['waiting', 'expired', 'rejected'],
   },
 ];
@@ -78,7 +74,6 @@ export function DecisionBar({ selection }) {
                 title: `${label} ${applicants}?`,
                 detail,
                 yes: `${label} ${count}`,
-                isDestructive: true,
               }
             }
             write={() =>

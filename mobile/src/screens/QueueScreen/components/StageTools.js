@@ -11,11 +11,9 @@ import { outcomeOf } from '../outcomes';
 const MOST_SELECTED = 5000;
 const USUAL_BATCH = 50;
 
-const TOOL = { compact: true, kind: 'secondary' };
-
 const ApproveNext = ({ count }) => (
   <FormSheetButton
-    button={{ compact: true, label: 'Approve the next…' }}
+    button={{ compact: true, kind: 'primary', label: 'Approve the next…' }}
     title="Approve the next in line"
     submitLabel="Approve"
     rules={NextApplicantsForm}
@@ -50,7 +48,7 @@ export function StageTools({ filters, count, selection, onSort }) {
     <Row wrap gap={8}>
       {stage === 'waiting' && <ApproveNext count={count} />}
       <ActionButton
-        {...TOOL}
+        compact
         label={
           count > MOST_SELECTED
             ? `Select the first ${MOST_SELECTED.toLocaleString()}`
@@ -61,7 +59,7 @@ export function StageTools({ filters, count, selection, onSort }) {
       />
       {stage !== 'all' && (
         <ActionButton
-          {...TOOL}
+          compact
           icon="download-outline"
           label="Export"
           write={exportAll}

@@ -31,7 +31,7 @@ export const Rulings = ({ rental: { id, rulings } }) => (
         return (
           <FormSheetButton
             key={ruling}
-            button={{ compact: true, kind: 'secondary', label }}
+            button={{ compact: true, label }}
             title={title}
             submitLabel={title}
             rules={RulingForm}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useIsMutating } from '@tanstack/react-query';
 import { takeStep } from '../../../api/renting';
 import { FormSheetButton, TextField } from '../../../components/form';
@@ -16,12 +15,7 @@ const required = (rule) => ({ ...rule, required: true });
 const ENDS_THE_GUARANTEE =
   'This ends your fit guarantee. If it does not fit, claim the guarantee instead.';
 
-const question = (title, detail, yes, isDestructive) => ({
-  title,
-  detail,
-  yes,
-  isDestructive,
-});
+const question = (title, detail, yes) => ({ title, detail, yes });
 
 const Tracking = () => (
   <TextField
@@ -51,7 +45,6 @@ const LOOKS = {
       'Decline this request?',
       'She will not be charged.',
       'Decline request',
-      true,
     ),
   }),
   cancel: () => ({
@@ -61,7 +54,6 @@ const LOOKS = {
       'Cancel this rental?',
       'The borrower gets everything back, the fee included.',
       'Yes, cancel it',
-      true,
     ),
   }),
   ship: ({ delivery }) =>
@@ -159,7 +151,6 @@ const LOOKS = {
 };
 
 export function StepButton({ rental, step }) {
-  const navigation = useNavigation();
   // While one step is on its way, no other can be pressed.
   const disabled = useIsMutating() > 0;
   const { id } = rental;
@@ -170,7 +161,7 @@ export function StepButton({ rental, step }) {
         kind="secondary"
         label="Claim fit guarantee"
         disabled={disabled}
-        onPress={() => navigation.navigate('FitClaim', { id })}
+        to={['FitClaim', { id }]}
       />
     );
   }

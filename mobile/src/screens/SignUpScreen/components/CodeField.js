@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { checkCode } from '../../../api/entry';
 import { Invitation } from '../../../components/door/Invitation';
@@ -11,16 +10,10 @@ import { codeIn, isCompleteCode, tidyPasted } from '../../../utils/inviteCodes';
 import { styles } from '../SignUpScreen.styles';
 
 function WaysOn() {
-  const navigation = useNavigation();
   const { form } = useField('email');
   return (
     <Row wrap gap={8}>
-      <Button
-        compact
-        kind="secondary"
-        label="Join the waitlist instead"
-        onPress={() => navigation.navigate('Waitlist')}
-      />
+      <Button compact label="Join the waitlist instead" to="Waitlist" />
       <WriteButton topic="code" emailOf={() => form.getValues('email')} />
     </Row>
   );
@@ -43,12 +36,7 @@ function Verdict({ code }) {
       {error.status === 422 ? (
         <WaysOn />
       ) : (
-        <Button
-          compact
-          kind="secondary"
-          label="Check again"
-          onPress={refetch}
-        />
+        <Button compact label="Check again" onPress={refetch} />
       )}
     </Notice>
   );

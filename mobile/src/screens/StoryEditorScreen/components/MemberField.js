@@ -38,7 +38,6 @@ export function MemberField({ initial }) {
             <Button
               key={match.id}
               compact
-              kind="secondary"
               label={`${match.displayName} (${match.email})`}
               disabled={match.status !== 'active'}
               onPress={() => choose(match)}

@@ -27,7 +27,6 @@ export function VideoField() {
       <Button
         compact
         writes
-        kind="secondary"
         icon="videocam-outline"
         label={value ? 'Remove video' : 'Choose a video'}
         onPress={value ? () => onChange('') : choose}

@@ -16,16 +16,10 @@ function Unsent({ message }) {
         <Button
           compact
           writes
-          kind="secondary"
           label="Send again"
           onPress={() => post(message)}
         />
-        <Button
-          compact
-          kind="secondary"
-          label="Remove"
-          onPress={() => discard(message)}
-        />
+        <Button compact label="Remove" onPress={() => discard(message)} />
       </Row>
     </Notice>
   );

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Invitation } from '../../../components/door/Invitation';
 import { WriteButton } from '../../../components/door/WriteButton';
 import { Button, EmptyState, Text } from '../../../components/ui';
@@ -13,7 +12,6 @@ export function Outcome({
   codeStatus,
   ...invitation
 }) {
-  const navigation = useNavigation();
   if (status === 'waiting') {
     return (
       <Place
@@ -30,11 +28,7 @@ export function Outcome({
         title={`Not this time, ${name}`}
         detail="We can't offer you a place just now. A member's invite still lets you in."
       >
-        <Button
-          kind="secondary"
-          label="I have an invite"
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <Button kind="secondary" label="I have an invite" to="SignUp" />
       </EmptyState>
     );
   }
@@ -46,10 +40,7 @@ export function Outcome({
             {displayCode(code)}
           </Text>
         </Invitation>
-        <Button
-          label="Create my account"
-          onPress={() => navigation.navigate('SignUp', { code })}
-        />
+        <Button label="Create my account" to={['SignUp', { code }]} />
       </>
     );
   }
@@ -70,7 +61,7 @@ export function Outcome({
       title={`${name}, your invitation has been accepted`}
       detail="If that was you, sign in. If not, tell the club."
     >
-      <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      <Button label="Sign in" to="SignIn" />
       <WriteButton kind="link" />
     </EmptyState>
   );

@@ -26,7 +26,7 @@ const FORGET = {
   title: `Forget this application in this ${HERE}?`,
   detail: 'It stays on the waitlist, but only its private link will show it.',
   yes: 'Forget it',
-  isDestructive: true,
+  kind: 'danger',
 };
 
 const LEAVE = {
@@ -34,7 +34,7 @@ const LEAVE = {
   detail:
     'Your application is erased, and any code of yours stops working. You can apply again, at the back.',
   yes: 'Yes, leave',
-  isDestructive: true,
+  kind: 'danger',
 };
 
 /** An unknown ticket means that an earlier try went through. */
