@@ -1,14 +1,6 @@
 import { usePages } from '../../hooks/useRead';
-import { PagedList, Row, Screen } from '../layout';
-import {
-  ActionButton,
-  Button,
-  EmptyState,
-  IconButton,
-  Panel,
-  Quiet,
-  Text,
-} from '../ui';
+import { ListScreen, Row } from '../layout';
+import { ActionButton, Button, IconButton, Panel, Quiet, Text } from '../ui';
 
 /** An admin's list of things to add, edit in the `editor` screen, or `remove`. */
 export const CurationList = ({
@@ -20,37 +12,32 @@ export const CurationList = ({
   describe,
   empty,
 }) => (
-  <Screen
+  <ListScreen
     title={title}
-    width="list"
-    hasOwnScroll
     actions={
       <IconButton kind="filled" icon="add" label={`New ${noun}`} to={editor} />
     }
-  >
-    <PagedList
-      pages={usePages(source)}
-      empty={<EmptyState {...empty} />}
-      renderItem={(item) => (
-        <Panel>
-          <Text variant="strong">{item.title}</Text>
-          <Quiet>{describe(item)}</Quiet>
-          <Row gap={8}>
-            <Button compact label="Edit" to={[editor, { id: item.id }]} />
-            <ActionButton
-              compact
-              kind="danger"
-              label="Delete"
-              question={{
-                title: `Delete this ${noun}?`,
-                detail: 'This cannot be undone.',
-                yes: `Delete ${noun}`,
-              }}
-              write={() => remove(item.id)}
-            />
-          </Row>
-        </Panel>
-      )}
-    />
-  </Screen>
+    pages={usePages(source)}
+    empty={empty}
+    renderItem={(item) => (
+      <Panel>
+        <Text variant="strong">{item.title}</Text>
+        <Quiet>{describe(item)}</Quiet>
+        <Row gap={8}>
+          <Button compact label="Edit" to={[editor, { id: item.id }]} />
+          <ActionButton
+            compact
+            kind="danger"
+            label="Delete"
+            question={{
+              title: `Delete this ${noun}?`,
+              detail: 'This cannot be undone.',
+              yes: `Delete ${noun}`,
+            }}
+            write={() => remove(item.id)}
+          />
+        </Row>
+      </Panel>
+    )}
+  />
 );

@@ -1,21 +1,20 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { useState } from 'react';
 import { usePages } from '../../hooks/useRead';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { SearchBox } from '../form';
 import { Loaded } from '../layout';
 import { Button, Quiet } from '../ui';
 
 /** A search box over its matches, for choosing inside a form. */
 export function Finder({ label, sourceFor, renderMatch }) {
-  const [text, setText] = useState('');
+  const [q, box] = useSearch();
   const matches = usePages({
-    ...sourceFor({ q: useSettled(text), limit: 6 }),
+    ...sourceFor({ q, limit: 6 }),
     placeholderData: keepPreviousData,
   });
   return (
     <>
-      <SearchBox label={label} value={text} onChangeText={setText} />
+      <SearchBox label={label} {...box} />
       <Loaded query={matches}>
         {() =>
           matches.items.length > 0 ? (

@@ -28,9 +28,6 @@ const useStyles = stylesHook((colours) => ({
 // A browser would otherwise let the Tab key wander into the tabs behind this one.
 const hiddenOnWeb = Platform.select({ web: { display: 'none' } });
 
-/** The style that keeps scrolling content in the screen's column, clear of its bars. */
-export const ContentStyle = createContext();
-
 export const IsTab = createContext(false);
 
 export const useFirstScreen = () =>
@@ -50,7 +47,7 @@ export function BackButton({ closes }) {
   );
 }
 
-/** The frame of every screen. With `hasOwnScroll`, its child is a list. */
+/** The frame of every screen. A child that scrolls by itself is a function of its column's style. */
 export function Screen({
   title,
   pageTitle = title,
@@ -58,7 +55,6 @@ export function Screen({
   footer,
   width = 'form',
   closes,
-  hasOwnScroll,
   children,
 }) {
   const styles = useStyles();
@@ -119,18 +115,16 @@ export function Screen({
           {actions}
         </Row>
       ) : null}
-      <ContentStyle value={content}>
-        {hasOwnScroll ? (
-          children
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={content}
-          >
-            {children}
-          </ScrollView>
-        )}
-      </ContentStyle>
+      {typeof children === 'function' ? (
+        children(content)
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={content}
+        >
+          {children}
+        </ScrollView>
+      )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: 12 + insets.bottom }]}>
           <View style={[column, { gap: 8 }]}>{footer}</View>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../utils/wording';
-import { PagedList, Row, Stack } from '../layout';
+import { Row, Stack } from '../layout';
 import { ActionButton, Badge, Panel, Pill, Quiet, Text } from '../ui';
 import { Avatar } from '../ui/Avatar';
 
 export const SUPPORT = { displayName: 'Club support', isClub: true };
 
-function ConversationRow({ conversation }) {
+export function ConversationRow({ conversation }) {
   const { id, listing, preview, unreadCount, lastMessageAt } = conversation;
   const other = conversation.other ?? SUPPORT;
   return (
@@ -38,16 +37,6 @@ function ConversationRow({ conversation }) {
     </Panel>
   );
 }
-
-export const Inbox = ({ source, ...props }) => (
-  <PagedList
-    pages={usePages(source)}
-    renderItem={(conversation) => (
-      <ConversationRow conversation={conversation} />
-    )}
-    {...props}
-  />
-);
 
 /** Opens the conversation that `open` finds or starts. */
 export function MessageButton({ open, ...props }) {

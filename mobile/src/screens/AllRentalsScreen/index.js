@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { allRentals } from '../../api/renting';
 import { SearchBox } from '../../components/form';
-import { PagedList, Screen } from '../../components/layout';
+import { ListScreen } from '../../components/layout';
 import { RentalCard } from '../../components/rentals/RentalParts';
-import { EmptyState, Segments } from '../../components/ui';
+import { Segments } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 
 export function AllRentalsScreen() {
   const [needsAttention, setNeedsAttention] = useState(true);
-  const [search, setSearch] = useState('');
-  const q = useSettled(search).trim();
+  const [q, box] = useSearch();
   const count = useBadges().admin?.rentals ?? 0;
   const isFiltered = needsAttention && !q;
   const header = (
@@ -24,40 +23,31 @@ export function AllRentalsScreen() {
         ]}
         value={isFiltered}
         onChange={(chosen) => {
-          setSearch('');
+          box.onChangeText('');
           setNeedsAttention(chosen);
         }}
       />
-      <SearchBox
-        label="Search member or piece"
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchBox label="Search member or piece" {...box} />
     </>
   );
   return (
-    <Screen title="Rentals" width="list" hasOwnScroll>
-      <PagedList
-        pages={usePages(allRentals({ q, needsAttention: isFiltered }))}
-        header={header}
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            title={isFiltered ? 'Nothing needs attention' : 'No rentals found'}
-            detail={
-              isFiltered
-                ? 'Problems and overdue pieces appear here.'
-                : "Try part of a member's name or email, or a piece's title."
-            }
-          />
-        }
-        renderItem={(rental) => (
-          <RentalCard
-            rental={rental}
-            note={`${rental.lender.displayName} to ${rental.borrower.displayName}`}
-          />
-        )}
-      />
-    </Screen>
+    <ListScreen
+      title="Rentals"
+      pages={usePages(allRentals({ q, needsAttention: isFiltered }))}
+      header={header}
+      empty={{
+        icon: 'receipt-outline',
+        title: isFiltered ? 'Nothing needs attention' : 'No rentals found',
+        detail: isFiltered
+          ? 'Problems and overdue pieces appear here.'
+          : "Try part of a member's name or email, or a piece's title.",
+      }}
+      renderItem={(rental) => (
+        <RentalCard
+          rental={rental}
+          note={`${rental.lender.displayName} to ${rental.borrower.displayName}`}
+        />
+      )}
+    />
   );
 }

@@ -1,15 +1,9 @@
 import { decideClaim, openClaims } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
-import { PagedList, Row, Screen } from '../../components/layout';
+import { ListScreen, Row } from '../../components/layout';
 import { ClaimDetails } from '../../components/rentals/ClaimDetails';
 import { Terms } from '../../components/rentals/RentalParts';
-import {
-  ActionButton,
-  Button,
-  EmptyState,
-  Facts,
-  Panel,
-} from '../../components/ui';
+import { ActionButton, Button, Facts, Panel } from '../../components/ui';
 import { RulingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
@@ -76,17 +70,14 @@ function ClaimCard({ claim }) {
 }
 
 export const ClaimsScreen = () => (
-  <Screen title="Open claims" width="list" hasOwnScroll>
-    <PagedList
-      pages={usePages(openClaims)}
-      empty={
-        <EmptyState
-          icon="shield-checkmark-outline"
-          title="No open claims"
-          detail={`A claim approves itself after ${TERMS.claimDecisionHours} hours.`}
-        />
-      }
-      renderItem={(claim) => <ClaimCard claim={claim} />}
-    />
-  </Screen>
+  <ListScreen
+    title="Open claims"
+    pages={usePages(openClaims)}
+    empty={{
+      icon: 'shield-checkmark-outline',
+      title: 'No open claims',
+      detail: `A claim approves itself after ${TERMS.claimDecisionHours} hours.`,
+    }}
+    renderItem={(claim) => <ClaimCard claim={claim} />}
+  />
 );

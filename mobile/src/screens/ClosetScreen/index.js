@@ -1,8 +1,7 @@
 import { myCloset } from '../../api/listings';
-import { Screen } from '../../components/layout';
-import { ListingGrid } from '../../components/listings/ListingGrid';
+import { GridScreen } from '../../components/listings/GridScreen';
 import { MemberHeading } from '../../components/members/MemberLink';
-import { EmptyState, Heading, IconButton, Menu } from '../../components/ui';
+import { Heading, IconButton, Menu } from '../../components/ui';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { leaveClub } from '../../services/signingOut';
@@ -32,10 +31,8 @@ export function ClosetScreen() {
     </>
   );
   return (
-    <Screen
+    <GridScreen
       title="Closet"
-      width="grid"
-      hasOwnScroll
       actions={
         <IconButton
           kind="filled"
@@ -44,18 +41,13 @@ export function ClosetScreen() {
           to="ListItem"
         />
       }
-    >
-      <ListingGrid
-        pages={usePages(myCloset)}
-        header={header}
-        empty={
-          <EmptyState
-            icon="shirt-outline"
-            title="Nothing listed yet"
-            detail="Press + to lend your first piece."
-          />
-        }
-      />
-    </Screen>
+      pages={usePages(myCloset)}
+      header={header}
+      empty={{
+        icon: 'shirt-outline',
+        title: 'Nothing listed yet',
+        detail: 'Press + to lend your first piece.',
+      }}
+    />
   );
 }

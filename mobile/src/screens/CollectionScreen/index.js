@@ -1,7 +1,5 @@
 import { home } from '../../api/listings';
-import { Screen } from '../../components/layout';
-import { ListingGrid } from '../../components/listings/ListingGrid';
-import { EmptyState } from '../../components/ui';
+import { GridScreen } from '../../components/listings/GridScreen';
 import { useRead } from '../../hooks/useRead';
 
 export function CollectionScreen({ route }) {
@@ -10,17 +8,14 @@ export function CollectionScreen({ route }) {
     ({ id }) => id === route.params.id,
   );
   return (
-    <Screen title={collection?.title ?? 'Collection'} width="grid" hasOwnScroll>
-      <ListingGrid
-        pages={{ ...query, items: collection?.listings ?? [] }}
-        empty={
-          <EmptyState
-            icon="albums-outline"
-            title="This collection has ended"
-            detail="Home has the current ones."
-          />
-        }
-      />
-    </Screen>
+    <GridScreen
+      title={collection?.title ?? 'Collection'}
+      pages={{ ...query, items: collection?.listings ?? [] }}
+      empty={{
+        icon: 'albums-outline',
+        title: 'This collection has ended',
+        detail: 'Home has the current ones.',
+      }}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { ledger } from '../../api/renting';
-import { PagedList, Row, Screen, Stack } from '../../components/layout';
-import { EmptyState, Panel, Quiet, Text } from '../../components/ui';
+import { ListScreen, Row, Stack } from '../../components/layout';
+import { Panel, Quiet, Text } from '../../components/ui';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
@@ -32,23 +32,21 @@ function Entry({ entry: { kind, amountCents, rental, createdAt } }) {
 export function CreditsScreen() {
   const entries = usePages(ledger);
   return (
-    <Screen title="Credits" hasOwnScroll>
-      <PagedList
-        pages={entries}
-        header={
-          entries.data && (
-            <Balance balanceCents={entries.firstPage.balanceCents} />
-          )
-        }
-        empty={
-          <EmptyState
-            icon="wallet-outline"
-            title="No credits yet"
-            detail={`Lend a piece to earn ${TERMS.earningPercent}% of its price.`}
-          />
-        }
-        renderItem={(entry) => <Entry entry={entry} />}
-      />
-    </Screen>
+    <ListScreen
+      title="Credits"
+      width="form"
+      pages={entries}
+      header={
+        entries.data && (
+          <Balance balanceCents={entries.firstPage.balanceCents} />
+        )
+      }
+      empty={{
+        icon: 'wallet-outline',
+        title: 'No credits yet',
+        detail: `Lend a piece to earn ${TERMS.earningPercent}% of its price.`,
+      }}
+      renderItem={(entry) => <Entry entry={entry} />}
+    />
   );
 }

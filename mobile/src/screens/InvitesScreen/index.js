@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { createInvite, myInvites } from '../../api/entry';
 import { Form, SubmitButton, TextField } from '../../components/form';
-import { PagedList, Screen } from '../../components/layout';
-import { EmptyState, Heading, Panel, Quiet } from '../../components/ui';
+import { ListScreen } from '../../components/layout';
+import { Heading, Panel, Quiet } from '../../components/ui';
 import { InviteForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
@@ -53,17 +53,17 @@ export function InvitesScreen() {
   const [shownCode, setShownCode] = useState();
   const shown = invites.items.find(({ code }) => code === shownCode);
   return (
-    <Screen title="Invites" hasOwnScroll>
-      <PagedList
+    <>
+      <ListScreen
+        title="Invites"
+        width="form"
         pages={invites}
         header={invites.data && <Allowance remaining={remaining} />}
-        empty={
-          <EmptyState
-            icon="mail-open-outline"
-            title="No invites yet"
-            detail="Whose wardrobe would you love to borrow from?"
-          />
-        }
+        empty={{
+          icon: 'mail-open-outline',
+          title: 'No invites yet',
+          detail: 'Whose wardrobe would you love to borrow from?',
+        }}
         renderItem={(invite) => (
           <InviteCard
             invite={invite}
@@ -73,6 +73,6 @@ export function InvitesScreen() {
         )}
       />
       {shown && <QrSheet invite={shown} onClose={() => setShownCode(null)} />}
-    </Screen>
+    </>
   );
 }

@@ -1,9 +1,9 @@
 import { person } from '../../api/account';
 import { search } from '../../api/listings';
-import { LoadedScreen, Screen } from '../../components/layout';
-import { ListingGrid } from '../../components/listings/ListingGrid';
+import { LoadedScreen } from '../../components/layout';
+import { GridScreen } from '../../components/listings/GridScreen';
 import { MemberHeading } from '../../components/members/MemberLink';
-import { EmptyState, Quiet } from '../../components/ui';
+import { Quiet } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
 import { counted, shortDate } from '../../utils/wording';
 
@@ -13,36 +13,26 @@ export function MemberClosetScreen({ route }) {
   return (
     <LoadedScreen title="Her closet" query={useRead(person(id))}>
       {(member) => (
-        <Screen
+        <GridScreen
           title="Her closet"
           pageTitle={member.displayName}
-          width="grid"
-          hasOwnScroll
-        >
-          <ListingGrid
-            pages={pieces}
-            header={
-              <>
-                <MemberHeading person={member} />
-                <Quiet centred>
-                  {[
-                    `Joined ${shortDate(member.joinedAt)}`,
-                    member.inviterName && `invited by ${member.inviterName}`,
-                    `${counted(member.completedRentals, 'rental')} completed`,
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
-                </Quiet>
-              </>
-            }
-            empty={
-              <EmptyState
-                icon="shirt-outline"
-                title="Nothing to borrow just now"
-              />
-            }
-          />
-        </Screen>
+          pages={pieces}
+          header={
+            <>
+              <MemberHeading person={member} />
+              <Quiet centred>
+                {[
+                  `Joined ${shortDate(member.joinedAt)}`,
+                  member.inviterName && `invited by ${member.inviterName}`,
+                  `${counted(member.completedRentals, 'rental')} completed`,
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Quiet>
+            </>
+          }
+          empty={{ icon: 'shirt-outline', title: 'Nothing to borrow just now' }}
+        />
       )}
     </LoadedScreen>
   );

@@ -1,5 +1,5 @@
 import { actOnMember, memberDetails, members } from '../../api/account';
-import { LoadedScreen, PagedList, Row, Screen } from '../../components/layout';
+import { ListScreen, LoadedScreen, Row } from '../../components/layout';
 import { MemberActionButton } from '../../components/members/MemberActionButton';
 import { MemberCard, MemberSummary } from '../../components/members/MemberCard';
 import { MessageButton } from '../../components/messages/Inbox';
@@ -39,19 +39,20 @@ export function MemberScreen({ route }) {
   return (
     <LoadedScreen title="Member" query={useRead(memberDetails(id))}>
       {(member) => (
-        <Screen title="Member" width="list" hasOwnScroll>
-          <PagedList
-            pages={guests}
-            header={
-              <>
-                <Details member={member} />
-                <Heading>{`Invited by ${member.displayName}`}</Heading>
-              </>
-            }
-            empty={<Quiet>No one yet.</Quiet>}
-            renderItem={(guest) => <MemberCard member={guest} />}
-          />
-        </Screen>
+        <ListScreen
+          title="Member"
+          pages={guests}
+          header={
+            <>
+              <Details member={member} />
+              <Heading>{`Invited by ${member.displayName}`}</Heading>
+            </>
+          }
+          {...(guests.data && {
+            ListEmptyComponent: <Quiet>No one yet.</Quiet>,
+          })}
+          renderItem={(guest) => <MemberCard member={guest} />}
+        />
       )}
     </LoadedScreen>
   );

@@ -1,35 +1,23 @@
-import { useState } from 'react';
 import { members } from '../../api/account';
 import { SearchBox } from '../../components/form';
-import { PagedList, Screen } from '../../components/layout';
+import { ListScreen } from '../../components/layout';
 import { MemberCard } from '../../components/members/MemberCard';
-import { EmptyState } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 
 export function MembersScreen() {
-  const [search, setSearch] = useState('');
-  const pages = usePages(members({ q: useSettled(search) }));
+  const [q, box] = useSearch();
   return (
-    <Screen title="Members" width="list" hasOwnScroll>
-      <PagedList
-        pages={pages}
-        header={
-          <SearchBox
-            label="Search name or email"
-            value={search}
-            onChangeText={setSearch}
-          />
-        }
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title="No one matches"
-            detail="Try part of a name or email."
-          />
-        }
-        renderItem={(member) => <MemberCard member={member} />}
-      />
-    </Screen>
+    <ListScreen
+      title="Members"
+      pages={usePages(members({ q }))}
+      header={<SearchBox label="Search name or email" {...box} />}
+      empty={{
+        icon: 'people-outline',
+        title: 'No one matches',
+        detail: 'Try part of a name or email.',
+      }}
+      renderItem={(member) => <MemberCard member={member} />}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { rentals } from '../../api/renting';
-import { PagedList, Screen } from '../../components/layout';
+import { ListScreen } from '../../components/layout';
 import { BagButton } from '../../components/rentals/BagButton';
 import { RentalCard } from '../../components/rentals/RentalParts';
-import { Chips, EmptyState, Segments } from '../../components/ui';
+import { Chips, Segments } from '../../components/ui';
 import { RentalStatus } from '../../generated/enums';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
@@ -39,45 +39,43 @@ export function OrdersScreen({ route, navigation }) {
   ];
 
   return (
-    <Screen title="Orders" width="list" hasOwnScroll actions={<BagButton />}>
-      <PagedList
-        pages={usePages(rentals({ role, status }))}
-        header={
-          <>
-            <Segments
-              label="Side"
-              options={sides}
-              value={role}
-              onChange={(side) => navigation.setParams({ role: side })}
+    <ListScreen
+      title="Orders"
+      actions={<BagButton />}
+      pages={usePages(rentals({ role, status }))}
+      header={
+        <>
+          <Segments
+            label="Side"
+            options={sides}
+            value={role}
+            onChange={(side) => navigation.setParams({ role: side })}
+          />
+          <ScrollView horizontal>
+            <Chips
+              label="Status"
+              wrap={false}
+              options={STATUSES}
+              chosen={[status]}
+              onPress={setStatus}
             />
-            <ScrollView horizontal>
-              <Chips
-                label="Status"
-                wrap={false}
-                options={STATUSES}
-                chosen={[status]}
-                onPress={setStatus}
-              />
-            </ScrollView>
-          </>
-        }
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            {...(status ? { title: `No ${status} rentals` } : EMPTY[role])}
-          />
-        }
-        renderItem={(rental) => (
-          <RentalCard
-            rental={rental}
-            note={
-              role === 'lender'
-                ? `To ${rental.borrower.displayName}`
-                : `From ${rental.lender.displayName}`
-            }
-          />
-        )}
-      />
-    </Screen>
+          </ScrollView>
+        </>
+      }
+      empty={{
+        icon: 'receipt-outline',
+        ...(status ? { title: `No ${status} rentals` } : EMPTY[role]),
+      }}
+      renderItem={(rental) => (
+        <RentalCard
+          rental={rental}
+          note={
+            role === 'lender'
+              ? `To ${rental.borrower.displayName}`
+              : `From ${rental.lender.displayName}`
+          }
+        />
+      )}
+    />
   );
 }

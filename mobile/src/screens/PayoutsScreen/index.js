@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { allPayouts, settlePayout } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
-import { PagedList, Row, Screen } from '../../components/layout';
-import {
-  ActionButton,
-  EmptyState,
-  Facts,
-  Panel,
-  Segments,
-} from '../../components/ui';
+import { ListScreen, Row } from '../../components/layout';
+import { ActionButton, Facts, Panel, Segments } from '../../components/ui';
 import { PayoutStatus } from '../../generated/enums';
 import { PayoutSentForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
@@ -75,30 +69,24 @@ function PayoutCard({
 export function PayoutsScreen() {
   const [status, setStatus] = useState('pending');
   return (
-    <Screen title="Payouts" width="list" hasOwnScroll>
-      <PagedList
-        pages={usePages(allPayouts(status))}
-        header={
-          <Segments
-            label="Status"
-            options={optionsFrom(PayoutStatus)}
-            value={status}
-            onChange={setStatus}
-          />
-        }
-        empty={
-          <EmptyState
-            icon="wallet-outline"
-            title={
-              status === 'pending'
-                ? 'No payouts waiting'
-                : `No ${status} payouts`
-            }
-            detail="Pay each cash-out yourself, then mark it here."
-          />
-        }
-        renderItem={(payout) => <PayoutCard payout={payout} />}
-      />
-    </Screen>
+    <ListScreen
+      title="Payouts"
+      pages={usePages(allPayouts(status))}
+      header={
+        <Segments
+          label="Status"
+          options={optionsFrom(PayoutStatus)}
+          value={status}
+          onChange={setStatus}
+        />
+      }
+      empty={{
+        icon: 'wallet-outline',
+        title:
+          status === 'pending' ? 'No payouts waiting' : `No ${status} payouts`,
+        detail: 'Pay each cash-out yourself, then mark it here.',
+      }}
+      renderItem={(payout) => <PayoutCard payout={payout} />}
+    />
   );
 }

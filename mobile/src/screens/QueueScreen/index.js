@@ -2,11 +2,11 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { queue } from '../../api/entry';
 import { SearchBox } from '../../components/form';
-import { PagedList, Screen } from '../../components/layout';
-import { Button, Chips, EmptyState } from '../../components/ui';
+import { ListScreen } from '../../components/layout';
+import { Button, Chips } from '../../components/ui';
 import { Stage } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
-import { useSettled } from '../../hooks/useSettled';
+import { useSearch } from '../../hooks/useSearch';
 import { labelOf } from '../../utils/labels';
 import { ApplicantCard } from './components/ApplicantCard';
 import { DecisionBar } from './components/DecisionBar';
@@ -52,9 +52,8 @@ export function QueueScreen({ route, navigation }) {
   const stage = Stage.includes(route.params?.stage)
     ? route.params.stage
     : 'waiting';
-  const [search, setSearch] = useState('');
+  const [q, box] = useSearch();
   const [byExpiry, setByExpiry] = useState(false);
-  const q = useSettled(search).trim();
   const filters = q
     ? { stage: 'all', q }
     : { stage, sort: byExpiry && stage === 'told' ? 'expiry' : 'arrival' };
@@ -66,7 +65,7 @@ export function QueueScreen({ route, navigation }) {
   const counts = entries.firstPage?.counts;
 
   function open(chosen) {
-    setSearch('');
+    box.onChangeText('');
     selection.clear();
     navigation.setParams({ stage: chosen });
   }
@@ -83,11 +82,7 @@ export function QueueScreen({ route, navigation }) {
           label: `${labelOf(value)} ${counts?.[value].toLocaleString() ?? ''}`,
         }))}
       />
-      <SearchBox
-        label="Search name, email or handle"
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchBox label="Search name, email or handle" {...box} />
       {entries.items.length > 0 && !entries.isPlaceholderData && (
         <StageTools
           filters={filters}
@@ -100,10 +95,8 @@ export function QueueScreen({ route, navigation }) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title="Waitlist"
-      width="list"
-      hasOwnScroll
       actions={
         <Button
           compact
@@ -115,21 +108,16 @@ export function QueueScreen({ route, navigation }) {
       footer={
         selection.entries.length > 0 && <DecisionBar selection={selection} />
       }
-    >
-      <PagedList
-        pages={entries}
-        header={header}
-        empty={
-          <EmptyState icon="hourglass-outline" {...EMPTY[filters.stage]} />
-        }
-        renderItem={(entry) => (
-          <ApplicantCard
-            entry={entry}
-            showsStage={Boolean(q)}
-            selection={selection}
-          />
-        )}
-      />
-    </Screen>
+      pages={entries}
+      header={header}
+      empty={{ icon: 'hourglass-outline', ...EMPTY[filters.stage] }}
+      renderItem={(entry) => (
+        <ApplicantCard
+          entry={entry}
+          showsStage={Boolean(q)}
+          selection={selection}
+        />
+      )}
+    />
   );
 }

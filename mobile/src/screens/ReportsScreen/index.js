@@ -1,15 +1,8 @@
 import { decideReport, openReports } from '../../api/curation';
 import { FormSheetButton, TextField } from '../../components/form';
-import { PagedList, Row, Screen } from '../../components/layout';
+import { ListScreen, Row } from '../../components/layout';
 import { PieceRow } from '../../components/listings/PieceRow';
-import {
-  ActionButton,
-  Button,
-  EmptyState,
-  Panel,
-  Quiet,
-  Text,
-} from '../../components/ui';
+import { ActionButton, Button, Panel, Quiet, Text } from '../../components/ui';
 import { TakeDownForm } from '../../generated/forms';
 import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../utils/wording';
@@ -17,54 +10,43 @@ import { shortDate } from '../../utils/wording';
 const TAKE_DOWN_RULES = { reason: { ...TakeDownForm.reason, required: true } };
 
 export const ReportsScreen = () => (
-  <Screen title="Reported listings" width="list" hasOwnScroll>
-    <PagedList
-      pages={usePages(openReports)}
-      empty={
-        <EmptyState
-          icon="flag-outline"
-          title="No open reports"
-          detail="Members can report a piece from its page."
-        />
-      }
-      renderItem={({ id, listing, reporter, reason, createdAt }) => (
-        <Panel>
-          <PieceRow piece={listing}>
-            <Quiet>{`Reported by ${reporter.displayName} · ${shortDate(createdAt)}`}</Quiet>
-          </PieceRow>
-          <Text>{reason}</Text>
-          <Row wrap gap={8}>
-            <Button
-              compact
-              label="See piece"
-              to={['Item', { id: listing.id }]}
-            />
-            <ActionButton
-              compact
-              label="Dismiss"
-              write={() => decideReport(id, 'dismiss')}
-            />
-            <FormSheetButton
-              button={{ compact: true, kind: 'danger', label: 'Take down' }}
-              title="Take this listing down?"
-              submitLabel="Yes, take it down"
-              kind="danger"
-              rules={TAKE_DOWN_RULES}
-              submit={(form) => decideReport(id, 'take-down', form)}
-            >
-              <Text tone="quiet">
-                It is hidden for good. Its requests are declined, and its
-                running rentals come to you as problems.
-              </Text>
-              <TextField
-                name="reason"
-                multiline
-                hint="The lender will see it."
-              />
-            </FormSheetButton>
-          </Row>
-        </Panel>
-      )}
-    />
-  </Screen>
+  <ListScreen
+    title="Reported listings"
+    pages={usePages(openReports)}
+    empty={{
+      icon: 'flag-outline',
+      title: 'No open reports',
+      detail: 'Members can report a piece from its page.',
+    }}
+    renderItem={({ id, listing, reporter, reason, createdAt }) => (
+      <Panel>
+        <PieceRow piece={listing}>
+          <Quiet>{`Reported by ${reporter.displayName} · ${shortDate(createdAt)}`}</Quiet>
+        </PieceRow>
+        <Text>{reason}</Text>
+        <Row wrap gap={8}>
+          <Button compact label="See piece" to={['Item', { id: listing.id }]} />
+          <ActionButton
+            compact
+            label="Dismiss"
+            write={() => decideReport(id, 'dismiss')}
+          />
+          <FormSheetButton
+            button={{ compact: true, kind: 'danger', label: 'Take down' }}
+            title="Take this listing down?"
+            submitLabel="Yes, take it down"
+            kind="danger"
+            rules={TAKE_DOWN_RULES}
+            submit={(form) => decideReport(id, 'take-down', form)}
+          >
+            <Text tone="quiet">
+              It is hidden for good. Its requests are declined, and its running
+              rentals come to you as problems.
+            </Text>
+            <TextField name="reason" multiline hint="The lender will see it." />
+          </FormSheetButton>
+        </Row>
+      </Panel>
+    )}
+  />
 );

@@ -1,10 +1,10 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { search } from '../../api/listings';
 import { SearchBox } from '../../components/form';
-import { Row, Screen, Stack } from '../../components/layout';
-import { ListingGrid } from '../../components/listings/ListingGrid';
+import { Row, Stack } from '../../components/layout';
+import { GridScreen } from '../../components/listings/GridScreen';
 import { BagButton } from '../../components/rentals/BagButton';
-import { Button, EmptyState, IconButton, Segments } from '../../components/ui';
+import { Button, IconButton, Segments } from '../../components/ui';
 import { Sort } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
@@ -12,6 +12,15 @@ import { useSearchFilters } from '../../stores/searchFilters';
 import { optionsFrom } from '../../utils/labels';
 
 const clear = () => useSearchFilters.setState({ text: '', filters: {} });
+
+const NO_MATCHES = {
+  title: 'No matches — clear filters',
+  children: <Button kind="secondary" label="Clear filters" onPress={clear} />,
+};
+const NO_PIECES = {
+  title: 'Nothing to search yet',
+  detail: 'Pieces appear here as members list them.',
+};
 
 export function SearchScreen() {
   const { text, sort, filters } = useSearchFilters();
@@ -49,29 +58,18 @@ export function SearchScreen() {
       />
     </>
   );
-  const empty =
-    q || filterCount > 0 ? (
-      <EmptyState icon="search-outline" title="No matches — clear filters">
-        <Button kind="secondary" label="Clear filters" onPress={clear} />
-      </EmptyState>
-    ) : (
-      <EmptyState
-        icon="search-outline"
-        title="Nothing to search yet"
-        detail="Pieces appear here as members list them."
-      />
-    );
+  const empty = q || filterCount > 0 ? NO_MATCHES : NO_PIECES;
 
   return (
-    <Screen title="Search" width="grid" hasOwnScroll actions={<BagButton />}>
-      <ListingGrid
-        pages={results}
-        header={header}
-        empty={empty}
-        dates={
-          filters.from && { from: filters.from, to: filters.to ?? undefined }
-        }
-      />
-    </Screen>
+    <GridScreen
+      title="Search"
+      actions={<BagButton />}
+      pages={results}
+      header={header}
+      empty={{ icon: 'search-outline', ...empty }}
+      dates={
+        filters.from && { from: filters.from, to: filters.to ?? undefined }
+      }
+    />
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { supportInbox } from '../../api/messages';
-import { Screen } from '../../components/layout';
-import { Inbox } from '../../components/messages/Inbox';
-import { EmptyState, Segments } from '../../components/ui';
+import { ListScreen } from '../../components/layout';
+import { ConversationRow } from '../../components/messages/Inbox';
+import { Segments } from '../../components/ui';
+import { usePages } from '../../hooks/useRead';
 
 const VIEWS = [
   { value: true, label: 'Waiting' },
@@ -12,27 +13,25 @@ const VIEWS = [
 export function SupportInboxScreen() {
   const [waiting, setWaiting] = useState(true);
   return (
-    <Screen title="Support" width="list" hasOwnScroll>
-      <Inbox
-        source={supportInbox(waiting)}
-        header={
-          <Segments
-            label="Conversations"
-            options={VIEWS}
-            value={waiting}
-            onChange={setWaiting}
-          />
-        }
-        empty={
-          <EmptyState
-            icon="help-buoy-outline"
-            title={
-              waiting ? 'No one is waiting for an answer' : 'No one has written'
-            }
-            detail="All admins share this inbox."
-          />
-        }
-      />
-    </Screen>
+    <ListScreen
+      title="Support"
+      pages={usePages(supportInbox(waiting))}
+      header={
+        <Segments
+          label="Conversations"
+          options={VIEWS}
+          value={waiting}
+          onChange={setWaiting}
+        />
+      }
+      empty={{
+        icon: 'help-buoy-outline',
+        title: waiting
+          ? 'No one is waiting for an answer'
+          : 'No one has written',
+        detail: 'All admins share this inbox.',
+      }}
+      renderItem={(item) => <ConversationRow conversation={item} />}
+    />
   );
 }

@@ -4,15 +4,9 @@ import {
   conversation as conversationSource,
   thread,
 } from '../../api/messages';
-import { LoadedScreen, PagedList, Screen } from '../../components/layout';
+import { ListScreen, LoadedScreen } from '../../components/layout';
 import { SUPPORT } from '../../components/messages/Inbox';
-import {
-  ActionButton,
-  Button,
-  EmptyState,
-  Notice,
-  Pill,
-} from '../../components/ui';
+import { ActionButton, Button, Notice, Pill } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
 import { discard, useOutbox } from '../../services/outbox';
 import { useMe } from '../../stores/session';
@@ -73,33 +67,30 @@ function Thread({ conversation }) {
   );
   const { displayName } = other ?? SUPPORT;
   return (
-    <Screen
-      title={listing ? `${displayName} · ${listing.title}` : displayName}
-      width="list"
-      hasOwnScroll
-      actions={
-        listing ? (
-          <Button
-            compact
-            kind="link"
-            label="See piece"
-            to={['Item', { id: listingId }]}
-          />
-        ) : isAsker ? (
-          <Pill label="Official" tone="accent" />
-        ) : (
-          isWaiting && (
-            <ActionButton
+    <>
+      <ListScreen
+        title={listing ? `${displayName} · ${listing.title}` : displayName}
+        actions={
+          listing ? (
+            <Button
               compact
-              label="No answer needed"
-              write={() => closeSupport(id)}
+              kind="link"
+              label="See piece"
+              to={['Item', { id: listingId }]}
             />
+          ) : isAsker ? (
+            <Pill label="Official" tone="accent" />
+          ) : (
+            isWaiting && (
+              <ActionButton
+                compact
+                label="No answer needed"
+                write={() => closeSupport(id)}
+              />
+            )
           )
-        )
-      }
-      footer={footer}
-    >
-      <PagedList
+        }
+        footer={footer}
         ref={list}
         pages={{ ...messages, items }}
         inverted={items.length > 0}
@@ -109,12 +100,7 @@ function Thread({ conversation }) {
         }
         tabIndex={0}
         onRefresh={undefined}
-        empty={
-          <EmptyState
-            icon="chatbubble-outline"
-            title="Start the conversation"
-          />
-        }
+        empty={{ icon: 'chatbubble-outline', title: 'Start the conversation' }}
         renderItem={(message) => (
           <Bubble
             message={message}
@@ -126,7 +112,7 @@ function Thread({ conversation }) {
       {openPhoto ? (
         <PhotoViewer url={openPhoto} onClose={() => setOpenPhoto(null)} />
       ) : null}
-    </Screen>
+    </>
   );
 }
 

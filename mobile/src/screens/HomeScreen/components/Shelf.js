@@ -1,7 +1,7 @@
 import { FlatList } from 'react-native';
 import { Row, Stack } from '../../../components/layout';
+import { useGridMeasures } from '../../../components/listings/GridScreen';
 import { ListingCard } from '../../../components/listings/ListingCard';
-import { useGridMeasures } from '../../../components/listings/ListingGrid';
 import { Button, Heading, Text } from '../../../components/ui';
 import { styles } from '../HomeScreen.styles';
 

@@ -1,14 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { checkReachability } from '../../services/connectivity';
-import { Button } from '../ui';
+import { Button, EmptyState } from '../ui';
 import { Placeholder, RefreshFailure } from './Loaded';
-import { ContentStyle } from './Screen';
+import { Screen } from './Screen';
 import { Stack } from './Stack';
 
-/** The list of a `usePages` query, with its loading, empty and error states. */
-export function PagedList({ pages, header, empty, renderItem, ...props }) {
+function PagedList({ pages, header, empty, renderItem, column, ...props }) {
   const [isPulled, setPulled] = useState(false);
   const loadMore = () =>
     pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false });
@@ -24,8 +23,8 @@ export function PagedList({ pages, header, empty, renderItem, ...props }) {
     <FlatList
       data={pages.items}
       keyExtractor={(item) => item.id ?? item.code}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      contentContainerStyle={[use(ContentStyle), { gap: 12 }]}
+      renderItem={({ item }) => renderItem(item)}
+      contentContainerStyle={[column, { gap: 12 }]}
       keyboardShouldPersistTaps="handled"
       refreshing={isPulled}
       // Always given: without it the list is another tree, and would remount.
@@ -39,7 +38,9 @@ export function PagedList({ pages, header, empty, renderItem, ...props }) {
           <RefreshFailure query={pages} />
         </Stack>
       }
-      ListEmptyComponent={pages.data ? empty : <Placeholder query={pages} />}
+      ListEmptyComponent={
+        pages.data ? <EmptyState {...empty} /> : <Placeholder query={pages} />
+      }
       ListFooterComponent={
         pages.hasNextPage ? (
           <Button
@@ -54,3 +55,17 @@ export function PagedList({ pages, header, empty, renderItem, ...props }) {
     />
   );
 }
+
+/** A screen that lists a `usePages` query, with its loading, `empty` and error states. */
+export const ListScreen = ({
+  title,
+  pageTitle,
+  width = 'list',
+  actions,
+  footer,
+  ...list
+}) => (
+  <Screen {...{ title, pageTitle, width, actions, footer }}>
+    {(column) => <PagedList column={column} {...list} />}
+  </Screen>
+);

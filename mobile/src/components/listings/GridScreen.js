@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { columnWidths, GUTTER } from '../../theme';
-import { PagedList } from '../layout';
+import { ListScreen } from '../layout';
 import { ListingCard } from './ListingCard';
 
 const GAP = 12;
@@ -13,11 +13,12 @@ export function useGridMeasures() {
   return { columns, cardWidth: (room - GAP * (columns - 1)) / columns };
 }
 
-/** A `PagedList` of cards, for a screen of width "grid". */
-export function ListingGrid({ dates, ...props }) {
+/** A `ListScreen` of cards. */
+export function GridScreen({ dates, ...props }) {
   const { columns, cardWidth } = useGridMeasures();
   return (
-    <PagedList
+    <ListScreen
+      width="grid"
       key={columns}
       numColumns={columns}
       columnWrapperStyle={{ gap: GAP }}
