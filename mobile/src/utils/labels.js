@@ -18,9 +18,6 @@ const LABELS = {
 /** How a value of any generated enum reads on screen. */
 export const labelOf = (value) => LABELS[value] ?? capitalised(value);
 
-export const optionsFrom = (values) =>
-  values.map((value) => ({ value, label: labelOf(value) }));
-
 /** A rental's status in a member's words. */
 export const statusLabel = (status, delivery) =>
   status === 'shipped' && delivery === 'local'

@@ -1,33 +1,19 @@
-import { optionsFrom } from '../../utils/labels';
+import { toggled } from '../../utils/lists';
 import { Chips } from '../ui';
 import { FieldFrame, useField } from './Form';
 
 /** One of `values` or, for a list field, several. An optional choice can be pressed off. */
-export function ChoiceField({
-  name,
-  label,
-  values,
-  options = optionsFrom(values),
-}) {
+export function ChoiceField({ name, label, ...choices }) {
   const { value, onChange, rule, ...frame } = useField(name, label);
-  const multiple = Array.isArray(value);
 
   function toggle(pressed) {
-    if (!multiple) onChange(pressed === value && !rule.required ? '' : pressed);
-    else if (value.includes(pressed))
-      onChange(value.filter((other) => other !== pressed));
-    else onChange([...value, pressed]);
+    if (Array.isArray(value)) onChange(toggled(value, pressed));
+    else onChange(pressed === value && !rule.required ? '' : pressed);
   }
 
   return (
     <FieldFrame {...frame}>
-      <Chips
-        label={frame.label}
-        options={options}
-        multiple={multiple}
-        chosen={[value].flat()}
-        onPress={toggle}
-      />
+      <Chips label={frame.label} chosen={value} onPress={toggle} {...choices} />
     </FieldFrame>
   );
 }

@@ -15,14 +15,10 @@ export function SuggestingField({ name }) {
     ...suggestions(name, useSettled(value)),
     placeholderData: keepPreviousData,
   });
-  const options = (data?.items ?? []).map((item) => ({
-    value: item,
-    label: item,
-  }));
   return (
     <Stack gap={8}>
       <TextField name={name} autoCapitalize="words" autoCorrect={false} />
-      {options.length > 0 && (
+      {data?.items.length > 0 && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
@@ -31,8 +27,9 @@ export function SuggestingField({ name }) {
           <Chips
             label={`${label} suggestions`}
             wrap={false}
-            options={options}
-            chosen={[value]}
+            values={data.items}
+            nameOf={String}
+            chosen={value}
             onPress={onChange}
           />
         </ScrollView>

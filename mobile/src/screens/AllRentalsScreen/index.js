@@ -17,12 +17,10 @@ export function AllRentalsScreen() {
     <>
       <Segments
         label="Rentals"
-        options={[
-          { value: true, label: `Needs attention ${count}` },
-          { value: false, label: 'All' },
-        ]}
-        value={isFiltered}
-        onChange={(chosen) => {
+        values={[true, false]}
+        nameOf={(only) => (only ? `Needs attention ${count}` : 'All')}
+        chosen={isFiltered}
+        onPress={(chosen) => {
           box.onChangeText('');
           setNeedsAttention(chosen);
         }}

@@ -8,9 +8,7 @@ import { Chips, Segments } from '../../components/ui';
 import { RentalStatus } from '../../generated/enums';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { optionsFrom } from '../../utils/labels';
-
-const STATUSES = [{ value: null, label: 'All' }, ...optionsFrom(RentalStatus)];
+import { labelOf } from '../../utils/labels';
 
 const EMPTY = {
   borrower: {
@@ -33,10 +31,10 @@ export function OrdersScreen({ route, navigation }) {
   const [busierSide, setBusierSide] = useState('borrower');
   if (busierSide === 'borrower' && lending > borrowing) setBusierSide('lender');
   const role = route.params?.role ?? busierSide;
-  const sides = [
-    { value: 'borrower', label: withCount('Borrowing', borrowing) },
-    { value: 'lender', label: withCount('Lending', lending) },
-  ];
+  const sides = {
+    borrower: withCount('Borrowing', borrowing),
+    lender: withCount('Lending', lending),
+  };
 
   return (
     <ListScreen
@@ -47,16 +45,18 @@ export function OrdersScreen({ route, navigation }) {
         <>
           <Segments
             label="Side"
-            options={sides}
-            value={role}
-            onChange={(side) => navigation.setParams({ role: side })}
+            values={Object.keys(sides)}
+            nameOf={(side) => sides[side]}
+            chosen={role}
+            onPress={(side) => navigation.setParams({ role: side })}
           />
           <ScrollView horizontal>
             <Chips
               label="Status"
               wrap={false}
-              options={STATUSES}
-              chosen={[status]}
+              values={[null, ...RentalStatus]}
+              nameOf={(value) => labelOf(value ?? 'all')}
+              chosen={status}
               onPress={setStatus}
             />
           </ScrollView>

@@ -7,7 +7,6 @@ import { PayoutStatus } from '../../generated/enums';
 import { PayoutSentForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
-import { optionsFrom } from '../../utils/labels';
 import { shortDate } from '../../utils/wording';
 
 const FAIL = {
@@ -75,9 +74,9 @@ export function PayoutsScreen() {
       header={
         <Segments
           label="Status"
-          options={optionsFrom(PayoutStatus)}
-          value={status}
-          onChange={setStatus}
+          values={PayoutStatus}
+          chosen={status}
+          onPress={setStatus}
         />
       }
       empty={{

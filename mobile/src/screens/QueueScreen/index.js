@@ -75,12 +75,12 @@ export function QueueScreen({ route, navigation }) {
       <Glance />
       <Chips
         label="Stage"
-        chosen={q ? [] : [stage]}
+        chosen={q ? null : stage}
         onPress={open}
-        options={Stage.map((value) => ({
-          value,
-          label: `${labelOf(value)} ${counts?.[value].toLocaleString() ?? ''}`,
-        }))}
+        values={Stage}
+        nameOf={(value) =>
+          `${labelOf(value)} ${counts?.[value].toLocaleString() ?? ''}`
+        }
       />
       <SearchBox label="Search name, email or handle" {...box} />
       {entries.items.length > 0 && !entries.isPlaceholderData && (

@@ -9,7 +9,6 @@ import { Sort } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSettled } from '../../hooks/useSettled';
 import { useSearchFilters } from '../../stores/searchFilters';
-import { optionsFrom } from '../../utils/labels';
 
 const clear = () => useSearchFilters.setState({ text: '', filters: {} });
 
@@ -52,9 +51,9 @@ export function SearchScreen() {
       </Row>
       <Segments
         label="Sort"
-        options={optionsFrom(Sort)}
-        value={sort}
-        onChange={(chosen) => useSearchFilters.setState({ sort: chosen })}
+        values={Sort}
+        chosen={sort}
+        onPress={(chosen) => useSearchFilters.setState({ sort: chosen })}
       />
     </>
   );

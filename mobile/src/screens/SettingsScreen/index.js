@@ -8,12 +8,6 @@ import { EmailSection } from './components/EmailSection';
 import { PasswordSection } from './components/PasswordSection';
 import { ProfileSection } from './components/ProfileSection';
 
-const APPEARANCES = [
-  { value: 'dark', label: 'Dark' },
-  { value: 'light', label: 'Light' },
-  { value: 'system', label: 'System' },
-];
-
 export function SettingsScreen() {
   // So that the profile is filled with what another device may have saved.
   useRead(me);
@@ -22,9 +16,9 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <Segments
         label="Theme"
-        options={APPEARANCES}
-        value={appearance}
-        onChange={(chosen) => usePreferences.setState({ appearance: chosen })}
+        values={['dark', 'light', 'system']}
+        chosen={appearance}
+        onPress={(chosen) => usePreferences.setState({ appearance: chosen })}
       />
       <ProfileSection />
       <EmailSection />

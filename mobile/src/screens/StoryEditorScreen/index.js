@@ -13,11 +13,6 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { MemberField } from './components/MemberField';
 import { VideoField } from './components/VideoField';
 
-const VISIBILITY = [
-  { value: false, label: 'Draft' },
-  { value: true, label: 'Published' },
-];
-
 function StoryEditor({ story = {} }) {
   const form = useServerForm({
     rules: StoryForm,
@@ -39,7 +34,8 @@ function StoryEditor({ story = {} }) {
         <ChoiceField
           name="isPublished"
           label="Visibility"
-          options={VISIBILITY}
+          values={[false, true]}
+          nameOf={(isPublished) => (isPublished ? 'Published' : 'Draft')}
         />
         <SubmitButton label="Save story" />
       </Form>

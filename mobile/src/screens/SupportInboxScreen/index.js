@@ -5,11 +5,6 @@ import { ConversationRow } from '../../components/messages/Inbox';
 import { Segments } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';
 
-const VIEWS = [
-  { value: true, label: 'Waiting' },
-  { value: false, label: 'All' },
-];
-
 export function SupportInboxScreen() {
   const [waiting, setWaiting] = useState(true);
   return (
@@ -19,9 +14,10 @@ export function SupportInboxScreen() {
       header={
         <Segments
           label="Conversations"
-          options={VIEWS}
-          value={waiting}
-          onChange={setWaiting}
+          values={[true, false]}
+          nameOf={(only) => (only ? 'Waiting' : 'All')}
+          chosen={waiting}
+          onPress={setWaiting}
         />
       }
       empty={{

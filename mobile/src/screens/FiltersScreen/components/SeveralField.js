@@ -3,6 +3,7 @@ import { suggestions } from '../../../api/listings';
 import { FieldFrame, Input, useField } from '../../../components/form';
 import { Chips } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
+import { toggled } from '../../../utils/lists';
 
 /** Any number of sizes or colours, from the club's commonest or typed. */
 export function SeveralField({ name }) {
@@ -22,23 +23,14 @@ export function SeveralField({ name }) {
     );
   }
 
-  const toggle = (value) =>
-    set(
-      entered.includes(value)
-        ? entered.filter((other) => other !== value)
-        : [...entered, value],
-    );
   return (
     <FieldFrame {...frame}>
       <Chips
-        multiple
         label={`Common ${name}s`}
-        options={[...new Set([...commonest, ...entered])].map((value) => ({
-          value,
-          label: value,
-        }))}
+        values={[...new Set([...commonest, ...entered])]}
+        nameOf={String}
         chosen={entered}
-        onPress={toggle}
+        onPress={(value) => set(toggled(entered, value))}
       />
       <Input
         aria-label={`Another ${name}`}

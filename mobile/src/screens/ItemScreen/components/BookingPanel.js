@@ -3,9 +3,6 @@ import { Heading, Panel, Quiet, Segments } from '../../../components/ui';
 import { Period } from '../../../generated/enums';
 import { TERMS } from '../../../generated/terms';
 import { touchesAny } from '../../../utils/days';
-import { optionsFrom } from '../../../utils/labels';
-
-const PERIODS = Period.map((value) => ({ value, label: `${value} days` }));
 
 /** For its own lender it only shows what is booked. */
 export function BookingPanel({ listing, booking, isOwn }) {
@@ -18,15 +15,16 @@ export function BookingPanel({ listing, booking, isOwn }) {
         <>
           <Segments
             label="Period"
-            options={PERIODS}
-            value={terms.periodDays}
-            onChange={(periodDays) => choose({ periodDays })}
+            values={Period}
+            nameOf={(days) => `${days} days`}
+            chosen={terms.periodDays}
+            onPress={(periodDays) => choose({ periodDays })}
           />
           <Segments
             label="Delivery"
-            options={optionsFrom(listing.delivery)}
-            value={terms.delivery}
-            onChange={(delivery) => choose({ delivery })}
+            values={listing.delivery}
+            chosen={terms.delivery}
+            onPress={(delivery) => choose({ delivery })}
           />
         </>
       )}

@@ -68,9 +68,9 @@ export function StageTools({ filters, count, selection, onSort }) {
       )}
       {stage === 'told' && (
         <Chips
-          multiple
           label="Order"
-          options={[{ value: 'expiry', label: 'Soonest to expire' }]}
+          values={['expiry']}
+          nameOf={() => 'Soonest to expire'}
           chosen={[sort]}
           onPress={() => onSort(sort !== 'expiry')}
         />
