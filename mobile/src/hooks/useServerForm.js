@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { UPLOADING } from '../api/media';
 import { DOUBLE_TAP_MS } from '../constants/doubleTaps';
-import { isBlank, readField } from '../utils/formRules';
+import { asTyped, isBlank, readField } from '../utils/formRules';
 import { useAction } from './useAction';
 import { useMoney } from './useClub';
 
@@ -42,10 +42,8 @@ export function useServerForm({
   const names = Object.keys(rules);
   // The library moves focus a moment late, which would split fast typing between fields.
   const [inputs] = useState(() => new Map());
-  const startingValue = (name) =>
-    defaults[name] ?? (rules[name].maxItems ? [] : '');
   const start = Object.fromEntries(
-    names.map((name) => [name, startingValue(name)]),
+    names.map((name) => [name, asTyped(rules[name], defaults[name])]),
   );
   /** The fields whose upload has failed. Sending now would leave it out. */
   const [failedUploads, setFailedUploads] = useState([]);

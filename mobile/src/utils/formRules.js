@@ -1,6 +1,6 @@
 import isEmail from 'validator/lib/isEmail';
 import isLength from 'validator/lib/isLength';
-import { parseCents } from './money';
+import { centsAsInput, parseCents } from './money';
 
 export const isBlank = (value) =>
   value === undefined || value === null || value.length === 0;
@@ -34,6 +34,12 @@ function readNumber({ format, minimum, maximum }, text, money) {
   if (value < minimum) return { problem: `must be at least ${show(minimum)}` };
   if (value > maximum) return { problem: `can be at most ${show(maximum)}` };
   return { value };
+}
+
+/** A stored value as its field shows it. */
+export function asTyped({ format, maxItems }, value) {
+  if (typeof value !== 'number') return value ?? (maxItems ? [] : '');
+  return format === 'cents' ? centsAsInput(value) : String(value);
 }
 
 /** Reads what she typed by a generated rule: the `value` to send, or its `problem`. */

@@ -20,20 +20,12 @@ export function parseCents(typed) {
 export const centsAsInput = (cents) =>
   typeof cents === 'number' ? (cents / 100).toFixed(cents % 100 ? 2 : 0) : '';
 
-const formats = new Map();
-
 /** Whole amounts drop their zeros. Until the currency is known there is no symbol. */
 export function formatCents(cents, currency) {
   const digits = cents % 100 ? 2 : 0;
-  const key = `${currency} ${digits}`;
-  if (!formats.has(key)) {
-    const style = currency && { style: 'currency', currency };
-    const options = {
-      ...style,
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    };
-    formats.set(key, new Intl.NumberFormat(undefined, options));
-  }
-  return formats.get(key).format(cents / 100);
+  return (cents / 100).toLocaleString(undefined, {
+    ...(currency && { style: 'currency', currency }),
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
 }

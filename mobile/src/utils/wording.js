@@ -1,4 +1,6 @@
-const DAY_MS = 24 * 3_600_000;
+import { DAY_AND_MONTH, DAY_MS, LONG_DATE, SHORT_DATE } from './days';
+
+const TIME = { hour: 'numeric', minute: '2-digit' };
 
 export const counted = (count, one, many = `${one}s`) =>
   `${count.toLocaleString()} ${count === 1 ? one : many}`;
@@ -12,30 +14,10 @@ export function daysLeft(expiresAt) {
     : `${counted(Math.round(days), 'day')} left`;
 }
 
-export const shortDate = (instant) =>
-  new Date(instant).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+const written = (parts) => (instant) =>
+  new Date(instant).toLocaleString(undefined, parts);
 
-export const dateAndTime = (instant) =>
-  new Date(instant).toLocaleString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-
-export const longDate = (instant) =>
-  new Date(instant).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
-
-export const timeOfDay = (instant) =>
-  new Date(instant).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+export const shortDate = written(SHORT_DATE);
+export const longDate = written(LONG_DATE);
+export const timeOfDay = written(TIME);
+export const dateAndTime = written({ ...DAY_AND_MONTH, ...TIME });

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import Calendar from 'react-native-calendars/src/calendar';
 import { corners, stylesHook, tint, TOUCH_SIZE, useTheme } from '../../theme';
-import { addDays, formatDay } from '../../utils/days';
+import { addDays, formatDay, LONG_DATE } from '../../utils/days';
 import { Row } from '../layout/Stack';
 import { IconButton, Quiet, Text, Touchable } from '../ui';
 
@@ -69,10 +69,7 @@ function Day({ date: { dateString: day, day: number } }) {
     (isBooked?.(day) && ', booked') || (isWithin && ', chosen') || '';
   return (
     <Touchable
-      aria-label={
-        formatDay(day, { day: 'numeric', month: 'long', year: 'numeric' }) +
-        note
-      }
+      aria-label={formatDay(day, LONG_DATE) + note}
       disabled={!canPick(day)}
       onPress={() => onPick(day)}
       style={[

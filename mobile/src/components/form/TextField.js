@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useMoney } from '../../hooks/useClub';
+import { parseCents } from '../../utils/money';
 import { IconButton } from '../ui';
 import { FieldFrame, useField } from './Form';
 import { Input } from './Input';
@@ -12,13 +14,14 @@ const VERBATIM = {
 const KEYBOARDS = {
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   password: VERBATIM,
+  cents: { inputMode: 'decimal' },
 };
 
 /** `tidy` rewrites what she types or pastes as it arrives. */
 export function TextField({
   name,
   label,
-  hint,
+  hint: advice,
   tidy = (text) => text,
   ...props
 }) {
@@ -26,6 +29,10 @@ export function TextField({
     name,
     label,
   );
+  const money = useMoney();
+  // An amount shows how it was read, since 1.200 means different things in different places.
+  const cents = rule.format === 'cents' ? parseCents(value) : null;
+  const hint = cents === null ? advice : money(cents);
   return (
     <FieldFrame {...frame} hint={hint}>
       <Input

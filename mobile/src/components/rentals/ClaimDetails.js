@@ -11,6 +11,8 @@ const EVIDENCE = {
   borderRadius: corners.field,
 };
 
+const Evidence = (props) => <Photo fit="contain" style={EVIDENCE} {...props} />;
+
 export function ClaimDetails({ claim }) {
   const isProofAPhoto = claim.proof.startsWith('/media/');
   return (
@@ -27,21 +29,10 @@ export function ClaimDetails({ claim }) {
       {claim.note ? <Text>{claim.note}</Text> : null}
       <Row wrap gap={8}>
         {claim.photoUrls.map((url) => (
-          <Photo
-            key={url}
-            url={url}
-            fit="contain"
-            label="Photo of the piece"
-            style={EVIDENCE}
-          />
+          <Evidence key={url} url={url} label="Photo of the piece" />
         ))}
         {isProofAPhoto && (
-          <Photo
-            url={claim.proof}
-            fit="contain"
-            label="Proof of return"
-            style={EVIDENCE}
-          />
+          <Evidence url={claim.proof} label="Proof of return" />
         )}
       </Row>
     </>

@@ -16,7 +16,7 @@ function CollectionEditor({ collection = { order: 1, listings: [] } }) {
   const form = useServerForm({
     rules: CollectionForm,
     sendsChangesOnly: Boolean(collection.id),
-    defaults: { ...collection, order: String(collection.order) },
+    defaults: collection,
     submit: (fields, intent) => saveCollection(collection.id, fields, intent),
     done: 'Collection saved',
     onDone: () => leave(),

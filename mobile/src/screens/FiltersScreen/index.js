@@ -1,6 +1,10 @@
 import { checkSearch } from '../../api/listings';
-import { ChoiceField, Form, SubmitButton } from '../../components/form';
-import { MoneyField } from '../../components/form/MoneyField';
+import {
+  ChoiceField,
+  Form,
+  SubmitButton,
+  TextField,
+} from '../../components/form';
 import { SuggestingField } from '../../components/form/SuggestingField';
 import { Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
@@ -8,7 +12,6 @@ import { Category, Condition } from '../../generated/enums';
 import { ListingSearchForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useSearchFilters } from '../../stores/searchFilters';
-import { centsAsInput } from '../../utils/money';
 import { DatesField } from './components/DatesField';
 import { SeveralField } from './components/SeveralField';
 
@@ -24,11 +27,7 @@ export function FiltersScreen({ navigation }) {
 
   const form = useServerForm({
     rules: RULES,
-    defaults: {
-      ...filters,
-      minCents: centsAsInput(filters.minCents),
-      maxCents: centsAsInput(filters.maxCents),
-    },
+    defaults: filters,
     submit: checkSearch,
     onDone: (_, chosen) => apply(chosen),
   });
@@ -52,8 +51,8 @@ export function FiltersScreen({ navigation }) {
         <SeveralField name="size" />
         <SeveralField name="colour" />
         <ChoiceField name="condition" values={Condition} />
-        <MoneyField name="minCents" hint="For 7 days." />
-        <MoneyField name="maxCents" hint="For 7 days." />
+        <TextField name="minCents" hint="For 7 days." />
+        <TextField name="maxCents" hint="For 7 days." />
         <DatesField />
         <SubmitButton label="Show results" />
       </Form>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { addDays, touchesAny } from '../../utils/days';
+import { addDays, DAY_MS, touchesAny } from '../../utils/days';
 
 /** Her period, delivery and start date, among the days that the server says are free. `searched` is her `{ from, to }`. */
 export function useBooking(
@@ -20,7 +20,7 @@ export function useBooking(
         : undefined,
     delivery: offered.find((method) => earliestStart[method] <= searched.from),
     periodDays:
-      Date.parse(searched.to) - Date.parse(searched.from) >= 7 * 86_400_000
+      Date.parse(searched.to) - Date.parse(searched.from) >= 7 * DAY_MS
         ? 14
         : 7,
   });

@@ -9,7 +9,6 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { MoneyField } from '../../components/form/MoneyField';
 import { PhotosField } from '../../components/form/PhotosField';
 import { SuggestingField } from '../../components/form/SuggestingField';
 import { EditorScreen, Screen } from '../../components/layout';
@@ -22,7 +21,6 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { showToast } from '../../stores/overlays';
 import { offerNotifications } from '../../stores/preferences';
-import { centsAsInput } from '../../utils/money';
 
 const { status: _, ...RULES } = ListingForm;
 
@@ -31,12 +29,7 @@ function ListingEditor({ listing }) {
   const isDraft = !listing.id || listing.status === 'draft';
   const form = useServerForm({
     rules: RULES,
-    defaults: {
-      ...listing,
-      retailCents: centsAsInput(listing.retailCents),
-      price7Cents: centsAsInput(listing.price7Cents),
-      price14Cents: centsAsInput(listing.price14Cents),
-    },
+    defaults: listing,
     sendsOnEnter: false,
     sendsChangesOnly: Boolean(listing.id),
     submit: (fields, intent) =>
@@ -78,12 +71,12 @@ function ListingEditor({ listing }) {
           label="Description (optional)"
           multiline
         />
-        <MoneyField name="retailCents" />
-        <MoneyField
+        <TextField name="retailCents" />
+        <TextField
           name="price7Cents"
           hint={`You earn ${TERMS.earningPercent}% of the price, as credits.`}
         />
-        <MoneyField name="price14Cents" />
+        <TextField name="price14Cents" />
         <ChoiceField name="delivery" values={Delivery} />
         <TextField
           name="localArea"

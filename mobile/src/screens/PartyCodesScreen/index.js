@@ -23,7 +23,7 @@ const RULES = {
 function NewBatch({ onMade }) {
   const form = useServerForm({
     rules: RULES,
-    defaults: { count: '20' },
+    defaults: { count: 20 },
     submit: createPartyCodes,
     onDone: ({ items }) => onMade(items[0].label),
   });

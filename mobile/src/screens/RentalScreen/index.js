@@ -29,29 +29,26 @@ const PAYMENTS = {
   refunded: 'Refunded',
 };
 
+const Statement = ({ heading, text }) =>
+  text ? (
+    <>
+      <Text variant="strong">{heading}</Text>
+      <Text selectable>{text}</Text>
+    </>
+  ) : null;
+
 function Problem({
   rental: { problemNote, problemBy, ruling, lender, borrower },
 }) {
   if (!problemNote && !ruling) return null;
   const reporter = [lender, borrower].find(({ id }) => id === problemBy);
+  const heading = reporter
+    ? `${reporter.displayName} reported a problem`
+    : 'From the club';
   return (
     <Panel>
-      {problemNote ? (
-        <>
-          <Text variant="strong">
-            {reporter
-              ? `${reporter.displayName} reported a problem`
-              : 'From the club'}
-          </Text>
-          <Text selectable>{problemNote}</Text>
-        </>
-      ) : null}
-      {ruling ? (
-        <>
-          <Text variant="strong">{"The club's decision"}</Text>
-          <Text selectable>{ruling}</Text>
-        </>
-      ) : null}
+      <Statement heading={heading} text={problemNote} />
+      <Statement heading="The club's decision" text={ruling} />
     </Panel>
   );
 }

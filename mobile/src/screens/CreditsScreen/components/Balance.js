@@ -1,13 +1,11 @@
 import { cashOut, myPayouts } from '../../../api/renting';
 import { FormSheetButton, TextField } from '../../../components/form';
-import { MoneyField } from '../../../components/form/MoneyField';
 import { Loaded, Row } from '../../../components/layout';
 import { Panel, Pill, Quiet, Text } from '../../../components/ui';
 import { CashOutForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
 import { useRead } from '../../../hooks/useRead';
 import { useMe } from '../../../stores/session';
-import { centsAsInput } from '../../../utils/money';
 
 const TONES = { pending: 'caution', sent: 'good', failed: 'bad' };
 
@@ -28,14 +26,14 @@ export function Balance({ balanceCents }) {
         submitLabel="Request payout"
         rules={CashOutForm}
         defaults={{
-          amountCents: centsAsInput(balanceCents),
+          amountCents: balanceCents,
           payoutEmail: payoutEmail ?? email,
         }}
         submit={cashOut}
         done="Your payout is pending"
       >
         <Quiet>{`The minimum is ${money(CashOutForm.amountCents.minimum)}. An admin pays it by hand, and the credits are reserved until then.`}</Quiet>
-        <MoneyField name="amountCents" />
+        <TextField name="amountCents" />
         <TextField name="payoutEmail" />
       </FormSheetButton>
       <Loaded query={useRead(myPayouts)}>

@@ -17,7 +17,7 @@ const ApproveNext = ({ count }) => (
     title="Approve the next in line"
     submitLabel="Approve"
     rules={NextApplicantsForm}
-    defaults={{ count: String(Math.min(count, USUAL_BATCH)) }}
+    defaults={{ count: Math.min(count, USUAL_BATCH) }}
     submit={approveNext}
     onDone={({ items }) => showToast(...outcomeOf('approve', items))}
   >
