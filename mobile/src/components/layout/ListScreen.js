@@ -21,6 +21,8 @@ function PagedList({ pages, header, empty, renderItem, column, ...props }) {
 
   return (
     <FlatList
+      // It cannot change its columns once mounted.
+      key={props.numColumns}
       data={pages.items}
       keyExtractor={(item) => item.id ?? item.code}
       renderItem={({ item }) => renderItem(item)}

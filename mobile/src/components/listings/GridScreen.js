@@ -19,7 +19,6 @@ export function GridScreen({ dates, ...props }) {
   return (
     <ListScreen
       width="grid"
-      key={columns}
       numColumns={columns}
       columnWrapperStyle={{ gap: GAP }}
       renderItem={(listing) => (

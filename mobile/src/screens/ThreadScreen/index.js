@@ -116,13 +116,11 @@ function Thread({ conversation }) {
   );
 }
 
-export const ThreadScreen = ({ route, navigation }) => (
+export const ThreadScreen = ({ route }) => (
   <LoadedScreen
     title="Messages"
     query={useRead(conversationSource(route.params.id))}
   >
-    {(conversation) => (
-      <Thread conversation={conversation} navigation={navigation} />
-    )}
+    {(conversation) => <Thread conversation={conversation} />}
   </LoadedScreen>
 );
