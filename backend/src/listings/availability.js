@@ -1,7 +1,8 @@
 // Which pieces can be rented, and when. These are conditions on a listing `l`,
 // which the calendar, the bag, checkout, search and accepting all share.
 import { join, raw, sql } from '../ground/database/database.js';
-import { BOOKED_STATUSES, BUFFER_DAYS, OUT_STATUSES } from '../rules/dates.js';
+import { BUFFER_DAYS } from '../rules/dates.js';
+import { BOOKED_STATUSES, OUT_STATUSES } from '../rules/statuses.js';
 
 /** The listings that members can find and rent. */
 // Not NOT IN, which PostgreSQL 19 plans as a join. For one lender it then expects no rows, and sorts them all.

@@ -10,12 +10,8 @@ import {
 } from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { ON_OFFER, takenSpansFor } from './availability.js';
-import {
-  earliestStart,
-  latestStart,
-  UNENDED_STATUSES,
-  withBuffer,
-} from '../rules/dates.js';
+import { earliestStart, latestStart, withBuffer } from '../rules/dates.js';
+import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';

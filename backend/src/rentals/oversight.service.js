@@ -8,7 +8,7 @@ import {
 import { Database, sql } from '../ground/database/database.js';
 import { BrowsingService } from '../listings/browsing.service.js';
 import { matchingPeople } from '../members/people-search.js';
-import { OUT_STATUSES } from '../rules/dates.js';
+import { OUT_STATUSES } from '../rules/statuses.js';
 import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
 import { DeadlineSweep } from './deadline-sweep.js';

@@ -5,7 +5,7 @@ import { Publisher } from '../ground/publisher.js';
 import { notFound } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { UNENDED_STATUSES } from '../rules/dates.js';
+import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';

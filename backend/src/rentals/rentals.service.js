@@ -9,7 +9,7 @@ import {
 import { Database } from '../ground/database/database.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
-import { UNENDED_STATUSES } from '../rules/dates.js';
+import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { dayToColumn } from '../ground/time/days.js';

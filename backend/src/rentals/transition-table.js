@@ -1,4 +1,5 @@
-import { BOOKED_STATUSES, OUT_STATUSES, spanOf } from '../rules/dates.js';
+import { spanOf } from '../rules/dates.js';
+import { BOOKED_STATUSES, OUT_STATUSES } from '../rules/statuses.js';
 import { after, HOUR_MS } from '../ground/time/clock.js';
 import { addDays, dayInWords } from '../ground/time/days.js';
 

@@ -6,17 +6,6 @@ const HORIZON_DAYS = 365;
 
 export const PERIOD_DAYS = [7, 14];
 
-export const BOOKED_STATUSES = [
-  'accepted',
-  'shipped',
-  'received',
-  'claimed',
-  'returned',
-];
-/** The piece has left its lender, and is not on its way back. */
-export const OUT_STATUSES = ['shipped', 'received'];
-export const UNENDED_STATUSES = ['requested', ...BOOKED_STATUSES];
-
 export const lastDayOf = (startDate, periodDays) =>
   addDays(startDate, periodDays - 1);
 

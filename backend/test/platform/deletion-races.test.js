@@ -1,7 +1,7 @@
 import { SchedulerRegistry } from '@nestjs/schedule';
 import { pickBy } from 'es-toolkit/object';
 import { Writes } from '../../src/ground/writes/writes.js';
-import { UNENDED_STATUSES } from '../../src/rules/dates.js';
+import { UNENDED_STATUSES } from '../../src/rules/statuses.js';
 import { writeRoutes } from '../support/api-routes.js';
 import { useClub } from '../support/club.js';
 import { POSTGRES_URL } from '../support/environment.js';

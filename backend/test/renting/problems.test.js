@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { UNENDED_STATUSES } from '../../src/rules/dates.js';
+import { UNENDED_STATUSES } from '../../src/rules/statuses.js';
 import { DAY, HOUR } from '../support/club.js';
 import {
   addToBag,
