@@ -5,7 +5,6 @@ import {
   Get,
   Patch,
   Post,
-  Put,
 } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
@@ -46,14 +45,6 @@ export class CollectionsController {
   @Creates(Collection)
   create(admin, form) {
     return this.collections.create(admin, form);
-  }
-
-  @Put('admin/collections/:id')
-  @AdminsOnly()
-  @Takes(caller, pathId, body(CollectionDto))
-  @Gives(Collection)
-  replace(admin, id, form) {
-    return this.collections.update(admin, id, form);
   }
 
   @Patch('admin/collections/:id')

@@ -5,7 +5,6 @@ import {
   Get,
   Patch,
   Post,
-  Put,
 } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
@@ -70,14 +69,6 @@ export class StoriesController {
   @Creates(Story)
   create(admin, form) {
     return this.stories.create(admin, form);
-  }
-
-  @Put('admin/stories/:id')
-  @AdminsOnly()
-  @Takes(caller, pathId, body(StoryDto))
-  @Gives(Story)
-  replace(admin, id, form) {
-    return this.stories.update(admin, id, form);
   }
 
   @Patch('admin/stories/:id')

@@ -36,7 +36,7 @@ test('Home shows collections in order, with only pieces on offer', async () => {
   ]);
   await lender.patch(`/listings/${first.id}`, { status: 'paused' });
   await club.admin
-    .put(`/admin/collections/${weddings.id}`, { ...form, title: 'Galas' })
+    .patch(`/admin/collections/${weddings.id}`, { ...form, title: 'Galas' })
     .expect(200);
   expect(await shown()).toEqual([['Galas', [second.id]]]);
   await club.admin.delete(`/admin/collections/${weddings.id}`).expect(204);
@@ -57,10 +57,10 @@ test('a story shows once it is published', async () => {
   expect(await other.readAll('/stories')).toEqual([]);
 
   await club.admin
-    .put(`/admin/stories/${id}`, { ...form, videoId: crypto.randomUUID() })
+    .patch(`/admin/stories/${id}`, { ...form, videoId: crypto.randomUUID() })
     .expect(422);
   await club.admin
-    .put(`/admin/stories/${id}`, { ...form, isPublished: true })
+    .patch(`/admin/stories/${id}`, { ...form, isPublished: true })
     .expect(200);
   expect(await other.readAll('/stories')).toMatchObject([
     { id, body: 'One\n\nTwo', member: { id: lender.id } },

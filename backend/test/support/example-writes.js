@@ -200,10 +200,8 @@ const EXAMPLES = {
   'POST /admin/members/{id}/promote': anotherMember,
   'POST /admin/members/{id}/reset-link': anotherMember,
   'POST /admin/collections': withBody(nothing, collection),
-  'PUT /admin/collections/{id}': stored('/admin/collections', collection),
   'DELETE /admin/collections/{id}': stored('/admin/collections', collection),
   'POST /admin/stories': withBody(nothing, story),
-  'PUT /admin/stories/{id}': stored('/admin/stories', story),
   'PATCH /admin/stories/{id}': stored('/admin/stories', story),
   'PATCH /admin/collections/{id}': stored('/admin/collections', collection),
   'POST /admin/support/{id}/close': ({ other }) =>
