@@ -49,7 +49,7 @@ const WRITERS = {
   rentals: 'rental',
   reports: 'report',
   stories: 'story',
-  waitlist: 'waitlistEntry|waitlistImport',
+  waitlist: 'waitlistEntry',
 };
 
 const importingNoneOf = (folders) => ({

@@ -31,8 +31,8 @@ model Listing {
   status       String
   takenDown    Boolean   @default(false)
   takeDownReason String?
-  words Unsupported("tsvector")?
-  searchText   String
+  // A tsvector, which Prisma can write as text but cannot read.
+  words        String?
   publishedAt  DateTime? @db.Timestamptz(3)
   createdAt    DateTime  @db.Timestamptz(3)
 

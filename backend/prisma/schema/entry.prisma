@@ -25,10 +25,8 @@ model WaitlistEntry {
   about      String?
   profileUrl String?
   stage      String    @default("waiting")
-  codeExpiresAt DateTime? @db.Timestamptz(3)
-  importId   String?   @db.Uuid
+  isImported Boolean   @default(false)
   memberId   String?   @db.Uuid
-  status     String    @default("waiting")
   ticketHash String    @unique
   inviteId   String?   @db.Uuid
   decidedBy  String?   @db.Uuid
@@ -49,22 +47,6 @@ model Enquiry {
   createdAt DateTime @db.Timestamptz(3)
 
   @@map("enquiries")
-}
-
-model WaitlistImport {
-  id        String   @id @default(uuid(7)) @db.Uuid
-  touchedAt DateTime @db.Timestamptz(3)
-
-  @@map("waitlist_imports")
-}
-
-model DailyTally {
-  subject String
-  day     DateTime @db.Date
-  added   Int
-
-  @@id([subject, day])
-  @@map("daily_tallies")
 }
 
 model WaitlistTally {

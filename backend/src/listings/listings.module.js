@@ -3,12 +3,11 @@ import { MediaModule } from '../media/media.module.js';
 import { BrowsingService } from './browsing.service.js';
 import { ListingsController } from './listings.controller.js';
 import { ListingsService } from './listings.service.js';
-import { Rereading } from './rereading.js';
 
 @Module({
   imports: [MediaModule],
   controllers: [ListingsController],
-  providers: [ListingsService, BrowsingService, Rereading],
+  providers: [ListingsService, BrowsingService],
   exports: [ListingsService, BrowsingService],
 })
 export class ListingsModule {}

@@ -1,6 +1,5 @@
 // What a piece is found by, and what a search asks for. A term is a word, or a
 // facet such as "#colour:blue", which no word can be mistaken for.
-import { uniq } from 'es-toolkit/array';
 import { fold } from '../ground/contract/text.js';
 import { sql } from '../ground/database/database.js';
 import { readSizes } from './sizes.js';
@@ -77,7 +76,7 @@ export function searchColumnsOf({
     designerKey: designer ? KEYS.designer(designer) : null,
     sizeKey: size ? KEYS.size(size) : null,
     colourKey: colour ? KEYS.colour(colour) : null,
-    searchText: uniq(terms).join(' '),
+    words: terms.map(exactly).join(' '),
   };
 }
 

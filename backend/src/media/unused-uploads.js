@@ -1,12 +1,10 @@
 import path from 'node:path';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
-import { sum } from 'es-toolkit/math';
 import { OLDEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { Database, sql } from '../ground/database/database.js';
 import { logFault } from '../ground/faults/log-fault.js';
 import { after, Clock, DAY_MS, HOUR_MS } from '../ground/time/clock.js';
-import { bytesIn, filesOf } from './media-files.js';
 import { MediaService } from './media.service.js';
 import { IS_IN_USE } from './references.js';
 
@@ -25,18 +23,6 @@ export class UnusedUploads {
     this.media = media;
   }
 
-  async #measure(upload) {
-    const sizes = await Promise.all(
-      filesOf(upload).map((file) =>
-        bytesIn(path.join(this.media.folder, file)),
-      ),
-    );
-    await this.db.media.updateMany({
-      where: { id: upload.id },
-      data: { bytes: sum(sizes) },
-    });
-  }
-
   async #review(uploads) {
     const now = this.clock.now();
     const chosen = sql`id = ANY(${uploads.map(({ id }) => id)}::uuid[])`;
@@ -49,8 +35,6 @@ export class UnusedUploads {
         sql`${chosen} AND "unusedSince" <= ${after(now, -KEPT_MS)}`,
       );
     });
-    for (const upload of uploads.filter(({ bytes }) => bytes === null))
-      await this.#measure(upload);
   }
 
   @Interval(6 * HOUR_MS)

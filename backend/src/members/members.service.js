@@ -180,11 +180,8 @@ export class MembersService {
     return asSeenByAdmin(admin, member);
   }
 
-  async count() {
-    const [{ members }] = await this.db.$queryRaw`
-      SELECT (sum(added) - (SELECT count(*) FROM users WHERE status = 'deleted'))::integer AS members
-      FROM daily_tallies WHERE subject = 'users'`;
-    return members;
+  count() {
+    return this.db.user.count({ where: NOT_DELETED });
   }
 
   /** The answer holds until `tx` ends, as all who ask take turns. */

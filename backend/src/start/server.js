@@ -5,9 +5,11 @@ import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { ErrorFilter } from '../ground/contract/error.filter.js';
 import { Connection } from '../ground/database/connection.js';
+import { Database } from '../ground/database/database.js';
 import { OperatorError } from '../ground/faults/operator-error.js';
 import { HttpAdapter } from './serving/http-adapter.js';
 import { webApp } from './serving/web-app.js';
+import { upgradeStoredData } from './upgrades.js';
 
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -60,6 +62,7 @@ export async function openClub(settings) {
 
 export async function serveClub(settings) {
   const club = await openClub(settings);
+  await upgradeStoredData(club.app.get(Database), settings);
   await club.app.init();
   const server = club.app.getHttpServer();
 

@@ -100,8 +100,7 @@ export class DecisionsService {
       );
       await tx.$executeRaw`
         UPDATE waitlist_entries e
-        SET status = 'invited', stage = 'toTell', "inviteId" = i.id, "codeExpiresAt" = i."expiresAt",
-          "decidedBy" = ${admin.id}::uuid, "decidedAt" = i."createdAt"
+        SET stage = 'toTell', "inviteId" = i.id, "decidedBy" = ${admin.id}::uuid, "decidedAt" = i."createdAt"
         FROM unnest(${idsOf(outside)}::uuid[], ${idsOf(invites)}::uuid[]) AS given (entry, invite)
           JOIN invite_codes i ON i.id = given.invite
         WHERE e.id = given.entry`;
@@ -126,7 +125,6 @@ export class DecisionsService {
       const entries = inStages('waiting', 'toTell', 'told', 'expired');
       await this.waitlist.expireCodesOf(tx, entries);
       await this.#move(tx, entries, {
-        status: 'rejected',
         stage: 'rejected',
         decidedBy: admin.id,
         decidedAt: this.clock.now(),

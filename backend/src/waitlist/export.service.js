@@ -1,11 +1,12 @@
 import { pipeline } from 'node:stream/promises';
 import { Dependencies, Injectable } from '@nestjs/common';
 import Papa from 'papaparse';
-import { Database, empty, sql } from '../ground/database/database.js';
+import { Database } from '../ground/database/database.js';
 import { displayCode } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { FORMULA } from './applicant-lists.js';
 import { QueueService } from './queue.service.js';
+import { HOLDING_A_CODE } from './stages.js';
 
 const BATCH = 1000;
 const COLUMNS = [
@@ -36,9 +37,10 @@ export class ExportService {
     this.invites = invites;
   }
 
-  #cellsOf({ name, email, handle, stage, code, codeExpiresAt }) {
-    const invitation = code
-      ? [asText(code), this.invites.linkTo(code), codeExpiresAt.toISOString()]
+  #cellsOf({ name, email, handle, stage, invite }) {
+    const { code, expiresAt } = invite ?? {};
+    const invitation = HOLDING_A_CODE.includes(stage)
+      ? [asText(code), this.invites.linkTo(code), expiresAt.toISOString()]
       : ['', '', ''];
     return [name, email, handle, stage, ...invitation];
   }
@@ -46,11 +48,12 @@ export class ExportService {
   async *#lines(stage) {
     yield BYTE_ORDER_MARK + asLines([COLUMNS]);
     for (let last = 0; ;) {
-      const entries = await this.db.readPlannedAfresh(sql`
-        SELECT arrival, name, email, handle, stage, "codeExpiresAt",
-          (SELECT code FROM invite_codes WHERE id = "inviteId" AND stage IN ('toTell', 'told')) AS code
-        FROM waitlist_entries WHERE arrival > ${last} ${stage === 'all' ? empty : sql`AND stage = ${stage}`}
-        ORDER BY arrival LIMIT ${BATCH}`);
+      const entries = await this.db.waitlistEntry.findMany({
+        where: { arrival: { gt: last }, ...(stage !== 'all' && { stage }) },
+        include: { invite: true },
+        orderBy: { arrival: 'asc' },
+        take: BATCH,
+      });
       if (entries.length === 0) return;
       yield asLines(entries.map((entry) => this.#cellsOf(entry)));
       last = entries.at(-1).arrival;

@@ -1,35 +1,33 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { readPage } from '../ground/contract/paging.js';
-import { Database } from '../ground/database/database.js';
+import { Database, sql } from '../ground/database/database.js';
+import { CODE_DAYS } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { matchingPeople } from '../members/people-search.js';
-import { Clock } from '../ground/time/clock.js';
+import { after, Clock, DAY_MS } from '../ground/time/clock.js';
 import { columnToDay } from '../ground/time/days.js';
 import { Stage } from './dto/waitlist.dto.js';
+import { HOLDING_A_CODE, STAGES_OF, statusOf } from './stages.js';
 
 export const WITH_CODE_AND_MEMBER = {
   invite: true,
   member: { select: { id: true, displayName: true, email: true } },
 };
-export const HOLDING_A_CODE = { stage: { in: ['toTell', 'told'] } };
 
 const ORDERS = {
   arrival: { key: 'arrival', direction: 'asc', isUnique: true },
-  expiry: { key: 'codeExpiresAt', direction: 'asc', isInstant: true },
+  expiry: { key: 'decidedAt', direction: 'asc', isInstant: true },
 };
 const WEEKS_SHOWN = 8;
+const IN_THE_WEEK = sql`"createdAt" >= first AND "createdAt" < first + 7`;
 
 function whereFor({ stage, status, sort, q }) {
-  const inStage = stage
-    ? stage === 'all'
-      ? {}
-      : { stage }
-    : { status: status ?? 'waiting' };
+  const stages = stage ? [stage] : STAGES_OF[status ?? 'waiting'];
   return {
     AND: [
-      inStage,
-      sort === 'expiry' ? HOLDING_A_CODE : {},
+      stage === 'all' ? {} : { stage: { in: stages } },
+      sort === 'expiry' ? { stage: { in: HOLDING_A_CODE } } : {},
       ...matchingPeople(q),
     ],
   };
@@ -48,10 +46,10 @@ export class QueueService {
 
   /** Runs before stages are read, so that an expiry shows at once. */
   async settleExpiries(db = this.db) {
-    const now = this.clock.now();
+    const lapsed = after(this.clock.now(), -CODE_DAYS * DAY_MS);
     await db.$executeRaw`
       UPDATE waitlist_entries SET stage = 'expired' WHERE id = ANY(ARRAY(
-        SELECT id FROM waitlist_entries WHERE stage IN ('toTell', 'told') AND "codeExpiresAt" <= ${now}
+        SELECT id FROM waitlist_entries WHERE stage IN ('toTell', 'told') AND "decidedAt" <= ${lapsed}
         ORDER BY id FOR NO KEY UPDATE))`;
   }
 
@@ -64,6 +62,7 @@ export class QueueService {
       const invite = entry.invite && this.invites.describe(entry.invite);
       return {
         ...entry,
+        status: statusOf(entry),
         isMember: members.has(entry.email),
         code: invite?.code,
         codeStatus: invite?.status,
@@ -117,11 +116,10 @@ export class QueueService {
     const today = columnToDay(this.clock.now());
     const weeks = await this.db.$queryRaw`
       SELECT first AS "from",
-        coalesce(sum(added) FILTER (WHERE subject = 'waitlist_entries'), 0)::integer AS applications,
-        coalesce(sum(added) FILTER (WHERE subject = 'users'), 0)::integer AS joins
+        (SELECT count(*) FROM waitlist_entries WHERE ${IN_THE_WEEK} AND NOT "isImported")::integer AS applications,
+        (SELECT count(*) FROM users WHERE ${IN_THE_WEEK})::integer AS joins
       FROM (SELECT ${today}::date + 1 - 7 * ago AS first FROM generate_series(1, ${WEEKS_SHOWN}::integer) ago) weeks
-        LEFT JOIN daily_tallies ON day BETWEEN first AND first + 6
-      GROUP BY first ORDER BY first`;
+      ORDER BY first`;
     const { invited: approved, joined } = await this.counts();
     return { members: await this.members.count(), approved, joined, weeks };
   }

@@ -66,7 +66,7 @@ export class WaitlistService {
       }
       const [place] = await tx.$queryRaw`
         SELECT waitlist_position(arrival) AS position
-        FROM waitlist_entries WHERE email = ${email} AND status = 'waiting'`;
+        FROM waitlist_entries WHERE email = ${email} AND stage = 'waiting'`;
       return {
         ...place,
         ...(isNew && { ticket, link: this.#linkFor(ticket) }),
@@ -86,7 +86,8 @@ export class WaitlistService {
 
   async standing(ticket, network) {
     const entry = await this.#entryWith(ticket, network);
-    const { name, status, position, code, inviterName, expiresAt } = entry;
+    const { name, position, code, inviterName, expiresAt } = entry;
+    const status = statusOf(entry);
     const standing = {
       name,
       status,
@@ -161,7 +162,7 @@ export class WaitlistService {
     if (entries.length === 0) return;
     await tx.waitlistEntry.updateMany({
       where: { id: { in: entries.map(({ id }) => id) } },
-      data: { status: 'invited', stage: 'joined', memberId: member.id },
+      data: { stage: 'joined', memberId: member.id },
     });
     await this.expireCodesOf(tx, entries);
     afterCommit(tx, this.publisher.nudgeAdmins);

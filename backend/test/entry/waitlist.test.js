@@ -270,12 +270,12 @@ test('places, counts and pages stay right in a long queue, whatever is decided',
         const { position } = await club
           .visitor()
           .send('/waitlist', { email: asker.email, name: 'A' });
-        const where = { status: 'waiting', arrival: { lt: asker.arrival } };
-        const { status } = await club.db.waitlistEntry.findUnique({
+        const where = { stage: 'waiting', arrival: { lt: asker.arrival } };
+        const { stage } = await club.db.waitlistEntry.findUnique({
           where: { id: asker.id },
         });
         expect(position).toBe(
-          status === 'waiting'
+          stage === 'waiting'
             ? 1 + (await club.db.waitlistEntry.count({ where }))
             : undefined,
         );
@@ -285,7 +285,7 @@ test('places, counts and pages stay right in a long queue, whatever is decided',
   );
 
   const waiting = await club.db.waitlistEntry.findMany({
-    where: { status: 'waiting' },
+    where: { stage: 'waiting' },
     orderBy: { arrival: 'asc' },
   });
   const paged = await club.admin.readAll('/admin/waitlist', { limit: 100 });

@@ -14,7 +14,7 @@ const posts = writeRoutes.filter(
 async function rowsAddedBy(work) {
   const counts = async () =>
     mapValues(
-      omit(await storedRows(club.db), ['waitlist_tallies', 'daily_tallies']),
+      omit(await storedRows(club.db), ['waitlist_tallies']),
       (rows) => rows.length,
     );
   const before = await counts();

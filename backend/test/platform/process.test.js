@@ -240,7 +240,7 @@ test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', asy
   );
 });
 
-test('after kill -9 in an import, no one from it is left', async () => {
+test('after kill -9 in an import, importing again finishes it', async () => {
   const env = await emptyClubEnv();
   const doomed = await startServer(env);
   const founder = await doomed.found();
@@ -249,15 +249,20 @@ test('after kill -9 in an import, no one from it is left', async () => {
     .join('\n');
   const waiting = async (admin) =>
     (await admin.read('/admin/waitlist')).counts.waiting;
-  const importing = founder
-    .call('post', '/admin/waitlist/import')
-    .attach('file', Buffer.from(list), 'list.csv')
-    .catch(() => 'no answer');
+  const importAs = (admin) =>
+    admin
+      .call('post', '/admin/waitlist/import')
+      .attach('file', Buffer.from(list), 'list.csv');
+  const importing = importAs(founder).catch(() => 'no answer');
   while ((await waiting(founder)) === 0) await sleep(20);
   await doomed.stop('SIGKILL');
 
   expect(await importing).toBe('no answer');
-  expect(
-    await waiting(new Visitor((await startServer(env)).url, founder)),
-  ).toBe(0);
+  const back = new Visitor((await startServer(env)).url, founder);
+  const kept = await waiting(back);
+  expect((await importAs(back)).body).toMatchObject({
+    added: 20_000 - kept,
+    duplicates: kept,
+  });
+  expect(await waiting(back)).toBe(20_000);
 });

@@ -10,8 +10,7 @@ const SQL_TYPES = { String: 'text', Int: 'int4', Boolean: 'bool' };
 function columnsInPrismaSchema() {
   const source = readdirSync(SCHEMA)
     .map((file) => readFileSync(new URL(file, SCHEMA), 'utf8'))
-    .join('\n')
-    .replace(/Unsupported\("(\w+)"\)(\??)/g, 'Unsupported$2 @db.$1');
+    .join('\n');
   return [...source.matchAll(/^model \w+ {(.*?)@@map\("(\w+)"\)/gms)].flatMap(
     ([, body, table]) =>
       [...body.matchAll(/^ {2}(\w+) +(\w+)(\?|\[])?(?:.*@db\.(\w+))?/gm)]
@@ -25,7 +24,7 @@ function columnsInPrismaSchema() {
 
 test('the Prisma schema and the migrated database have the same columns', async () => {
   const columns = await club.db.$queryRaw`
-    SELECT table_name || '.' || column_name || ' ' || ltrim(udt_name, '_')
+    SELECT table_name || '.' || column_name || ' ' || replace(ltrim(udt_name, '_'), 'tsvector', 'text')
       || CASE WHEN data_type = 'ARRAY' THEN '[]'
               WHEN is_nullable = 'YES' THEN '?' ELSE '' END AS line
     FROM information_schema.columns

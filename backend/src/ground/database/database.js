@@ -27,6 +27,7 @@ export class Database extends PrismaClient {
   constructor(connection) {
     super({
       adapter: new PrismaPg(connection.pool, { statementNameGenerator }),
+      omit: { listing: { words: true } },
       // Otherwise every call captures a stack trace.
       errorFormat: 'minimal',
       transactionOptions: { maxWait: 30_000, timeout: 30_000 },

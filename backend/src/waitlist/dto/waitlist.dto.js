@@ -22,21 +22,10 @@ import {
   whole,
 } from '../../ground/contract/replies.js';
 import { InviteStatus } from '../../invites/dto/invite.dto.js';
+import { STAGES_OF } from '../stages.js';
 
-export const WaitlistStatus = enumOf('WaitlistStatus', [
-  'waiting',
-  'invited',
-  'rejected',
-]);
-
-export const Stage = enumOf('Stage', [
-  'waiting',
-  'toTell',
-  'told',
-  'expired',
-  'joined',
-  'rejected',
-]);
+const WaitlistStatus = enumOf('WaitlistStatus', Object.keys(STAGES_OF));
+export const Stage = enumOf('Stage', Object.values(STAGES_OF).flat());
 const StageFilter = enumOf('StageFilter', [...Stage.values, 'all']);
 
 export class ApplicationDto {
