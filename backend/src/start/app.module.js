@@ -11,7 +11,7 @@ import { CollectionsModule } from '../collections/collections.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
 import { CreditsModule } from '../credits/credits.module.js';
 import { EnquiriesModule } from '../enquiries/enquiries.module.js';
-import { SocketModule } from './gateway/socket.module.js';
+import { SocketGateway } from './gateway/socket.gateway.js';
 import { InvitesModule } from '../invites/invites.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { MediaModule } from '../media/media.module.js';
@@ -41,11 +41,14 @@ import { WaitlistModule } from '../waitlist/waitlist.module.js';
     ClaimsModule,
     CreditsModule,
     ConversationsModule,
-    SocketModule,
     BadgesModule,
     AccountsModule,
   ],
-  providers: [AccessGuard, { provide: APP_GUARD, useClass: RequestGuard }],
+  providers: [
+    SocketGateway,
+    AccessGuard,
+    { provide: APP_GUARD, useClass: RequestGuard },
+  ],
 })
 export class AppModule {
   static with(settings, connection) {

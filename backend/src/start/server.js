@@ -7,6 +7,7 @@ import { ErrorFilter } from '../ground/contract/error.filter.js';
 import { Connection } from '../ground/database/connection.js';
 import { Database } from '../ground/database/database.js';
 import { OperatorError } from '../ground/faults/operator-error.js';
+import { socketAdapter } from './gateway/socket-adapter.js';
 import { HttpAdapter } from './serving/http-adapter.js';
 import { webApp } from './serving/web-app.js';
 import { upgradeStoredData } from './upgrades.js';
@@ -50,6 +51,7 @@ export async function openClub(settings) {
 
   app.useBodyParser('json', { limit: 100_000 });
   app.useGlobalFilters(new ErrorFilter());
+  app.useWebSocketAdapter(socketAdapter(app));
 
   return {
     app,

@@ -1,18 +1,23 @@
 // What a route takes. Plain JavaScript has no parameter types, so each argument
 // names its own, and a body or query cannot be bound without being checked.
-import { Bind, Body, createParamDecorator, Param, Query } from '@nestjs/common';
-import { isUUID } from 'class-validator';
+import {
+  Bind,
+  Body,
+  createParamDecorator,
+  Param,
+  ParseUUIDPipe,
+  Query,
+} from '@nestjs/common';
+import { MessageBody } from '@nestjs/websockets';
 import { notFound } from '../faults/refusals.js';
 import { readInput } from './read-input.js';
 
 const checkedAs = (Dto) => ({ transform: (raw) => readInput(Dto, raw) });
 
-const idOrNotFound = {
-  transform(id) {
-    if (!isUUID(id, 'loose')) throw notFound('page');
-    return id.toLowerCase();
-  },
-};
+const idOrNotFound = new ParseUUIDPipe({
+  exceptionFactory: () => notFound('page'),
+});
+const lowerCased = { transform: (id) => id.toLowerCase() };
 
 export const fromRequest = (read) => ({
   bind: createParamDecorator((_, context) =>
@@ -23,8 +28,12 @@ export const fromRequest = (read) => ({
 
 export const body = (Dto) => ({ bind: Body(checkedAs(Dto)), type: Dto });
 export const query = (Dto) => ({ bind: Query(checkedAs(Dto)), type: Dto });
+export const payload = (Dto) => ({ bind: MessageBody(checkedAs(Dto)) });
 export const pathText = (name) => ({ bind: Param(name), type: String });
-export const pathId = { bind: Param('id', idOrNotFound), type: String };
+export const pathId = {
+  bind: Param('id', idOrNotFound, lowerCased),
+  type: String,
+};
 export const caller = fromRequest((request) => request.user);
 
 export const Takes =

@@ -46,3 +46,13 @@ export class ErrorFilter {
     response.status(status).type('json').json({ message, fields });
   }
 }
+
+/** A socket event is refused in its acknowledgement. */
+@Catch()
+export class EventErrorFilter {
+  catch(error, host) {
+    const [, , acknowledge, event] = host.getArgs();
+    const { message, status, fields } = toRefusal(error, event);
+    acknowledge?.({ error: message, status, fields });
+  }
+}
