@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Post } from '@nestjs/common';
+import { Controller, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
@@ -9,12 +9,9 @@ import { AccountDeletionDto } from './dto/account.dto.js';
 import { StandingService } from './standing.service.js';
 
 @Controller()
-@Dependencies(StandingService, DeletionService)
 export class AccountsController {
-  constructor(standing, deletion) {
-    this.standing = standing;
-    this.deletion = deletion;
-  }
+  @Inject(StandingService) standing;
+  @Inject(DeletionService) deletion;
 
   @Post('me/delete')
   @Takes(caller, body(AccountDeletionDto), clientNetwork)

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
 import { afterCommit } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
@@ -12,23 +12,13 @@ import { Writes } from '../ground/writes/writes.js';
 
 /** An admin's changes to a member's standing in the club. */
 @Injectable()
-@Dependencies(
-  Writes,
-  MembersService,
-  InvitesService,
-  SessionsService,
-  Publisher,
-  StepTakingService,
-)
 export class StandingService {
-  constructor(writes, members, invites, sessions, publisher, steps) {
-    this.writes = writes;
-    this.members = members;
-    this.invites = invites;
-    this.sessions = sessions;
-    this.publisher = publisher;
-    this.steps = steps;
-  }
+  @Inject(Writes) writes;
+  @Inject(MembersService) members;
+  @Inject(InvitesService) invites;
+  @Inject(SessionsService) sessions;
+  @Inject(Publisher) publisher;
+  @Inject(StepTakingService) steps;
 
   #change(admin, id, change) {
     return this.writes.by(admin, async (tx) => {

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Post } from '@nestjs/common';
+import { Controller, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
@@ -21,13 +21,10 @@ import { PasswordsService } from './passwords.service.js';
 import { SessionsService } from './sessions.service.js';
 
 @Controller()
-@Dependencies(AuthService, PasswordsService, SessionsService)
 export class AuthController {
-  constructor(auth, passwords, sessions) {
-    this.auth = auth;
-    this.passwords = passwords;
-    this.sessions = sessions;
-  }
+  @Inject(AuthService) auth;
+  @Inject(PasswordsService) passwords;
+  @Inject(SessionsService) sessions;
 
   @Post('auth/signup')
   @Public()

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../ground/database/database.js';
 import { forbidden, signInNeeded } from '../ground/faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
@@ -9,23 +9,13 @@ import { PasswordsService } from './passwords.service.js';
 import { SessionsService } from './sessions.service.js';
 
 @Injectable()
-@Dependencies(
-  Database,
-  InvitesService,
-  WaitlistService,
-  MembersService,
-  PasswordsService,
-  SessionsService,
-)
 export class AuthService {
-  constructor(db, invites, waitlist, members, passwords, sessions) {
-    this.db = db;
-    this.invites = invites;
-    this.waitlist = waitlist;
-    this.members = members;
-    this.passwords = passwords;
-    this.sessions = sessions;
-  }
+  @Inject(Database) db;
+  @Inject(InvitesService) invites;
+  @Inject(WaitlistService) waitlist;
+  @Inject(MembersService) members;
+  @Inject(PasswordsService) passwords;
+  @Inject(SessionsService) sessions;
 
   async signUp({ code, password, email, displayName, country }, network) {
     // First, so that a caller with no code costs no hash and learns nothing.

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../ground/database/database.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
 import { RateLimits } from '../ground/limits/rate-limits.js';
@@ -20,25 +20,14 @@ const staleLink = () =>
 const lockoutsOf = (email) => `${hashToken(email)} `;
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Settings,
-  RateLimits,
-  MembersService,
-  SessionsService,
-  Writes,
-)
 export class PasswordsService {
-  constructor(db, clock, settings, limits, members, sessions, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.settings = settings;
-    this.limits = limits;
-    this.members = members;
-    this.sessions = sessions;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(RateLimits) limits;
+  @Inject(MembersService) members;
+  @Inject(SessionsService) sessions;
+  @Inject(Writes) writes;
 
   /**
    * The first of `members` whose password this is, under the sign-in limits. They are

@@ -1,5 +1,4 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
-import { mapValues } from 'es-toolkit/object';
+import { Controller, Get, Inject } from '@nestjs/common';
 import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { isAdmin } from '../ground/contract/access.js';
@@ -13,47 +12,35 @@ import { RentalsService } from '../rentals/rentals.service.js';
 import { ReportsService } from '../reports/reports.service.js';
 import { QueueService } from '../waitlist/queue.service.js';
 
-/** What waits for an admin: each badge, and who counts it. */
-const FOR_ADMINS = {
-  waiting: [QueueService, async (queue) => (await queue.counts()).waiting],
-  enquiries: [EnquiriesService, (enquiries) => enquiries.countOpen()],
-  rentals: [OversightService, (oversight) => oversight.countNeedingAttention()],
-  claims: [ClaimsService, (claims) => claims.countOpen()],
-  support: [
-    ConversationsService,
-    (conversations, admin) => conversations.countWaitingSupport(admin),
-  ],
-  reports: [ReportsService, (reports) => reports.countOpen()],
-  payouts: [PayoutsService, (payouts) => payouts.countPending()],
-};
-
 const Badges = shape('Badges', {
   bag: whole,
   borrowing: whole,
   lending: whole,
   messages: whole,
   admin: maybe(
-    shape(
-      'AdminBadges',
-      mapValues(FOR_ADMINS, () => whole),
-    ),
+    shape('AdminBadges', {
+      waiting: whole,
+      enquiries: whole,
+      rentals: whole,
+      claims: whole,
+      support: whole,
+      reports: whole,
+      payouts: whole,
+    }),
   ),
 });
 
 @Controller('badges')
-@Dependencies(
-  BagService,
-  RentalsService,
-  ConversationsService,
-  ...Object.values(FOR_ADMINS).map(([Counter]) => Counter),
-)
 export class BadgesController {
-  constructor(bag, rentals, conversations, ...counters) {
-    this.bag = bag;
-    this.rentals = rentals;
-    this.conversations = conversations;
-    this.counters = counters;
-  }
+  @Inject(BagService) bag;
+  @Inject(RentalsService) rentals;
+  @Inject(ConversationsService) conversations;
+  @Inject(QueueService) queue;
+  @Inject(EnquiriesService) enquiries;
+  @Inject(OversightService) oversight;
+  @Inject(ClaimsService) claims;
+  @Inject(ReportsService) reports;
+  @Inject(PayoutsService) payouts;
 
   @Get()
   @Takes(caller)
@@ -68,12 +55,14 @@ export class BadgesController {
   }
 
   async #forAdmin(admin) {
-    const counts = {};
-    for (const [place, [name, [, count]]] of Object.entries(
-      FOR_ADMINS,
-    ).entries()) {
-      counts[name] = await count(this.counters[place], admin);
-    }
-    return counts;
+    return {
+      waiting: (await this.queue.counts()).waiting,
+      enquiries: await this.enquiries.countOpen(),
+      rentals: await this.oversight.countNeedingAttention(),
+      claims: await this.claims.countOpen(),
+      support: await this.conversations.countWaitingSupport(admin),
+      reports: await this.reports.countOpen(),
+      payouts: await this.payouts.countPending(),
+    };
   }
 }

@@ -1,4 +1,4 @@
-import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Delete, Get, Inject, Post } from '@nestjs/common';
 import {
   body,
   caller,
@@ -20,12 +20,9 @@ import {
 } from './dto/bag.dto.js';
 
 @Controller()
-@Dependencies(BagService, CheckoutService)
 export class BagController {
-  constructor(bag, checkout) {
-    this.bag = bag;
-    this.checkout = checkout;
-  }
+  @Inject(BagService) bag;
+  @Inject(CheckoutService) checkout;
 
   @Get('bag')
   @Takes(caller, query(BagQuery))

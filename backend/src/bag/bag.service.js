@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { minBy } from 'es-toolkit/array';
 import { Database, sql } from '../ground/database/database.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
@@ -23,25 +23,14 @@ import {
 const MOST_LINES = 20;
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  ListingsService,
-  MembersService,
-  PAYMENT_PROVIDER,
-  Writes,
-  Settings,
-)
 export class BagService {
-  constructor(db, clock, listings, members, provider, writes, settings) {
-    this.db = db;
-    this.clock = clock;
-    this.listings = listings;
-    this.members = members;
-    this.provider = provider;
-    this.writes = writes;
-    this.settings = settings;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(ListingsService) listings;
+  @Inject(MembersService) members;
+  @Inject(PAYMENT_PROVIDER) provider;
+  @Inject(Writes) writes;
+  @Inject(Settings) settings;
 
   add(member, { listingId, periodDays, startDate, delivery }) {
     const span = { from: startDate, to: lastDayOf(startDate, periodDays) };

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
 import { v5 as derivedId } from 'uuid';
 import { conflict, invalid, Refusal } from '../ground/faults/refusals.js';
@@ -28,21 +28,12 @@ function requirePayable(bag, { paidCents, address }) {
  * even a simultaneous one or one after a crash, meets the first attempt's work.
  */
 @Injectable()
-@Dependencies(
-  Writes,
-  BagService,
-  ListingsService,
-  PaymentsService,
-  RentalWriter,
-)
 export class CheckoutService {
-  constructor(writes, bag, listings, payments, writer) {
-    this.writes = writes;
-    this.bag = bag;
-    this.listings = listings;
-    this.payments = payments;
-    this.writer = writer;
-  }
+  @Inject(Writes) writes;
+  @Inject(BagService) bag;
+  @Inject(ListingsService) listings;
+  @Inject(PaymentsService) payments;
+  @Inject(RentalWriter) writer;
 
   async checkOut(member, form) {
     if (!member.intent)

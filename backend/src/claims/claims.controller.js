@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -15,11 +15,8 @@ import { ClaimsService } from './claims.service.js';
 import { FitClaimDto, OpenClaimPage } from './dto/claim.dto.js';
 
 @Controller()
-@Dependencies(ClaimsService)
 export class ClaimsController {
-  constructor(claims) {
-    this.claims = claims;
-  }
+  @Inject(ClaimsService) claims;
 
   @Post('rentals/:id/claim')
   @Takes(caller, pathId, body(FitClaimDto))

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Controller, Get, Inject } from '@nestjs/common';
 import { day, Gives, shape, text } from '../ground/contract/replies.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
@@ -6,12 +6,9 @@ import { Settings } from '../ground/settings.js';
 const Club = shape('Club', { currency: text, timeZone: text, today: day });
 
 @Controller('club')
-@Dependencies(Settings, Clock)
 export class ClubController {
-  constructor(settings, clock) {
-    this.settings = settings;
-    this.clock = clock;
-  }
+  @Inject(Settings) settings;
+  @Inject(Clock) clock;
 
   @Get()
   @Gives(Club)

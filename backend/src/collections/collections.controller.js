@@ -1,11 +1,4 @@
-import {
-  Controller,
-  Delete,
-  Dependencies,
-  Get,
-  Patch,
-  Post,
-} from '@nestjs/common';
+import { Controller, Delete, Get, Inject, Patch, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
@@ -20,11 +13,8 @@ import {
 } from './dto/collection.dto.js';
 
 @Controller()
-@Dependencies(CollectionsService)
 export class CollectionsController {
-  constructor(collections) {
-    this.collections = collections;
-  }
+  @Inject(CollectionsService) collections;
 
   @Get('home')
   @Gives(Home)

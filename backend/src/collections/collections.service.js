@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Database, takeTurn } from '../ground/database/database.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { BrowsingService } from '../listings/browsing.service.js';
@@ -9,13 +9,10 @@ const MOST_COLLECTIONS = 20;
 const everyOne = () => true;
 
 @Injectable()
-@Dependencies(Database, BrowsingService, Writes)
 export class CollectionsService {
-  constructor(db, browsing, writes) {
-    this.db = db;
-    this.browsing = browsing;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(BrowsingService) browsing;
+  @Inject(Writes) writes;
 
   async #withListings(db, collections, isShown) {
     const cards = await this.browsing.cardsById(

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { ApiExtraModels } from '@nestjs/swagger';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
@@ -27,12 +27,9 @@ const Opens = () => Creates(Conversation, { status: 200 });
 @Controller()
 // Messages are sent over the socket, but the app takes their limits from OpenAPI.
 @ApiExtraModels(MessageDto)
-@Dependencies(ConversationsService, MessagesService)
 export class ConversationsController {
-  constructor(conversations, messages) {
-    this.conversations = conversations;
-    this.messages = messages;
-  }
+  @Inject(ConversationsService) conversations;
+  @Inject(MessagesService) messages;
 
   @Post('conversations')
   @Takes(caller, body(ConversationDto))

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { orderBy } from 'es-toolkit/array';
 import { isAdmin } from '../ground/contract/access.js';
 import {
@@ -63,23 +63,13 @@ function asSeenBy(member, conversation) {
 }
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  ListingsService,
-  RentalsService,
-  Writes,
-  Publisher,
-)
 export class ConversationsService {
-  constructor(db, clock, listings, rentals, writes, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.listings = listings;
-    this.rentals = rentals;
-    this.writes = writes;
-    this.publisher = publisher;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(ListingsService) listings;
+  @Inject(RentalsService) rentals;
+  @Inject(Writes) writes;
+  @Inject(Publisher) publisher;
 
   #open(member, parties) {
     return this.writes.by(member, async (tx) => {

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { mapPage, readPage } from '../ground/contract/paging.js';
 import { isDuplicate } from '../ground/database/database-errors.js';
 import { Database } from '../ground/database/database.js';
@@ -19,15 +19,12 @@ const previewOf = (text) => [...(text ?? 'Photo')].slice(0, 100).join('');
 const audienceOf = ({ askerId, hostId }) => [askerId, hostId ?? ADMINS];
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Publisher, Writes)
 export class MessagesService {
-  constructor(db, clock, media, publisher, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-    this.publisher = publisher;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
+  @Inject(Publisher) publisher;
+  @Inject(Writes) writes;
 
   async #conversation(member, id) {
     return requireParty(

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -22,12 +22,9 @@ import {
 import { PayoutsService } from './payouts.service.js';
 
 @Controller()
-@Dependencies(CreditsService, PayoutsService)
 export class CreditsController {
-  constructor(credits, payouts) {
-    this.credits = credits;
-    this.payouts = payouts;
-  }
+  @Inject(CreditsService) credits;
+  @Inject(PayoutsService) payouts;
 
   @Get('credits')
   @Takes(caller, query(PageQuery))

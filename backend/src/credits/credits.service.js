@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { Database } from '../ground/database/database.js';
 import { conflict } from '../ground/faults/refusals.js';
@@ -6,13 +6,10 @@ import { MembersService } from '../members/members.service.js';
 import { Clock } from '../ground/time/clock.js';
 
 @Injectable()
-@Dependencies(Database, Clock, MembersService)
 export class CreditsService {
-  constructor(db, clock, members) {
-    this.members = members;
-    this.db = db;
-    this.clock = clock;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MembersService) members;
 
   /** The only way a balance changes: with its ledger entry, and never below zero. */
   async post(tx, entry) {

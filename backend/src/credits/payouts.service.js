@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   countForBadge,
   NEWEST_FIRST,
@@ -19,25 +19,14 @@ import { CreditsService } from './credits.service.js';
 const include = { member: PERSON_COLUMNS };
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  CreditsService,
-  MembersService,
-  Writes,
-  Settings,
-  Publisher,
-)
 export class PayoutsService {
-  constructor(db, clock, credits, members, writes, settings, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.credits = credits;
-    this.members = members;
-    this.writes = writes;
-    this.settings = settings;
-    this.publisher = publisher;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(CreditsService) credits;
+  @Inject(MembersService) members;
+  @Inject(Writes) writes;
+  @Inject(Settings) settings;
+  @Inject(Publisher) publisher;
 
   request(member, { amountCents, payoutEmail }) {
     requireWholeUnits({ amountCents }, this.settings);

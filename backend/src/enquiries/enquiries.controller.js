@@ -1,4 +1,4 @@
-import { Controller, Delete, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Delete, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import {
   body,
@@ -14,11 +14,8 @@ import { EnquiryDto, EnquiryPage } from './dto/enquiry.dto.js';
 import { EnquiriesService } from './enquiries.service.js';
 
 @Controller()
-@Dependencies(EnquiriesService)
 export class EnquiriesController {
-  constructor(enquiries) {
-    this.enquiries = enquiries;
-  }
+  @Inject(EnquiriesService) enquiries;
 
   @Post('enquiries')
   @Public()

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   countForBadge,
   mapPage,
@@ -16,25 +16,14 @@ import { Writes } from '../ground/writes/writes.js';
 
 /** Letters to the club from people who cannot sign in. */
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  RateLimits,
-  Publisher,
-  Writes,
-  MembersService,
-  QueueService,
-)
 export class EnquiriesService {
-  constructor(db, clock, limits, publisher, writes, members, queue) {
-    this.db = db;
-    this.clock = clock;
-    this.limits = limits;
-    this.publisher = publisher;
-    this.writes = writes;
-    this.members = members;
-    this.queue = queue;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(RateLimits) limits;
+  @Inject(Publisher) publisher;
+  @Inject(Writes) writes;
+  @Inject(MembersService) members;
+  @Inject(QueueService) queue;
 
   async receive(sender, form) {
     await this.limits.count('enquiries', sender.network);

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import {
   body,
@@ -23,11 +23,8 @@ import {
 import { InvitesService } from './invites.service.js';
 
 @Controller()
-@Dependencies(InvitesService)
 export class InvitesController {
-  constructor(invites) {
-    this.invites = invites;
-  }
+  @Inject(InvitesService) invites;
 
   @Post('invites/check')
   @Public()

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   mapPage,
   NEWEST_FIRST,
@@ -17,12 +17,9 @@ import { KEYS, matchesTerms } from './search-terms.js';
 
 /** Lists of listings, as cards. */
 @Injectable()
-@Dependencies(Database, Clock)
 export class BrowsingService {
-  constructor(db, clock) {
-    this.db = db;
-    this.clock = clock;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
 
   async search(memberId, search) {
     const order = ORDERS[search.sort ?? 'newest'];

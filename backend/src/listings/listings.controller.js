@@ -1,8 +1,8 @@
 import {
   Controller,
   Delete,
-  Dependencies,
   Get,
+  Inject,
   Patch,
   Post,
   Put,
@@ -33,12 +33,9 @@ import { ListingsService } from './listings.service.js';
 @Controller()
 // Named in OpenAPI, so that the app's filter form gets its limits.
 @ApiExtraModels(ListingSearchQuery)
-@Dependencies(ListingsService, BrowsingService)
 export class ListingsController {
-  constructor(listings, browsing) {
-    this.listings = listings;
-    this.browsing = browsing;
-  }
+  @Inject(ListingsService) listings;
+  @Inject(BrowsingService) browsing;
 
   @Get('listings')
   @Takes(caller, query(ListingSearchQuery))

@@ -1,10 +1,4 @@
-import {
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-  UseInterceptors,
-} from '@nestjs/common';
+import { Controller, Get, Inject, Post, UseInterceptors } from '@nestjs/common';
 import { ApiQuery } from '@nestjs/swagger';
 import { Public } from '../ground/contract/access.js';
 import {
@@ -44,11 +38,8 @@ function asRefusal(error) {
 }
 
 @Controller('media')
-@Dependencies(MediaService)
 export class MediaController {
-  constructor(media) {
-    this.media = media;
-  }
+  @Inject(MediaService) media;
 
   #send(response, file, headers = CACHING) {
     return new Promise((resolve, reject) =>

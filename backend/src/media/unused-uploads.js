@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { OLDEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { Database, sql } from '../ground/database/database.js';
@@ -13,15 +13,11 @@ const BATCH = 100;
 
 /** Removes uploads that nothing has referred to for a week. */
 @Injectable()
-@Dependencies(Database, Clock, MediaService)
 export class UnusedUploads {
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
   #isClosing = false;
-
-  constructor(db, clock, media) {
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-  }
 
   async #review(uploads) {
     const now = this.clock.now();

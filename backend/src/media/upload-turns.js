@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { from, lastValueFrom } from 'rxjs';
 import { RateLimits } from '../ground/limits/rate-limits.js';
@@ -8,14 +8,10 @@ const AT_ONCE_FOR_ONE_MEMBER = 2;
 
 /** An upload is held in memory, so it is counted, and waits its turn, before its body is read. */
 @Injectable()
-@Dependencies(RateLimits)
 export class UploadTurns {
+  @Inject(RateLimits) limits;
   #everyones = pLimit(AT_ONCE);
   #byMember = new Map();
-
-  constructor(limits) {
-    this.limits = limits;
-  }
 
   intercept(context, next) {
     return from(

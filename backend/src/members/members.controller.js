@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Patch } from '@nestjs/common';
+import { Controller, Get, Inject, Patch } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -19,11 +19,8 @@ import {
 import { MembersService } from './members.service.js';
 
 @Controller()
-@Dependencies(MembersService)
 export class MembersController {
-  constructor(members) {
-    this.members = members;
-  }
+  @Inject(MembersService) members;
 
   @Get('me')
   @Takes(caller)

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { mapPage, NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { searchTextOf } from '../ground/contract/text.js';
 import { isDuplicate } from '../ground/database/database-errors.js';
@@ -20,14 +20,11 @@ const refuseTakenEmail = (message) => (error) => {
 };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Writes)
 export class MembersService {
-  constructor(db, clock, media, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
+  @Inject(Writes) writes;
 
   create(tx, account) {
     const searchText = searchTextOf(account.displayName, account.email);

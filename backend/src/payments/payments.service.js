@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { afterCommit, Database } from '../ground/database/database.js';
@@ -27,16 +27,13 @@ const requestFor = (step, { id, amountCents, providerRef }) => ({
  * crash interrupts the sweep can finish.
  */
 @Injectable()
-@Dependencies(Database, Clock, PAYMENT_PROVIDER)
 export class PaymentsService {
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(PAYMENT_PROVIDER) provider;
   #inTurn = pLimit(8);
   /** How many hand-backs have outlasted a request's patience. */
   #lagging = 0;
-  constructor(db, clock, provider) {
-    this.db = db;
-    this.clock = clock;
-    this.provider = provider;
-  }
 
   #call(step, payment) {
     return within(

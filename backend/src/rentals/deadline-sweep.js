@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { isDatabaseUnreachable } from '../ground/database/database-errors.js';
 import { Database } from '../ground/database/database.js';
@@ -14,19 +14,15 @@ function noteFailure(error) {
 }
 
 @Injectable()
-@Dependencies(Database, Clock, StepTakingService, PaymentsService)
 export class DeadlineSweep {
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(StepTakingService) steps;
+  @Inject(PaymentsService) payments;
   /** A stretch of time in which no deadline falls. */
   #quiet = { from: 0, until: 0 };
   #sweeping = null;
   #isClosing = false;
-
-  constructor(db, clock, steps, payments) {
-    this.db = db;
-    this.clock = clock;
-    this.steps = steps;
-    this.payments = payments;
-  }
 
   /** A new deadline, from any process, is hours away, so what a sweep saw holds until the next. */
   isQuiet() {

@@ -1,10 +1,4 @@
-import {
-  applyDecorators,
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-} from '@nestjs/common';
+import { applyDecorators, Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -31,11 +25,8 @@ const Ruling = (name) =>
   );
 
 @Controller('admin/rentals')
-@Dependencies(OversightService)
 export class OversightController {
-  constructor(oversight) {
-    this.oversight = oversight;
-  }
+  @Inject(OversightService) oversight;
 
   @Get()
   @AdminsOnly()

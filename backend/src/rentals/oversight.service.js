@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   mapPage,
   NEWEST_FIRST,
@@ -19,25 +19,14 @@ const MOST_MATCHES = 200;
 
 /** Rentals as an admin looks after them. */
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Writes,
-  StepTakingService,
-  RentalsService,
-  DeadlineSweep,
-  BrowsingService,
-)
 export class OversightService {
-  constructor(db, clock, writes, steps, rentals, deadlines, browsing) {
-    this.db = db;
-    this.clock = clock;
-    this.writes = writes;
-    this.steps = steps;
-    this.rentals = rentals;
-    this.deadlines = deadlines;
-    this.browsing = browsing;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Writes) writes;
+  @Inject(StepTakingService) steps;
+  @Inject(RentalsService) rentals;
+  @Inject(DeadlineSweep) deadlines;
+  @Inject(BrowsingService) browsing;
 
   /** Its ids, from two small indexes. Left to filter the whole table in order, the planner would. */
   async #needingAttention() {

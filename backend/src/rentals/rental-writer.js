@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { CreditsService } from '../credits/credits.service.js';
 import { afterCommit } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
@@ -13,25 +13,14 @@ import { dueAtFor, MONEY_GOES_BACK, statusAfter } from './transition-table.js';
 
 /** Every change to a rental, with the money that moves with it. The caller has checked the step. */
 @Injectable()
-@Dependencies(
-  Clock,
-  Settings,
-  ListingsService,
-  CreditsService,
-  PaymentsService,
-  Publisher,
-)
 export class RentalWriter {
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(ListingsService) listings;
+  @Inject(CreditsService) credits;
+  @Inject(PaymentsService) payments;
+  @Inject(Publisher) publisher;
   #followers = [];
-
-  constructor(clock, settings, listings, credits, payments, publisher) {
-    this.clock = clock;
-    this.settings = settings;
-    this.listings = listings;
-    this.credits = credits;
-    this.payments = payments;
-    this.publisher = publisher;
-  }
 
   /** Lets a feature above keep its own rows in step, inside each move's transaction. */
   whenMoved(follow) {

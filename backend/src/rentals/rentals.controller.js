@@ -1,10 +1,4 @@
-import {
-  applyDecorators,
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-} from '@nestjs/common';
+import { applyDecorators, Controller, Get, Inject, Post } from '@nestjs/common';
 import {
   body,
   caller,
@@ -31,11 +25,8 @@ const Step = (name, ...more) =>
   );
 
 @Controller('rentals')
-@Dependencies(RentalsService)
 export class RentalsController {
-  constructor(rentals) {
-    this.rentals = rentals;
-  }
+  @Inject(RentalsService) rentals;
 
   @Get()
   @Takes(caller, query(RentalQuery))

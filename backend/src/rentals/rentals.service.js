@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { isAdmin } from '../ground/contract/access.js';
 import {
   countForBadge,
@@ -52,23 +52,13 @@ const COLUMNS_OF = {
 
 /** Rentals as their borrower and lender see them. */
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Settings,
-  StepTakingService,
-  DeadlineSweep,
-  Writes,
-)
 export class RentalsService {
-  constructor(db, clock, settings, steps, deadlines, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.settings = settings;
-    this.steps = steps;
-    this.deadlines = deadlines;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(StepTakingService) steps;
+  @Inject(DeadlineSweep) deadlines;
+  @Inject(Writes) writes;
 
   flagged = (rental) => ({
     ...rental,

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { isOverlap } from '../ground/database/database-errors.js';
 import { Database } from '../ground/database/database.js';
 import { conflict, forbidden, notFound } from '../ground/faults/refusals.js';
@@ -31,25 +31,14 @@ const datesTaken = () =>
 
 /** Who may move a rental and when, and what follows from it. */
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Writes,
-  ListingsService,
-  MembersService,
-  PaymentsService,
-  RentalWriter,
-)
 export class StepTakingService {
-  constructor(db, clock, writes, listings, members, payments, writer) {
-    this.db = db;
-    this.clock = clock;
-    this.writes = writes;
-    this.listings = listings;
-    this.members = members;
-    this.payments = payments;
-    this.writer = writer;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Writes) writes;
+  @Inject(ListingsService) listings;
+  @Inject(MembersService) members;
+  @Inject(PaymentsService) payments;
+  @Inject(RentalWriter) writer;
 
   #withRental(id, work) {
     return this.db.atomically(async (tx) =>

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -14,11 +14,8 @@ import { ReportDto, ReportPage, TakeDownDto } from './dto/report.dto.js';
 import { ReportsService } from './reports.service.js';
 
 @Controller()
-@Dependencies(ReportsService)
 export class ReportsController {
-  constructor(reports) {
-    this.reports = reports;
-  }
+  @Inject(ReportsService) reports;
 
   @Post('listings/:id/report')
   @Takes(caller, pathId, body(ReportDto))

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   countForBadge,
   mapPage,
@@ -16,23 +16,13 @@ import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  ListingsService,
-  Writes,
-  StepTakingService,
-  Publisher,
-)
 export class ReportsService {
-  constructor(db, clock, listings, writes, steps, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.listings = listings;
-    this.writes = writes;
-    this.steps = steps;
-    this.publisher = publisher;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(ListingsService) listings;
+  @Inject(Writes) writes;
+  @Inject(StepTakingService) steps;
+  @Inject(Publisher) publisher;
 
   file(member, listingId, reason) {
     return this.writes.by(member, async (tx) => {

@@ -1,11 +1,4 @@
-import {
-  Controller,
-  Delete,
-  Dependencies,
-  Get,
-  Patch,
-  Post,
-} from '@nestjs/common';
+import { Controller, Delete, Get, Inject, Patch, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import {
   body,
@@ -27,11 +20,8 @@ import {
 import { StoriesService } from './stories.service.js';
 
 @Controller()
-@Dependencies(StoriesService)
 export class StoriesController {
-  constructor(stories) {
-    this.stories = stories;
-  }
+  @Inject(StoriesService) stories;
 
   @Get('stories')
   @Takes(query(PageQuery))

@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
 import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { Database, takeTurn } from '../ground/database/database.js';
@@ -15,14 +15,11 @@ const IN_FEED = { publishedAt: { not: null }, member: { status: 'active' } };
 const LATEST_FIRST = { key: 'publishedAt', direction: 'desc', isInstant: true };
 
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Writes)
 export class StoriesService {
-  constructor(db, clock, media, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-    this.writes = writes;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
+  @Inject(Writes) writes;
 
   feed(page) {
     return readPage(this.db.story, page, {

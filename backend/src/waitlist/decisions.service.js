@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { difference, partition } from 'es-toolkit/array';
 import { afterCommit, sql, takeTurn } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
@@ -26,25 +26,14 @@ const gone = (ids) =>
 
 /** What an admin does to applicants. */
 @Injectable()
-@Dependencies(
-  Writes,
-  Clock,
-  Publisher,
-  InvitesService,
-  MembersService,
-  QueueService,
-  WaitlistService,
-)
 export class DecisionsService {
-  constructor(writes, clock, publisher, invites, members, queue, waitlist) {
-    this.writes = writes;
-    this.clock = clock;
-    this.publisher = publisher;
-    this.invites = invites;
-    this.members = members;
-    this.queue = queue;
-    this.waitlist = waitlist;
-  }
+  @Inject(Writes) writes;
+  @Inject(Clock) clock;
+  @Inject(Publisher) publisher;
+  @Inject(InvitesService) invites;
+  @Inject(MembersService) members;
+  @Inject(QueueService) queue;
+  @Inject(WaitlistService) waitlist;
 
   async #read(tx, ids) {
     const entries = await tx.waitlistEntry.findMany({

@@ -1,5 +1,5 @@
 import { pipeline } from 'node:stream/promises';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import Papa from 'papaparse';
 import { Database } from '../ground/database/database.js';
 import { displayCode } from '../invites/invite-code.js';
@@ -29,13 +29,10 @@ const asText = (code) =>
   Number.isNaN(Number(code)) ? code : displayCode(code);
 
 @Injectable()
-@Dependencies(Database, QueueService, InvitesService)
 export class ExportService {
-  constructor(db, queue, invites) {
-    this.db = db;
-    this.queue = queue;
-    this.invites = invites;
-  }
+  @Inject(Database) db;
+  @Inject(QueueService) queue;
+  @Inject(InvitesService) invites;
 
   #cellsOf({ name, email, handle, stage, invite }) {
     const { code, expiresAt } = invite ?? {};

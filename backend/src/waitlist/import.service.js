@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit/array';
 import { v7 as newId } from 'uuid';
 import { readInput } from '../ground/contract/read-input.js';
@@ -24,14 +24,11 @@ const SAMPLE_SIZE = 5;
  * so each batch is final, and importing again finishes an interrupted list.
  */
 @Injectable()
-@Dependencies(Database, Clock, Writes, Publisher)
 export class ImportService {
-  constructor(db, clock, writes, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.writes = writes;
-    this.publisher = publisher;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Writes) writes;
+  @Inject(Publisher) publisher;
 
   /** Checks the rows, and gives each batch to `add`, which says how many were new. */
   async #report(applicants, add) {

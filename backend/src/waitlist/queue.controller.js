@@ -1,10 +1,4 @@
-import {
-  applyDecorators,
-  Controller,
-  Dependencies,
-  Get,
-  Post,
-} from '@nestjs/common';
+import { applyDecorators, Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, query, Takes } from '../ground/contract/arguments.js';
 import {
@@ -42,14 +36,11 @@ const Decision = (name) =>
   );
 
 @Controller('admin/waitlist')
-@Dependencies(QueueService, DecisionsService, ImportService, ExportService)
 export class QueueController {
-  constructor(queue, decisions, importing, exporting) {
-    this.queue = queue;
-    this.decisions = decisions;
-    this.importing = importing;
-    this.exporting = exporting;
-  }
+  @Inject(QueueService) queue;
+  @Inject(DecisionsService) decisions;
+  @Inject(ImportService) importing;
+  @Inject(ExportService) exporting;
 
   @Get()
   @AdminsOnly()

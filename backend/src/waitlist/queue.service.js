@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { readPage } from '../ground/contract/paging.js';
 import { Database, sql } from '../ground/database/database.js';
 import { CODE_DAYS } from '../invites/invite-code.js';
@@ -35,14 +35,11 @@ function whereFor({ stage, status, sort, q }) {
 
 /** The waitlist as an admin reads it. */
 @Injectable()
-@Dependencies(Database, Clock, InvitesService, MembersService)
 export class QueueService {
-  constructor(db, clock, invites, members) {
-    this.db = db;
-    this.clock = clock;
-    this.invites = invites;
-    this.members = members;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(InvitesService) invites;
+  @Inject(MembersService) members;
 
   /** Runs before stages are read, so that an expiry shows at once. */
   async settleExpiries(db = this.db) {

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Post } from '@nestjs/common';
+import { Controller, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
@@ -14,11 +14,8 @@ import {
 import { WaitlistService } from './waitlist.service.js';
 
 @Controller()
-@Dependencies(WaitlistService)
 export class WaitlistController {
-  constructor(waitlist) {
-    this.waitlist = waitlist;
-  }
+  @Inject(WaitlistService) waitlist;
 
   @Post('waitlist')
   @Public()

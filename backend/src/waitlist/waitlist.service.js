@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   afterCommit,
   Database,
@@ -21,25 +21,14 @@ const unknownTicket = () =>
 
 /** The waitlist as an applicant meets it. */
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Settings,
-  RateLimits,
-  Publisher,
-  Writes,
-  InvitesService,
-)
 export class WaitlistService {
-  constructor(db, clock, settings, limits, publisher, writes, invites) {
-    this.db = db;
-    this.clock = clock;
-    this.settings = settings;
-    this.limits = limits;
-    this.publisher = publisher;
-    this.writes = writes;
-    this.invites = invites;
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(RateLimits) limits;
+  @Inject(Publisher) publisher;
+  @Inject(Writes) writes;
+  @Inject(InvitesService) invites;
 
   /** A browser sends no fragment to a server, so the ticket reaches no log. */
   #linkFor(ticket) {

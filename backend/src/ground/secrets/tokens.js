@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import jwt from 'jsonwebtoken';
 import { TOKEN_KEY } from './token-key.js';
 
@@ -6,11 +6,8 @@ export const ALGORITHMS = ['HS256'];
 
 /** Signed tokens. The audience keeps one kind from passing as another. */
 @Injectable()
-@Dependencies(TOKEN_KEY)
 export class Tokens {
-  constructor(key) {
-    this.key = key;
-  }
+  @Inject(TOKEN_KEY) key;
 
   sign(audience, subject, options) {
     return jwt.sign({}, this.key, { audience, subject, ...options });

@@ -1,6 +1,6 @@
 import {
   applyDecorators,
-  Dependencies,
+  Inject,
   Injectable,
   UseInterceptors,
 } from '@nestjs/common';
@@ -22,11 +22,8 @@ export const stranger = fromRequest((request) => ({
 
 function oncePerIntent(pick) {
   @Injectable()
-  @Dependencies(Writes)
   class OncePerIntent {
-    constructor(writes) {
-      this.writes = writes;
-    }
+    @Inject(Writes) writes;
 
     intercept(context, next) {
       const handle = async () => pick(await lastValueFrom(next.handle()));

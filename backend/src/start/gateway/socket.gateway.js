@@ -1,4 +1,4 @@
-import { Dependencies, UseFilters } from '@nestjs/common';
+import { Inject, UseFilters } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { SubscribeMessage, WebSocketGateway } from '@nestjs/websockets';
 import { SessionsService } from '../../auth/sessions.service.js';
@@ -28,14 +28,11 @@ const roomsOf = (member) => [
 /** What comes in over a socket. It meets the same checks as an HTTP request. */
 @WebSocketGateway({ serveClient: false, maxHttpBufferSize: 100_000 })
 @UseFilters(EventErrorFilter)
-@Dependencies(Connection, Publisher, SessionsService, MessagesService)
 export class SocketGateway {
-  constructor(connection, publisher, sessions, messages) {
-    this.connection = connection;
-    this.publisher = publisher;
-    this.sessions = sessions;
-    this.messages = messages;
-  }
+  @Inject(Connection) connection;
+  @Inject(Publisher) publisher;
+  @Inject(SessionsService) sessions;
+  @Inject(MessagesService) messages;
 
   afterInit(io) {
     this.io = io;

@@ -1,15 +1,12 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { AccessGuard } from '../../auth/access.guard.js';
 import { DeadlineSweep } from '../../rentals/deadline-sweep.js';
 
 /** Stands before every route. It admits the caller, with her own deadlines settled. */
 @Injectable()
-@Dependencies(AccessGuard, DeadlineSweep)
 export class RequestGuard {
-  constructor(access, deadlines) {
-    this.access = access;
-    this.deadlines = deadlines;
-  }
+  @Inject(AccessGuard) access;
+  @Inject(DeadlineSweep) deadlines;
 
   async canActivate(context) {
     const wasQuiet = this.deadlines.isQuiet();
