@@ -74,6 +74,10 @@ function writingOnlyTheTablesOf(folder) {
         selector: `MemberExpression[property.name=/^(create|update|upsert|delete)/]${model}`,
         message: 'A feature alone writes its tables. Call its service.',
       },
+      {
+        selector: 'MemberExpression[property.name=/^.(query|execute)Raw/]',
+        message: 'SQL goes through `rows`.',
+      },
     ],
   };
 }
@@ -83,7 +87,7 @@ export const importOrder = [
     files: [`backend/src/${folder}/**`],
     rules: {
       ...importingNoneOf(BACKEND.slice(0, place)),
-      ...writingOnlyTheTablesOf(folder),
+      ...(folder !== 'ground' && writingOnlyTheTablesOf(folder)),
     },
   })),
   ...GROUND.map((folder, place) => ({

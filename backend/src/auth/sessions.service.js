@@ -1,11 +1,14 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { afterCommit, Database, sql } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
 import { logFault } from '../ground/faults/log-fault.js';
 import { signInNeeded } from '../ground/faults/refusals.js';
 import { Tokens } from '../ground/secrets/tokens.js';
 import { after, Clock, DAY_MS, HOUR_MS } from '../ground/time/clock.js';
+import { DeadlineSweep } from '../rentals/deadline-sweep.js';
+import { involving } from '../rentals/step-taking.service.js';
 
 export const SESSION_AUDIENCE = 'session';
 
@@ -24,21 +27,23 @@ const WHY_ENDED = {
 
 /** A token names a session row, so ending the row ends it everywhere. */
 @Injectable()
-@Dependencies(Database, Clock, Tokens, Publisher)
 export class SessionsService {
-  constructor(db, clock, tokens, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.tokens = tokens;
-    this.publisher = publisher;
-    this.findMember = db.lookUp(
-      { id: 'uuid' },
-      () => sql`
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Tokens) tokens;
+  @Inject(Publisher) publisher;
+  @Inject(DeadlineSweep) deadlines;
+
+  findMember = batchedLookUp(
+    this,
+    { id: 'uuid' },
+    () => sql`
       SELECT u.id, email, "passwordHash", "displayName", country, role, status, "avatarUrl",
-        "invitedBy", "creditCents", "payoutEmail", u."createdAt", s.id AS "sessionId", "endedBy", "lastUsedAt"
+        "invitedBy", "creditCents", "payoutEmail", u."createdAt", s.id AS "sessionId", "endedBy", "lastUsedAt",
+        EXISTS (SELECT FROM rentals WHERE "dueAt" <= ${this.clock.now()}
+          AND ARRAY["borrowerId", "lenderId"] @> ARRAY[u.id]) AS "hasDeadlinePassed"
       FROM sessions s JOIN users u ON u.id = s."userId" WHERE s.id = asked.id`,
-    );
-  }
+  );
 
   async open(tx, user) {
     const now = this.clock.now();
@@ -48,7 +53,7 @@ export class SessionsService {
     return { token: this.tokens.sign(SESSION_AUDIENCE, id), user };
   }
 
-  /** The session's member, or a refusal that says why it has ended. */
+  /** The session's member with her deadlines settled, or a refusal that says why it has ended. */
   async memberOf(sessionId) {
     const member = await this.findMember({ id: sessionId });
     if (!member) throw signInNeeded(WHY_ENDED.signOut);
@@ -63,7 +68,10 @@ export class SessionsService {
         data: { lastUsedAt: now },
       });
     }
-    return member;
+    if (!member.hasDeadlinePassed) return member;
+    await this.deadlines.settle(involving(member.id));
+    // Her balance may have changed.
+    return this.findMember({ id: sessionId });
   }
 
   memberWithToken(token) {
@@ -77,7 +85,7 @@ export class SessionsService {
   }
 
   async stillOpen(sessionIds) {
-    const open = await this.db.$queryRaw`
+    const open = await this.db.rows`
       SELECT id FROM sessions WHERE id = ANY(${sessionIds}::uuid[])
         AND "endedBy" IS NULL AND "lastUsedAt" > ${this.#daysAgo(IDLE_DAYS)}`;
     return new Set(open.map(({ id }) => id));
@@ -105,7 +113,7 @@ export class SessionsService {
   /** Opens a session unless the account changed while her password was checked. */
   openIfUnchanged({ id, passwordHash }) {
     return this.db.atomically(async (tx) => {
-      const [user] = await tx.$queryRaw`
+      const [user] = await tx.rows`
         SELECT * FROM users WHERE id = ${id}::uuid AND status = 'active'
           AND "passwordHash" = ${passwordHash} FOR SHARE`;
       if (!user) throw signInNeeded();

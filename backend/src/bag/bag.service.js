@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { minBy } from 'es-toolkit/array';
-import { Database, sql } from '../ground/database/database.js';
+import { Database } from '../ground/database/database.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
@@ -37,7 +37,7 @@ export class BagService {
     return this.writes.by(member, async (tx) => {
       await this.members.lock(tx, member.id);
       await this.listings.find(tx, member, listingId);
-      const [piece] = await tx.$queryRaw`
+      const [piece] = await tx.rows`
         SELECT ${pieceFor(member.id, span, this.clock.moment())} FROM listings l WHERE l.id = ${listingId}::uuid`;
       if (piece.lenderId === member.id)
         throw invalid('listingId', 'You cannot rent your own piece.');
@@ -78,9 +78,9 @@ export class BagService {
   }
 
   async read(member, creditsCents) {
-    const stored = await this.db.readDirect(sql`
+    const stored = await this.db.rows`
       SELECT ${lineWithPiece(member, this.clock.moment())} FROM bag_lines b
-      WHERE b."userId" = ${member.id}::uuid ORDER BY b.id`);
+      WHERE b."userId" = ${member.id}::uuid ORDER BY b.id`;
     const lines = stored.map((line) => reviewed(line, this.clock.today()));
     const dropped = lines.filter(
       ({ notice }, n) => notice !== stored[n].notice,
@@ -115,7 +115,7 @@ export class BagService {
 
   /** Removes these lines and her old notices, and gives them on today's terms. */
   async takeOut(tx, member, lineIds) {
-    const removed = await tx.$queryRaw`
+    const removed = await tx.rows`
       DELETE FROM bag_lines b WHERE b."userId" = ${member.id}::uuid
         AND (b.id = ANY(${lineIds}::uuid[]) OR b.notice IS NOT NULL)
       RETURNING ${lineWithPiece(member, this.clock.moment())}`;

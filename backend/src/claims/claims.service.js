@@ -1,4 +1,4 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
   countForBadge,
   mapPage,
@@ -19,27 +19,19 @@ import { Writes } from '../ground/writes/writes.js';
 const VERDICTS = { refunded: 'approved', returned: 'rejected' };
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  MediaService,
-  StepTakingService,
-  Publisher,
-  Writes,
-  RentalWriter,
-  RentalsService,
-)
 export class ClaimsService {
-  constructor(db, clock, media, steps, publisher, writes, writer, rentals) {
-    this.rentals = rentals;
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-    this.steps = steps;
-    this.publisher = publisher;
-    this.writes = writes;
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
+  @Inject(StepTakingService) steps;
+  @Inject(Publisher) publisher;
+  @Inject(Writes) writes;
+  @Inject(RentalWriter) writer;
+  @Inject(RentalsService) rentals;
+
+  onModuleInit() {
     // A deadline or a refund can decide a claim too.
-    writer.whenMoved(
+    this.writer.whenMoved(
       (tx, before, moved) =>
         before.status === 'claimed' &&
         this.#recordVerdict(tx, moved, VERDICTS[moved.status]),

@@ -173,7 +173,7 @@ export class ConversationsService {
   }
 
   async countUnread({ id }) {
-    const [{ unread }] = await this.db.$queryRaw`
+    const [{ unread }] = await this.db.rows`
       SELECT coalesce(sum(CASE "askerId" WHEN ${id}::uuid THEN "askerUnread" ELSE "hostUnread" END), 0)::integer AS unread
       FROM conversations
       WHERE ("askerId" = ${id}::uuid AND "askerUnread" > 0) OR ("hostId" = ${id}::uuid AND "hostUnread" > 0)`;

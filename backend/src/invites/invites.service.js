@@ -1,6 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { isAdmin } from '../ground/contract/access.js';
 import { NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
+import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { afterCommit, Database, sql } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
@@ -24,33 +25,24 @@ const noLongerValid = () => invalid('code', 'Invite code no longer valid');
 const personalTo = ({ id }) => ({ createdBy: id, origin: 'personal' });
 
 @Injectable()
-@Dependencies(
-  Database,
-  Clock,
-  Settings,
-  RateLimits,
-  MembersService,
-  Writes,
-  Publisher,
-)
 export class InvitesService {
-  constructor(db, clock, settings, limits, members, writes, publisher) {
-    this.db = db;
-    this.clock = clock;
-    this.settings = settings;
-    this.limits = limits;
-    this.members = members;
-    this.writes = writes;
-    this.publisher = publisher;
-    this.findInvitation = db.lookUp(
-      { code: 'text' },
-      () => sql`
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(RateLimits) limits;
+  @Inject(MembersService) members;
+  @Inject(Writes) writes;
+  @Inject(Publisher) publisher;
+
+  findInvitation = batchedLookUp(
+    this,
+    { code: 'text' },
+    () => sql`
       SELECT id, "createdBy", "usedBy", revoked, "expiresAt", origin = 'founder' AS "isFounding",
         (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName",
         (SELECT name FROM waitlist_entries WHERE "inviteId" = i.id) AS "guestName"
       FROM invite_codes i WHERE i.code = asked.code`,
-    );
-  }
+  );
 
   linkTo(code) {
     return this.settings.appLink(`invite/${code}`);
@@ -82,7 +74,7 @@ export class InvitesService {
 
   /** Holds an active code until `tx` ends, so that only one sign-up gets it. */
   async reserve(tx, id) {
-    const [invite] = await tx.$queryRaw`
+    const [invite] = await tx.rows`
       SELECT * FROM invite_codes WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
     if (inviteStatus(invite, this.clock.now()) !== 'active')
       throw noLongerValid();

@@ -23,17 +23,15 @@ export class BrowsingService {
 
   async search(memberId, search) {
     const order = ORDERS[search.sort ?? 'newest'];
-    const rows = await this.db.readPlannedAfresh(
-      searchSql(memberId, search, order, this.clock.moment()),
-    );
+    const rows = await this.db
+      .rows`${searchSql(memberId, search, order, this.clock.moment())}`;
     return mapPage(toPage(rows, search, order), withThumbnail);
   }
 
   /** The ids of pieces that match, whether or not they are on offer. */
   async idsMatching(q, take) {
-    const rows = await this.db.readPlannedAfresh(
-      sql`SELECT id FROM listings l WHERE ${matchesTerms({ q }) || sql`false`} LIMIT ${take}`,
-    );
+    const rows = await this.db
+      .rows`SELECT id FROM listings l WHERE ${matchesTerms({ q }) || sql`false`} LIMIT ${take}`;
     return rows.map(({ id }) => id);
   }
 
@@ -57,7 +55,7 @@ export class BrowsingService {
 
   async saved(member, page) {
     const before = page.cursor && readCursor(page.cursor, NEWEST_FIRST).id;
-    const rows = await this.db.$queryRaw`
+    const rows = await this.db.rows`
       SELECT s.id, (SELECT to_json(card) FROM (SELECT ${CARD_SQL}) card) AS card
       FROM saved_items s JOIN listings l ON l.id = s."listingId"
       WHERE s."userId" = ${member.id}::uuid AND ${ON_OFFER}
@@ -80,7 +78,7 @@ export class BrowsingService {
 
   /** The cards of pieces that have been published, each saying whether it is on offer. */
   async cardsById(db, ids) {
-    const listings = await db.$queryRaw`
+    const listings = await db.rows`
       SELECT ${CARD_SQL}, ${ON_OFFER} AS "isOnOffer" FROM listings l
       WHERE l.id = ANY(${ids}::uuid[]) AND l.status <> 'draft'`;
     return new Map(
@@ -97,11 +95,11 @@ export class BrowsingService {
       matchesTerms({ q }),
       q && sql`${key} LIKE ${`%${escapeLike(KEYS[field](q))}%`}`,
     ]);
-    const rows = await this.db.readPlannedAfresh(sql`
+    const rows = await this.db.rows`
       SELECT mode() WITHIN GROUP (ORDER BY ${label}) AS label FROM (
         SELECT ${key}, ${label} FROM listings l WHERE ${conditions}
         ORDER BY "publishedAt" DESC LIMIT ${q ? 200 : 1000}) latest
-      GROUP BY ${key} ORDER BY count(*) DESC, ${key} LIMIT 12`);
+      GROUP BY ${key} ORDER BY count(*) DESC, ${key} LIMIT 12`;
     return { items: rows.map((row) => row.label) };
   }
 }

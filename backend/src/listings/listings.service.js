@@ -1,6 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { isAdmin } from '../ground/contract/access.js';
 import { givenIn } from '../ground/contract/read-input.js';
+import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { Database, sql } from '../ground/database/database.js';
 import {
   conflict,
@@ -56,18 +57,16 @@ const withCalendar = (listing, today) => ({
 
 /** One listing: reading it, and what its lender does with it. */
 @Injectable()
-@Dependencies(Database, Clock, MediaService, Writes, Settings)
 export class ListingsService {
-  constructor(db, clock, media, writes, settings) {
-    this.db = db;
-    this.clock = clock;
-    this.media = media;
-    this.writes = writes;
-    this.settings = settings;
-    this.findDetail = db.lookUp({ member: 'uuid', piece: 'uuid' }, () =>
-      detailSql(sql`asked.member`, sql`asked.piece`, clock),
-    );
-  }
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(MediaService) media;
+  @Inject(Writes) writes;
+  @Inject(Settings) settings;
+
+  findDetail = batchedLookUp(this, { member: 'uuid', piece: 'uuid' }, () =>
+    detailSql(sql`asked.member`, sql`asked.piece`, this.clock),
+  );
 
   async read(member, id) {
     const listing = await this.findDetail({ member: member.id, piece: id });
@@ -76,14 +75,14 @@ export class ListingsService {
 
   /** A piece that she may see, without its calendar. */
   async find(tx, member, id) {
-    const [listing] = await tx.$queryRaw`
+    const [listing] = await tx.rows`
       SELECT ${COLUMNS} FROM listings l WHERE l.id = ${id}::uuid`;
     return requireVisible(member, listing);
   }
 
   /** Every change to a listing or to its rentals takes this lock first. */
   lock(tx, ids) {
-    return tx.$executeRaw`
+    return tx.rows`
       SELECT FROM listings WHERE id = ANY(${ids}::uuid[])
       ORDER BY id FOR NO KEY UPDATE`;
   }
@@ -133,9 +132,7 @@ export class ListingsService {
           createdAt: this.clock.now(),
         },
       });
-      const [listing] = await tx.$queryRaw(
-        detailSql(member.id, id, this.clock),
-      );
+      const [listing] = await tx.rows`${detailSql(member.id, id, this.clock)}`;
       return withCalendar(listing, this.clock.today());
     });
   }

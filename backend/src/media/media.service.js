@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { sumBy } from 'es-toolkit/math';
 import { fileTypeFromBuffer } from 'file-type';
 import { isAdmin } from '../ground/contract/access.js';
@@ -32,15 +32,15 @@ const VIDEO_TYPES = [
 ];
 
 @Injectable()
-@Dependencies(Database, Clock, Settings, Tokens, Writes)
 export class MediaService {
-  constructor(db, clock, settings, tokens, writes) {
-    this.db = db;
-    this.clock = clock;
-    this.folder = settings.mediaDir;
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+  @Inject(Settings) settings;
+  @Inject(Tokens) tokens;
+  @Inject(Writes) writes;
 
-    this.tokens = tokens;
-    this.writes = writes;
+  get folder() {
+    return this.settings.mediaDir;
   }
 
   async store(member, upload) {
@@ -88,7 +88,7 @@ export class MediaService {
 
   async #requireRoom(tx, { id: ownerId }, bytes) {
     await takeTurn(tx, `uploads of ${ownerId}`);
-    const [{ stored }] = await tx.$queryRaw`
+    const [{ stored }] = await tx.rows`
       SELECT coalesce(sum(bytes), 0)::float8 AS stored FROM media WHERE "ownerId" = ${ownerId}::uuid`;
     if (stored + bytes > QUOTA_GB * 2 ** 30) {
       throw new Refusal(
@@ -112,10 +112,10 @@ export class MediaService {
   async requirePhotos(tx, field, urls, ownerId) {
     const ids = [...new Set((urls ?? []).filter(Boolean).map(mediaIdIn))];
     if (ids.length === 0) return;
-    const found = await tx.$executeRaw`
+    const found = await tx.rows`
       UPDATE media SET "unusedSince" = NULL WHERE id = ANY(${ids}::uuid[]) AND "contentType" = ${JPEG}
-        ${ownerId ? sql`AND "ownerId" = ${ownerId}::uuid` : empty}`;
-    if (found < ids.length)
+        ${ownerId ? sql`AND "ownerId" = ${ownerId}::uuid` : empty} RETURNING id`;
+    if (found.length < ids.length)
       throw invalid(field, 'Use photos that you have uploaded.');
   }
 
@@ -143,7 +143,7 @@ export class MediaService {
   /** Erases the uploads that meet a condition, unless something refers to them. */
   async eraseIfUnused(tx, condition) {
     const erased =
-      await tx.$queryRaw`DELETE FROM media m WHERE (${condition}) AND NOT ${IS_IN_USE} RETURNING id`;
+      await tx.rows`DELETE FROM media m WHERE (${condition}) AND NOT ${IS_IN_USE} RETURNING id`;
     afterCommit(tx, () => this.#removeFiles(erased.map(({ id }) => id)));
   }
 }

@@ -23,7 +23,7 @@ export class UnusedUploads {
     const now = this.clock.now();
     const chosen = sql`id = ANY(${uploads.map(({ id }) => id)}::uuid[])`;
     await this.db.atomically(async (tx) => {
-      await tx.$executeRaw`
+      await tx.rows`
         UPDATE media m SET "unusedSince" = CASE WHEN "unusedSince" IS NULL THEN ${now}::timestamptz END
         WHERE ${chosen} AND ("unusedSince" IS NULL) <> ${IS_IN_USE}`;
       await this.media.eraseIfUnused(

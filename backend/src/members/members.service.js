@@ -51,7 +51,7 @@ export class MembersService {
 
   /** Reads a member, and holds off other changes to her until `tx` ends. */
   async lock(tx, id) {
-    const [member] = await tx.$queryRaw`
+    const [member] = await tx.rows`
       SELECT * FROM users WHERE id = ${id}::uuid AND status <> 'deleted'
       FOR NO KEY UPDATE`;
     if (!member) throw notFound('member');

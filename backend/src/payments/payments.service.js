@@ -45,7 +45,7 @@ export class PaymentsService {
   /** Authorises each `{ id, amountCents }`. They lapse unless `keep` follows. */
   async authorise(payments) {
     if (payments.length === 0) return [];
-    await this.db.$executeRaw`
+    await this.db.rows`
       INSERT INTO payments (id, "amountCents", status, "releaseAt")
       SELECT id, "amountCents", 'pending', ${after(this.clock.now(), UNCLAIMED_MS)}::timestamptz
       FROM json_populate_recordset(NULL::payments, ${JSON.stringify(payments)}::text::json)
@@ -73,11 +73,11 @@ export class PaymentsService {
 
   /** Ties authorisations to the order that `tx` places. */
   async keep(tx, authorised) {
-    const kept = await tx.$executeRaw`
+    const kept = await tx.rows`
       UPDATE payments p SET status = 'authorised', "providerRef" = given."providerRef", "releaseAt" = NULL
       FROM json_populate_recordset(NULL::payments, ${JSON.stringify(authorised)}::text::json) given
-      WHERE p.id = given.id AND p.status = 'pending'`;
-    if (kept < authorised.length) {
+      WHERE p.id = given.id AND p.status = 'pending' RETURNING p.id`;
+    if (kept.length < authorised.length) {
       throw conflict(
         'This checkout has lapsed and nothing was charged. Try again.',
       );
@@ -112,7 +112,7 @@ export class PaymentsService {
 
   /** Gives the money back once `tx` commits, whether or not it was captured. */
   async release(tx, id) {
-    await tx.$executeRaw`
+    await tx.rows`
       UPDATE payments SET "releaseAt" = ${this.clock.now()},
         status = CASE status WHEN 'captured' THEN 'refunding' ELSE 'voiding' END
       WHERE id = ${id}::uuid AND status IN ('authorised', 'captured')`;

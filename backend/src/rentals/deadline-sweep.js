@@ -1,11 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import pLimit from 'p-limit';
 import { isDatabaseUnreachable } from '../ground/database/database-errors.js';
 import { Database } from '../ground/database/database.js';
 import { logFault } from '../ground/faults/log-fault.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { Clock, MINUTE_MS } from '../ground/time/clock.js';
-import { involving, StepTakingService } from './step-taking.service.js';
+import { StepTakingService } from './step-taking.service.js';
 
 /** One rental that cannot be settled must not hold up the rest. */
 function noteFailure(error) {
@@ -19,21 +20,13 @@ export class DeadlineSweep {
   @Inject(Clock) clock;
   @Inject(StepTakingService) steps;
   @Inject(PaymentsService) payments;
-  /** A stretch of time in which no deadline falls. */
-  #quiet = { from: 0, until: 0 };
-  #sweeping = null;
+  #inTurn = pLimit(1);
   #isClosing = false;
 
-  /** A new deadline, from any process, is hours away, so what a sweep saw holds until the next. */
-  isQuiet() {
-    const now = this.clock.now();
-    return this.#quiet.from <= now && now < this.#quiet.until;
-  }
-
   /** Settles the deadlines that have passed among the rentals that match. */
-  async settle(where, now = this.clock.now()) {
+  async settle(where) {
     const due = await this.db.rental.findMany({
-      where: { ...where, dueAt: { lte: now } },
+      where: { ...where, dueAt: { lte: this.clock.now() } },
       select: { id: true },
     });
     for (const { id } of due) {
@@ -42,43 +35,21 @@ export class DeadlineSweep {
     }
   }
 
-  /** Settles a member's own at once. The rest are left to a sweep, which she does not wait for. */
-  async catchUp({ id }) {
-    await this.settle(involving(id));
-    this.sweepInBackground();
-  }
-
   @Interval(MINUTE_MS)
   sweepInBackground() {
-    if (!this.#sweeping) this.sweep();
+    if (this.#inTurn.activeCount === 0) this.sweep();
   }
 
   /** Settles deadlines, and finishes whatever a crash or the provider left undone. */
   sweep() {
-    const sweeping = Promise.resolve(this.#sweeping)
-      .then(() => this.#sweepOnce())
-      .catch(
-        (error) =>
-          isDatabaseUnreachable(error) ||
-          this.#isClosing ||
-          logFault(error, 'Sweeping'),
-      )
-      .finally(() => this.#sweeping === sweeping && (this.#sweeping = null));
-    return (this.#sweeping = sweeping);
+    return this.#inTurn(() => this.#sweepOnce()).catch((error) => {
+      if (!isDatabaseUnreachable(error) && !this.#isClosing)
+        logFault(error, 'Sweeping');
+    });
   }
 
   async #sweepOnce() {
-    const now = this.clock.now();
-    await this.settle({}, now);
-    const next = await this.db.rental.findFirst({
-      where: { dueAt: { gt: now } },
-      orderBy: { dueAt: 'asc' },
-      select: { dueAt: true },
-    });
-    this.#quiet = {
-      from: now,
-      until: Math.min(next?.dueAt ?? Infinity, now.getTime() + 2 * MINUTE_MS),
-    };
+    await this.settle({});
     const unpaid = await this.db.rental.findMany({
       where: { awaitsCapture: true },
     });

@@ -5,7 +5,7 @@ import {
   OLDEST_FIRST,
   readPage,
 } from '../ground/contract/paging.js';
-import { Database, sql } from '../ground/database/database.js';
+import { Database } from '../ground/database/database.js';
 import { BrowsingService } from '../listings/browsing.service.js';
 import { matchingPeople } from '../members/people-search.js';
 import { OUT_STATUSES } from '../rules/statuses.js';
@@ -14,6 +14,7 @@ import { Writes } from '../ground/writes/writes.js';
 import { DeadlineSweep } from './deadline-sweep.js';
 import { StepTakingService } from './step-taking.service.js';
 import { PEOPLE, RentalsService } from './rentals.service.js';
+import { isPastDeadline } from './transition-table.js';
 
 const MOST_MATCHES = 200;
 
@@ -30,10 +31,10 @@ export class OversightService {
 
   /** Its ids, from two small indexes. Left to filter the whole table in order, the planner would. */
   async #needingAttention() {
-    const rows = await this.db.readPlannedAfresh(sql`
+    const rows = await this.db.rows`
       SELECT id FROM rentals WHERE "problemAt" IS NOT NULL
       UNION SELECT id FROM rentals WHERE status = ANY(${OUT_STATUSES}) AND "endDate" < ${this.clock.today()}::date
-      ORDER BY id LIMIT 1000`);
+      ORDER BY id LIMIT 1000`;
     return rows.map(({ id }) => id);
   }
 
@@ -68,11 +69,15 @@ export class OversightService {
         include: PEOPLE,
         order: page.needsAttention ? OLDEST_FIRST : NEWEST_FIRST,
       });
-    if (!this.deadlines.isQuiet())
-      await this.deadlines.settle({
-        id: { in: (await read()).items.map(({ id }) => id) },
-      });
-    return mapPage(await read(), this.rentals.flagged);
+    const rentals = await read();
+    const due = rentals.items.filter((rental) =>
+      isPastDeadline(rental, this.clock.now()),
+    );
+    for (const { id } of due) await this.deadlines.settle({ id });
+    return mapPage(
+      due.length > 0 ? await read() : rentals,
+      this.rentals.flagged,
+    );
   }
 
   async rule(admin, id, step, reason) {

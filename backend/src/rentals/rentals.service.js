@@ -68,8 +68,7 @@ export class RentalsService {
 
   /** An admin may open any, but sees no address. */
   async read(member, id) {
-    if (isAdmin(member) && !this.deadlines.isQuiet())
-      await this.deadlines.settle({ id });
+    if (isAdmin(member)) await this.deadlines.settle({ id });
     const rental = await this.db.rental.findUnique({
       where: { id },
       include: { ...PEOPLE, claim: true, payment: true },

@@ -83,7 +83,7 @@ export class StepTakingService {
   }
 
   async #requireBookable(tx, rental) {
-    const [{ takenDown, isFree }] = await tx.$queryRaw`
+    const [{ takenDown, isFree }] = await tx.rows`
       SELECT "takenDown", ${isFreeFor(null, spanOf(rental), this.clock.moment())} AS "isFree"
       FROM listings l WHERE l.id = ${rental.listingId}::uuid`;
     if (takenDown) throw conflict('An admin took this listing down.');
@@ -132,7 +132,7 @@ export class StepTakingService {
 
   /** The requests that clash with a rental. Balances are always locked in this order. */
   rivalsOf(db, rental) {
-    return db.$queryRaw`
+    return db.rows`
       SELECT * FROM rentals
       WHERE "listingId" = ${rental.listingId}::uuid AND status = 'requested'
         AND id <> ${rental.id}::uuid AND ${clashesWith(spanOf(rental))}
@@ -174,7 +174,7 @@ export class StepTakingService {
 
   /** All her pieces are locked, so that a checkout lands before this or finds them withdrawn. */
   async interruptMember(tx, id) {
-    const pieces = await tx.$queryRaw`
+    const pieces = await tx.rows`
       SELECT id FROM listings WHERE "lenderId" = ${id}::uuid
       UNION SELECT "listingId" FROM rentals WHERE "borrowerId" = ${id}::uuid AND status = ANY(${UNENDED_STATUSES}::text[])`;
     const note =

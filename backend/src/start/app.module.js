@@ -19,7 +19,6 @@ import { MembersModule } from '../members/members.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { GroundModule } from './serving/ground.module.js';
-import { RequestGuard } from './serving/request.guard.js';
 import { StoriesModule } from '../stories/stories.module.js';
 import { WaitlistModule } from '../waitlist/waitlist.module.js';
 
@@ -44,11 +43,7 @@ import { WaitlistModule } from '../waitlist/waitlist.module.js';
     BadgesModule,
     AccountsModule,
   ],
-  providers: [
-    SocketGateway,
-    AccessGuard,
-    { provide: APP_GUARD, useClass: RequestGuard },
-  ],
+  providers: [SocketGateway, { provide: APP_GUARD, useClass: AccessGuard }],
 })
 export class AppModule {
   static with(settings, connection) {

@@ -8,7 +8,7 @@ import { bytesIn, filesOf } from '../media/media-files.js';
 const BATCH = 500;
 
 async function fillIn(db, table, missing, columnsFor) {
-  const readBatch = () => db.$queryRaw`
+  const readBatch = () => db.rows`
     SELECT to_json(t) AS row FROM ${table} t WHERE ${missing} IS NULL LIMIT ${BATCH}`;
   let batch = await readBatch();
   if (batch.length === 0) return;
@@ -22,7 +22,7 @@ async function fillIn(db, table, missing, columnsFor) {
     const changes = Object.keys(filled[0]).map(
       (name) => `"${name}" = filled."${name}"`,
     );
-    await db.$queryRaw`
+    await db.rows`
       UPDATE ${table} t SET ${raw(changes.join())}
       FROM json_populate_recordset(NULL::${table}, ${JSON.stringify(filled)}::text::json) filled
       WHERE t.id = filled.id AND t.${missing} IS NULL`;

@@ -50,7 +50,7 @@ export class DecisionsService {
       await takeTurn(tx, 'decisions');
       await this.queue.settleExpiries(tx);
       const ids = Array.isArray(choose) ? choose : await choose(tx);
-      const entries = await tx.$queryRaw`
+      const entries = await tx.rows`
         SELECT id, email, stage, "inviteId" FROM waitlist_entries WHERE id = ANY(${ids}::uuid[])
         ORDER BY id FOR NO KEY UPDATE`;
       const missing = difference(ids, idsOf(entries));
@@ -87,7 +87,7 @@ export class DecisionsService {
         { createdBy: admin.id, origin: 'waitlist' },
         outside.length,
       );
-      await tx.$executeRaw`
+      await tx.rows`
         UPDATE waitlist_entries e
         SET stage = 'toTell', "inviteId" = i.id, "decidedBy" = ${admin.id}::uuid, "decidedAt" = i."createdAt"
         FROM unnest(${idsOf(outside)}::uuid[], ${idsOf(invites)}::uuid[]) AS given (entry, invite)

@@ -74,7 +74,7 @@ export class ImportService {
     return this.writes.by(omit(admin, ['intent']), async (tx) => {
       await takeTurn(tx, 'waitlist');
       afterCommit(tx, this.publisher.nudgeAdmins);
-      const added = await tx.$queryRaw`
+      const added = await tx.rows`
         INSERT INTO waitlist_entries
           (id, email, name, handle, "profileUrl", about, "ticketHash", "searchText", "isImported", "createdAt")
         SELECT id, email, name, handle, "profileUrl", about, "ticketHash", "searchText", true, ${this.clock.now()}::timestamptz

@@ -44,7 +44,7 @@ export class QueueService {
   /** Runs before stages are read, so that an expiry shows at once. */
   async settleExpiries(db = this.db) {
     const lapsed = after(this.clock.now(), -CODE_DAYS * DAY_MS);
-    await db.$executeRaw`
+    await db.rows`
       UPDATE waitlist_entries SET stage = 'expired' WHERE id = ANY(ARRAY(
         SELECT id FROM waitlist_entries WHERE stage IN ('toTell', 'told') AND "decidedAt" <= ${lapsed}
         ORDER BY id FOR NO KEY UPDATE))`;
@@ -84,7 +84,7 @@ export class QueueService {
   }
 
   async counts() {
-    const totals = await this.db.$queryRaw`
+    const totals = await this.db.rows`
       SELECT stage, sum(entries)::integer AS total FROM waitlist_tallies GROUP BY stage`;
     const counts = Object.fromEntries(Stage.values.map((stage) => [stage, 0]));
     for (const { stage, total } of totals) counts[stage] = total;
@@ -111,7 +111,7 @@ export class QueueService {
   /** The last week ends today, and its days are UTC's. */
   async glance() {
     const today = columnToDay(this.clock.now());
-    const weeks = await this.db.$queryRaw`
+    const weeks = await this.db.rows`
       SELECT first AS "from",
         (SELECT count(*) FROM waitlist_entries WHERE ${IN_THE_WEEK} AND NOT "isImported")::integer AS applications,
         (SELECT count(*) FROM users WHERE ${IN_THE_WEEK})::integer AS joins

@@ -53,7 +53,7 @@ export class WaitlistService {
         });
         afterCommit(tx, this.publisher.nudgeAdmins);
       }
-      const [place] = await tx.$queryRaw`
+      const [place] = await tx.rows`
         SELECT waitlist_position(arrival) AS position
         FROM waitlist_entries WHERE email = ${email} AND stage = 'waiting'`;
       return {
@@ -64,7 +64,7 @@ export class WaitlistService {
   }
 
   async #entryWith(ticket, network) {
-    const [found] = await this.db.$queryRaw`
+    const [found] = await this.db.rows`
       SELECT e.*, waitlist_position(e.arrival) AS position,
         i.code, i."usedBy", i.revoked, i."expiresAt",
         (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName"
@@ -128,7 +128,7 @@ export class WaitlistService {
   /** Erases the entries that meet a condition, and ends their unused codes. */
   async remove(tx, condition) {
     const removed =
-      await tx.$queryRaw`DELETE FROM waitlist_entries WHERE ${condition} RETURNING *`;
+      await tx.rows`DELETE FROM waitlist_entries WHERE ${condition} RETURNING *`;
     await this.expireCodesOf(tx, removed);
     afterCommit(tx, this.publisher.nudgeAdmins);
     return removed;
@@ -140,7 +140,7 @@ export class WaitlistService {
 
   /** The entries that a sign-up answers: the one with her email, and the one with her code. */
   lockEntriesOf(tx, email, inviteId) {
-    return tx.$queryRaw`
+    return tx.rows`
       SELECT id, "inviteId" FROM waitlist_entries
       WHERE email = ${email} OR "inviteId" = ${inviteId}::uuid
       ORDER BY id FOR NO KEY UPDATE`;

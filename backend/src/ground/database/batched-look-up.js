@@ -1,17 +1,15 @@
 import DataLoader from 'dataloader';
-import { Prisma } from '../../../prisma/client/index.js';
 import { within } from '../time/within.js';
+import { join, raw, sql } from './database.js';
 
 const LONGEST_HOLD_MS = 5;
 
-const { join, raw, sql } = Prisma;
-
 /**
- * Gives a look-up of one row by key. Those asked for at about the same time share
- * a round trip, and nothing is cached. `rowFor()` is SQL that reads its key from
+ * Gives `service` a look-up of one row by key. Those asked for together share one
+ * `service.db.rows`, and nothing is cached. `rowFor()` is SQL that reads its key from
  * `asked`, whose columns have the `types` given.
  */
-export function batchedLookUp(read, types, rowFor) {
+export function batchedLookUp(service, types, rowFor) {
   const names = Object.keys(types);
   let underWay = null;
 
@@ -22,10 +20,10 @@ export function batchedLookUp(read, types, rowFor) {
         sql`(SELECT ${keys.map((key) => key[name])}::${raw(types[name])}[])`,
     );
     // The limit keeps each key an index probe.
-    const reading = read(sql`
+    const reading = service.db.rows`
       SELECT place::integer, found.*
       FROM unnest(${join(lists)}) WITH ORDINALITY asked (${raw(names.join())}, place),
-        LATERAL (${rowFor()} LIMIT 1) found`);
+        LATERAL (${rowFor()} LIMIT 1) found`;
     underWay = reading;
     const rows = await reading.finally(
       () => underWay === reading && (underWay = null),

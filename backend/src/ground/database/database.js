@@ -1,20 +1,28 @@
+import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
+import { memoize } from 'es-toolkit/function';
+import pg from 'pg';
 import { Prisma, PrismaClient } from '../../../prisma/client/index.js';
-import { batchedLookUp } from './batched-look-up.js';
+import { dayToColumn } from '../time/days.js';
 import { Connection } from './connection.js';
 import { isDeadlock } from './database-errors.js';
-import { readFromPool, statementName } from './direct-reads.js';
 
-/**
- * Prepares look-ups by key, whose plan is always the same. A sorted list is
- * planned afresh, since its best index depends on the values asked for.
- */
-function statementNameGenerator({ sql, args }) {
-  return args.length > 30 || /ORDER BY|LIKE/.test(sql)
+export const { empty, join, raw, sql } = Prisma;
+
+// pg would read a `date` as local midnight, where Prisma reads midnight UTC.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, dayToColumn);
+
+const digestOf = memoize((text) =>
+  createHash('sha1').update(text).digest('base64url'),
+);
+
+/** A named statement is prepared. A page or a search is not, as its best index depends on its values. */
+const statementName = (text, values) =>
+  values.length > 30 || /ORDER BY.*LIMIT|LIKE|@@/s.test(text)
     ? undefined
-    : statementName(sql);
-}
+    : digestOf(text);
 
 const followUpsOf = new WeakMap();
 
@@ -26,7 +34,9 @@ export const afterCommit = (tx, followUp) => followUpsOf.get(tx).push(followUp);
 export class Database extends PrismaClient {
   constructor(connection) {
     super({
-      adapter: new PrismaPg(connection.pool, { statementNameGenerator }),
+      adapter: new PrismaPg(connection.pool, {
+        statementNameGenerator: (query) => statementName(query.sql, query.args),
+      }),
       omit: { listing: { words: true } },
       // Otherwise every call captures a stack trace.
       errorFormat: 'minimal',
@@ -56,24 +66,17 @@ export class Database extends PrismaClient {
     return result;
   }
 
-  /** A busy read outside any transaction. It skips Prisma's client, which costs more than the query. */
-  readDirect(query) {
-    return readFromPool(this.connection.pool, query, statementName(query.text));
-  }
-
-  /** See `batchedLookUp`. */
-  lookUp(types, rowFor) {
-    return batchedLookUp((query) => this.readDirect(query), types, rowFor);
-  }
-
-  /** As `readDirect`, for a query whose best index depends on its values. */
-  readPlannedAfresh(query) {
-    return readFromPool(this.connection.pool, query);
+  /** A tag for SQL that Prisma cannot express or makes slow. A `tx` has it too. */
+  async rows(...template) {
+    const query = sql(...template);
+    if (followUpsOf.has(this)) return this.$queryRaw(query);
+    const { text, values } = query;
+    const name = statementName(text, values);
+    return (await this.connection.pool.query({ name, text, values, types }))
+      .rows;
   }
 }
 
-export const { empty, join, raw, sql } = Prisma;
-
 /** Makes transactions that name the same `subject` take turns. */
 export const takeTurn = (tx, subject) =>
-  tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext(${subject}))`;
+  tx.rows`SELECT FROM pg_advisory_xact_lock(hashtext(${subject}))`;

@@ -1,6 +1,7 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Dependencies, Inject, Injectable } from '@nestjs/common';
 import { mapValues } from 'es-toolkit/object';
 import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
+import { batchedLookUp } from '../database/batched-look-up.js';
 import { Connection } from '../database/connection.js';
 import { Database, sql } from '../database/database.js';
 import { Refusal } from '../faults/refusals.js';
@@ -25,14 +26,17 @@ function tooMany({ msBeforeNext }) {
 }
 
 @Injectable()
-@Dependencies(Connection, Database)
+@Dependencies(Connection)
 export class RateLimits {
-  constructor({ pool }, db) {
-    this.findCount = db.lookUp(
-      { key: 'text' },
-      () =>
-        sql`SELECT points, expire FROM rate_limits r WHERE r.key = asked.key`,
-    );
+  @Inject(Database) db;
+
+  findCount = batchedLookUp(
+    this,
+    { key: 'text' },
+    () => sql`SELECT points, expire FROM rate_limits r WHERE r.key = asked.key`,
+  );
+
+  constructor({ pool }) {
     this.limiters = mapValues(
       LIMITS,
       (limit, keyPrefix) =>
@@ -62,7 +66,7 @@ export class RateLimits {
 
   /** Clears a limit for every key that begins with `prefix`. */
   forgive(tx, limit, prefix) {
-    return tx.$executeRaw`DELETE FROM rate_limits WHERE starts_with(key, ${`${limit}:${prefix}`})`;
+    return tx.rows`DELETE FROM rate_limits WHERE starts_with(key, ${`${limit}:${prefix}`})`;
   }
 
   /**

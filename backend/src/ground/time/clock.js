@@ -12,7 +12,6 @@ export const after = (instant, ms) => new Date(instant.getTime() + ms);
 @Injectable()
 @Dependencies(Settings)
 export class Clock {
-  #known = {};
   constructor({ timeZone }) {
     this.timeZone = timeZone;
     // Sweden writes dates as YYYY-MM-DD.
@@ -25,11 +24,7 @@ export class Clock {
 
   /** The date in the club's time zone. */
   today() {
-    // Formatting is slow, and a date changes only on the minute.
-    const minute = Math.floor(Date.now() / MINUTE_MS);
-    if (this.#known.minute !== minute)
-      this.#known = { minute, day: this.dayFormat.format(minute * MINUTE_MS) };
-    return this.#known.day;
+    return this.dayFormat.format(this.now());
   }
 
   moment() {

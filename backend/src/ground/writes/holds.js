@@ -5,7 +5,7 @@ import { forbidden, signInNeeded } from '../faults/refusals.js';
 
 /** Her `{ status, role }`, which cannot be taken from her until `tx` ends. */
 export async function holdMember(tx, id) {
-  const [standing] = await tx.$queryRaw`SELECT * FROM hold_member(${id}::uuid)`;
+  const [standing] = await tx.rows`SELECT * FROM hold_member(${id}::uuid)`;
   return standing ?? {};
 }
 
@@ -19,4 +19,4 @@ export async function holdCaller(tx, caller) {
 
 /** Waits for her writes to end, and keeps new ones waiting until `tx` does. */
 export const haltWritesOf = (tx, id) =>
-  tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${id}::text, 0))`;
+  tx.rows`SELECT FROM pg_advisory_xact_lock(hashtextextended(${id}::text, 0))`;

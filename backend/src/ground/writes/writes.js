@@ -1,5 +1,6 @@
-import { Dependencies, Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { batchedLookUp } from '../database/batched-look-up.js';
 import { Database, sql } from '../database/database.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict } from '../faults/refusals.js';
@@ -11,18 +12,17 @@ const REMEMBERED_MS = DAY_MS;
 
 /** The way in for everything that a caller changes. */
 @Injectable()
-@Dependencies(Database, Clock)
 export class Writes {
-  constructor(db, clock) {
-    this.db = db;
-    this.clock = clock;
-    this.findIntent = db.lookUp(
-      { id: 'text' },
-      () => sql`
+  @Inject(Database) db;
+  @Inject(Clock) clock;
+
+  findIntent = batchedLookUp(
+    this,
+    { id: 'text' },
+    () => sql`
       SELECT fingerprint, "sealedReply" FROM intents i
       WHERE i.id = asked.id AND "createdAt" >= ${this.#forgottenBefore()}`,
-    );
-  }
+  );
 
   /**
    * Runs `work` in a transaction that holds the caller's standing. Her intent is
@@ -39,7 +39,7 @@ export class Writes {
 
   /** Takes the place of a forgotten intent with the same key, but never of a twin. */
   async #record(tx, { id: userId = null, intent }, result) {
-    const isFirst = await tx.$executeRaw`
+    const isFirst = await tx.rows`
       INSERT INTO intents (id, "userId", fingerprint, "sealedReply", "createdAt")
       VALUES (${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()})
       ON CONFLICT (id) DO UPDATE SET (fingerprint, "sealedReply", "createdAt")

@@ -1,4 +1,4 @@
-import { Controller, Dependencies, Get } from '@nestjs/common';
+import { Controller, Get, Inject } from '@nestjs/common';
 import { Public } from '../../ground/contract/access.js';
 import { GivesNothing } from '../../ground/contract/replies.js';
 import { Database } from '../../ground/database/database.js';
@@ -8,12 +8,9 @@ import { unavailable } from '../../ground/faults/refusals.js';
 import { Settings } from '../../ground/settings.js';
 
 @Controller('health')
-@Dependencies(Database, Settings)
 export class HealthController {
-  constructor(db, { dataDir }) {
-    this.dataDir = dataDir;
-    this.db = db;
-  }
+  @Inject(Database) db;
+  @Inject(Settings) settings;
 
   @Get()
   @Public()
@@ -23,6 +20,6 @@ export class HealthController {
       logOutage(DISK_FULL);
       throw unavailable();
     }
-    await this.db.$queryRaw`SELECT 1`;
+    await this.db.rows`SELECT 1`;
   }
 }
