@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit/array';
+import { omit } from 'es-toolkit/object';
 import { v7 as newId } from 'uuid';
 import { readInput } from '../ground/contract/read-input.js';
 import {

@@ -15,6 +15,7 @@ import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
 import { columnsOf } from './entry-columns.js';
+import { statusOf } from './stages.js';
 
 const unknownTicket = () =>
   invalid('ticket', "We couldn't find your place on the waitlist.");
