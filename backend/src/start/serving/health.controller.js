@@ -16,7 +16,7 @@ export class HealthController {
   @Public()
   @GivesNothing()
   async check() {
-    if (isDiskFull(this.dataDir)) {
+    if (isDiskFull(this.settings.dataDir)) {
       logOutage(DISK_FULL);
       throw unavailable();
     }
