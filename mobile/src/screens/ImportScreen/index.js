@@ -131,6 +131,9 @@ export function ImportScreen({ navigation }) {
   ) : (
     list && (
       <>
+        <Quiet>
+          If this is interrupted, import the list again to finish it.
+        </Quiet>
         <ActionButton
           label={`Add ${counted(list.report.added, 'applicant')}`}
           disabled={list.report.added === 0}
