@@ -1,4 +1,5 @@
 const onPlatform = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/device.js'],
