@@ -7,12 +7,12 @@ import { Button, Chips } from '../../components/ui';
 import { Stage } from '../../generated/enums';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
+import { useSelection } from '../../hooks/useSelection';
 import { labelOf } from '../../utils/labels';
 import { ApplicantCard } from './components/ApplicantCard';
 import { DecisionBar } from './components/DecisionBar';
 import { Glance } from './components/Glance';
 import { StageTools } from './components/StageTools';
-import { useSelection } from './useSelection';
 
 const PAGE_SIZE = 50;
 

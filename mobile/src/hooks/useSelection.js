@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-/** Ticked applicants. They stay ticked while she searches and pages. */
+/** Ticked rows of a list. They stay ticked while she searches and pages. */
 export function useSelection(listed) {
   const [ticked, setTicked] = useState(() => new Map());
   const anchor = useRef();
