@@ -5,7 +5,7 @@ export const TAB_BAR = { height: 70, radius: 30, inset: 15 };
 
 export const corners = { pill: 6, field: 10, button: 12, panel: 16, card: 20 };
 
-export const columnWidths = { form: 480, list: 760, grid: 1120 };
+export const columnWidths = { form: 480, list: 760, grid: 1120, table: 1360 };
 
 export const typeScale = {
   display: {

@@ -7,7 +7,15 @@ import { Placeholder, RefreshFailure } from './Loaded';
 import { Screen } from './Screen';
 import { Stack } from './Stack';
 
-function PagedList({ pages, header, empty, renderItem, column, ...props }) {
+function PagedList({
+  pages,
+  header,
+  empty,
+  renderItem,
+  column,
+  gap = 12,
+  ...props
+}) {
   const [isPulled, setPulled] = useState(false);
   const loadMore = () =>
     pages.hasNextPage && pages.fetchNextPage({ cancelRefetch: false });
@@ -26,7 +34,7 @@ function PagedList({ pages, header, empty, renderItem, column, ...props }) {
       data={pages.items}
       keyExtractor={(item) => item.id ?? item.code}
       renderItem={({ item }) => renderItem(item)}
-      contentContainerStyle={[column, { gap: 12 }]}
+      contentContainerStyle={[column, { gap }]}
       keyboardShouldPersistTaps="handled"
       refreshing={isPulled}
       // Always given: without it the list is another tree, and would remount.

@@ -1,0 +1,2 @@
+export { TableScreen, useIsTableWide } from './TableScreen';
+export { Tick } from './Tick';
