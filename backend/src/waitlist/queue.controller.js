@@ -1,12 +1,7 @@
 import { applyDecorators, Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, query, Takes } from '../ground/contract/arguments.js';
-import {
-  GivesFile,
-  rawResponse,
-  TakesFile,
-  uploadedBytes,
-} from '../ground/contract/files.js';
+import { GivesFile, rawResponse } from '../ground/contract/files.js';
 import { Gives } from '../ground/contract/replies.js';
 import { Creates } from '../ground/writes/creates.js';
 import { DecisionsService } from './decisions.service.js';
@@ -14,18 +9,13 @@ import {
   Decisions,
   ExportQuery,
   Glance,
-  ImportQuery,
-  ImportReport,
   NextApplicantsDto,
   QueuePage,
   QueueQuery,
   SelectionDto,
 } from './dto/waitlist.dto.js';
 import { ExportService } from './export.service.js';
-import { ImportService } from './import.service.js';
 import { QueueService } from './queue.service.js';
-
-const MOST_IMPORT_BYTES = 5 * 2 ** 20;
 
 const Decision = (name) =>
   applyDecorators(
@@ -39,7 +29,6 @@ const Decision = (name) =>
 export class QueueController {
   @Inject(QueueService) queue;
   @Inject(DecisionsService) decisions;
-  @Inject(ImportService) importing;
   @Inject(ExportService) exporting;
 
   @Get()
@@ -55,17 +44,6 @@ export class QueueController {
   @Gives(Glance)
   glance() {
     return this.queue.glance();
-  }
-
-  @Post('import')
-  @AdminsOnly()
-  @Takes(caller, query(ImportQuery), uploadedBytes)
-  @Creates(ImportReport, { status: 200 })
-  @TakesFile('ImportDto', MOST_IMPORT_BYTES)
-  import(admin, { preview }, bytes) {
-    return preview
-      ? this.importing.preview(bytes)
-      : this.importing.import(admin, bytes);
   }
 
   @Get('export')

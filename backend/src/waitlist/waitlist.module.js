@@ -3,6 +3,7 @@ import { InvitesModule } from '../invites/invites.module.js';
 import { MembersModule } from '../members/members.module.js';
 import { DecisionsService } from './decisions.service.js';
 import { ExportService } from './export.service.js';
+import { ImportController } from './import.controller.js';
 import { ImportService } from './import.service.js';
 import { QueueController } from './queue.controller.js';
 import { QueueService } from './queue.service.js';
@@ -11,7 +12,7 @@ import { WaitlistService } from './waitlist.service.js';
 
 @Module({
   imports: [InvitesModule, MembersModule],
-  controllers: [WaitlistController, QueueController],
+  controllers: [WaitlistController, QueueController, ImportController],
   providers: [
     WaitlistService,
     QueueService,

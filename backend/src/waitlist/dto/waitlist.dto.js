@@ -1,7 +1,6 @@
 import {
   Choice,
   Email,
-  Flag,
   ID_ITEM,
   List,
   Text,
@@ -64,11 +63,6 @@ export class QueueQuery extends SearchPageQuery {
 export class ExportQuery {
   @Choice('Stage', StageFilter)
   stage;
-}
-
-export class ImportQuery {
-  @Flag('Preview', { inQuery: true })
-  preview;
 }
 
 export class NextApplicantsDto {
@@ -134,16 +128,6 @@ export const QueuePage = pageOf(WaitlistEntry, {
 });
 
 export const Decisions = shape('Decisions', { items: arrayOf(WaitlistEntry) });
-
-export const ImportReport = shape('ImportReport', {
-  added: whole,
-  duplicates: whole,
-  invalid: arrayOf(shape('InvalidRow', { row: whole, message: text })),
-  // The first few rows as they were read.
-  sample: arrayOf(
-    shape('ReadRow', { name: text, email: text, handle: maybe(text) }),
-  ),
-});
 
 export const Glance = shape('Glance', {
   members: whole,
