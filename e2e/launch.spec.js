@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { range } from 'es-toolkit/math';
 import Papa from 'papaparse';
 import { PASSWORD } from '../backend/test/support/visitor.js';
-import { file } from './support/files.js';
+import { downloadedRows, file } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
 
 const NODE_OPTIONS = `--import=${new URL('../backend/test/support/shifted-clock.js', import.meta.url)}`;
@@ -47,12 +46,7 @@ test.describe(() => {
     await admin.choose('To tell 200');
     await admin.page.reload();
     await admin.sees('30 days left');
-    const download = admin.page.waitForEvent('download');
-    await admin.press('Export');
-    const { data } = Papa.parse(
-      readFileSync(await (await download).path(), 'utf8').trim(),
-      { header: true },
-    );
+    const data = await downloadedRows(admin, 'Export');
     expect(data).toHaveLength(200);
     await admin.press('Mark told 200');
     await admin.sees('Told 200');
@@ -95,12 +89,14 @@ test('ticks survive a search, shift takes a range, and one who has joined is not
     admin.find('checkbox', new RegExp(name)).click(options);
   await tick('Sample 0');
   await tick('Sample 5', { modifiers: ['Shift'] });
-  await admin.fill({ 'Search name, email or handle': 'guest7' });
+  await admin.fill({ 'Search, or paste a list of emails': 'guest7' });
   await admin.doesNotSee('Sample 0');
   await tick('Sample 7');
   await admin.press('Approve 7');
   await admin.sees('Approved 7 applicants');
 
+  await admin.press('Clear search');
+  await admin.sees('To tell 7');
   await admin.choose('Waiting 1');
   await tick('Sample 6');
   await founder.invite({ email: 'guest6@example.com' });

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import Papa from 'papaparse';
 import { samplePicture } from '../../backend/demo/pictures.js';
 
 export const file = (name, buffer, mimeType = 'image/jpeg') => ({
@@ -28,4 +30,12 @@ export async function videoFile(page) {
     return [...new Uint8Array(await (await recorded).data.arrayBuffer())];
   });
   return file('story.webm', Buffer.from(bytes), 'video/webm');
+}
+
+/** Presses a button that saves a CSV file, and gives its rows by heading. */
+export async function downloadedRows(browsing, button) {
+  const download = browsing.page.waitForEvent('download');
+  await browsing.press(button);
+  const text = readFileSync(await (await download).path(), 'utf8');
+  return Papa.parse(text.trim(), { header: true }).data;
 }

@@ -1,4 +1,3 @@
-import { SelectionForm } from '../generated/forms';
 import { http, postFile, source } from './client';
 
 export const checkCode = (code) => http.post('/invites/check', { code });
@@ -29,30 +28,7 @@ export const invitesLabelled = (label) => source('/invites', { label });
 export const createPartyCodes = (form, intent) =>
   intent.post('/admin/invites', form);
 
-export const queue = (filters) => source('/admin/waitlist', filters);
-export const doorGlance = source('/admin/waitlist/glance');
-export const approveNext = (form, intent) =>
-  intent.post('/admin/waitlist/approve-next', form);
 export const previewImport = (part) =>
   postFile(http, '/admin/waitlist/import?preview=true', part);
 export const importApplicants = (part, intent) =>
   postFile(intent, '/admin/waitlist/import', part);
-export const exportStage = (stage) =>
-  http.get('/admin/waitlist/export', {
-    params: { stage },
-    responseType: 'arraybuffer',
-    timeout: 180_000,
-  });
-
-/** Takes any number, a batch at a time. A decision that is repeated changes nothing. */
-export async function decideApplicants(verdict, ids) {
-  const batch = SelectionForm.ids.maxItems;
-  const items = [];
-  for (let start = 0; start < ids.length; start += batch) {
-    const decided = await http.post(`/admin/waitlist/${verdict}`, {
-      ids: ids.slice(start, start + batch),
-    });
-    items.push(...decided.items);
-  }
-  return { items };
-}

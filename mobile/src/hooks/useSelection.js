@@ -27,8 +27,9 @@ export function useSelection(listed) {
     anchor.current = entry.id;
   }
 
+  const fresh = new Map(listed.map((entry) => [entry.id, entry]));
   return {
-    entries: [...ticked.values()],
+    entries: [...ticked].map(([id, entry]) => fresh.get(id) ?? entry),
     has: ({ id }) => ticked.has(id),
     toggle,
     add: (entries) => set(entries, true),

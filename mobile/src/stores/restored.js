@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { onStoredElsewhere } from '../device/secretStorage';
 import { useApplication } from './application';
+import { useLastExport } from './lastExport';
 import { usePreferences } from './preferences';
 import { useSession } from './session';
 
-const STORED = [useSession, useApplication, usePreferences];
+const STORED = [useSession, useApplication, usePreferences, useLastExport];
 
 /** False until the stores have been read from the device, or failed to be. */
 export function useStoresAreRestored() {

@@ -1,35 +1,61 @@
 import { counted } from '../../utils/wording';
+import { inStages } from './stages';
+
+const MOST_NAMED = 5;
 
 const DONE = {
-  approve: (who) => `Approved ${who}. The codes are under To tell.`,
+  approve: (who) => `Approved ${who}.`,
+  renew: (who) => `Made a new code for ${who}.`,
   reject: (who) => `Rejected ${who}.`,
+  reopen: (who) => `Moved ${who} back to Waiting.`,
   told: (who) => `Marked ${who} as told.`,
   untold: (who) => `Moved ${who} back to To tell.`,
   delete: (who) => `Deleted ${who}.`,
 };
 
-const LANDS_IN = {
-  approve: ['toTell', 'told'],
-  reject: ['rejected'],
-  told: ['told'],
-  untold: ['toTell'],
-};
+export const nameOrCount = (entries) =>
+  entries.length === 1 ? entries[0].name : counted(entries.length, 'applicant');
+
+/** "Ana, Bea and Cat", or the first few and how many more. */
+export function namesOf(entries) {
+  const names = entries.slice(0, MOST_NAMED).map(({ name }) => name);
+  if (entries.length > MOST_NAMED)
+    names.push(counted(entries.length - MOST_NAMED, 'other'));
+  const last = names.pop();
+  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
+}
+
+const sentence = (entries, word) =>
+  entries.length > 0 && word(nameOrCount(entries), entries.length === 1);
 
 /** The `[text, tone]` of what a decision really did. */
 export function outcomeOf(verdict, entries) {
-  const changed = entries.filter(
-    ({ stage }) => LANDS_IN[verdict]?.includes(stage) ?? true,
-  );
-  const spared = entries.filter((entry) => !changed.includes(entry));
-  const joined = spared.filter(({ stage }) => stage === 'joined');
-  const who = (some) =>
-    some.length === 1 ? some[0].name : counted(some.length, 'applicant');
+  const isChanged = ({ stage, previousStage }) =>
+    verdict === 'delete' || (stage !== previousStage && stage !== 'joined');
+  const isRenewed = ({ previousStage }) =>
+    verdict === 'approve' && previousStage === 'expired';
+  const changed = entries.filter(isChanged);
+  const spared = entries.filter((entry) => !isChanged(entry));
   const sentences = [
-    changed.length > 0 && DONE[verdict](who(changed)),
-    joined.length > 0 &&
-      `${who(joined)} ${joined.length === 1 ? 'has' : 'have'} already joined, so nothing changed there.`,
-    spared.length > joined.length &&
-      'Those with no working code stay as they were.',
+    sentence(
+      changed.filter((entry) => !isRenewed(entry)),
+      DONE[verdict],
+    ),
+    sentence(changed.filter(isRenewed), DONE.renew),
+    verdict === 'approve' &&
+      sentence(
+        changed,
+        (_, isOne) =>
+          `${isOne ? 'Her code is' : 'The codes are'} under To tell.`,
+      ),
+    sentence(
+      inStages(spared, 'joined'),
+      (who, isOne) => `${who} ${isOne ? 'has' : 'have'} already joined.`,
+    ),
+    sentence(
+      spared.filter(({ stage }) => stage !== 'joined'),
+      (who) => `Nothing changed for ${who}.`,
+    ),
   ];
   return [
     sentences.filter(Boolean).join(' ') || 'Nothing was left to change.',

@@ -1,9 +1,9 @@
 import {
   closeEnquiry,
   createInvite,
-  decideApplicants,
   replacePrivateLink,
 } from '../../../api/entry';
+import { decideApplicants } from '../../../api/queue';
 import { LetterButton } from '../../../components/invites/LetterButton';
 import { Row } from '../../../components/layout';
 import { MemberActionButton } from '../../../components/members/MemberActionButton';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { doorGlance } from '../../../api/entry';
+import { doorGlance } from '../../../api/queue';
 import { Row, Stack } from '../../../components/layout';
 import { Panel, Quiet, Text } from '../../../components/ui';
 import { useRead } from '../../../hooks/useRead';
@@ -62,12 +62,13 @@ function WeeklyChart({ weeks }) {
   );
 }
 
-export function Glance() {
+export function Glance({ isInTitle }) {
   const { data } = useRead(doorGlance);
   if (!data) return null;
   const { members, approved, joined, weeks } = data;
+  const Frame = isInTitle ? View : Panel;
   return (
-    <Panel style={styles.glance}>
+    <Frame style={[styles.glance, isInTitle && styles.glanceInTitle]}>
       <Figure
         value={members.toLocaleString()}
         label={members === 1 ? 'member' : 'members'}
@@ -77,6 +78,6 @@ export function Glance() {
         label="of approved have joined"
       />
       <WeeklyChart weeks={weeks} />
-    </Panel>
+    </Frame>
   );
 }

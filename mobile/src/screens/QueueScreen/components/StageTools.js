@@ -1,14 +1,13 @@
-import { readAll } from '../../../api/client';
-import { approveNext, exportStage, queue } from '../../../api/entry';
+import { approveNext, readMatches } from '../../../api/queue';
 import { FormSheetButton, TextField } from '../../../components/form';
 import { Row } from '../../../components/layout';
 import { ActionButton, Chips } from '../../../components/ui';
-import { saveCsv } from '../../../device/documents';
 import { NextApplicantsForm } from '../../../generated/forms';
 import { showToast } from '../../../stores/overlays';
 import { outcomeOf } from '../outcomes';
+import { ExportButton } from './ExportButton';
 
-const MOST_SELECTED = 5000;
+const MOST_MATCHES = 20_000;
 const USUAL_BATCH = 50;
 
 const ApproveNext = ({ count }) => (
@@ -32,40 +31,22 @@ const ApproveNext = ({ count }) => (
 );
 
 export function StageTools({ filters, count, selection, onSort }) {
-  const { stage, sort } = filters;
-  const selectAll = async () =>
-    selection.add(await readAll(queue(filters), MOST_SELECTED));
-
-  async function exportAll() {
-    // Ticked first, so that no one is marked told who is not in the file.
-    if (stage === 'toTell') await selectAll();
-    await saveCsv(`waitlist-${stage}.csv`, await exportStage(stage));
-    if (stage === 'toTell')
-      showToast('Exported. Once you have mailed them, press Mark told.');
-  }
-
+  const { stage, sort, q } = filters;
   return (
     <Row wrap gap={8}>
-      {stage === 'waiting' && <ApproveNext count={count} />}
+      {stage === 'waiting' && !q && <ApproveNext count={count} />}
       <ActionButton
         compact
         label={
-          count > MOST_SELECTED
-            ? `Select the first ${MOST_SELECTED.toLocaleString()}`
-            : 'Select all'
+          count < MOST_MATCHES
+            ? 'Select all'
+            : `Select the first ${MOST_MATCHES.toLocaleString()}`
         }
-        write={selectAll}
+        write={() => readMatches(filters)}
+        onDone={({ items }) => selection.add(items)}
         refreshes={false}
       />
-      {stage !== 'all' && (
-        <ActionButton
-          compact
-          icon="download-outline"
-          label="Export"
-          write={exportAll}
-          refreshes={false}
-        />
-      )}
+      {selection.entries.length === 0 && <ExportButton filters={filters} />}
       {stage === 'told' && (
         <Chips
           label="Order"

@@ -114,6 +114,7 @@ export function Application({ onLink }) {
         <TextField
           name="about"
           label="A line about you (optional)"
+          hint="Your city, and what you would lend."
           multiline
           style={styles.about}
         />
