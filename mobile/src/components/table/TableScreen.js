@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { ListScreen } from '../layout';
 import { Headings, TableRow } from './TableRow';
 import { useRowCursor } from './useRowCursor';
@@ -6,8 +6,9 @@ import { useRowCursor } from './useRowCursor';
 const NARROWEST_TABLE = 1000;
 const ROWS_ON_A_SCREEN = 20;
 
+/** The app on a tablet keeps its cards: iOS cannot ask a question over a row's open sheet. */
 export const useIsTableWide = () =>
-  useWindowDimensions().width >= NARROWEST_TABLE;
+  useWindowDimensions().width >= NARROWEST_TABLE && Platform.OS === 'web';
 
 /**
  * A `ListScreen` that is a table on a desktop, and `renderCard(item)` on a phone.
