@@ -14,6 +14,14 @@ model User {
   searchText   String
   createdAt    DateTime @db.Timestamptz(3)
 
+  /// Admins count up in the order of their promotion.
+  adminRank      Int?
+  suspendedAt    DateTime? @db.Timestamptz(3)
+  suspendedBy    String?   @db.Uuid
+  suspensionNote String?
+
+  suspender      User?        @relation("suspendedBy", fields: [suspendedBy], references: [id])
+  suspended      User[]       @relation("suspendedBy")
   inviter        User?        @relation("invitedBy", fields: [invitedBy], references: [id])
   guests         User[]       @relation("invitedBy")
   invitesCreated InviteCode[] @relation("createdBy")

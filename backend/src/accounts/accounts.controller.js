@@ -1,17 +1,23 @@
-import { Controller, Inject, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
 import { clientNetwork } from '../ground/limits/client-network.js';
 import { Member } from '../members/dto/member.dto.js';
 import { DeletionService } from './deletion.service.js';
-import { AccountDeletionDto } from './dto/account.dto.js';
+import {
+  AccountDeletionDto,
+  MemberRecord,
+  SuspensionDto,
+} from './dto/account.dto.js';
+import { MemberRecordsService } from './member-records.service.js';
 import { StandingService } from './standing.service.js';
 
 @Controller()
 export class AccountsController {
   @Inject(StandingService) standing;
   @Inject(DeletionService) deletion;
+  @Inject(MemberRecordsService) records;
 
   @Post('me/delete')
   @Takes(caller, body(AccountDeletionDto), clientNetwork)
@@ -20,12 +26,20 @@ export class AccountsController {
     return this.deletion.deleteAccount(member, currentPassword, network);
   }
 
-  @Post('admin/members/:id/suspend')
+  @Get('admin/members/:id')
   @AdminsOnly()
   @Takes(caller, pathId)
+  @Gives(MemberRecord)
+  read(admin, id) {
+    return this.records.read(admin, id);
+  }
+
+  @Post('admin/members/:id/suspend')
+  @AdminsOnly()
+  @Takes(caller, pathId, body(SuspensionDto))
   @Gives(Member)
-  suspend(admin, id) {
-    return this.standing.suspend(admin, id);
+  suspend(admin, id, { note }) {
+    return this.standing.suspend(admin, id, note);
   }
 
   @Post('admin/members/:id/restore')

@@ -15,6 +15,7 @@ import { StoriesModule } from '../stories/stories.module.js';
 import { WaitlistModule } from '../waitlist/waitlist.module.js';
 import { AccountsController } from './accounts.controller.js';
 import { DeletionService } from './deletion.service.js';
+import { MemberRecordsService } from './member-records.service.js';
 import { StandingService } from './standing.service.js';
 
 @Module({
@@ -35,6 +36,6 @@ import { StandingService } from './standing.service.js';
     WaitlistModule,
   ],
   controllers: [AccountsController],
-  providers: [StandingService, DeletionService],
+  providers: [StandingService, DeletionService, MemberRecordsService],
 })
 export class AccountsModule {}

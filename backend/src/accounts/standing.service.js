@@ -1,11 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
+import { isAdmin } from '../ground/contract/access.js';
 import { afterCommit } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
 import { conflict } from '../ground/faults/refusals.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
-import { asSeenByAdmin, refuseIfSenior } from '../members/powers.js';
+import { refuseIfSenior } from '../members/powers.js';
 import { StepTakingService } from '../rentals/step-taking.service.js';
 import { haltWritesOf } from '../ground/writes/holds.js';
 import { Writes } from '../ground/writes/writes.js';
@@ -23,20 +24,26 @@ export class StandingService {
   #change(admin, id, change) {
     return this.writes.by(admin, async (tx) => {
       await haltWritesOf(tx, id);
-      const changed = await change(tx, await this.members.lock(tx, id));
+      await change(tx, await this.members.lock(tx, id));
+      const changed = await this.members.read(tx, admin, id);
       afterCommit(tx, () => this.publisher.setRole(changed));
-      return asSeenByAdmin(admin, changed);
+      afterCommit(tx, this.publisher.nudgeAdmins);
+      return changed;
     });
   }
 
-  suspend(admin, id) {
+  suspend(admin, id, note) {
     return this.#change(admin, id, async (tx, member) => {
       refuseIfSenior(member, admin);
+      if (member.status === 'suspended') {
+        if (!note || note === member.suspensionNote) return;
+        throw conflict('She is already suspended, so your note was not saved.');
+      }
       await this.members.refuseIfLastAdmin(tx, id);
       await this.steps.interruptMember(tx, id);
       await this.invites.expireOwnCodes(tx, id);
       await this.sessions.endAll(tx, id, 'suspension');
-      return this.members.suspend(tx, id);
+      await this.members.suspend(tx, id, admin, note);
     });
   }
 
@@ -45,11 +52,13 @@ export class StandingService {
   }
 
   promote(admin, id) {
-    return this.#change(admin, id, async (tx, { status }) => {
-      if (status !== 'active') throw conflict('Restore her membership first.');
-      // An admin who is now her junior may have made it.
+    return this.#change(admin, id, async (tx, member) => {
+      if (isAdmin(member)) return;
+      if (member.status !== 'active')
+        throw conflict('Restore her membership first.');
+      // It was made for a member's account, and must not open an admin's.
       await this.sessions.endResetLink(tx, id);
-      return this.members.promote(tx, id);
+      await this.members.promote(tx, id);
     });
   }
 
@@ -57,7 +66,7 @@ export class StandingService {
     return this.#change(admin, id, async (tx, member) => {
       refuseIfSenior(member, admin);
       await this.members.refuseIfLastAdmin(tx, id);
-      return this.members.demote(tx, id);
+      await this.members.demote(tx, id);
     });
   }
 }

@@ -38,7 +38,7 @@ export class SessionsService {
     this,
     { id: 'uuid' },
     () => sql`
-      SELECT u.id, email, "passwordHash", "displayName", country, role, status, "avatarUrl",
+      SELECT u.id, email, "passwordHash", "displayName", country, role, "adminRank", status, "avatarUrl",
         "invitedBy", "creditCents", "payoutEmail", u."createdAt", s.id AS "sessionId", "endedBy", "lastUsedAt",
         EXISTS (SELECT FROM rentals WHERE "dueAt" <= ${this.clock.now()}
           AND ARRAY["borrowerId", "lenderId"] @> ARRAY[u.id]) AS "hasDeadlinePassed"

@@ -1,5 +1,5 @@
 import { Controller, Get, Inject, Post } from '@nestjs/common';
-import { AdminsOnly, Public } from '../ground/contract/access.js';
+import { Public } from '../ground/contract/access.js';
 import {
   body,
   caller,
@@ -13,8 +13,6 @@ import { Creates } from '../ground/writes/creates.js';
 import {
   Invitation,
   Invite,
-  InviteBatch,
-  InviteBatchDto,
   InviteCodeDto,
   InviteDto,
   InvitePage,
@@ -46,14 +44,6 @@ export class InvitesController {
   @Creates(Invite)
   create(member, { label }) {
     return this.invites.create(member, label);
-  }
-
-  @Post('admin/invites')
-  @AdminsOnly()
-  @Takes(caller, body(InviteBatchDto))
-  @Creates(InviteBatch)
-  createBatch(admin, form) {
-    return this.invites.createBatch(admin, form);
   }
 
   @Post('invites/:code/revoke')

@@ -23,6 +23,11 @@ const VALID_MS = CODE_DAYS * DAY_MS;
 
 const noLongerValid = () => invalid('code', 'Invite code no longer valid');
 const personalTo = ({ id }) => ({ createdBy: id, origin: 'personal' });
+/** Her own and those she made for the club. An approval is not hers, and stands whatever becomes of her. */
+const madeBy = ({ id }) => ({
+  createdBy: id,
+  origin: { in: ['personal', 'club'] },
+});
 
 @Injectable()
 export class InvitesService {
@@ -38,7 +43,7 @@ export class InvitesService {
     this,
     { code: 'text' },
     () => sql`
-      SELECT id, "createdBy", "usedBy", revoked, "expiresAt", origin = 'founder' AS "isFounding",
+      SELECT id, "createdBy", "usedBy", revoked, "expiresAt", origin, origin = 'founder' AS "isFounding",
         (SELECT "displayName" FROM users WHERE id = i."createdBy" AND status = 'active') AS "inviterName",
         (SELECT name FROM waitlist_entries WHERE "inviteId" = i.id) AS "guestName"
       FROM invite_codes i WHERE i.code = asked.code`,
@@ -80,7 +85,8 @@ export class InvitesService {
       throw noLongerValid();
   }
 
-  spend(tx, { id, createdBy }, usedBy) {
+  spend(tx, { id, createdBy, origin }, usedBy) {
+    if (origin === 'club') afterCommit(tx, this.publisher.nudgeAdmins);
     if (createdBy)
       afterCommit(tx, () => this.publisher.tell([createdBy], 'invite:update'));
     return tx.inviteCode.update({ where: { id }, data: { usedBy } });
@@ -96,6 +102,7 @@ export class InvitesService {
       expiresAt,
     }));
     const invites = await tx.inviteCode.createManyAndReturn({ data });
+    if (source.origin === 'club') afterCommit(tx, this.publisher.nudgeAdmins);
     return invites.map((invite) => this.describe(invite));
   }
 
@@ -111,9 +118,13 @@ export class InvitesService {
     return this.#expire(tx, { id: { in: ids } });
   }
 
-  /** An approval is the club's, so the codes that she gave applicants stand. */
+  expireClubCodes(tx, codes) {
+    afterCommit(tx, this.publisher.nudgeAdmins);
+    return this.#expire(tx, { origin: 'club', code: { in: codes } });
+  }
+
   expireOwnCodes(tx, id) {
-    return this.#expire(tx, personalTo({ id }));
+    return this.#expire(tx, madeBy({ id }));
   }
 
   async erase(tx, { id }) {
@@ -150,19 +161,15 @@ export class InvitesService {
           `You have created all ${CODES_PER_MEMBER} of your invites.`,
         );
       }
-      return (await this.issue(tx, { ...personalTo(member), label }))[0];
+      const origin = isAdmin(member) ? 'club' : 'personal';
+      return (await this.issue(tx, { createdBy: member.id, origin, label }))[0];
     });
   }
 
-  createBatch(admin, { count, label }) {
-    return this.writes.by(admin, async (tx) => ({
-      items: await this.issue(tx, { ...personalTo(admin), label }, count),
-    }));
-  }
-
   async list(member, page) {
+    const hers = isAdmin(member) && !page.personal ? madeBy : personalTo;
     const { items, nextCursor } = await readPage(this.db.inviteCode, page, {
-      where: { ...personalTo(member), label: page.label ?? undefined },
+      where: { ...hers(member), label: page.label ?? undefined },
       include: { guest: PERSON_COLUMNS },
       order: NEWEST_FIRST,
     });
@@ -173,8 +180,29 @@ export class InvitesService {
     };
   }
 
+  /** For her record: the club's batch that let her in, and her codes that still work. */
+  async concerning(member) {
+    const codes = this.db.inviteCode;
+    const live = { createdBy: member.id, ...this.#stillActive() };
+    const [joinedWith, liveCodes, liveClubCodes] = await Promise.all([
+      codes.findFirst({ where: { usedBy: member.id, origin: 'club' } }),
+      codes.findMany({
+        where: { ...live, origin: 'personal' },
+        orderBy: { id: 'asc' },
+      }),
+      codes.count({ where: { ...live, origin: 'club' } }),
+    ]);
+    return { batchLabel: joinedWith?.label ?? null, liveCodes, liveClubCodes };
+  }
+
   revoke(member, typedCode) {
-    const where = { code: bareCode(typedCode), ...personalTo(member) };
+    const where = {
+      code: bareCode(typedCode),
+      OR: [
+        personalTo(member),
+        ...(isAdmin(member) ? [{ origin: 'club' }] : []),
+      ],
+    };
     return this.writes.by(member, async (tx) => {
       await this.#expire(tx, where);
       const invite = await tx.inviteCode.findUnique({ where });

@@ -9,7 +9,6 @@ import {
 } from '../ground/contract/arguments.js';
 import { Gives } from '../ground/contract/replies.js';
 import {
-  Member,
   MemberPage,
   MemberQuery,
   Profile,
@@ -49,13 +48,5 @@ export class MembersController {
   @Gives(MemberPage)
   list(admin, page) {
     return this.members.list(admin, page);
-  }
-
-  @Get('admin/members/:id')
-  @AdminsOnly()
-  @Takes(caller, pathId)
-  @Gives(Member)
-  read(admin, id) {
-    return this.members.read(admin, id);
   }
 }

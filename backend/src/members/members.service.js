@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { isAdmin } from '../ground/contract/access.js';
 import { mapPage, NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { searchTextOf } from '../ground/contract/text.js';
 import { isDuplicate } from '../ground/database/database-errors.js';
@@ -13,7 +14,10 @@ import { asSeenByAdmin } from './powers.js';
 
 const ACTIVE_ADMIN = { role: 'admin', status: 'active' };
 const NOT_DELETED = { status: { not: 'deleted' } };
-const WITH_INVITER = { inviter: PERSON_COLUMNS };
+const WITH_INVITER = {
+  inviter: PERSON_COLUMNS,
+  invitesUsed: { select: { origin: true } },
+};
 
 const refuseTakenEmail = (message) => (error) => {
   throw isDuplicate(error) ? conflict(message, 'email') : error;
@@ -26,10 +30,15 @@ export class MembersService {
   @Inject(MediaService) media;
   @Inject(Writes) writes;
 
-  create(tx, account) {
-    const searchText = searchTextOf(account.displayName, account.email);
+  async create(tx, account) {
+    const data = {
+      ...account,
+      adminRank: isAdmin(account) ? await this.#lowestRank(tx) : null,
+      searchText: searchTextOf(account.displayName, account.email),
+      createdAt: this.clock.now(),
+    };
     return tx.user
-      .create({ data: { ...account, searchText, createdAt: this.clock.now() } })
+      .create({ data })
       .catch(refuseTakenEmail('That email already has an account. Sign in.'));
   }
 
@@ -59,23 +68,41 @@ export class MembersService {
   }
 
   #change(tx, id, data) {
-    return tx.user.update({ where: { id }, data, include: WITH_INVITER });
+    return tx.user.update({ where: { id }, data });
   }
 
-  suspend(tx, id) {
-    return this.#change(tx, id, { status: 'suspended' });
+  suspend(tx, id, admin, note) {
+    return this.#change(tx, id, {
+      status: 'suspended',
+      suspendedAt: this.clock.now(),
+      suspendedBy: admin.id,
+      suspensionNote: note,
+    });
   }
 
   restore(tx, id) {
-    return this.#change(tx, id, { status: 'active' });
+    return this.#change(tx, id, {
+      status: 'active',
+      suspendedAt: null,
+      suspendedBy: null,
+      suspensionNote: null,
+    });
   }
 
-  promote(tx, id) {
-    return this.#change(tx, id, { role: 'admin' });
+  /** A rank below every admin's. It is a count, so no clock can upset it. */
+  async #lowestRank(tx) {
+    const [{ rank }] = await tx.rows`
+      SELECT coalesce(max("adminRank"), 0) + 1 AS rank FROM users WHERE role = 'admin'`;
+    return rank;
+  }
+
+  async promote(tx, id) {
+    const adminRank = await this.#lowestRank(tx);
+    return this.#change(tx, id, { role: 'admin', adminRank });
   }
 
   demote(tx, id) {
-    return this.#change(tx, id, { role: 'member' });
+    return this.#change(tx, id, { role: 'member', adminRank: null });
   }
 
   setPasswordHash(tx, id, passwordHash) {
@@ -106,7 +133,7 @@ export class MembersService {
   async readProfile(id) {
     const member = await this.db.user.findUnique({
       where: { id, status: 'active' },
-      include: WITH_INVITER,
+      include: { inviter: PERSON_COLUMNS },
     });
     if (!member) throw notFound('member');
     const completed = (side) =>
@@ -168,10 +195,10 @@ export class MembersService {
     return mapPage(members, (member) => asSeenByAdmin(admin, member));
   }
 
-  async read(admin, id) {
-    const member = await this.db.user.findUnique({
+  async read(db, admin, id) {
+    const member = await db.user.findUnique({
       where: { id, ...NOT_DELETED },
-      include: WITH_INVITER,
+      include: { ...WITH_INVITER, suspender: PERSON_COLUMNS },
     });
     if (!member) throw notFound('member');
     return asSeenByAdmin(admin, member);

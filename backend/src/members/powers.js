@@ -4,7 +4,7 @@ import { forbidden } from '../ground/faults/refusals.js';
 
 const isSeniorAdmin = (member, admin) =>
   isAdmin(member) &&
-  (member.createdAt - admin.createdAt || member.id.localeCompare(admin.id)) < 0;
+  (member.adminRank - admin.adminRank || member.id.localeCompare(admin.id)) < 0;
 
 /** Those that would give her power over the member. */
 const OVER_JUNIORS_ONLY = ['suspend', 'demote', 'reset-link'];
@@ -21,14 +21,13 @@ export const MEMBER_ACTIONS = Object.keys(APPLIES);
 
 export function refuseIfSenior(member, admin) {
   if (admin.id && isSeniorAdmin(member, admin)) {
-    throw forbidden(
-      'She is an admin who joined the club before you, so you cannot do that.',
-    );
+    throw forbidden('She became an admin before you, so you cannot do that.');
   }
 }
 
 export const asSeenByAdmin = (admin, member) => ({
   ...member,
+  joinedBy: member.invitesUsed?.[0]?.origin ?? null,
   actions: MEMBER_ACTIONS.filter(
     (action) =>
       APPLIES[action](member) &&

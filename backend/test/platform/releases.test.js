@@ -25,6 +25,7 @@ import {
 // A migration may drop or rewrite these, as they follow from the rest or were bookkeeping.
 const SPARE_TABLES = ['waitlist_imports'];
 const SPARE_COLUMNS = {
+  invite_codes: ['origin'],
   listings: ['searchText', 'designerKey', 'words'],
   waitlist_entries: ['status', 'codeExpiresAt', 'importId'],
 };
@@ -144,6 +145,22 @@ describe.each(FORMS)("release 1.1.0's %s", (_, open) => {
 
   test('has its interrupted import finished by importing again', () => {
     expect(imported.map(({ email }) => email)).toEqual(UNFINISHED_IMPORT);
+  });
+
+  test("has its admins' codes shared, and their order kept", async () => {
+    const promoted = await club.signIn('promoted@example.com');
+    const codesOf = (invites) => invites.map(({ code }) => code).sort();
+    const theirs = ['founder@example.com', 'promoted@example.com'].flatMap(
+      (email) => release.replies[email]['/invites'].items,
+    );
+
+    expect(codesOf(await promoted.readAll('/admin/invites'))).toEqual(
+      codesOf(theirs),
+    );
+    await promoted.post(`/admin/members/${admin.id}/demote`).expect(403);
+    expect(
+      (await admin.read(`/admin/members/${promoted.id}`)).actions,
+    ).toContain('demote');
   });
 
   test('honours the session, code and private links that people hold', async () => {

@@ -191,6 +191,9 @@ const EXAMPLES = {
     file: Buffer.from(`${newEmail()}\n${newEmail()}`),
   }),
   'POST /admin/invites': () => ({ body: { count: 2 } }),
+  'POST /admin/invites/revoke': async ({ club }) => ({
+    body: { codes: [await club.newCode()] },
+  }),
   'POST /admin/members/{id}/demote': anotherMember,
   'POST /admin/members/{id}/conversation': anotherMember,
   'POST /admin/waitlist/{id}/link': applicant,

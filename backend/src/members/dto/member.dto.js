@@ -43,6 +43,11 @@ export class MemberQuery extends SearchPageQuery {
   invitedBy;
 }
 
+export class MemberExportQuery {
+  @Text('Search', { max: 100, optional: true })
+  q;
+}
+
 /** All that one member may see of another. */
 export const Person = shape('Person', {
   id: uuid,
@@ -79,7 +84,12 @@ export const User = shape('User', {
 export const Member = shape('Member', {
   ...accountFields,
   status: enumOf('MemberStatus', ['active', 'suspended']),
+  // For one from the waitlist, the admin who approved her.
   inviter: maybe(Person),
+  // The kind of code that she came in with.
+  joinedBy: maybe(
+    enumOf('InviteOrigin', ['founder', 'personal', 'waitlist', 'club']),
+  ),
   // What the admin who asks may do to her.
   actions: arrayOf(enumOf('MemberAction', MEMBER_ACTIONS)),
 });
