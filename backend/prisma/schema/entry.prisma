@@ -20,6 +20,7 @@ model WaitlistEntry {
   id         String    @id @default(uuid(7)) @db.Uuid
   arrival    Int       @default(autoincrement())
   email      String    @unique
+  mailbox    String?
   name       String
   handle     String?
   about      String?

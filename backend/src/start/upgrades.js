@@ -4,6 +4,7 @@ import { sum } from 'es-toolkit/math';
 import { raw, sql } from '../ground/database/database.js';
 import { searchColumnsOf } from '../listings/search-terms.js';
 import { bytesIn, filesOf } from '../media/media-files.js';
+import { derivedColumnsOf } from '../waitlist/entry-columns.js';
 
 const BATCH = 500;
 
@@ -32,6 +33,7 @@ async function fillIn(db, table, missing, columnsFor) {
 
 export async function upgradeStoredData(db, { mediaDir }) {
   await fillIn(db, sql`listings`, sql`words`, searchColumnsOf);
+  await fillIn(db, sql`waitlist_entries`, sql`mailbox`, derivedColumnsOf);
   await fillIn(db, sql`media`, sql`bytes`, async (upload) => {
     const files = filesOf(upload).map((file) => path.join(mediaDir, file));
     return { bytes: sum(await Promise.all(files.map(bytesIn))) };

@@ -1,10 +1,9 @@
-import { pipeline } from 'node:stream/promises';
 import { Inject, Injectable } from '@nestjs/common';
-import Papa from 'papaparse';
+import { sendCsv } from '../ground/contract/csv.js';
 import { Database } from '../ground/database/database.js';
+import { invalid } from '../ground/faults/refusals.js';
+import { dayInWords } from '../ground/time/days.js';
 import { displayCode } from '../invites/invite-code.js';
-import { InvitesService } from '../invites/invites.service.js';
-import { FORMULA } from './applicant-lists.js';
 import { QueueService } from './queue.service.js';
 import { HOLDING_A_CODE } from './stages.js';
 
@@ -17,12 +16,9 @@ const COLUMNS = [
   'code',
   'link',
   'expiresAt',
+  'about',
+  'lastDay',
 ];
-/** Without it, Excel reads accents wrongly. */
-const BYTE_ORDER_MARK = '\ufeff';
-
-const asLines = (rows) =>
-  `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
 /** A spreadsheet would turn a code such as 2345E678 into a number. */
 const asText = (code) =>
@@ -32,37 +28,47 @@ const asText = (code) =>
 export class ExportService {
   @Inject(Database) db;
   @Inject(QueueService) queue;
-  @Inject(InvitesService) invites;
 
-  #cellsOf({ name, email, handle, stage, invite }) {
-    const { code, expiresAt } = invite ?? {};
-    const invitation = HOLDING_A_CODE.includes(stage)
-      ? [asText(code), this.invites.linkTo(code), expiresAt.toISOString()]
-      : ['', '', ''];
-    return [name, email, handle, stage, ...invitation];
+  /** Only a code that still works is given. */
+  #rowOf(entry) {
+    if (!HOLDING_A_CODE.includes(entry.stage)) return entry;
+    const { code, link, expiresAt, lastDay } = this.queue.invitationOf(entry);
+    return {
+      ...entry,
+      code: asText(code),
+      link,
+      expiresAt,
+      lastDay: dayInWords(lastDay),
+    };
   }
 
-  async *#lines(stage) {
-    yield BYTE_ORDER_MARK + asLines([COLUMNS]);
+  async *#batches(where) {
     for (let last = 0; ;) {
       const entries = await this.db.waitlistEntry.findMany({
-        where: { arrival: { gt: last }, ...(stage !== 'all' && { stage }) },
+        where: { ...where, arrival: { gt: last } },
         include: { invite: true },
         orderBy: { arrival: 'asc' },
         take: BATCH,
       });
       if (entries.length === 0) return;
-      yield asLines(entries.map((entry) => this.#cellsOf(entry)));
+      yield entries.map((entry) => this.#rowOf(entry));
       last = entries.at(-1).arrival;
     }
   }
 
-  /** Streams a stage as CSV. Only a code that still works is given. */
-  async send(stage, response) {
-    await this.queue.settleExpiries();
-    response.attachment(`waitlist-${stage}.csv`);
-    await pipeline(this.#lines(stage), response).catch((error) => {
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-    });
+  async send({ ids, q, ...asked }, response) {
+    if (!ids && !asked.stage)
+      throw invalid('stage', 'Choose a stage or some applicants.');
+    const stage = asked.stage ?? 'all';
+    const where = {
+      ...(await this.queue.whereFor({ stage, q })),
+      ...(ids && { id: { in: ids } }),
+    };
+    await sendCsv(
+      response,
+      `waitlist-${stage}.csv`,
+      COLUMNS,
+      this.#batches(where),
+    );
   }
 }

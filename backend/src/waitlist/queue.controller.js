@@ -1,18 +1,35 @@
-import { applyDecorators, Controller, Get, Inject, Post } from '@nestjs/common';
+import {
+  applyDecorators,
+  Controller,
+  Get,
+  Inject,
+  Patch,
+  Post,
+} from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
-import { body, caller, query, Takes } from '../ground/contract/arguments.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
 import { GivesFile, rawResponse } from '../ground/contract/files.js';
 import { Gives } from '../ground/contract/replies.js';
 import { Creates } from '../ground/writes/creates.js';
 import { DecisionsService } from './decisions.service.js';
 import {
+  ApplicationChangesDto,
   Decisions,
-  ExportQuery,
+  ExportDto,
   Glance,
+  Matches,
+  MatchesQuery,
   NextApplicantsDto,
   QueuePage,
   QueueQuery,
   SelectionDto,
+  WaitlistEntry,
 } from './dto/waitlist.dto.js';
 import { ExportService } from './export.service.js';
 import { QueueService } from './queue.service.js';
@@ -39,6 +56,23 @@ export class QueueController {
     return this.queue.list(page);
   }
 
+  // A pasted list is too long for an address.
+  @Post('search')
+  @AdminsOnly()
+  @Takes(body(QueueQuery))
+  @Gives(QueuePage)
+  search(page) {
+    return this.queue.list(page);
+  }
+
+  @Post('matches')
+  @AdminsOnly()
+  @Takes(body(MatchesQuery))
+  @Gives(Matches)
+  matches(search) {
+    return this.queue.matches(search);
+  }
+
   @Get('glance')
   @AdminsOnly()
   @Gives(Glance)
@@ -48,10 +82,26 @@ export class QueueController {
 
   @Get('export')
   @AdminsOnly()
-  @Takes(query(ExportQuery), rawResponse)
+  @Takes(query(MatchesQuery), rawResponse)
   @GivesFile('text/csv')
-  export({ stage }, response) {
-    return this.exporting.send(stage, response);
+  export(search, response) {
+    return this.exporting.send(search, response);
+  }
+
+  @Post('export')
+  @AdminsOnly()
+  @Takes(body(ExportDto), rawResponse)
+  @GivesFile('text/csv')
+  exportChosen(choice, response) {
+    return this.exporting.send(choice, response);
+  }
+
+  @Patch(':id')
+  @AdminsOnly()
+  @Takes(caller, pathId, body(ApplicationChangesDto))
+  @Gives(WaitlistEntry)
+  correct(admin, id, changes) {
+    return this.decisions.correct(admin, id, changes);
   }
 
   @Post('approve-next')
@@ -70,6 +120,11 @@ export class QueueController {
   @Decision('reject')
   reject(admin, { ids }) {
     return this.decisions.reject(admin, ids);
+  }
+
+  @Decision('reopen')
+  reopen(admin, { ids }) {
+    return this.decisions.reopen(admin, ids);
   }
 
   @Decision('told')

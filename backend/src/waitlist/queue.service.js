@@ -1,14 +1,15 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { difference, keyBy } from 'es-toolkit/array';
 import { readPage } from '../ground/contract/paging.js';
 import { Database, sql } from '../ground/database/database.js';
 import { CODE_DAYS } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
-import { matchingPeople } from '../members/people-search.js';
 import { after, Clock, DAY_MS } from '../ground/time/clock.js';
-import { columnToDay } from '../ground/time/days.js';
+import { addDays, columnToDay } from '../ground/time/days.js';
 import { Stage } from './dto/waitlist.dto.js';
-import { HOLDING_A_CODE, STAGES_OF, statusOf } from './stages.js';
+import { emailsIn, entriesMatching } from './entry-search.js';
+import { statusOf } from './stages.js';
 
 export const WITH_CODE_AND_MEMBER = {
   invite: true,
@@ -22,16 +23,7 @@ const ORDERS = {
 const WEEKS_SHOWN = 8;
 const IN_THE_WEEK = sql`"createdAt" >= first AND "createdAt" < first + 7`;
 
-function whereFor({ stage, status, sort, q }) {
-  const stages = stage ? [stage] : STAGES_OF[status ?? 'waiting'];
-  return {
-    AND: [
-      stage === 'all' ? {} : { stage: { in: stages } },
-      sort === 'expiry' ? { stage: { in: HOLDING_A_CODE } } : {},
-      ...matchingPeople(q),
-    ],
-  };
-}
+const MOST_MATCHES = 20_000;
 
 /** The waitlist as an admin reads it. */
 @Injectable()
@@ -55,18 +47,27 @@ export class QueueService {
       db,
       entries.map(({ email }) => email),
     );
-    return entries.map((entry) => {
-      const invite = entry.invite && this.invites.describe(entry.invite);
-      return {
-        ...entry,
-        status: statusOf(entry),
-        isMember: members.has(entry.email),
-        code: invite?.code,
-        codeStatus: invite?.status,
-        link: invite?.link,
-        expiresAt: invite?.expiresAt,
-      };
-    });
+    const likenesses = await db.rows`
+      SELECT id,
+        (SELECT true FROM waitlist_entries WHERE mailbox = e.mailbox AND id <> e.id LIMIT 1) IS TRUE AS "sharesMailbox",
+        (SELECT true FROM waitlist_entries WHERE lower(handle) = lower(e.handle) AND id <> e.id LIMIT 1) IS TRUE AS "sharesHandle"
+      FROM waitlist_entries e WHERE id = ANY(${entries.map(({ id }) => id)}::uuid[])`;
+    const likenessOf = keyBy(likenesses, ({ id }) => id);
+    return entries.map((entry) => ({
+      ...entry,
+      ...likenessOf[entry.id],
+      ...this.invitationOf(entry),
+      status: statusOf(entry),
+      isMember: members.has(entry.email),
+    }));
+  }
+
+  invitationOf({ invite }) {
+    if (!invite) return {};
+    const { code, status, link, expiresAt } = this.invites.describe(invite);
+    // A code ends part-way through a day, so a letter promises only the one before.
+    const lastDay = addDays(this.clock.dayOf(expiresAt), -1);
+    return { code, codeStatus: status, link, expiresAt, lastDay };
   }
 
   async byEmail(emails) {
@@ -94,10 +95,14 @@ export class QueueService {
     };
   }
 
-  async list(page) {
+  async whereFor(search) {
     await this.settleExpiries();
+    return entriesMatching(this.db, search);
+  }
+
+  async list(page) {
     const { items, nextCursor } = await readPage(this.db.waitlistEntry, page, {
-      where: whereFor(page),
+      where: await this.whereFor(page),
       include: WITH_CODE_AND_MEMBER,
       order: ORDERS[page.sort ?? 'arrival'],
     });
@@ -105,6 +110,27 @@ export class QueueService {
       items: await this.describe(this.db, items),
       nextCursor,
       counts: await this.counts(),
+    };
+  }
+
+  async matches(search) {
+    const items = await this.db.waitlistEntry.findMany({
+      where: await this.whereFor(search),
+      select: { id: true, name: true, stage: true },
+      orderBy: { arrival: 'asc' },
+      take: MOST_MATCHES,
+    });
+    const pasted = emailsIn(search.q);
+    const known = await this.db.waitlistEntry.findMany({
+      where: { email: { in: pasted } },
+      select: { email: true },
+    });
+    return {
+      items,
+      unknownEmails: difference(
+        pasted,
+        known.map(({ email }) => email),
+      ),
     };
   }
 

@@ -1,4 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { givenIn } from '../ground/contract/read-input.js';
+import { isDuplicate } from '../ground/database/database-errors.js';
 import {
   afterCommit,
   Database,
@@ -6,7 +8,7 @@ import {
   takeTurn,
 } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
-import { invalid, notFound } from '../ground/faults/refusals.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { RateLimits } from '../ground/limits/rate-limits.js';
@@ -14,7 +16,7 @@ import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
-import { columnsOf } from './entry-columns.js';
+import { columnsOf, correctedColumnsOf } from './entry-columns.js';
 import { statusOf } from './stages.js';
 
 const unknownTicket = () =>
@@ -117,6 +119,20 @@ export class WaitlistService {
       if (count === 0) throw notFound('applicant');
       return { link: this.#linkFor(ticket) };
     });
+  }
+
+  /** The caller holds the entry's lock. Her place stays. */
+  correct(tx, entry, changes) {
+    return tx.waitlistEntry
+      .update({
+        where: { id: entry.id },
+        data: correctedColumnsOf(entry, givenIn(changes)),
+      })
+      .catch((error) => {
+        throw isDuplicate(error)
+          ? conflict('That email is already on the waitlist.', 'email')
+          : error;
+      });
   }
 
   expireCodesOf(tx, entries) {

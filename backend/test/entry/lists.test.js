@@ -121,7 +121,9 @@ test('an export holds no formula, and imports as the same names and emails', asy
   const [header, ...rows] = Papa.parse(text.trim()).data;
 
   expect(text[0]).toBe('\ufeff');
-  expect(header.join()).toBe('name,email,handle,stage,code,link,expiresAt');
+  expect(header.join()).toBe(
+    'name,email,handle,stage,code,link,expiresAt,about,lastDay',
+  );
   expect(rows.flat().filter((cell) => /^[=+@-]/.test(cell))).toEqual([]);
   expect(rows.map((row) => row[5])).toEqual(approved.map(({ link }) => link));
   expect((await preview(text)).sample).toMatchObject(

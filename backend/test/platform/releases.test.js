@@ -27,7 +27,7 @@ const SPARE_TABLES = ['waitlist_imports'];
 const SPARE_COLUMNS = {
   invite_codes: ['origin'],
   listings: ['searchText', 'designerKey', 'words'],
-  waitlist_entries: ['status', 'codeExpiresAt', 'importId'],
+  waitlist_entries: ['status', 'codeExpiresAt', 'importId', 'searchText'],
 };
 
 // Release 1.1.0 was killed in importing these, after the first and after its replies were saved.

@@ -181,6 +181,11 @@ const EXAMPLES = {
 
   'POST /admin/waitlist/approve': applicant,
   'POST /admin/waitlist/reject': applicant,
+  'POST /admin/waitlist/reopen': applicant,
+  'POST /admin/waitlist/search': nothing,
+  'POST /admin/waitlist/matches': nothing,
+  'POST /admin/waitlist/export': applicant,
+  'PATCH /admin/waitlist/{id}': withBody(applicant, () => ({ name: 'Ana' })),
   'POST /admin/waitlist/told': applicant,
   'POST /admin/waitlist/untold': applicant,
   'POST /admin/waitlist/delete': applicant,

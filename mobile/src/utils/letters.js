@@ -11,13 +11,18 @@ const letter = (to, subject, ...paragraphs) => ({
 
 const greeting = (name) => name && `Dear ${name},`;
 
+const DAY_MS = 86_400_000;
+
+/** A code ends part-way through a day, so a letter promises only the one before. */
+const lastWholeDay = (expiresAt) => longDate(Date.parse(expiresAt) - DAY_MS);
+
 export const invitationLetter = ({ email, name, code, link, expiresAt }) =>
   letter(
     email,
     'Your invitation to Peer Peer',
     greeting(name),
     "You're invited to Peer Peer, a private club for renting designer fashion from one another.",
-    `Your code is ${displayCode(code)}. It works once, and its last day is ${longDate(expiresAt)}.`,
+    `Your code is ${displayCode(code)}. It works once, and its last day is ${lastWholeDay(expiresAt)}.`,
     link,
   );
 

@@ -29,11 +29,13 @@ export const searchTextOf = (...parts) =>
 
 export const escapeLike = (text) => text.replace(/[\\%_]/g, '\\$&');
 
+const singular = (word) => word.replace(/^([a-z]{5,})s$/, '$1');
+
 /**
  * What a row must contain to match `query`, one fragment a word. One or two letters
  * match only at the start of a word, which the trigram index can serve.
  */
 export const likeFragments = (query) =>
-  (query ? fold(query).split(' ') : []).map((word) =>
-    escapeLike(/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : word),
+  (query ? (fold(query).match(/[^\s,;"“”]+/g) ?? [query]) : []).map((word) =>
+    escapeLike(/^[a-z0-9]{1,2}$/.test(word) ? ` ${word}` : singular(word)),
   );

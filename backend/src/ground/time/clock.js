@@ -23,8 +23,12 @@ export class Clock {
   }
 
   /** The date in the club's time zone. */
+  dayOf(instant) {
+    return this.dayFormat.format(instant);
+  }
+
   today() {
-    return this.dayFormat.format(this.now());
+    return this.dayOf(this.now());
   }
 
   moment() {

@@ -1,4 +1,5 @@
 import {
+  ChangesTo,
   Choice,
   Email,
   ID_ITEM,
@@ -6,7 +7,7 @@ import {
   Text,
   Whole,
 } from '../../ground/contract/fields.js';
-import { SearchPageQuery } from '../../ground/contract/paging.js';
+import { PageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
   day,
@@ -21,6 +22,7 @@ import {
   whole,
 } from '../../ground/contract/replies.js';
 import { InviteStatus } from '../../invites/dto/invite.dto.js';
+import { emailsIn } from '../entry-search.js';
 import { STAGES_OF } from '../stages.js';
 
 const WaitlistStatus = enumOf('WaitlistStatus', Object.keys(STAGES_OF));
@@ -41,12 +43,30 @@ export class ApplicationDto {
   about;
 }
 
+@ChangesTo(ApplicationDto)
+export class ApplicationChangesDto {}
+
 export class TicketDto {
   @Text('Ticket', { max: 100 })
   ticket;
 }
 
-export class QueueQuery extends SearchPageQuery {
+const Search = () =>
+  Text('Search', {
+    max: 90_000,
+    optional: true,
+    rules: [
+      [
+        (text) => text.length <= 200 || emailsIn(text).length > 0,
+        'can have at most 200 characters, unless it is a list of emails',
+      ],
+    ],
+  });
+
+export class QueueQuery extends PageQuery {
+  @Search()
+  q;
+
   @Choice('Status', WaitlistStatus, { optional: true })
   status;
 
@@ -60,9 +80,17 @@ export class QueueQuery extends SearchPageQuery {
   sort;
 }
 
-export class ExportQuery {
-  @Choice('Stage', StageFilter)
+export class MatchesQuery {
+  @Choice('Stage', StageFilter, { optional: true })
   stage;
+
+  @Search()
+  q;
+}
+
+export class ExportDto extends MatchesQuery {
+  @List('Selection', ID_ITEM, { min: 1, max: 2000, optional: true })
+  ids;
 }
 
 export class NextApplicantsDto {
@@ -107,6 +135,9 @@ export const WaitlistEntry = shape('WaitlistEntry', {
   stage: Stage,
   profileUrl: maybe(text),
   isMember: flag,
+  // With another entry.
+  sharesMailbox: flag,
+  sharesHandle: flag,
   // The account that came of it, which need not have her email.
   member: maybe(
     shape('JoinedMember', { id: uuid, displayName: text, email: text }),
@@ -115,6 +146,8 @@ export const WaitlistEntry = shape('WaitlistEntry', {
   codeStatus: maybe(InviteStatus),
   link: maybe(text),
   expiresAt: maybe(instant),
+  // The last whole day on which her code works.
+  lastDay: maybe(day),
   decidedBy: maybe(uuid),
   decidedAt: maybe(instant),
   createdAt: instant,
@@ -127,7 +160,17 @@ export const QueuePage = pageOf(WaitlistEntry, {
   }),
 });
 
-export const Decisions = shape('Decisions', { items: arrayOf(WaitlistEntry) });
+export const Decisions = shape('Decisions', {
+  items: arrayOf(
+    shape('DecidedEntry', { ...WaitlistEntry.fields, previousStage: Stage }),
+  ),
+});
+
+export const Matches = shape('Matches', {
+  items: arrayOf(shape('Match', { id: uuid, name: text, stage: Stage })),
+  // Those in the search that no entry has.
+  unknownEmails: arrayOf(text),
+});
 
 export const Glance = shape('Glance', {
   members: whole,
