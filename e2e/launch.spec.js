@@ -1,5 +1,4 @@
 import { range } from 'es-toolkit/math';
-import Papa from 'papaparse';
 import { PASSWORD } from '../backend/test/support/visitor.js';
 import { downloadedRows, file } from './support/files.js';
 import { expect, test } from './support/fixtures.js';
