@@ -58,3 +58,9 @@ model WaitlistTally {
   @@id([stage, block])
   @@map("waitlist_tallies")
 }
+
+model Departure {
+  emailHash String @id
+
+  @@map("departures")
+}

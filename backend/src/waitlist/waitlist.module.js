@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { InvitesModule } from '../invites/invites.module.js';
 import { MembersModule } from '../members/members.module.js';
 import { DecisionsService } from './decisions.service.js';
+import { DeparturesService } from './departures.service.js';
 import { ExportService } from './export.service.js';
 import { ImportController } from './import.controller.js';
 import { ImportService } from './import.service.js';
@@ -17,6 +18,7 @@ import { WaitlistService } from './waitlist.service.js';
     WaitlistService,
     QueueService,
     DecisionsService,
+    DeparturesService,
     ImportService,
     ExportService,
   ],

@@ -17,6 +17,7 @@ import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
 import { columnsOf, correctedColumnsOf } from './entry-columns.js';
+import { DeparturesService } from './departures.service.js';
 import { statusOf } from './stages.js';
 
 const unknownTicket = () =>
@@ -32,6 +33,7 @@ export class WaitlistService {
   @Inject(Publisher) publisher;
   @Inject(Writes) writes;
   @Inject(InvitesService) invites;
+  @Inject(DeparturesService) departures;
 
   /** A browser sends no fragment to a server, so the ticket reaches no log. */
   #linkFor(ticket) {
@@ -105,7 +107,10 @@ export class WaitlistService {
 
   async leave(ticket, network) {
     const { id } = await this.#entryWith(ticket, network);
-    await this.db.atomically((tx) => this.remove(tx, sql`id = ${id}::uuid`));
+    await this.db.atomically(async (tx) => {
+      const removed = await this.remove(tx, sql`id = ${id}::uuid`);
+      await this.departures.record(tx, removed);
+    });
   }
 
   /** For one who has lost hers. The old link stops working. */
@@ -151,8 +156,12 @@ export class WaitlistService {
     return removed;
   }
 
-  erase(tx, { id, email }) {
-    return this.remove(tx, sql`email = ${email} OR "memberId" = ${id}::uuid`);
+  async erase(tx, { id, email }) {
+    const removed = await this.remove(
+      tx,
+      sql`email = ${email} OR "memberId" = ${id}::uuid`,
+    );
+    await this.departures.record(tx, [{ email }, ...removed]);
   }
 
   /** The entries that a sign-up answers: the one with her email, and the one with her code. */

@@ -4,14 +4,11 @@ import { range } from 'es-toolkit/math';
 import Papa from 'papaparse';
 import { Writes } from '../../src/ground/writes/writes.js';
 import { useClub } from '../support/club.js';
+import { listsOf } from '../support/lists.js';
 import { bodyOf } from '../support/visitor.js';
 
 const club = useClub();
-const importing = (content, query = '') =>
-  club.admin
-    .call('post', `/admin/waitlist/import${query}`)
-    .attach('file', Buffer.from(content), 'list.csv');
-const preview = (content) => bodyOf(importing(content, '?preview=true'));
+const { importing, preview } = listsOf(club);
 const count = () => club.db.waitlistEntry.count();
 const lines = (length, prefix) =>
   range(length)
@@ -31,7 +28,14 @@ test.each([
   'Name,Surname,Email\nZoë,Lee,zoe@example.com\nBea,Ito,mailto:bea@example.com',
   'Guests\n"Zoë Lee","zoe@example.com"\n"Bea Ito","bea@example.com"',
   'zoe@example.com,Zoë,Lee,2027-01-05\nbea@example.com,Bea,Ito,2027-01-06',
-  'Wie,E-mail\nZoë Lee,zoe@example.com\nBea Ito,bea@example.com',
+  'Buyer Name,Buyer Email,Attendee Name,Attendee Email\nKim Oh,kim@example.com,Zoë Lee,zoe@example.com\nKim Oh,kim@example.com,Bea Ito,bea@example.com',
+  'Referrer email,Name,Work email\nkim@example.com,Zoë Lee,zoe@example.com\n,Bea Ito,bea@example.com',
+  'First Name,Name,Email\nZoë,Zoë Lee,zoe@example.com\nBea,Bea Ito,bea@example.com',
+  'Vorname;Name;E-Mail-Adresse\nZoë;Lee;zoe@example.com\nBea;Ito;bea@example.com',
+  'Nome,Cognome,Email\nZoë,Lee,zoe@example.com\nBea,Ito,bea@example.com',
+  'Exported by kim@example.com\nName,Email\nZoë Lee,zoe@example.com\nBea Ito,bea@example.com',
+  'Name,E-mail 1 - Value,E-mail 2 - Value\nZoë Lee,zoe@example.com ::: z@example.com\nBea Ito,bea@example.com,b@example.com',
+  'Name\tBio\tEmail\nZoë Lee\t"Less is more", I say\tzoe@example.com\nBea Ito\t"Vintage" only\tbea@example.com',
   'Zoë Lee <zoe@example.com>\n"Bea Ito" <bea@example.com>',
   'Zoë Lee <zoe@example.com>, Bea Ito <bea@example.com>',
   'Zoë Lee zoe@example.com\nBea Ito bea@example.com',

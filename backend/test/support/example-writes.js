@@ -192,6 +192,9 @@ const EXAMPLES = {
   'POST /admin/waitlist/approve-next': withBody(applicant, () => ({
     count: 1,
   })),
+  'POST /admin/waitlist/import/layout': () => ({
+    file: Buffer.from(newEmail()),
+  }),
   'POST /admin/waitlist/import': () => ({
     file: Buffer.from(`${newEmail()}\n${newEmail()}`),
   }),

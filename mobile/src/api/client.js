@@ -61,9 +61,11 @@ export async function readAll({ queryKey: [path, params] }, most) {
   return items;
 }
 
-/** Sends `part` as the multipart field `file`. */
-export function postFile(intent, path, part, options) {
+/** Sends `part` as the multipart field `file`, with any `fields` beside it. */
+export function postFile(intent, path, part, { fields = {}, ...options } = {}) {
   const form = new FormData();
+  for (const [name, value] of Object.entries(fields))
+    if (value !== undefined) form.append(name, String(value));
   form.append('file', part);
   return intent.post(path, form, {
     headers: { 'Content-Type': 'multipart/form-data' },

@@ -1,4 +1,4 @@
-import { http, postFile, source } from './client';
+import { http, source } from './client';
 
 export const checkCode = (code) => http.post('/invites/check', { code });
 export const signUp = (form) => http.post('/auth/signup', form);
@@ -27,8 +27,3 @@ export const revokeInvite = (code) => http.post(`/invites/${code}/revoke`);
 export const invitesLabelled = (label) => source('/invites', { label });
 export const createPartyCodes = (form, intent) =>
   intent.post('/admin/invites', form);
-
-export const previewImport = (part) =>
-  postFile(http, '/admin/waitlist/import?preview=true', part);
-export const importApplicants = (part, intent) =>
-  postFile(intent, '/admin/waitlist/import', part);

@@ -3,6 +3,7 @@
 import { ApiProperty } from '@nestjs/swagger';
 import * as check from 'class-validator';
 import { countries } from 'countries-list';
+import { mapValues } from 'es-toolkit/object';
 import { isDay } from '../time/days.js';
 import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
 
@@ -34,6 +35,13 @@ function field(label, options) {
     }
   };
 }
+
+/** Each field of `Dto`, as OpenAPI describes it. */
+export const schemasOf = (Dto) =>
+  mapValues(Dto.prototype[DECLARED], ([title, { schema }]) => ({
+    title,
+    ...schema,
+  }));
 
 /** Gives a class every field of `Dto`, each optional, for a PATCH. What `Dto` requires cannot be cleared. */
 export const ChangesTo = (Dto) => (Changes) => {

@@ -4,15 +4,18 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { invalid, Refusal } from '../faults/refusals.js';
 import { fromRequest } from './arguments.js';
+import { schemasOf } from './fields.js';
+import { readInput } from './read-input.js';
 import { Answers, namedSchemas } from './replies.js';
 
-/** Reads the multipart field `file`. Put it beneath `@Creates`, which compares the file. */
-export function TakesFile(name, mostBytes) {
+/** Reads the multipart field `file`, and any `Fields` beside it. Put it beneath `@Creates`, which compares them. */
+export function TakesFile(name, mostBytes, Fields) {
   namedSchemas[name] = {
     type: 'object',
     required: ['file'],
     properties: {
       file: { type: 'string', format: 'binary', maxLength: mostBytes },
+      ...(Fields && schemasOf(Fields)),
     },
   };
   const tooLarge = new Refusal(
@@ -39,6 +42,9 @@ export const uploadedBytes = fromRequest(({ file }) => {
   if (!file) throw invalid('file', 'Choose a file to upload.');
   return file.buffer;
 });
+
+export const besideFile = (Fields) =>
+  fromRequest(({ body }) => readInput(Fields, { ...body }));
 
 export const rawResponse = { bind: Res(), type: Object };
 

@@ -30,7 +30,7 @@ export class Intent {
   #secret;
   #pick;
 
-  constructor(key, { user, originalUrl, rawBody, file }, pick) {
+  constructor(key, { user, originalUrl, rawBody, body, file }, pick) {
     requireUsable(key, Boolean(user));
     const derive = (purpose, content = '') =>
       createHmac('sha256', key)
@@ -39,9 +39,10 @@ export class Intent {
         .digest();
 
     this.id = derive('id').toString('base64url');
-    this.fingerprint = derive('form', file?.buffer ?? rawBody).toString(
-      'base64url',
-    );
+    const form = file
+      ? derive(`form ${JSON.stringify(body)}`, file.buffer)
+      : derive('form', rawBody);
+    this.fingerprint = form.toString('base64url');
     this.#secret = derive('seal');
     this.#pick = pick;
   }

@@ -30,6 +30,7 @@ export function Chips({
   nameOf = labelOf,
   chosen,
   onPress,
+  once,
   inTrack,
   wrap = !inTrack,
 }) {
@@ -49,6 +50,7 @@ export function Chips({
             key={String(value)}
             role={isSeveral ? 'checkbox' : 'radio'}
             aria-checked={isChosen}
+            once={once}
             onPress={() => onPress(value)}
             style={[
               styles.choice,

@@ -27,7 +27,9 @@ export class File {
 }
 
 export class PhoneFormData extends NodeFormData {
-  append(field, { uri, name: filename, type: contentType }) {
-    super.append(field, readFileSync(uri), { filename, contentType });
+  append(field, part) {
+    if (typeof part === 'string') return super.append(field, part);
+    const { uri, name: filename, type: contentType } = part;
+    return super.append(field, readFileSync(uri), { filename, contentType });
   }
 }
