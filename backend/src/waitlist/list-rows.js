@@ -1,6 +1,7 @@
 // Turns a spreadsheet's CSV, or pasted lines, into rows of cells.
 import { dropRightWhile, maxBy } from 'es-toolkit/array';
 import Papa from 'papaparse';
+import { FORMULA } from '../ground/contract/csv.js';
 import { invalid, Refusal } from '../ground/faults/refusals.js';
 import { hasAddress } from './list-addresses.js';
 
@@ -9,9 +10,6 @@ export const MOST_TITLE_ROWS = 50;
 
 const SEPARATORS = ['\t', ';', ',', '|'];
 const TELLING_CHARACTERS = 100_000;
-
-/** How an export keeps a spreadsheet from running a cell. */
-export const FORMULA = /^'*[=+\-@\t\r]/;
 
 export const tooManyRows = () =>
   new Refusal(
