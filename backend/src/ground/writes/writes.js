@@ -39,12 +39,12 @@ export class Writes {
 
   /** Takes the place of a forgotten intent with the same key, but never of a twin. */
   async #record(tx, { id: userId = null, intent }, result) {
-    const isFirst = await tx.rows`
+    const [isFirst] = await tx.rows`
       INSERT INTO intents (id, "userId", fingerprint, "sealedReply", "createdAt")
       VALUES (${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()})
       ON CONFLICT (id) DO UPDATE SET (fingerprint, "sealedReply", "createdAt")
         = (excluded.fingerprint, excluded."sealedReply", excluded."createdAt")
-      WHERE intents."createdAt" < ${this.#forgottenBefore()}`;
+      WHERE intents."createdAt" < ${this.#forgottenBefore()} RETURNING true`;
     if (!isFirst) throw conflict('That has already been done.');
   }
 
