@@ -1,6 +1,7 @@
 import { IoAdapter } from '@nestjs/platform-socket.io';
 import { createAdapter } from '@socket.io/postgres-adapter';
-import { allowSilence } from '../../ground/database/server-limits.js';
+import { noop } from 'es-toolkit/function';
+import pg from 'pg';
 import { logFault } from '../../ground/faults/log-fault.js';
 
 /** One event at a time, so that her messages are stored in the order she sent them. */
@@ -12,11 +13,11 @@ export const relayThrough = (pool) =>
   createAdapter(
     {
       query: (...query) => pool.query(...query),
+      // Outside the pool, as the library does not always give its listening connection back.
       async connect() {
-        const client = await pool.connect();
-        allowSilence(client);
-        // The library never gives back a listening connection that has dropped.
-        return client.once('end', () => client.release(true));
+        const client = new pg.Client(pool.options).on('error', noop);
+        await client.connect();
+        return Object.assign(client, { release: () => client.end() });
       },
     },
     { errorHandler: (error) => logFault(error, 'Relaying an event') },
