@@ -34,6 +34,8 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
   await applicant.press('Join the waitlist');
   await applicant.sees('No. 1');
   await applicant.audit('waitlist-place');
+  // Online, her page would poll, see the code and mark her told.
+  await applicant.page.context().setOffline(true);
 
   await founder.openTab('Admin');
   await founder.audit('admin');
@@ -53,6 +55,7 @@ test('acceptance checks 1–3: from the founder link to a member with three invi
     navigator.clipboard.readText(),
   );
 
+  await applicant.page.context().setOffline(false);
   await applicant.page.reload();
   await applicant.sees(/code is (\S+)\./.exec(invitation)[1]);
   await applicant.audit('waitlist-approved');
