@@ -35,12 +35,13 @@ const APP = [
 /** The one feature that writes each Prisma model. */
 const WRITERS = {
   auth: 'session|passwordReset',
+  badges: 'seenList',
   bag: 'bagLine',
   claims: 'fitClaim',
   collections: 'collection',
   conversations: 'conversation|message',
   credits: 'creditEntry|payout',
-  enquiries: 'enquiry',
+  enquiries: 'enquiry|enquiryAnswer',
   invites: 'inviteCode',
   listings: 'listing|savedItem',
   media: 'media',

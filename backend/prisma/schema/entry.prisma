@@ -42,12 +42,38 @@ model WaitlistEntry {
 }
 
 model Enquiry {
-  id        String   @id @default(uuid(7)) @db.Uuid
-  email     String
-  message   String
-  createdAt DateTime @db.Timestamptz(3)
+  id         String   @id @default(uuid(7)) @db.Uuid
+  email      String
+  message    String
+  rank       Int
+  searchText String?
+  createdAt  DateTime @db.Timestamptz(3)
+
+  answers EnquiryAnswer[]
 
   @@map("enquiries")
+}
+
+model EnquiryAnswer {
+  enquiryId String   @db.Uuid
+  kind      String
+  sentBy    String   @db.Uuid
+  sentAt    DateTime @db.Timestamptz(3)
+
+  enquiry Enquiry @relation(fields: [enquiryId], references: [id], onDelete: Cascade)
+  admin   User    @relation(fields: [sentBy], references: [id])
+
+  @@id([enquiryId, kind])
+  @@map("enquiry_answers")
+}
+
+model SeenList {
+  userId String   @db.Uuid
+  list   String
+  seenAt DateTime @db.Timestamptz(3)
+
+  @@id([userId, list])
+  @@map("seen_lists")
 }
 
 model WaitlistTally {

@@ -28,6 +28,7 @@ model User {
   invitesUsed    InviteCode[] @relation("usedBy")
   passwordReset  PasswordReset?
   entries        WaitlistEntry[]
+  answers        EnquiryAnswer[]
   messages       Message[]
   listings       Listing[]
   stories        Story[]

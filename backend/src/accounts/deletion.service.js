@@ -33,8 +33,8 @@ const KEEPERS_OF_HER_DETAILS = [
   StoriesService,
   ReportsService,
   InvitesService,
-  WaitlistService,
   EnquiriesService,
+  WaitlistService,
   Writes,
 ];
 

@@ -1,4 +1,4 @@
-import { Controller, Inject, Post } from '@nestjs/common';
+import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
@@ -12,6 +12,7 @@ import {
   PasswordResetDto,
   ResetAccount,
   ResetLink,
+  ResetLinkStanding,
   ResetTokenDto,
   Session,
   SignInDto,
@@ -77,6 +78,14 @@ export class AuthController {
   @Gives(Session)
   changePassword(member, form, network) {
     return this.passwords.change(member, form, network);
+  }
+
+  @Get('admin/members/:id/reset-link')
+  @AdminsOnly()
+  @Takes(pathId)
+  @Gives(ResetLinkStanding)
+  resetLinkStanding(id) {
+    return this.passwords.resetLinkStanding(id);
   }
 
   @Post('admin/members/:id/reset-link')

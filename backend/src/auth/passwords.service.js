@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { Database } from '../ground/database/database.js';
-import { conflict, invalid } from '../ground/faults/refusals.js';
+import { afterCommit, Database } from '../ground/database/database.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
+import { Publisher } from '../ground/publisher.js';
 import { RateLimits } from '../ground/limits/rate-limits.js';
 import { MembersService } from '../members/members.service.js';
 import { refuseIfSenior } from '../members/powers.js';
@@ -28,6 +29,7 @@ export class PasswordsService {
   @Inject(MembersService) members;
   @Inject(SessionsService) sessions;
   @Inject(Writes) writes;
+  @Inject(Publisher) publisher;
 
   /**
    * The first of `members` whose password this is, under the sign-in limits. They are
@@ -129,6 +131,20 @@ export class PasswordsService {
     );
   }
 
+  /** Maps those of the members whose link still works to when it ends. */
+  async resetLinkExpiries(userIds) {
+    const resets = await this.db.passwordReset.findMany({
+      where: { userId: { in: userIds }, expiresAt: { gt: this.clock.now() } },
+    });
+    return new Map(resets.map(({ userId, expiresAt }) => [userId, expiresAt]));
+  }
+
+  async resetLinkStanding(id) {
+    const where = { id, status: { not: 'deleted' } };
+    if ((await this.db.user.count({ where })) === 0) throw notFound('member');
+    return { expiresAt: (await this.resetLinkExpiries([id])).get(id) ?? null };
+  }
+
   /** A member has one link at a time: a new one replaces the last. */
   createResetLink(admin, userId) {
     const token = newSecretToken();
@@ -144,6 +160,7 @@ export class PasswordsService {
         create: { userId, ...reset },
         update: reset,
       });
+      afterCommit(tx, this.publisher.nudgeAdmins);
       return { link: this.settings.appLink(`reset/${token}`), expiresAt };
     });
   }

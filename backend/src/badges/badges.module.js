@@ -7,6 +7,7 @@ import { EnquiriesModule } from '../enquiries/enquiries.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
 import { ReportsModule } from '../reports/reports.module.js';
 import { WaitlistModule } from '../waitlist/waitlist.module.js';
+import { AdminBadgesService } from './admin-badges.service.js';
 import { BadgesController } from './badges.controller.js';
 
 @Module({
@@ -21,5 +22,6 @@ import { BadgesController } from './badges.controller.js';
     CreditsModule,
   ],
   controllers: [BadgesController],
+  providers: [AdminBadgesService],
 })
 export class BadgesModule {}

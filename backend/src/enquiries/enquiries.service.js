@@ -1,18 +1,23 @@
 import { Inject, Injectable } from '@nestjs/common';
-import {
-  countForBadge,
-  mapPage,
-  OLDEST_FIRST,
-  readPage,
-} from '../ground/contract/paging.js';
+import { PasswordsService } from '../auth/passwords.service.js';
+import { countForBadge, mapPage, readPage } from '../ground/contract/paging.js';
+import { searchTextOf } from '../ground/contract/text.js';
 import { afterCommit, Database } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
 import { RateLimits } from '../ground/limits/rate-limits.js';
-import { MembersService } from '../members/members.service.js';
+import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { matchingPeople } from '../members/people-search.js';
 import { asSeenByAdmin } from '../members/powers.js';
 import { Clock } from '../ground/time/clock.js';
-import { QueueService } from '../waitlist/queue.service.js';
 import { Writes } from '../ground/writes/writes.js';
+import { EnquirersService } from './enquirers.service.js';
+
+const [MEMBER, APPLICANT, STRANGER] = [0, 1, 2];
+
+function rankOf({ member, applicant }) {
+  if (member) return MEMBER;
+  return applicant ? APPLICANT : STRANGER;
+}
 
 /** Letters to the club from people who cannot sign in. */
 @Injectable()
@@ -22,14 +27,22 @@ export class EnquiriesService {
   @Inject(RateLimits) limits;
   @Inject(Publisher) publisher;
   @Inject(Writes) writes;
-  @Inject(MembersService) members;
-  @Inject(QueueService) queue;
+  @Inject(EnquirersService) enquirers;
+  @Inject(PasswordsService) passwords;
 
-  async receive(sender, form) {
+  async receive(sender, { email, message }) {
     await this.limits.count('enquiries', sender.network);
+    // Stored, so that an index finds the few who are known among any amount of junk.
+    const rank = rankOf((await this.enquirers.byEmail([email])).get(email));
     await this.writes.by(sender, async (tx) => {
       await tx.enquiry.create({
-        data: { ...form, createdAt: this.clock.now() },
+        data: {
+          email,
+          message,
+          rank,
+          searchText: searchTextOf(email, message),
+          createdAt: this.clock.now(),
+        },
       });
       afterCommit(tx, this.publisher.nudgeAdmins);
     });
@@ -37,32 +50,68 @@ export class EnquiriesService {
 
   async list(admin, page) {
     const enquiries = await readPage(this.db.enquiry, page, {
-      order: OLDEST_FIRST,
+      where: { AND: matchingPeople(page.q) },
+      include: {
+        answers: {
+          include: { admin: PERSON_COLUMNS },
+          orderBy: { sentAt: 'asc' },
+        },
+      },
+      order: { key: 'rank', direction: 'asc' },
     });
-    const emails = enquiries.items.map(({ email }) => email);
-    const members = await this.members.byEmail(this.db, emails);
-    const applicants = await this.queue.byEmail(emails);
-    return mapPage(enquiries, (enquiry) => ({
-      ...enquiry,
-      member: members.has(enquiry.email)
-        ? asSeenByAdmin(admin, members.get(enquiry.email))
-        : null,
-      applicant: applicants.get(enquiry.email) ?? null,
-    }));
+    const onFile = await this.enquirers.byEmail(
+      enquiries.items.map(({ email }) => email),
+    );
+    const resetExpiries = await this.passwords.resetLinkExpiries(
+      [...onFile.values()].flatMap(({ member }) => member?.id ?? []),
+    );
+    return mapPage(enquiries, (enquiry) => {
+      const { member, applicant, invitation } = onFile.get(enquiry.email);
+      return {
+        ...enquiry,
+        member: member && asSeenByAdmin(admin, member),
+        applicant,
+        invitation,
+        resetLinkExpiresAt: resetExpiries.get(member?.id) ?? null,
+      };
+    });
   }
 
   countOpen() {
     return countForBadge(this.db.enquiry);
   }
 
-  close(admin, id) {
-    return this.writes.by(admin, async (tx) => {
-      await tx.enquiry.deleteMany({ where: { id } });
-      afterCommit(tx, this.publisher.nudgeAdmins);
+  /** Those from members and applicants to whom nothing has been sent. */
+  countUrgent() {
+    return countForBadge(this.db.enquiry, {
+      rank: { lt: STRANGER },
+      answers: { none: {} },
     });
   }
 
-  erase(tx, { email }) {
-    return tx.enquiry.deleteMany({ where: { email } });
+  countFromStrangers(since) {
+    return countForBadge(this.db.enquiry, {
+      rank: STRANGER,
+      createdAt: { gt: since },
+    });
+  }
+
+  close(admin, ids) {
+    return this.writes.by(admin, async (tx) => {
+      const { count } = await tx.enquiry.deleteMany({
+        where: { id: { in: ids } },
+      });
+      afterCommit(tx, this.publisher.nudgeAdmins);
+      return { closed: count };
+    });
+  }
+
+  /** Also those under the email that she applied with, so it must run while her entry stands. */
+  erase(tx, { id, email }) {
+    return tx.rows`
+      DELETE FROM enquiries WHERE email IN (
+        SELECT ${email}::text UNION
+        SELECT email FROM waitlist_entries e
+        WHERE "memberId" = ${id}::uuid AND NOT EXISTS (SELECT FROM users WHERE email = e.email))`;
   }
 }

@@ -1,6 +1,7 @@
 // What a migration cannot work out in SQL, it leaves null for these to fill in.
 import path from 'node:path';
 import { sum } from 'es-toolkit/math';
+import { searchTextOf } from '../ground/contract/text.js';
 import { raw, sql } from '../ground/database/database.js';
 import { searchColumnsOf } from '../listings/search-terms.js';
 import { bytesIn, filesOf } from '../media/media-files.js';
@@ -34,6 +35,9 @@ async function fillIn(db, table, missing, columnsFor) {
 export async function upgradeStoredData(db, { mediaDir }) {
   await fillIn(db, sql`listings`, sql`words`, searchColumnsOf);
   await fillIn(db, sql`waitlist_entries`, sql`mailbox`, derivedColumnsOf);
+  await fillIn(db, sql`enquiries`, sql`"searchText"`, ({ email, message }) => ({
+    searchText: searchTextOf(email, message),
+  }));
   await fillIn(db, sql`media`, sql`bytes`, async (upload) => {
     const files = filesOf(upload).map((file) => path.join(mediaDir, file));
     return { bytes: sum(await Promise.all(files.map(bytesIn))) };

@@ -45,6 +45,13 @@ async function applicant({ her, other }) {
   return { id, ticket, body: { ids: [id] } };
 }
 
+async function enquiry({ her, club }) {
+  const email = newEmail();
+  await club.visitor().send('/enquiries', { email, message: 'Help' });
+  const [{ id }] = await her.readAll('/admin/enquiries', { q: email });
+  return { id, body: { ids: [id], kind: 'reply' } };
+}
+
 const collection = async (scene) => ({
   title: 'Weddings',
   kind: 'occasion',
@@ -205,6 +212,10 @@ const EXAMPLES = {
   'POST /admin/members/{id}/demote': anotherMember,
   'POST /admin/members/{id}/conversation': anotherMember,
   'POST /admin/waitlist/{id}/link': applicant,
+  'POST /admin/enquiries/{id}/invite': enquiry,
+  'POST /admin/enquiries/{id}/sent': enquiry,
+  'POST /admin/enquiries/close': enquiry,
+  'POST /admin/seen': () => ({ body: { list: 'waitlist' } }),
   'DELETE /admin/enquiries/{id}': () => ({ id: randomUUID() }),
   'POST /admin/members/{id}/suspend': anotherMember,
   'POST /admin/members/{id}/restore': anotherMember,

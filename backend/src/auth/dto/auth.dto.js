@@ -4,7 +4,7 @@ import {
   Password,
   Text,
 } from '../../ground/contract/fields.js';
-import { instant, shape, text } from '../../ground/contract/replies.js';
+import { instant, maybe, shape, text } from '../../ground/contract/replies.js';
 import { InviteCodeDto } from '../../invites/dto/invite.dto.js';
 import { DisplayName, User } from '../../members/dto/member.dto.js';
 
@@ -64,3 +64,8 @@ export const ResetAccount = shape('ResetAccount', {
 });
 
 export const ResetLink = shape('ResetLink', { link: text, expiresAt: instant });
+
+export const ResetLinkStanding = shape('ResetLinkStanding', {
+  // Without one, she has no link that works.
+  expiresAt: maybe(instant),
+});
