@@ -80,7 +80,6 @@ test('with a lost link she is told nothing untrue, writes to the club, and is ma
   await ana.sees('Your message is with the club');
 
   await admin.sees('Unproven');
-  await admin.press('Invitation');
   await admin.sees('and no one else');
   await admin.audit('enquiries');
   const mail = await admin.mailFrom('Mail');

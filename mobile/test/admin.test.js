@@ -62,14 +62,23 @@ test("a member's reset link goes to the mail app", async () => {
   expect(mail).toMatch('/app/reset/');
 });
 
-test('an enquiry from the door is listed', async () => {
+test('an enquiry from the door is found, answered and closed', async () => {
   const email = newEmail();
   await callerWith().post('/enquiries', {
     email,
     message: 'Hello',
   });
+  Linking.openURL.mockResolvedValue(true);
   await open('enquiries');
   await sees(new RegExp(email));
+  await fill({ 'Search email or message': email });
+  await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(1));
+  await press('Invite her');
+  await press('Mail');
+  await sees(/sent an invitation/);
+  await press('Close');
+  await press('Close enquiry');
+  await sees('No enquiry matches');
 });
 
 test.each(['rentals', 'claims', 'payouts', 'support', 'members'])(

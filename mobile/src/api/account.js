@@ -10,10 +10,13 @@ export const deleteAccount = (form) => http.post('/me/delete', form);
 
 export const club = source('/club');
 export const badges = source('/badges');
+export const markSeen = (list) => http.post('/admin/seen', { list });
 export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
 
 export const members = (filters) => source('/admin/members', filters);
 export const memberDetails = (id) =>
   source(`/admin/members/${encodeURIComponent(id)}`);
+export const readResetLinkStanding = (id) =>
+  http.get(`/admin/members/${id}/reset-link`);
 export const actOnMember = (id, action, intent) =>
   intent.post(`/admin/members/${id}/${action}`);

@@ -61,6 +61,14 @@ export async function readAll({ queryKey: [path, params] }, most) {
   return items;
 }
 
+/** Sends `{ ids }` in as many requests as it takes, and gives their replies. */
+export async function inBatches(ids, size, send) {
+  const replies = [];
+  for (let start = 0; start < ids.length; start += size)
+    replies.push(await send({ ids: ids.slice(start, start + size) }));
+  return replies;
+}
+
 /** Sends `part` as the multipart field `file`, with any `fields` beside it. */
 export function postFile(intent, path, part, { fields = {}, ...options } = {}) {
   const form = new FormData();

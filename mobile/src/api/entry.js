@@ -9,8 +9,6 @@ export const checkResetLink = (resetToken) =>
   http.post('/auth/reset/check', { resetToken });
 
 export const sendEnquiry = (form, intent) => intent.post('/enquiries', form);
-export const enquiries = source('/admin/enquiries');
-export const closeEnquiry = (id) => http.delete(`/admin/enquiries/${id}`);
 
 export const leaveWaitlist = (ticket) =>
   http.post('/waitlist/leave', { ticket });

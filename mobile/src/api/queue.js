@@ -1,5 +1,5 @@
 import { SelectionForm } from '../generated/forms';
-import { http, source } from './client';
+import { http, inBatches, source } from './client';
 
 const MOST_EXPORTED_IDS = 2000;
 const LINE_FEED = 10;
@@ -25,13 +25,6 @@ export const approveNext = (form, intent) =>
   intent.post('/admin/waitlist/approve-next', form);
 export const correctApplicant = (id, changes) =>
   http.patch(`/admin/waitlist/${id}`, changes);
-
-async function inBatches(ids, size, send) {
-  const replies = [];
-  for (let start = 0; start < ids.length; start += size)
-    replies.push(await send({ ids: ids.slice(start, start + size) }));
-  return replies;
-}
 
 /** Takes any number. A decision that is repeated changes nothing. */
 export async function decideApplicants(verdict, ids) {

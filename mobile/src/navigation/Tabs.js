@@ -37,7 +37,7 @@ function useMembership(navigation) {
 export function Tabs({ navigation }) {
   useMembership(navigation);
   const isAdmin = useMe().role === 'admin';
-  const { borrowing, lending, messages, admin } = useBadges();
+  const { borrowing, lending, messages, attention } = useBadges();
   const tab = (name, component, icon, tabBarBadge) => (
     <Tab.Screen
       name={name}
@@ -57,12 +57,7 @@ export function Tabs({ navigation }) {
         {tab('Messages', MessagesScreen, 'chatbubbles', messages)}
         {tab('Closet', ClosetScreen, 'shirt')}
         {isAdmin &&
-          tab(
-            'Admin',
-            AdminScreen,
-            'shield-checkmark',
-            Object.values(admin ?? {}).reduce((sum, count) => sum + count, 0),
-          )}
+          tab('Admin', AdminScreen, 'shield-checkmark', attention?.total)}
       </Tab.Navigator>
     </IsTab>
   );

@@ -3,21 +3,30 @@ import { Screen } from '../../components/layout';
 import { Heading, Menu } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';
 
-const sectionsWith = (counts) => ({
+const NOTHING_NEW = {
+  urgentEnquiries: 0,
+  unseen: { waitlist: 0, enquiries: 0 },
+};
+
+const sectionsWith = (counts, { unseen, urgentEnquiries }) => ({
   'The door': [
     {
       to: 'Queue',
       icon: 'hourglass-outline',
       label: 'Waitlist',
-      detail: 'Import, approve and tell applicants',
-      count: counts.waiting,
+      detail: counts.waiting
+        ? `${counts.waiting.toLocaleString()} waiting`
+        : 'Import, approve and tell applicants',
+      count: unseen.waitlist,
     },
     {
       to: 'Enquiries',
       icon: 'mail-outline',
       label: 'Enquiries',
-      detail: 'From people who cannot sign in',
-      count: counts.enquiries,
+      detail: counts.enquiries
+        ? `${counts.enquiries > 99 ? '99+' : counts.enquiries} open`
+        : 'From people who cannot sign in',
+      count: urgentEnquiries + unseen.enquiries,
     },
     {
       to: 'Invites',
@@ -92,10 +101,11 @@ const sectionsWith = (counts) => ({
 });
 
 export function AdminScreen() {
-  const counts = useBadges().admin ?? {};
+  const { admin, attention } = useBadges();
+  const sections = sectionsWith(admin ?? {}, attention ?? NOTHING_NEW);
   return (
     <Screen title="Admin" width="list">
-      {Object.entries(sectionsWith(counts)).map(([title, rows]) => (
+      {Object.entries(sections).map(([title, rows]) => (
         <Fragment key={title}>
           <Heading>{title}</Heading>
           <Menu rows={rows} />

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TableScreen, useIsTableWide } from '../../components/table';
 import { Button } from '../../components/ui';
+import { useSeen } from '../../hooks/useSeen';
 import { useSelection } from '../../hooks/useSelection';
 import { ApplicantCard } from './components/ApplicantCard';
 import { ApplicantSheet } from './components/ApplicantSheet';
@@ -16,6 +17,7 @@ export function QueueScreen(screen) {
   const view = useQueue(screen);
   const { entries, filters } = view;
   const selection = useSelection(entries.items);
+  useSeen('waitlist', entries);
   const isWide = useIsTableWide();
   const [opened, setOpened] = useState(null);
   const [corrected, setCorrected] = useState(null);

@@ -1,7 +1,5 @@
-import { counted } from '../../utils/wording';
+import { counted, fewNamed } from '../../utils/wording';
 import { inStages } from './stages';
-
-const MOST_NAMED = 5;
 
 const DONE = {
   approve: (who) => `Approved ${who}.`,
@@ -16,14 +14,7 @@ const DONE = {
 export const nameOrCount = (entries) =>
   entries.length === 1 ? entries[0].name : counted(entries.length, 'applicant');
 
-/** "Ana, Bea and Cat", or the first few and how many more. */
-export function namesOf(entries) {
-  const names = entries.slice(0, MOST_NAMED).map(({ name }) => name);
-  if (entries.length > MOST_NAMED)
-    names.push(counted(entries.length - MOST_NAMED, 'other'));
-  const last = names.pop();
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
-}
+export const namesOf = (entries) => fewNamed(entries.map(({ name }) => name));
 
 const sentence = (entries, word) =>
   entries.length > 0 && word(nameOrCount(entries), entries.length === 1);

@@ -1,116 +1,69 @@
-import {
-  closeEnquiry,
-  createInvite,
-  replacePrivateLink,
-} from '../../../api/entry';
-import { decideApplicants } from '../../../api/queue';
-import { LetterButton } from '../../../components/invites/LetterButton';
-import { Row } from '../../../components/layout';
-import { MemberActionButton } from '../../../components/members/MemberActionButton';
-import {
-  ActionButton,
-  Button,
-  Panel,
-  Pill,
-  Quiet,
-  Text,
-} from '../../../components/ui';
-import { InviteForm } from '../../../generated/forms';
+import { Row, Stack } from '../../../components/layout';
+import { Tick } from '../../../components/table';
+import { Button, Icon, Panel, Pill, Quiet, Text } from '../../../components/ui';
 import { openMail } from '../../../services/sharing';
-import { labelOf } from '../../../utils/labels';
-import {
-  invitationLetter,
-  placeLetter,
-  replyLetter,
-} from '../../../utils/letters';
+import { replyLetter } from '../../../utils/letters';
 import { dateAndTime } from '../../../utils/wording';
+import { recordAnswer } from '../answers';
+import { isFromStranger, whoIsOnFile } from '../senders';
+import { CloseButton } from './CloseButton';
+import { Remedies } from './Remedies';
 
-const CLOSE = {
-  title: 'Close this enquiry?',
-  detail: 'It is erased for every admin.',
-  yes: 'Close enquiry',
+const LETTERS = {
+  invitation: 'an invitation',
+  privateLink: 'a private link',
+  resetLink: 'a reset link',
+  reply: 'a reply',
 };
 
-function whoHasTheEmail({ member, applicant }) {
-  if (member)
-    return `${member.displayName}, ${member.status === 'active' ? 'a member' : 'a suspended member'}`;
-  if (applicant)
-    return `${applicant.name}, an applicant (${labelOf(applicant.stage)})`;
-  return 'No member or applicant';
+const Answer = ({ kind, admin, sentAt }) => (
+  <Row gap={6}>
+    <Icon name="checkmark-circle" size={16} tone="good" />
+    <Quiet>{`${admin.displayName} sent ${LETTERS[kind]} · ${dateAndTime(sentAt)}`}</Quiet>
+  </Row>
+);
+
+/** A reply goes to the email that wrote, so it uses only the name given with that email. */
+async function reply(enquiry) {
+  const { email, member, applicant } = enquiry;
+  const name = member?.email === email ? member.displayName : applicant?.name;
+  if (await openMail(replyLetter(email, name)))
+    await recordAnswer(enquiry, 'reply');
 }
 
-function Remedies({ enquiry: { email, member, applicant } }) {
-  if (member) {
-    const remedy = member.actions.find((action) =>
-      ['reset-link', 'restore'].includes(action),
-    );
-    return remedy ? (
-      <MemberActionButton member={member} action={remedy} />
-    ) : (
-      <Quiet>Only an earlier admin can make her a reset link.</Quiet>
-    );
-  }
-  const canApprove = applicant && applicant.stage !== 'joined';
-  const invite = async (_, intent) =>
-    canApprove
-      ? (await decideApplicants('approve', [applicant.id])).items[0]
-      : {
-          ...(await createInvite(
-            { label: email.slice(0, InviteForm.label.maxLength) },
-            intent,
-          )),
-          email,
-        };
-  return (
-    <>
-      <LetterButton
-        label={applicant?.status === 'invited' ? 'Invitation' : 'Invite her'}
-        note="Its code lets one person in."
-        write={async (...call) => invitationLetter(await invite(...call))}
-      />
-      {applicant && (
-        <LetterButton
-          label="New private link"
-          note="Her old link has stopped working."
-          write={async (_, intent) =>
-            placeLetter({
-              ...applicant,
-              ...(await replacePrivateLink(applicant.id, intent)),
-            })
-          }
-        />
-      )}
-    </>
-  );
-}
-
-export function EnquiryCard({ enquiry }) {
-  const { id, email, message, member, applicant, createdAt } = enquiry;
+export function EnquiryCard({ enquiry, selection }) {
+  const { email, message, answers, resetLinkExpiresAt, createdAt } = enquiry;
   return (
     <Panel>
-      <Row spread wrap gap={4}>
-        <Text variant="strong" selectable>
-          {email}
-        </Text>
-        <Pill label="Unproven" tone="caution" />
-      </Row>
+      <Tick item={enquiry} selection={selection}>
+        <Stack grow gap={2}>
+          <Text variant="strong">{email}</Text>
+          <Text
+            variant="small"
+            tone={isFromStranger(enquiry) ? 'quiet' : 'accent'}
+          >
+            {whoIsOnFile(enquiry)}
+          </Text>
+        </Stack>
+      </Tick>
       <Text selectable>{message}</Text>
-      <Quiet>{`${dateAndTime(createdAt)} · On file with this email: ${whoHasTheEmail(enquiry)}. Anyone can type an address, so answer only to it.`}</Quiet>
+      <Row wrap gap={8}>
+        <Pill label="Unproven" tone="caution" />
+        <Quiet>{dateAndTime(createdAt)}</Quiet>
+      </Row>
+      {answers.map((answer) => (
+        <Answer key={answer.kind} {...answer} />
+      ))}
+      {resetLinkExpiresAt && (
+        <Quiet>{`Her reset link works until ${dateAndTime(resetLinkExpiresAt)}.`}</Quiet>
+      )}
       <Row wrap gap={8}>
         <Remedies enquiry={enquiry} />
-        <Button
-          compact
-          label="Reply"
-          onPress={() =>
-            openMail(replyLetter(email, member?.displayName ?? applicant?.name))
-          }
-        />
-        <ActionButton
-          compact
-          kind="danger"
+        <Button compact label="Reply" onPress={() => reply(enquiry)} />
+        <CloseButton
           label="Close"
-          question={CLOSE}
-          write={() => closeEnquiry(id)}
+          enquiries={[enquiry]}
+          selection={selection}
         />
       </Row>
     </Panel>
