@@ -18,7 +18,7 @@ import { ListItemScreen } from '../screens/ListItemScreen';
 import { MemberClosetScreen } from '../screens/MemberClosetScreen';
 import { MemberScreen } from '../screens/MemberScreen';
 import { MembersScreen } from '../screens/MembersScreen';
-import { PartyCodesScreen } from '../screens/PartyCodesScreen';
+import { PartyCodesScreen } from '../screens/CodeBatchScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { QueueScreen } from '../screens/QueueScreen';
 import { RentalScreen } from '../screens/RentalScreen';

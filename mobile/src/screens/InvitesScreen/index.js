@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { createInvite, myInvites } from '../../api/entry';
 import { Form, SubmitButton, TextField } from '../../components/form';
+import { QrSheet } from '../../components/invites/QrSheet';
 import { ListScreen } from '../../components/layout';
 import { Heading, Panel, Quiet } from '../../components/ui';
 import { InviteForm } from '../../generated/forms';
@@ -8,7 +9,6 @@ import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
 import { useServerForm } from '../../hooks/useServerForm';
 import { InviteCard } from './components/InviteCard';
-import { QrSheet } from './components/QrSheet';
 
 function Allowance({ remaining }) {
   const isRationed = remaining !== null;

@@ -12,7 +12,7 @@ import { useServerForm } from '../../hooks/useServerForm';
 import { copyText } from '../../services/sharing';
 import { displayCode } from '../../utils/inviteCodes';
 import { counted } from '../../utils/wording';
-import { partyCardsPage } from './partyCards';
+import { partyCardsPage } from './printedCards';
 
 const MOST_SHOWN = 1000;
 const RULES = {

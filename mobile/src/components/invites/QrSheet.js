@@ -1,7 +1,7 @@
-import { QrCode } from '../../../components/invites/QrCode';
-import { Stack } from '../../../components/layout';
-import { EmptyState, Quiet, Sheet, Text } from '../../../components/ui';
-import { displayCode } from '../../../utils/inviteCodes';
+import { QrCode } from './QrCode';
+import { Stack } from '../layout';
+import { EmptyState, Quiet, Sheet, Text } from '../ui';
+import { displayCode } from '../../utils/inviteCodes';
 
 /** For inviting in person. The label is hers alone, so it is left off. */
 export const QrSheet = ({ invite: { code, link, guest }, onClose }) => (
