@@ -38,12 +38,12 @@ test('a pasted list is checked and imported, and the queue exports through the s
   );
 });
 
-test('party codes go to the printer', async () => {
-  await open('party');
-  await fill({ 'How many': '2', Label: newEmail().slice(0, 30) });
-  await press('Create codes');
-  await sees(/2 of 2 codes/);
-  await press('Print cards');
+test("the club's codes go to the printer", async () => {
+  await open('codes');
+  await press('New codes');
+  await fill({ 'Label (optional)': newEmail().slice(0, 30), 'How many': '2' });
+  await press('Create');
+  await press('Print 2 cards');
 
   expect((await firstArgumentOf(printAsync)).html.match(/<svg/g)).toHaveLength(
     2,

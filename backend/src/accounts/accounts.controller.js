@@ -1,9 +1,16 @@
 import { Controller, Get, Inject, Post } from '@nestjs/common';
 import { AdminsOnly } from '../ground/contract/access.js';
-import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
+import {
+  body,
+  caller,
+  pathId,
+  query,
+  Takes,
+} from '../ground/contract/arguments.js';
+import { GivesFile, rawResponse } from '../ground/contract/files.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
 import { clientNetwork } from '../ground/limits/client-network.js';
-import { Member } from '../members/dto/member.dto.js';
+import { Member, MemberExportQuery } from '../members/dto/member.dto.js';
 import { DeletionService } from './deletion.service.js';
 import {
   AccountDeletionDto,
@@ -24,6 +31,15 @@ export class AccountsController {
   @GivesNothing()
   deleteAccount(member, { currentPassword }, network) {
     return this.deletion.deleteAccount(member, currentPassword, network);
+  }
+
+  // Before the route below, which would take "export" for an id.
+  @Get('admin/members/export')
+  @AdminsOnly()
+  @Takes(caller, query(MemberExportQuery), rawResponse)
+  @GivesFile('text/csv')
+  exportMembers(admin, { q }, response) {
+    return this.records.sendExport(admin, q, response);
   }
 
   @Get('admin/members/:id')

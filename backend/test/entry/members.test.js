@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+import Papa from 'papaparse';
 import { useClub } from '../support/club.js';
 import { rentalAt } from '../support/market.js';
 import { bodyOf, joinWith } from '../support/visitor.js';
@@ -132,5 +134,53 @@ describe("a member's record", () => {
       suspensionNote: null,
       suspender: null,
     });
+  });
+});
+
+describe('the export', () => {
+  const exported = async (q) =>
+    Papa.parse(
+      (await club.admin.get('/admin/members/export', { q }).expect(200)).text,
+      {
+        header: true,
+        skipEmptyLines: true,
+      },
+    ).data;
+
+  test('gives the matches, with a formula kept as text', async () => {
+    const { user } = await club.newMember({ displayName: '=Zoë, "Z"' });
+    expect(await exported('zoe')).toEqual([
+      {
+        name: `'=Zoë, "Z"`,
+        email: user.email,
+        country: 'FR',
+        role: 'member',
+        status: 'active',
+        joinedAt: user.createdAt,
+        joinedBy: 'club',
+        inviter: 'Founder',
+      },
+    ]);
+  });
+
+  test('gives each member once, however many, and none who has left', async () => {
+    const before = await club.db.user.count();
+    await club.db.user.createMany({
+      data: range(1100).map((n) => ({
+        email: `many${n}@example.com`,
+        displayName: 'Many',
+        passwordHash: '',
+        country: 'FR',
+        role: 'member',
+        status: n < 50 ? 'deleted' : 'active',
+        searchText: '',
+        createdAt: new Date(),
+      })),
+    });
+    const emails = (await exported()).map(({ email }) => email);
+    expect([emails.length, new Set(emails).size]).toEqual([
+      before + 1050,
+      before + 1050,
+    ]);
   });
 });

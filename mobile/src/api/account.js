@@ -14,6 +14,14 @@ export const markSeen = (list) => http.post('/admin/seen', { list });
 export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
 
 export const members = (filters) => source('/admin/members', filters);
+export const exportMembers = (q) =>
+  http.get('/admin/members/export', {
+    params: { q },
+    responseType: 'arraybuffer',
+    timeout: 180_000,
+  });
+export const suspendMember = (id, form) =>
+  http.post(`/admin/members/${id}/suspend`, form);
 export const memberDetails = (id) =>
   source(`/admin/members/${encodeURIComponent(id)}`);
 export const readResetLinkStanding = (id) =>

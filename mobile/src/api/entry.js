@@ -1,4 +1,4 @@
-import { http, source } from './client';
+import { http } from './client';
 
 export const checkCode = (code) => http.post('/invites/check', { code });
 export const signUp = (form) => http.post('/auth/signup', form);
@@ -17,11 +17,3 @@ export const replacePrivateLink = (id, intent) =>
 export const joinWaitlist = (form, intent) => intent.post('/waitlist', form);
 export const readStanding = (ticket) =>
   http.post('/waitlist/status', { ticket });
-
-export const myInvites = source('/invites');
-export const createInvite = (form, intent) => intent.post('/invites', form);
-export const revokeInvite = (code) => http.post(`/invites/${code}/revoke`);
-
-export const invitesLabelled = (label) => source('/invites', { label });
-export const createPartyCodes = (form, intent) =>
-  intent.post('/admin/invites', form);

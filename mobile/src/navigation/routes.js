@@ -4,6 +4,8 @@ import { AllStoriesScreen } from '../screens/AllStoriesScreen';
 import { AlreadyInScreen } from '../screens/AlreadyInScreen';
 import { BagScreen } from '../screens/BagScreen';
 import { ClaimsScreen } from '../screens/ClaimsScreen';
+import { CodeBatchScreen } from '../screens/CodeBatchScreen';
+import { CodesScreen } from '../screens/CodesScreen';
 import { CollectionEditorScreen } from '../screens/CollectionEditorScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { CollectionsScreen } from '../screens/CollectionsScreen';
@@ -18,7 +20,6 @@ import { ListItemScreen } from '../screens/ListItemScreen';
 import { MemberClosetScreen } from '../screens/MemberClosetScreen';
 import { MemberScreen } from '../screens/MemberScreen';
 import { MembersScreen } from '../screens/MembersScreen';
-import { PartyCodesScreen } from '../screens/CodeBatchScreen';
 import { PayoutsScreen } from '../screens/PayoutsScreen';
 import { QueueScreen } from '../screens/QueueScreen';
 import { RentalScreen } from '../screens/RentalScreen';
@@ -79,7 +80,8 @@ const admin = {
   Queue: { component: QueueScreen, path: 'admin/waitlist' },
   Enquiries: { component: EnquiriesScreen, path: 'admin/enquiries' },
   Import: { component: ImportScreen, path: 'admin/import', options: MODAL },
-  PartyCodes: { component: PartyCodesScreen, path: 'admin/party' },
+  Codes: { component: CodesScreen, path: 'admin/codes' },
+  CodeBatch: { component: CodeBatchScreen, path: 'admin/codes/batch' },
   Member: { component: MemberScreen, path: 'admin/members/:id' },
   Members: { component: MembersScreen, path: 'admin/members' },
   AllRentals: { component: AllRentalsScreen, path: 'admin/rentals' },

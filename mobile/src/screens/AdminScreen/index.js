@@ -29,16 +29,10 @@ const sectionsWith = (counts, { unseen, urgentEnquiries }) => ({
       count: urgentEnquiries + unseen.enquiries,
     },
     {
-      to: 'Invites',
-      icon: 'mail-open-outline',
-      label: 'Direct codes',
-      detail: 'Invite someone yourself',
-    },
-    {
-      to: 'PartyCodes',
+      to: 'Codes',
       icon: 'ticket-outline',
-      label: 'Party codes',
-      detail: 'Many at once, on cards to print',
+      label: 'Club codes',
+      detail: 'Invite a guest, or print cards for a party',
     },
     {
       to: 'Members',

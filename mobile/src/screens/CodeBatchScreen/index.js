@@ -1,101 +1,81 @@
-import { readAll } from '../../api/client';
-import { createPartyCodes, invitesLabelled } from '../../api/entry';
-import { Form, SubmitButton, TextField } from '../../components/form';
-import { InviteCode } from '../../components/invites/InviteCode';
-import { Loaded, Row, Screen } from '../../components/layout';
-import { Button, Heading, Panel, Quiet, Text } from '../../components/ui';
-import { printPage } from '../../device/documents';
-import { InviteBatchForm } from '../../generated/forms';
-import { TERMS } from '../../generated/terms';
+import { useState } from 'react';
+import { codeBatch } from '../../api/invites';
+import { NewCodesButton } from '../../components/invites/NewCodesButton';
+import { QrSheet } from '../../components/invites/QrSheet';
+import { ListScreen } from '../../components/layout';
+import { Panel } from '../../components/ui';
+import { Figures } from '../../components/ui/Figures';
 import { useRead } from '../../hooks/useRead';
-import { useServerForm } from '../../hooks/useServerForm';
-import { copyText } from '../../services/sharing';
-import { displayCode } from '../../utils/inviteCodes';
-import { counted } from '../../utils/wording';
-import { partyCardsPage } from './printedCards';
+import { BatchTools } from './components/BatchTools';
+import { CodeRow } from './components/CodeRow';
 
-const MOST_SHOWN = 1000;
-const RULES = {
-  count: InviteBatchForm.count,
-  label: { ...InviteBatchForm.label, required: true },
-};
-
-function NewBatch({ onMade }) {
-  const form = useServerForm({
-    rules: RULES,
-    defaults: { count: 20 },
-    submit: createPartyCodes,
-    onDone: ({ items }) => onMade(items[0].label),
-  });
-  return (
-    <Form form={form}>
-      <Text tone="quiet">{`Codes to hand out in person. Each lets one guest in, and lasts ${TERMS.codeDays} days.`}</Text>
-      <TextField
-        name="count"
-        inputMode="numeric"
-        hint={`Up to ${RULES.count.maximum}.`}
-      />
-      <TextField
-        name="label"
-        hint="Such as the party's name. Only you see it."
-      />
-      <SubmitButton label="Create codes" />
-    </Form>
+/** Marks the first of each lot made together, with the lot's size. */
+function inLots(codes) {
+  const sizes = {};
+  for (const { createdAt } of codes)
+    sizes[createdAt] = (sizes[createdAt] ?? 0) + 1;
+  return codes.map((invite, index) =>
+    invite.createdAt === codes[index - 1]?.createdAt
+      ? invite
+      : { ...invite, lotSize: sizes[invite.createdAt] },
   );
 }
 
-function Batch({ label }) {
-  const source = invitesLabelled(label);
-  const query = useRead({
-    ...source,
-    queryFn: () => readAll(source, MOST_SHOWN),
-  });
+function Overview({ codes }) {
+  const having = (status) => codes.filter((invite) => invite.status === status);
+  const unused = having('active');
+  const newestAt = codes[0].createdAt;
   return (
-    <Loaded query={query}>
-      {(invites) => {
-        const unused = invites.filter(({ status }) => status === 'active');
-        const asLines = () =>
-          unused
-            .map(({ code, link }) => `${displayCode(code)}\t${link}`)
-            .join('\n');
-        const button = { compact: true, disabled: unused.length === 0 };
-        return (
-          <>
-            <Heading>{label}</Heading>
-            <Quiet>{`${unused.length} of ${counted(invites.length, 'code')} can still be used.`}</Quiet>
-            <Row gap={8}>
-              <Button
-                {...button}
-                kind="primary"
-                icon="print-outline"
-                label="Print cards"
-                onPress={() => printPage(partyCardsPage(unused))}
-              />
-              <Button
-                {...button}
-                icon="copy-outline"
-                label="Copy all"
-                onPress={() => copyText(asLines())}
-              />
-            </Row>
-            <Panel>
-              {invites.map((invite) => (
-                <InviteCode key={invite.code} {...invite} />
-              ))}
-            </Panel>
-          </>
-        );
-      }}
-    </Loaded>
+    <Panel>
+      <Figures
+        rows={[
+          ['Joined', having('used').length],
+          ['Unused', unused.length],
+          ['Ended', having('expired').length],
+        ]}
+      />
+      {unused.length > 0 && (
+        // A top-up starts it afresh, on the newest.
+        <BatchTools key={newestAt} unused={unused} newestAt={newestAt} />
+      )}
+    </Panel>
   );
 }
 
-export const PartyCodesScreen = ({ route, navigation }) => (
-  <Screen title="Party codes">
-    {route.params?.label ? (
-      <Batch label={route.params.label} />
-    ) : (
-      <NewBatch onMade={(label) => navigation.setParams({ label })} />
-    )}
-  </Screen>
-);
+export function CodeBatchScreen({ route }) {
+  const { label } = route.params ?? {};
+  const batch = useRead(codeBatch(label));
+  const codes = inLots(batch.data ?? []);
+  const [shownCode, setShownCode] = useState();
+  const shown = codes.find(({ code }) => code === shownCode);
+  return (
+    <>
+      <ListScreen
+        title={label || 'No label'}
+        actions={
+          <NewCodesButton
+            button={{ compact: true, icon: 'add', label: 'Add more' }}
+            title="Add more codes"
+            label={label}
+          />
+        }
+        pages={{ ...batch, items: codes }}
+        gap={0}
+        header={codes.length > 0 && <Overview codes={codes} />}
+        empty={{
+          icon: 'ticket-outline',
+          title: 'No codes here',
+          detail: 'Press Add more to make some.',
+        }}
+        renderItem={(invite) => (
+          <CodeRow
+            invite={invite}
+            startsOpen={invite === codes[0] && invite.lotSize === 1}
+            onShowQr={() => setShownCode(invite.code)}
+          />
+        )}
+      />
+      {shown && <QrSheet invite={shown} onClose={() => setShownCode(null)} />}
+    </>
+  );
+}

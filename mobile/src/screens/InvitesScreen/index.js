@@ -1,17 +1,27 @@
 import { useState } from 'react';
-import { createInvite, myInvites } from '../../api/entry';
+import { createInvite, myInvites } from '../../api/invites';
 import { Form, SubmitButton, TextField } from '../../components/form';
 import { QrSheet } from '../../components/invites/QrSheet';
 import { ListScreen } from '../../components/layout';
-import { Heading, Panel, Quiet } from '../../components/ui';
+import { Button, Heading, Panel, Quiet } from '../../components/ui';
 import { InviteForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { usePages } from '../../hooks/useRead';
 import { useServerForm } from '../../hooks/useServerForm';
 import { InviteCard } from './components/InviteCard';
 
+const AdminsWay = () => (
+  <Panel>
+    <Heading>You invite for the club</Heading>
+    <Quiet>
+      As an admin you have no limit, and you share your codes with the other
+      admins.
+    </Quiet>
+    <Button label="Open Club codes" to="Codes" />
+  </Panel>
+);
+
 function Allowance({ remaining }) {
-  const isRationed = remaining !== null;
   const form = useServerForm({
     rules: InviteForm,
     submit: createInvite,
@@ -20,9 +30,7 @@ function Allowance({ remaining }) {
   return (
     <Panel>
       <Heading>
-        {isRationed
-          ? `${remaining} of ${TERMS.codesPerMember} invites left`
-          : 'Direct codes'}
+        {`${remaining} of ${TERMS.codesPerMember} invites left`}
       </Heading>
       <Quiet>
         {remaining === 0
@@ -30,7 +38,6 @@ function Allowance({ remaining }) {
           : `Each code lets one person in and lasts ${TERMS.codeDays} days. `}
         {remaining > 0 &&
           'An expired or revoked code does not come back, so create one when your friend is ready.'}
-        {!isRationed && 'As an admin you have no limit.'}
       </Quiet>
       {remaining !== 0 && (
         <Form form={form}>
@@ -50,6 +57,7 @@ function Allowance({ remaining }) {
 export function InvitesScreen() {
   const invites = usePages(myInvites);
   const remaining = invites.firstPage?.remaining;
+  const hasNoLimit = remaining === null;
   const [shownCode, setShownCode] = useState();
   const shown = invites.items.find(({ code }) => code === shownCode);
   return (
@@ -58,7 +66,14 @@ export function InvitesScreen() {
         title="Invites"
         width="form"
         pages={invites}
-        header={invites.data && <Allowance remaining={remaining} />}
+        header={
+          hasNoLimit ? (
+            <AdminsWay />
+          ) : (
+            invites.data && <Allowance remaining={remaining} />
+          )
+        }
+        {...(hasNoLimit && { ListEmptyComponent: null })}
         empty={{
           icon: 'mail-open-outline',
           title: 'No invites yet',
@@ -67,8 +82,7 @@ export function InvitesScreen() {
         renderItem={(invite) => (
           <InviteCard
             invite={invite}
-            isRationed={remaining !== null}
-            onShow={() => setShownCode(invite.code)}
+            onShowQr={() => setShownCode(invite.code)}
           />
         )}
       />

@@ -1,41 +1,16 @@
-import { revokeInvite } from '../../../api/entry';
+import { InviteActions } from '../../../components/invites/InviteActions';
 import { InviteCode } from '../../../components/invites/InviteCode';
-import { SendButtons } from '../../../components/invites/SendButtons';
 import { Row } from '../../../components/layout';
-import {
-  ActionButton,
-  Button,
-  Panel,
-  Quiet,
-  Text,
-} from '../../../components/ui';
+import { Panel, Quiet, Text } from '../../../components/ui';
 import { Avatar } from '../../../components/ui/Avatar';
 import { TERMS } from '../../../generated/terms';
-import { invitationLetter } from '../../../utils/letters';
 import { daysLeft, shortDate } from '../../../utils/wording';
 
-export function InviteCard({ invite, isRationed, onShow }) {
+export function InviteCard({ invite, onShowQr }) {
   const { code, status, revoked, label, guest, expiresAt } = invite;
-  const question = {
-    title: 'Revoke this invite?',
-    detail: `The code stops working at once.${isRationed ? ` It still counts as one of your ${TERMS.codesPerMember}.` : ''}`,
-    yes: 'Revoke invite',
-  };
   return (
     <Panel>
-      {label ? (
-        <Row spread>
-          <Text variant="strong">{label}</Text>
-          {!isRationed && (
-            <Button
-              compact
-              kind="link"
-              label="All with this label"
-              to={['PartyCodes', { label }]}
-            />
-          )}
-        </Row>
-      ) : null}
+      {label ? <Text variant="strong">{label}</Text> : null}
       <InviteCode code={code} status={status} revoked={revoked} />
       {guest && (
         <Row>
@@ -49,21 +24,11 @@ export function InviteCard({ invite, isRationed, onShow }) {
       {status === 'active' && (
         <>
           <Quiet>{daysLeft(expiresAt)}</Quiet>
-          <SendButtons letter={invitationLetter(invite)}>
-            <Button
-              compact
-              icon="qr-code-outline"
-              label="QR code"
-              onPress={onShow}
-            />
-            <ActionButton
-              compact
-              kind="danger"
-              label="Revoke"
-              question={question}
-              write={() => revokeInvite(code)}
-            />
-          </SendButtons>
+          <InviteActions
+            invite={invite}
+            caveat={`It still counts as one of your ${TERMS.codesPerMember}.`}
+            onShowQr={onShowQr}
+          />
         </>
       )}
     </Panel>
