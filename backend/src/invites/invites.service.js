@@ -127,10 +127,16 @@ export class InvitesService {
     return this.#expire(tx, madeBy({ id }));
   }
 
-  async erase(tx, { id }) {
+  async erase(tx, { id, email }) {
     await this.expireOwnCodes(tx, id);
     await tx.inviteCode.updateMany({
-      where: { OR: [personalTo({ id }), { usedBy: id }] },
+      where: {
+        OR: [
+          personalTo({ id }),
+          { usedBy: id },
+          { origin: 'club', label: email },
+        ],
+      },
       data: { label: null },
     });
   }

@@ -1,6 +1,6 @@
 import { HOUR, useClub } from '../support/club.js';
 import { closeSockets, connect } from '../support/sockets.js';
-import { joinWith, tally } from '../support/visitor.js';
+import { joinWith, PASSWORD, tally } from '../support/visitor.js';
 
 const club = useClub();
 afterEach(closeSockets);
@@ -82,6 +82,13 @@ test("they outlast their maker's demotion, but not her suspension", async () => 
   await act('suspend', maker);
   await check(invite).expect(422);
   expect(await batches('trunk')).toMatchObject([{ total: 5, active: 0 }]);
+});
+
+test('a deleted account leaves no label that is her email', async () => {
+  const member = await club.newMember();
+  await make(1, member.user.email);
+  await member.post('/me/delete', { currentPassword: PASSWORD }).expect(204);
+  expect(await batches(member.user.email)).toEqual([]);
 });
 
 test('revoking many counts only those that it ended', async () => {

@@ -73,3 +73,41 @@ test('stored emails lose invisible characters, and no account is lost to a colli
     expect((await signIn('ana@example.com', name)).user.displayName).toBe(name);
   }
 });
+
+test("a former admin's batch, and her codes past a third, become the club's", async () => {
+  const passwordHash = await hashPassword(PASSWORD);
+  const id = randomUUID();
+  const madeOn = (day, code) => ({
+    code,
+    origin: 'personal',
+    createdBy: id,
+    usedBy: null,
+    createdAt: `2027-01-0${day}T12:00:00Z`,
+  });
+  const signIn = await upgradeWith({
+    users: [
+      { id, email: 'demoted@example.com', role: 'member', passwordHash },
+      { email: 'other@example.com', role: 'admin', passwordHash },
+    ],
+    invite_codes: [
+      madeOn(1, 'HERS2222'),
+      madeOn(2, 'BATCH222'),
+      madeOn(2, 'BATCH333'),
+      madeOn(3, 'EXTRA222'),
+    ],
+  });
+  const codesSeenBy = async (email, path) =>
+    (await (await signIn(email)).readAll(path))
+      .filter(({ createdBy }) => createdBy === id)
+      .map(({ code }) => code)
+      .sort();
+
+  expect(await codesSeenBy('demoted@example.com', '/invites')).toEqual([
+    'HERS2222',
+  ]);
+  expect(await codesSeenBy('other@example.com', '/admin/invites')).toEqual([
+    'BATCH222',
+    'BATCH333',
+    'EXTRA222',
+  ]);
+});

@@ -1,6 +1,5 @@
 import { CodeSelectionForm } from '../generated/forms';
-import { inGroupsOf } from '../utils/lists';
-import { http, readAll, source } from './client';
+import { http, inBatches, readAll, source } from './client';
 
 export const myInvites = source('/invites', { personal: true });
 export const createInvite = (form, intent) => intent.post('/invites', form);
@@ -21,8 +20,10 @@ export function codeBatch(label) {
 
 /** Takes any number, and gives how many it ended. */
 export async function revokeClubCodes(allCodes) {
-  let revoked = 0;
-  for (const codes of inGroupsOf(CodeSelectionForm.codes.maxItems, allCodes))
-    revoked += (await http.post('/admin/invites/revoke', { codes })).revoked;
-  return revoked;
+  const replies = await inBatches(
+    allCodes,
+    CodeSelectionForm.codes.maxItems,
+    (codes) => http.post('/admin/invites/revoke', { codes }),
+  );
+  return replies.reduce((sum, { revoked }) => sum + revoked, 0);
 }

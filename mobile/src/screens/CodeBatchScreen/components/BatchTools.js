@@ -7,6 +7,7 @@ import { copyText } from '../../../services/sharing';
 import { showToast } from '../../../stores/overlays';
 import { displayCode } from '../../../utils/inviteCodes';
 import { counted } from '../../../utils/wording';
+import { useStyles } from '../CodeBatchScreen.styles';
 import { cardsPage } from '../printedCards';
 
 const asLines = (invites) =>
@@ -14,6 +15,7 @@ const asLines = (invites) =>
 
 /** Acts on the newest codes unless she asks for all, as older cards may be in guests' hands. */
 export function BatchTools({ unused, newestAt }) {
+  const styles = useStyles();
   const [scope, setScope] = useState('newest');
   const newest = unused.filter(({ createdAt }) => createdAt === newestAt);
   const hasChoice = newest.length > 0 && newest.length < unused.length;
@@ -39,6 +41,7 @@ export function BatchTools({ unused, newestAt }) {
           compact
           kind="primary"
           icon="print-outline"
+          style={styles.print}
           label={`Print ${counted(chosen.length, 'card')}`}
           onPress={() => printPage(cardsPage(chosen))}
         />
