@@ -1,4 +1,5 @@
 // What a row of a list gives to the queue.
+import { schemasOf } from '../ground/contract/fields.js';
 import { readInput } from '../ground/contract/read-input.js';
 import {
   cleanEmail,
@@ -9,7 +10,7 @@ import { Refusal } from '../ground/faults/refusals.js';
 import { ApplicationDto } from './dto/waitlist.dto.js';
 import { columnsOf } from './entry-columns.js';
 
-const LONGEST_ABOUT = 300;
+const LONGEST_ABOUT = schemasOf(ApplicationDto).about.maxLength;
 
 /** Counts whole characters, as the application form does. */
 export function cutTo(most, text) {
@@ -57,10 +58,9 @@ export function filledIn(known, duplicate) {
   };
   const gains = ([field, value]) => value && value !== known[field];
   if (!Object.entries(details).some(gains)) return null;
-  const { handle, profileUrl } = known.handle ? known : duplicate;
+  const { profileUrl } = known.handle ? known : duplicate;
   return {
     ...columnsOf({ email, ...details }),
-    handle,
     profileUrl,
     id,
     isImported: true,

@@ -14,11 +14,13 @@ const PLAIN_MAIL =
   /^(adresse |indirizzo )?((e ?)?mails?|courriel|correo|e ?post)( ?add?ress?e?| electronico| 1 value)?$/;
 
 const USES = Object.entries({
-  firstName: /^(first|given|fore|f) ?(names?)?$|^(prenom|vorname|voornaam)$/,
+  firstName:
+    /^(first|given|fore|f) ?(names?)?$|^(name first|prenom|vorname|voornaam)$/,
   lastName:
-    /^(last|family|l) ?(name)?$|^(surname|nom de famille|nachname|achternaam|cognome|apellidos?|sobrenome)$/,
-  name: /^(first (and )?last )?names?$|^name (and )?surname$|^(nom|nome|nombre|naam)$/,
-  status: /\bstatus\b|^subscri(bed|ption)$/,
+    /^(last|family|l) ?(name)?$|^(name last|surname|nom de famille|nachname|achternaam|cognome|apellidos?|sobrenome)$/,
+  name: /^(first (and )?last )?names?$|^name ((and )?surname|first (and )?last)$|^(nom|nome|nombre|naam)$/,
+  status:
+    /^(?!.*\b(sms|phone)\b).*\b(status|marketing|consent|subscri(bed|ption))\b/,
   about: /^(?!.*\bheard?\b).*\b(about|bio|tell us|why)\b/,
   handle:
     /^(?!.*\b(follow\w*|count|posts|security)\b).*(handle|instagram|tiktok|user ?name|\b(ig|insta|socials?)\b)/,

@@ -77,7 +77,8 @@ function proposeByHeading(columns) {
   const uses = columns.map((column) => {
     if (hers.length === 1 && column === hers[0]) return 'email';
     const use = purposeOf(column.heading) ?? 'skip';
-    return use !== 'about' && mostly(column.cells, hasAddress) ? 'skip' : use;
+    // Some forms call her email her username.
+    return use === 'handle' && mostly(column.cells, hasAddress) ? 'skip' : use;
   });
   return settleNameHalves(withoutRepeats(uses), columns);
 }

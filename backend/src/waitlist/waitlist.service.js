@@ -16,8 +16,8 @@ import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
-import { columnsOf, correctedColumnsOf } from './entry-columns.js';
 import { DeparturesService } from './departures.service.js';
+import { columnsOf, correctedColumnsOf } from './entry-columns.js';
 import { statusOf } from './stages.js';
 
 const unknownTicket = () =>

@@ -32,6 +32,7 @@ test.each([
   'Referrer email,Name,Work email\nkim@example.com,Zoë Lee,zoe@example.com\n,Bea Ito,bea@example.com',
   'First Name,Name,Email\nZoë,Zoë Lee,zoe@example.com\nBea,Bea Ito,bea@example.com',
   'Vorname;Name;E-Mail-Adresse\nZoë;Lee;zoe@example.com\nBea;Ito;bea@example.com',
+  'Name (First),Name (Last),Email,Email marketing,SMS status\nZoë,Lee,zoe@example.com,,unsubscribed\nCy,Oh,cy@example.com,Bounced\nBea,Ito,bea@example.com\nDi,Oh,di@example.com,cleaned',
   'Nome,Cognome,Email\nZoë,Lee,zoe@example.com\nBea,Ito,bea@example.com',
   'Exported by kim@example.com\nName,Email\nZoë Lee,zoe@example.com\nBea Ito,bea@example.com',
   'Name,E-mail 1 - Value,E-mail 2 - Value\nZoë Lee,zoe@example.com ::: z@example.com\nBea Ito,bea@example.com,b@example.com',

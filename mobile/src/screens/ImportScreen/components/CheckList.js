@@ -86,7 +86,9 @@ export function CheckList({ frame, list, onDone, onDiscard }) {
     <Screen {...frame} width="grid" footer={footer}>
       <Stack gap={0}>
         <Row spread>
-          <Heading numberOfLines={2}>{list.name}</Heading>
+          <Heading variant="strong" numberOfLines={1}>
+            {list.name}
+          </Heading>
           <Button
             compact
             kind="link"
