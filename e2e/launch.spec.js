@@ -128,7 +128,7 @@ test('a new admin has no power over the founder, and is told when a card is her 
   await browser.press(/^Cleo/);
   await browser.press('Suspend');
   await browser.sees('This is you');
-  await browser.press('Not now');
+  await browser.press('Close');
   await browser.press('Demote');
   await browser.press('Remove admin role');
   await expect(browser.find('tab', /Closet/)).toBeVisible();

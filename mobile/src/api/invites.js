@@ -19,11 +19,11 @@ export function codeBatch(label) {
 }
 
 /** Takes any number, and gives how many it ended. */
-export async function revokeClubCodes(allCodes) {
+export async function revokeClubCodes(codes) {
   const replies = await inBatches(
-    allCodes,
+    codes,
     CodeSelectionForm.codes.maxItems,
-    (codes) => http.post('/admin/invites/revoke', { codes }),
+    ({ ids }) => http.post('/admin/invites/revoke', { codes: ids }),
   );
   return replies.reduce((sum, { revoked }) => sum + revoked, 0);
 }
