@@ -131,6 +131,11 @@ test('the table is worked by keyboard', async ({ server, visit }) => {
   await admin.sees('Sample 1, Sample 2 and Sample 3.');
   await admin.button('Reject 3').press('Enter');
   await admin.sees('Rejected 3 applicants');
+
+  await tickOf(50).press('Enter');
+  await admin.button('Approve').press('Enter');
+  await admin.sees('Approved Sample 50');
+  await expect(tickOf(51)).toBeFocused();
 });
 
 test('a pasted list is ticked, ticks survive a change of stage, and a result counts what changed', async ({

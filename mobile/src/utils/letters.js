@@ -1,5 +1,6 @@
 // What the club's people send one another through their own apps.
 // A letter is `{ to, subject, text }`.
+import { DAY_MS, formatDay, LONG_DATE } from './days';
 import { displayCode } from './inviteCodes';
 import { dateAndTime, longDate } from './wording';
 
@@ -11,18 +12,23 @@ const letter = (to, subject, ...paragraphs) => ({
 
 const greeting = (name) => name && `Dear ${name},`;
 
-const DAY_MS = 86_400_000;
-
 /** A code ends part-way through a day, so a letter promises only the one before. */
 const lastWholeDay = (expiresAt) => longDate(Date.parse(expiresAt) - DAY_MS);
 
-export const invitationLetter = ({ email, name, code, link, expiresAt }) =>
+export const invitationLetter = ({
+  email,
+  name,
+  code,
+  link,
+  expiresAt,
+  lastDay,
+}) =>
   letter(
     email,
     'Your invitation to Peer Peer',
     greeting(name),
     "You're invited to Peer Peer, a private club for renting designer fashion from one another.",
-    `Your code is ${displayCode(code)}. It works once, and its last day is ${lastWholeDay(expiresAt)}.`,
+    `Your code is ${displayCode(code)}. It works once, and its last day is ${lastDay ? formatDay(lastDay, LONG_DATE) : lastWholeDay(expiresAt)}.`,
     link,
   );
 

@@ -15,7 +15,8 @@ export function ApplicantCard({ entry, showsStage, selection, onCorrect }) {
           <Tick item={entry} selection={selection}>
             <Stack grow gap={2}>
               <Text variant="strong">{name}</Text>
-              <Quiet>{`${email} · applied ${shortDate(createdAt)}`}</Quiet>
+              <Quiet>{email}</Quiet>
+              <Quiet>{`Applied ${shortDate(createdAt)}`}</Quiet>
             </Stack>
           </Tick>
         </Stack>

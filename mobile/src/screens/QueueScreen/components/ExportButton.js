@@ -31,7 +31,7 @@ const fileOfMatches = async ({ stage, q }) => ({
 /** Exports those `ticked`, or else all who match `filters`. */
 export function ExportButton({ ticked, filters }) {
   async function save() {
-    const { name, toTell, bytes } = await (ticked
+    const { name, toTell, bytes } = await (ticked.length > 0
       ? fileOfTicked(ticked)
       : fileOfMatches(filters));
     await saveCsv(`waitlist-${name}.csv`, bytes);

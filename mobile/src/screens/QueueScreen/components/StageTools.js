@@ -12,7 +12,7 @@ const USUAL_BATCH = 50;
 
 const ApproveNext = ({ count }) => (
   <FormSheetButton
-    button={{ compact: true, kind: 'primary', label: 'Approve the next…' }}
+    button={{ compact: true, label: 'Approve the next…' }}
     title="Approve the next in line"
     submitLabel="Approve"
     rules={NextApplicantsForm}
@@ -46,7 +46,7 @@ export function StageTools({ filters, count, selection, onSort }) {
         onDone={({ items }) => selection.add(items)}
         refreshes={false}
       />
-      {selection.entries.length === 0 && <ExportButton filters={filters} />}
+      <ExportButton ticked={selection.entries} filters={filters} />
       {stage === 'told' && (
         <Chips
           label="Order"
