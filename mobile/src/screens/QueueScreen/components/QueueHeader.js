@@ -37,6 +37,17 @@ export function QueueHeader({ view, selection }) {
       <LastExport onTold={selection.drop} />
       <Row>
         <Stack grow>
+          <SearchBox
+            label="Search, or paste a list of emails"
+            // A list that is too long is refused, rather than cut short unseen.
+            maxLength={undefined}
+            {...view.box}
+          />
+        </Stack>
+        {isWide && <Quiet>Arrows move · Space ticks · Enter opens</Quiet>}
+      </Row>
+      <Line>
+        <Stack grow={isWide}>
           <Chips
             label="Stage"
             chosen={filters.stage}
@@ -45,17 +56,6 @@ export function QueueHeader({ view, selection }) {
             nameOf={(stage) =>
               `${labelOf(stage)} ${counts?.[stage].toLocaleString() ?? ''}`
             }
-          />
-        </Stack>
-        {isWide && <Quiet>Arrows move · Space ticks · Enter opens</Quiet>}
-      </Row>
-      <Line>
-        <Stack grow={isWide}>
-          <SearchBox
-            label="Search, or paste a list of emails"
-            // A list that is too long is refused, rather than cut short unseen.
-            maxLength={undefined}
-            {...view.box}
           />
         </Stack>
         {counts?.[filters.stage] > 0 && (
