@@ -9,17 +9,18 @@ const CARDS_ON_A_SHEET = 9;
 const { text, quiet, accent, brass } = palettes.light;
 
 // WebKit cuts through a grid's cells, so each sheet is a block that starts a page.
-// At 230 mm it fits A4 and Letter, also under a browser's own header and footer.
+// At 218 mm it has room to spare on A4 and Letter, as WebKit prints a little large.
 const STYLE = `
   @page { size: portrait; margin: 10mm }
   body { margin: 0; font: 8pt/1.3 Helvetica, Arial, sans-serif; color: ${quiet}; text-align: center }
   article + article { page-break-before: always }
-  article > div { display: grid; grid-template-columns: repeat(3, 58mm); grid-auto-rows: 74mm; gap: 4mm; justify-content: center }
+  article > div { display: grid; grid-template-columns: repeat(3, 57mm); grid-auto-rows: 70mm; gap: 4mm; justify-content: center }
   section { display: flex; flex-direction: column; align-items: center; padding: 8mm 3mm 3mm; border: 0.3mm solid ${brass}; border-radius: 26mm 26mm 3mm 3mm; overflow-wrap: anywhere }
   h1 { margin: 0; font-size: 7pt; letter-spacing: 2pt; color: ${accent} }
   h2 { margin: 1mm 0 0; font-size: 15pt; font-weight: 300; color: ${text} }
   b { font-size: 13pt; letter-spacing: 1pt; color: ${text} }
   p { margin: 0 }
+  time { white-space: nowrap }
   svg { flex: 1 1 0; min-height: 0; width: 100% }`;
 
 // A card holds only the server's own values. The label is for admins, and is left off.
@@ -28,7 +29,7 @@ const card = ({ code, link, expiresAt }) => `
     <h1>PEER PEER</h1><h2>You're invited</h2>
     ${renderSVG(link, { ecc: 'M', border: 3 })}
     <b>${displayCode(code)}</b>
-    <p>${link.replace(/^https?:\/\/|\/app\/.*/g, '')}<br>Works once, until ${longDate(expiresAt)}</p>
+    <p>${link.replace(/^https?:\/\/|\/app\/.*/g, '')}<br>Works once, until <time>${longDate(expiresAt)}</time></p>
   </section>`;
 
 const sheet = (invites) =>

@@ -11,14 +11,16 @@ const pageOf = (label) => ['CodeBatch', { label: label ?? undefined }];
 
 const BatchCard = ({ label, total, active, used, lastCreatedAt }) => (
   <Panel to={pageOf(label)}>
-    <Row>
-      <Stack grow gap={2}>
-        <Text variant="strong">{label ?? 'No label'}</Text>
-        <Quiet>{`${counted(total, 'code')} · ${used} joined · ${shortDate(lastCreatedAt)}`}</Quiet>
-      </Stack>
-      {active > 0 && <Pill label={`${active} unused`} tone="good" />}
-      <Icon name="chevron-forward" size={18} tone="quiet" />
-    </Row>
+    <Stack gap={4}>
+      <Row gap={8}>
+        <Text variant="strong" grow>
+          {label ?? 'No label'}
+        </Text>
+        {active > 0 && <Pill label={`${active} unused`} tone="good" />}
+        <Icon name="chevron-forward" size={18} tone="quiet" />
+      </Row>
+      <Quiet>{`${counted(total, 'code')} · ${used} joined · ${shortDate(lastCreatedAt)}`}</Quiet>
+    </Stack>
   </Panel>
 );
 

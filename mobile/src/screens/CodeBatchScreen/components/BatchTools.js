@@ -49,12 +49,14 @@ export function BatchTools({ unused, newestAt }) {
           <>
             <Button
               compact
+              style={styles.tool}
               label="Copy list"
               onPress={() => copyText(asLines(chosen))}
             />
             <ActionButton
               compact
               kind="danger"
+              style={styles.tool}
               label={`Revoke ${chosen.length}`}
               question={{
                 title: isNewestOnly
