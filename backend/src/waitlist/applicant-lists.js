@@ -105,7 +105,7 @@ export function readList(bytes, chosen = {}) {
   const found = columnsIn(isTable ? header.cells : filled(header), body);
   const columns = chosen.columns ?? proposeUses(found);
   const question = columns.includes('email') ? null : emailQuestion(found);
-  return { headerRow, above, body, columns, question };
+  return { headerRow, headings: header.cells, above, body, columns, question };
 }
 
 /** Refuses a list that cannot be imported until she says more. */
@@ -119,7 +119,7 @@ export function requireSettled({ columns, question }) {
 }
 
 /** What a row says of her, not yet checked. */
-export function applicantIn(cells, columns) {
+export function applicantIn(cells, { columns, headings }) {
   const under = (use) =>
     cells.filter((cell, place) => cell && columns[place] === use);
   const { email, name: shownName } = addressIn(under('email')[0] ?? '');
@@ -129,6 +129,9 @@ export function applicantIn(cells, columns) {
     name: under('name')[0] || halves || shownName,
     handle: under('handle')[0],
     about: under('about').join(' · '),
-    isUnsubscribed: under('status').some(saysUnsubscribed),
+    isUnsubscribed: cells.some(
+      (cell, place) =>
+        columns[place] === 'status' && saysUnsubscribed(cell, headings[place]),
+    ),
   };
 }

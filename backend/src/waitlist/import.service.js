@@ -83,7 +83,7 @@ export class ImportService {
     for (const batch of chunk(list.body, BATCH)) {
       const checked = batch.map((line) => ({
         ...line,
-        ...checkApplicant(applicantIn(line.cells, list.columns)),
+        ...checkApplicant(applicantIn(line.cells, list)),
       }));
       rows.push(...(await settle(checked)));
     }

@@ -20,7 +20,7 @@ const USES = Object.entries({
     /^(last|family|l) ?(name)?$|^(name last|surname|nom de famille|nachname|achternaam|cognome|apellidos?|sobrenome)$/,
   name: /^(first (and )?last )?names?$|^name ((and )?surname|first (and )?last)$|^(nom|nome|nombre|naam)$/,
   status:
-    /^(?!.*\b(sms|phone)\b).*\b(status|marketing|consent|subscri(bed|ption))\b/,
+    /^(?!.*\b(sms|phone)\b).*\b(status|marketing|consent|(un)?subscri(bed|ption)|bounced)\b/,
   about: /^(?!.*\bheard?\b).*\b(about|bio|tell us|why)\b/,
   handle:
     /^(?!.*\b(follow\w*|count|posts|security)\b).*(handle|instagram|tiktok|user ?name|\b(ig|insta|socials?)\b)/,

@@ -14,8 +14,15 @@ import { looksLikeHandle } from './social-handle.js';
 export const SINGLE_USES = ['email', 'name', 'firstName', 'lastName', 'handle'];
 export const COLUMN_USES = [...SINGLE_USES, 'about', 'status', 'skip'];
 
-export const saysUnsubscribed = (status) =>
-  /unsubscribed|cleaned|bounced/i.test(status);
+const OPTED_OUT = /unsubscribed|cleaned|bounced/i;
+const YES = /^(y(es)?|true|x|1|\d+[-/.]\d.*)$/i;
+const NO = /^(no?|false|0)$/i;
+
+/** A bare yes, no or date means what its heading asks. */
+export const saysUnsubscribed = (status, heading = '') =>
+  OPTED_OUT.test(status) ||
+  (OPTED_OUT.test(heading) && YES.test(status)) ||
+  (/\bsubscribed/i.test(heading) && NO.test(status));
 
 const isStatus = (cell) => /^((un)?subscribed|cleaned|bounced)$/i.test(cell);
 const isWords = (cell) => /\p{L}/u.test(cell) && !/[\d@]/.test(cell);

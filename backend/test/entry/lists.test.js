@@ -135,3 +135,20 @@ test('an export holds no formula, and imports as the same names and emails', asy
     applicants.map(({ name, email }) => ({ name, email })),
   );
 });
+
+test.each([
+  ['Unsubscribed', 'TRUE', 'false'],
+  ['unsubscribed_at', '2026-12-01', ''],
+  ['Subscribed?', 'No', 'Yes'],
+])('a cell under “%s” is read by its heading', async (heading, out, kept) => {
+  expect(
+    await preview(
+      `Email,${heading}\nout@example.com,${out}\nkept@example.com,${kept}`,
+    ),
+  ).toMatchObject({
+    added: 1,
+    notAdded: expect.arrayContaining([
+      expect.objectContaining({ row: 2, outcome: 'unsubscribed' }),
+    ]),
+  });
+});
