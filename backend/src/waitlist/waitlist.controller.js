@@ -2,8 +2,8 @@ import { Controller, Inject, Post } from '@nestjs/common';
 import { AdminsOnly, Public } from '../ground/contract/access.js';
 import { body, caller, pathId, Takes } from '../ground/contract/arguments.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
-import { clientNetwork } from '../ground/limits/client-network.js';
 import { Creates, stranger } from '../ground/writes/creates.js';
+import { ApplicantsService } from './applicants.service.js';
 import {
   ApplicationDto,
   Place,
@@ -11,34 +11,33 @@ import {
   Standing,
   TicketDto,
 } from './dto/waitlist.dto.js';
-import { WaitlistService } from './waitlist.service.js';
 
 @Controller()
 export class WaitlistController {
-  @Inject(WaitlistService) waitlist;
+  @Inject(ApplicantsService) applicants;
 
   @Post('waitlist')
   @Public()
   @Takes(stranger, body(ApplicationDto))
   @Creates(Place)
   join(applicant, application) {
-    return this.waitlist.join(applicant, application);
+    return this.applicants.join(applicant, application);
   }
 
   @Post('waitlist/status')
   @Public()
-  @Takes(body(TicketDto), clientNetwork)
+  @Takes(body(TicketDto))
   @Gives(Standing)
-  standing({ ticket }, network) {
-    return this.waitlist.standing(ticket, network);
+  standing({ ticket }) {
+    return this.applicants.standing(ticket);
   }
 
   @Post('waitlist/leave')
   @Public()
-  @Takes(body(TicketDto), clientNetwork)
+  @Takes(body(TicketDto))
   @GivesNothing()
-  leave({ ticket }, network) {
-    return this.waitlist.leave(ticket, network);
+  leave({ ticket }) {
+    return this.applicants.leave(ticket);
   }
 
   @Post('admin/waitlist/:id/link')
@@ -46,6 +45,6 @@ export class WaitlistController {
   @Takes(caller, pathId)
   @Creates(PrivateLink, { status: 200 })
   replaceLink(admin, id) {
-    return this.waitlist.replaceLink(admin, id);
+    return this.applicants.replaceLink(admin, id);
   }
 }

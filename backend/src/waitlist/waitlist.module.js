@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { InvitesModule } from '../invites/invites.module.js';
 import { MembersModule } from '../members/members.module.js';
+import { ApplicantsService } from './applicants.service.js';
 import { DecisionsService } from './decisions.service.js';
 import { DeparturesService } from './departures.service.js';
 import { ExportService } from './export.service.js';
@@ -16,6 +17,7 @@ import { WaitlistService } from './waitlist.service.js';
   controllers: [WaitlistController, QueueController, ImportController],
   providers: [
     WaitlistService,
+    ApplicantsService,
     QueueService,
     DecisionsService,
     DeparturesService,
