@@ -52,18 +52,18 @@ export class AuthController {
 
   @Post('auth/reset')
   @Public()
-  @Takes(body(PasswordResetDto), clientNetwork)
+  @Takes(body(PasswordResetDto))
   @Gives(Session)
-  resetPassword(form, network) {
-    return this.passwords.reset(form, network);
+  resetPassword(form) {
+    return this.passwords.reset(form);
   }
 
   @Post('auth/reset/check')
   @Public()
-  @Takes(body(ResetTokenDto), clientNetwork)
+  @Takes(body(ResetTokenDto))
   @Gives(ResetAccount)
-  checkReset({ resetToken }, network) {
-    return this.passwords.checkReset(resetToken, network);
+  checkReset({ resetToken }) {
+    return this.passwords.checkReset(resetToken);
   }
 
   @Post('auth/email')

@@ -96,7 +96,7 @@ export class PasswordsService {
     });
   }
 
-  async #findReset(resetToken, network) {
+  async #findReset(resetToken) {
     const where = {
       tokenHash: hashToken(resetToken),
       expiresAt: { gt: this.clock.now() },
@@ -105,15 +105,16 @@ export class PasswordsService {
       where,
       include: { user: true },
     });
-    return this.limits.judgeGuess(network, found, staleLink);
+    if (!found) throw staleLink();
+    return found;
   }
 
-  async checkReset(resetToken, network) {
-    return (await this.#findReset(resetToken, network)).user;
+  async checkReset(resetToken) {
+    return (await this.#findReset(resetToken)).user;
   }
 
-  async reset({ resetToken, password }, network) {
-    const { userId, tokenHash } = await this.#findReset(resetToken, network);
+  async reset({ resetToken, password }) {
+    const { userId, tokenHash } = await this.#findReset(resetToken);
     return this.#replace(
       userId,
       password,

@@ -69,12 +69,13 @@ export class InvitesService {
     };
   }
 
-  /** Finds an active code without spending it. A miss counts as a guess. */
+  /** Finds an active code without spending it. Only one that was never issued counts as a guess. */
   async check(code, network) {
     const invite = await this.findInvitation({ code });
-    const isActive =
-      invite && inviteStatus(invite, this.clock.now()) === 'active';
-    return this.limits.judgeGuess(network, isActive && invite, noLongerValid);
+    await this.limits.judgeGuess(network, Boolean(invite));
+    if (!invite || inviteStatus(invite, this.clock.now()) !== 'active')
+      throw noLongerValid();
+    return invite;
   }
 
   /** Holds an active code until `tx` ends, so that only one sign-up gets it. */

@@ -10,31 +10,48 @@ const MINUTE = 60_000;
 const guess = (visitor, code = 'K7MP4XQ9') =>
   visitor.post('/invites/check', { code });
 
-test('30 refused codes, tickets and reset links in 10 minutes, then 429', async () => {
+test('300 codes that were never issued in an hour, then 429', async () => {
   club.wait(0);
   const visitor = club.visitor();
   const code = await club.newCode();
-  const misses = [
-    () => guess(visitor),
-    () => visitor.signUp('K7MP4XQ9'),
-    () => visitor.post('/waitlist/status', { ticket: 'wrong' }),
-    () =>
-      visitor.post('/auth/reset', { resetToken: 'wrong', password: PASSWORD }),
-  ];
+  const misses = [() => guess(visitor), () => visitor.signUp('K7MP4XQ9')];
 
-  expect(tally(await atOnce(80, (n) => misses[n % 4]()))).toEqual({
-    422: 30,
+  expect(tally(await atOnce(350, (n) => misses[n % 2]()))).toEqual({
+    422: 300,
     429: 50,
   });
-  await guess(visitor, code).expect(429).expect('Retry-After', '600');
+  await guess(visitor, code).expect(429).expect('Retry-After', '3600');
   await guess(club.visitor(), code).expect(200);
-  club.wait(10 * MINUTE);
+
+  const { ticket } = await club.newApplicant();
+  const { id } = await club.newMember();
+  const { link } = await club.admin.send(`/admin/members/${id}/reset-link`);
+  await visitor.post('/waitlist/status', { ticket }).expect(200);
+  await visitor
+    .post('/auth/reset', {
+      resetToken: link.split('/').at(-1),
+      password: PASSWORD,
+    })
+    .expect(200);
+  club.wait(60 * MINUTE);
   await guess(visitor, code).expect(200);
+});
+
+test('a spent code, an old ticket and an old reset link count for nothing', async () => {
+  const wifi = club.visitor();
+  const used = await club.newCode();
+  await wifi.signUp(used).expect(201);
+  await atOnce(299, () => guess(wifi));
+
+  expect(tally(await atOnce(30, () => guess(wifi, used)))).toEqual({ 422: 30 });
+  await wifi.post('/waitlist/status', { ticket: 'old' }).expect(422);
+  await wifi.post('/auth/reset/check', { resetToken: 'old' }).expect(422);
+  await guess(wifi, await club.newCode()).expect(200);
 });
 
 test('an IPv6 /64 counts as one address', async () => {
   const from = (address) => guess(club.visitor({ address }));
-  await atOnce(30, (n) => from(`2001:db8:0:1::${n + 1}`));
+  await atOnce(300, (n) => from(`2001:db8:0:1::${n + 1}`));
 
   await from('2001:db8:0:1:ffff::1').expect(429);
   await from('2001:db8:0:2::1').expect(422);
@@ -72,10 +89,11 @@ test('300 waitlist joins an hour', async () => {
   expect(tally(replies)).toEqual({ 201: 300, 429: 5 });
 });
 
-test('200 guests on one Wi-Fi all get in', async () => {
+test('200 guests on one Wi-Fi, each mistyping once, all get in, and a guesser there is stopped', async () => {
   const wifi = club.visitor();
   const replies = await atOnce(200, async () => {
     const code = await club.newCode();
+    await guess(wifi, `${code.slice(1)}0`).expect(422);
     await guess(wifi, code).expect(200);
     return wifi.signUp(code);
   });
@@ -86,6 +104,10 @@ test('200 guests on one Wi-Fi all get in', async () => {
     wifi.post('/auth/signin', { email, password: PASSWORD }),
   );
   expect(tally(signIns)).toEqual({ 200: 15 });
+  expect(tally(await atOnce(120, () => guess(wifi)))).toEqual({
+    422: 100,
+    429: 20,
+  });
 });
 
 test('a rush of wrong passwords past the limit is not hashed', async () => {

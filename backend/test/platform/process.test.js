@@ -132,10 +132,10 @@ test('X-Forwarded-For is ignored without TRUST_PROXY', async () => {
     ...(await emptyClubEnv()),
     TRUST_PROXY: '',
   });
-  const replies = await atOnce(32, () =>
+  const replies = await atOnce(302, () =>
     new Visitor(url).post('/invites/check', { code: 'K7MP4XQ9' }),
   );
-  expect(tally(replies)).toEqual({ 422: 30, 429: 2 });
+  expect(tally(replies)).toEqual({ 422: 300, 429: 2 });
 });
 
 test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', async () => {

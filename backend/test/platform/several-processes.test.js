@@ -109,10 +109,10 @@ const NODE_OPTIONS = `--import=${new URL('../support/shifted-clock.js', import.m
     expect(
       tally(await atOnce(20, (n) => via(n, member).post('/invites'))),
     ).toEqual({ 201: 3, 409: 17 });
-    const guesses = await atOnce(60, (n) =>
+    const guesses = await atOnce(330, (n) =>
       via(n, member).post('/invites/check', { code: 'K7MP4XQ9' }),
     );
-    expect(tally(guesses)).toEqual({ 422: 30, 429: 30 });
+    expect(tally(guesses)).toEqual({ 422: 300, 429: 30 });
   });
 
   test(

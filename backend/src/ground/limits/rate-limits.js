@@ -8,11 +8,11 @@ import { Refusal } from '../faults/refusals.js';
 
 /** `points` are allowed in each `duration`, in seconds. */
 const LIMITS = {
-  guesses: { points: 30, duration: 600 },
+  guesses: { points: 300, duration: 3600 },
   signInsToOneEmail: { points: 10, duration: 900 },
   signIns: { points: 100, duration: 900 },
   waitlistJoins: { points: 300, duration: 3600 },
-  enquiries: { points: 10, duration: 3600 },
+  enquiries: { points: 60, duration: 3600 },
   uploads: { points: 300, duration: 3600 },
   socketEvents: { points: 200, duration: 10 },
 };
@@ -69,16 +69,10 @@ export class RateLimits {
     return tx.rows`DELETE FROM rate_limits WHERE starts_with(key, ${`${limit}:${prefix}`})`;
   }
 
-  /**
-   * Gives back what a guess `found`, counting only misses. The limit is applied
-   * after the look-up, so a hit among parallel misses is withheld as well.
-   */
-  async judgeGuess(network, found, refusal) {
-    if (found) {
-      await this.refuseIfSpent('guesses', network);
-      return found;
-    }
-    await this.count('guesses', network);
-    throw refusal();
+  /** Counts only a miss. Call it after the look-up, so that a hit among parallel misses is withheld too. */
+  judgeGuess(network, isHit) {
+    return isHit
+      ? this.refuseIfSpent('guesses', network)
+      : this.count('guesses', network);
   }
 }
