@@ -9,6 +9,7 @@ import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
 import { after, Clock, DAY_MS } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
+import { WaitlistService } from '../waitlist/waitlist.service.js';
 import {
   hashPassword,
   passwordMatches,
@@ -28,6 +29,7 @@ export class PasswordsService {
   @Inject(RateLimits) limits;
   @Inject(MembersService) members;
   @Inject(SessionsService) sessions;
+  @Inject(WaitlistService) waitlist;
   @Inject(Writes) writes;
   @Inject(Publisher) publisher;
 
@@ -70,7 +72,9 @@ export class PasswordsService {
   async changeEmail(member, { email, currentPassword }, network) {
     await this.confirm(member, currentPassword, network);
     return this.writes.by(member, async (tx) => {
+      const entries = await this.waitlist.lockEntriesOf(tx, email, null);
       const latest = await this.members.lock(tx, member.id);
+      await this.waitlist.markJoined(tx, entries, member);
       // A link may be on its way to the old address.
       await this.sessions.endResetLink(tx, member.id);
       return this.members.setEmail(tx, latest, email);

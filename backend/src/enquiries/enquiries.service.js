@@ -10,6 +10,9 @@ import { matchingPeople } from '../members/people-search.js';
 import { asSeenByAdmin } from '../members/powers.js';
 import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
+import { InvitesService } from '../invites/invites.service.js';
+import { MembersService } from '../members/members.service.js';
+import { WaitlistService } from '../waitlist/waitlist.service.js';
 import { EnquirersService } from './enquirers.service.js';
 
 const [MEMBER, APPLICANT, STRANGER] = [0, 1, 2];
@@ -29,6 +32,13 @@ export class EnquiriesService {
   @Inject(Writes) writes;
   @Inject(EnquirersService) enquirers;
   @Inject(PasswordsService) passwords;
+  @Inject(WaitlistService) waitlist;
+  @Inject(InvitesService) invites;
+  @Inject(MembersService) members;
+
+  onModuleInit() {
+    this.waitlist.whenRemoved((tx, entries) => this.erase(tx, ...entries));
+  }
 
   async receive(sender, { email, message }) {
     await this.limits.count('enquiries', sender.network);
@@ -106,12 +116,12 @@ export class EnquiriesService {
     });
   }
 
-  /** Also those under the email that she applied with, so it must run while her entry stands. */
-  erase(tx, { id, email }) {
-    return tx.rows`
-      DELETE FROM enquiries WHERE email IN (
-        SELECT ${email}::text UNION
-        SELECT email FROM waitlist_entries e
-        WHERE "memberId" = ${id}::uuid AND NOT EXISTS (SELECT FROM users WHERE email = e.email))`;
+  /** What they wrote, and any code made in answer. An email that a member has is left alone. */
+  async erase(tx, ...people) {
+    const all = people.map(({ email }) => email);
+    const members = await this.members.byEmail(tx, all);
+    const emails = all.filter((email) => !members.has(email));
+    await tx.enquiry.deleteMany({ where: { email: { in: emails } } });
+    await this.invites.withdrawLabelled(tx, emails);
   }
 }

@@ -128,6 +128,12 @@ export class InvitesService {
     return this.#expire(tx, madeBy({ id }));
   }
 
+  async withdrawLabelled(tx, labels) {
+    const where = { origin: 'club', label: { in: labels } };
+    await this.#expire(tx, where);
+    await tx.inviteCode.updateMany({ where, data: { label: null } });
+  }
+
   async erase(tx, { id, email }) {
     await this.expireOwnCodes(tx, id);
     await tx.inviteCode.updateMany({

@@ -14,6 +14,7 @@ export class WaitlistService {
   @Inject(Publisher) publisher;
   @Inject(InvitesService) invites;
   @Inject(DeparturesService) departures;
+  #followers = [];
 
   /** The caller holds the entry's lock. Her place stays. */
   correct(tx, entry, changes) {
@@ -36,11 +37,17 @@ export class WaitlistService {
     );
   }
 
+  /** Lets a feature above erase its own rows about them, in the same transaction. */
+  whenRemoved(follow) {
+    this.#followers.push(follow);
+  }
+
   /** Erases the entries that meet a condition, and ends their unused codes. */
   async remove(tx, condition) {
     const removed =
       await tx.rows`DELETE FROM waitlist_entries WHERE ${condition} RETURNING *`;
     await this.expireCodesOf(tx, removed);
+    for (const follow of this.#followers) await follow(tx, removed);
     afterCommit(tx, this.publisher.nudgeAdmins);
     return removed;
   }
