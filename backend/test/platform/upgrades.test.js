@@ -51,7 +51,7 @@ async function upgradeWith(changesByTable) {
     );
 }
 
-test('stored emails lose invisible characters, and no account is lost to a collision', async () => {
+test('stored emails lose invisible and full-width characters, and no account is lost to a collision', async () => {
   const account = async (email, password) => ({
     email,
     displayName: password,
@@ -63,13 +63,18 @@ test('stored emails lose invisible characters, and no account is lost to a colli
       await account('a\u00adna@example.com', 'First Ana'),
       await account('ana@example.com', 'Second Ana'),
       await account('\u200eana@example.com', 'Third Ana'),
+      await account('ａｎａ@example.com', 'Fourth Ana'),
+      await account('ｙｕｉ@example.com', 'Yui'),
     ],
   });
 
   expect((await signIn('kim@example.com', 'Kim')).user.email).toBe(
     'kim@example.com',
   );
-  for (const name of ['First Ana', 'Second Ana', 'Third Ana']) {
+  expect(
+    (await signIn('ｙｕｉ＠ｅｘａｍｐｌｅ．ｃｏｍ', 'Yui')).user.email,
+  ).toBe('yui@example.com');
+  for (const name of ['First Ana', 'Second Ana', 'Third Ana', 'Fourth Ana']) {
     expect((await signIn('ana@example.com', name)).user.displayName).toBe(name);
   }
 });

@@ -13,10 +13,13 @@ export const cleanParagraphs = (text) =>
 
 export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
 
-/** Copying an address out of a contact card or a mail often brings unseen characters along. */
+/** A copied address often brings unseen characters, and an East Asian keyboard types full-width ones. */
 export const cleanEmail = (text) =>
   cleanLine(
-    text.replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, ''),
+    text
+      .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '')
+      .normalize('NFKC')
+      .replaceAll('。', '.'),
   ).toLowerCase();
 
 /** Drops case and accents, in JavaScript so that both databases agree. */
