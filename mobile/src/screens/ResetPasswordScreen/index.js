@@ -11,7 +11,7 @@ import {
 import { Loaded } from '../../components/layout';
 import { Button, EmptyState, Text } from '../../components/ui';
 import { PasswordResetForm, SignInForm } from '../../generated/forms';
-import { useGuess } from '../../hooks/useGuess';
+import { useSecretCheck } from '../../hooks/useSecretCheck';
 import { useServerForm } from '../../hooks/useServerForm';
 import { beginSession, useMe } from '../../stores/session';
 
@@ -63,7 +63,7 @@ function NewPassword({ resetToken, account: { email, displayName } }) {
 
 export function ResetPasswordScreen({ route }) {
   const { resetToken } = route.params;
-  const check = useGuess(checkResetLink, resetToken);
+  const check = useSecretCheck(checkResetLink, resetToken);
   return (
     <DoorScreen title="Reset your password">
       {check.error?.status === 422 ? (

@@ -5,7 +5,7 @@ import { WriteButton } from '../../../components/door/WriteButton';
 import { TextField, useField } from '../../../components/form';
 import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet } from '../../../components/ui';
-import { useGuess } from '../../../hooks/useGuess';
+import { useSecretCheck } from '../../../hooks/useSecretCheck';
 import { codeIn, isCompleteCode, tidyPasted } from '../../../utils/inviteCodes';
 import { styles } from '../SignUpScreen.styles';
 
@@ -20,7 +20,7 @@ function WaysOn() {
 }
 
 function Verdict({ code }) {
-  const { data, error, isFetching, refetch } = useGuess(checkCode, code);
+  const { data, error, isFetching, refetch } = useSecretCheck(checkCode, code);
   const { form } = useField('displayName');
   const guestName = data?.guestName;
   const { getValues, setValue } = form;

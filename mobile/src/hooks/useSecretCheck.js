@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 /** Checks a code or a link. Each refusal counts as a guess, so none is repeated unasked. */
-export const useGuess = (check, secret) =>
+export const useSecretCheck = (check, secret) =>
   useQuery({
     queryKey: ['guess', secret],
     queryFn: () => check(secret),
