@@ -75,7 +75,7 @@ export class ClubCodesService {
   revoke(admin, typedCodes) {
     return this.writes.by(admin, async (tx) => {
       const codes = typedCodes.map(bareCode);
-      return { revoked: (await this.invites.expireClubCodes(tx, codes)).count };
+      return { revoked: await this.invites.expireClubCodes(tx, codes) };
     });
   }
 }

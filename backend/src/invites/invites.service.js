@@ -86,11 +86,22 @@ export class InvitesService {
       throw noLongerValid();
   }
 
-  spend(tx, { id, createdBy, origin }, usedBy) {
-    if (origin === 'club') afterCommit(tx, this.publisher.nudgeAdmins);
-    if (createdBy)
-      afterCommit(tx, () => this.publisher.tell([createdBy], 'invite:update'));
-    return tx.inviteCode.update({ where: { id }, data: { usedBy } });
+  /** Has the screens that list these codes read them again. */
+  #announce(tx, invites) {
+    const creators = new Set(
+      invites.flatMap(({ createdBy }) => createdBy ?? []),
+    );
+    if (creators.size > 0)
+      afterCommit(tx, () =>
+        this.publisher.tell([...creators], 'invite:update'),
+      );
+    if (invites.some(({ origin }) => origin === 'club'))
+      afterCommit(tx, this.publisher.nudgeAdmins);
+  }
+
+  spend(tx, invite, usedBy) {
+    this.#announce(tx, [invite]);
+    return tx.inviteCode.update({ where: { id: invite.id }, data: { usedBy } });
   }
 
   async issue(tx, source, count = 1) {
@@ -103,16 +114,19 @@ export class InvitesService {
       expiresAt,
     }));
     const invites = await tx.inviteCode.createManyAndReturn({ data });
-    if (source.origin === 'club') afterCommit(tx, this.publisher.nudgeAdmins);
+    this.#announce(tx, invites);
     return invites.map((invite) => this.describe(invite));
   }
 
-  /** Expires those of the matching codes that are still active. */
-  #expire(tx, where) {
-    return tx.inviteCode.updateMany({
+  /** Expires those of the matching codes that are still active, and counts them. */
+  async #expire(tx, where) {
+    const expired = await tx.inviteCode.updateManyAndReturn({
       where: { ...where, ...this.#stillActive() },
       data: { revoked: true, expiresAt: this.clock.now() },
+      select: { createdBy: true, origin: true },
     });
+    this.#announce(tx, expired);
+    return expired.length;
   }
 
   expireCodes(tx, ids) {
@@ -120,7 +134,6 @@ export class InvitesService {
   }
 
   expireClubCodes(tx, codes) {
-    afterCommit(tx, this.publisher.nudgeAdmins);
     return this.#expire(tx, { origin: 'club', code: { in: codes } });
   }
 

@@ -128,6 +128,24 @@ test('only its creator sees a label, and she hears when the code is used', async
   ]);
 });
 
+test('her other devices hear of a code that she creates or revokes, and no one else does', async () => {
+  const [member, other] = [await club.newMember(), await club.newMember()];
+  const [hers, theirs] = [await connect(member), await connect(other)];
+  const created = hers.next('invite:update');
+  const { code } = await member.send('/invites');
+  await created;
+  const revoked = hers.next('invite:update');
+  await member.send(`/invites/${code}/revoke`);
+  await revoked;
+  await member.send(`/invites/${code}/revoke`);
+
+  const own = theirs.next('invite:update');
+  await other.send('/invites');
+  await own;
+  closeSockets();
+  expect(theirs.heard).toEqual([{ event: 'invite:update' }]);
+});
+
 describe('three codes', () => {
   test('20 simultaneous requests make three', async () => {
     const member = await club.newMember();
