@@ -132,8 +132,37 @@ test('replies carry security headers', async () => {
   });
 });
 
-test.each(['/', '/waitlist', '/invite/K7MP4XQ9'])(
-  '%s leads to the app',
-  (path) =>
-    club.visitor().get(path).expect(302).expect('Location', `/app${path}`),
+test.each([
+  '/',
+  '/waitlist',
+  '/invite/K7MP4XQ9',
+  '/sign-in',
+  '/reset/abc',
+  '/waitlist%23abc',
+])('%s leads to the app', (path) =>
+  club.visitor().get(path).expect(302).expect('Location', `/app${path}`),
 );
+
+describe('a browser that asks for a page', () => {
+  const open = (path, caller = club.visitor()) =>
+    caller.get(path).set('Accept', 'text/html,*/*;q=0.8');
+
+  test.each([
+    '/bag',
+    '/admin/waitlist?stage=told',
+    '/pieces/1',
+    '/apple',
+    '//example.com',
+  ])('is led from %s to the app', (path) =>
+    open(path).expect(302).expect('Location', `/app${path}`),
+  );
+
+  test('changes no answer that a program gets', async () => {
+    await open('/health').expect(204);
+    await open('/bag', club.admin).expect(200);
+    await open('/app/assets/gone.png').expect(404);
+    await club.visitor().get('/bag').expect(401);
+    await club.visitor().get('/invites').expect(401);
+    await club.visitor().get('/apple').expect(404);
+  });
+});

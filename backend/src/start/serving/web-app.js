@@ -8,6 +8,24 @@ const BUILD = fileURLToPath(
   new URL('../../../../mobile/dist', import.meta.url),
 );
 const FINGERPRINTED = /[\da-f]{32}/;
+/** No route has these, so they lead to the app whoever asks, a chat's preview included. */
+const DOOR = /^\/(?:$|(?:waitlist|invite|sign-in|reset|write)\b)/i;
+/** What a browser can open as it is, with no token. */
+const OPEN = /^\/(?:app|health|club|media)(?:$|\/)/;
+
+const isBrowserVisit = ({ headers, path }) =>
+  headers.accept?.includes('text/html') &&
+  !headers.authorization &&
+  !OPEN.test(path);
+
+/** People leave `/app` out when they type or print an address. */
+function leadToApp(request, response, next) {
+  const isForApp =
+    ['GET', 'HEAD'].includes(request.method) &&
+    (DOOR.test(request.path) || isBrowserVisit(request));
+  if (isForApp) response.redirect(`/app${request.url}`);
+  else next();
+}
 
 function setHeaders(response, file) {
   const lasting = FINGERPRINTED.test(path.basename(file));
@@ -38,9 +56,7 @@ export function webApp(settings) {
   }
 
   return Router()
-    .get(['/', '/waitlist', '/invite{/:code}'], (request, response) =>
-      response.redirect(`/app${request.url}`),
-    )
+    .use(leadToApp)
     .use('/app', files)
     .get(/^\/app(?:$|\/(?!_expo\/|assets\/))/, sendPage);
 }
