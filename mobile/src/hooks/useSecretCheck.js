@@ -1,12 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-/** Checks a code or a link. Each refusal counts as a guess, so none is repeated unasked. */
+/** Whether a code or a link still works. The answer is never stored. */
 export const useSecretCheck = (check, secret) =>
   useQuery({
-    queryKey: ['guess', secret],
+    queryKey: ['secret', secret],
     queryFn: () => check(secret),
     meta: { isFleeting: true },
     gcTime: 0,
-    refetchOnWindowFocus: false,
-    refetchOnReconnect: false,
   });

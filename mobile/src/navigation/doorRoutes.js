@@ -1,3 +1,4 @@
+import { BrokenLinkScreen } from '../screens/BrokenLinkScreen';
 import { EnquiryScreen } from '../screens/EnquiryScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -5,12 +6,13 @@ import { SignUpScreen } from '../screens/SignUpScreen';
 import { WaitlistScreen } from '../screens/WaitlistScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 
-/** All that a visitor may open, with its address. */
+/** All that a visitor may open. */
 export const DOOR_ROUTES = {
-  Welcome: { component: WelcomeScreen, path: '' },
-  SignUp: { component: SignUpScreen, path: 'invite/:code?' },
-  Waitlist: { component: WaitlistScreen, path: 'waitlist' },
-  SignIn: { component: SignInScreen, path: 'sign-in' },
-  ResetPassword: { component: ResetPasswordScreen, path: 'reset/:resetToken' },
-  Enquiry: { component: EnquiryScreen, path: 'write/:topic?' },
+  Welcome: { component: WelcomeScreen },
+  SignUp: { component: SignUpScreen },
+  Waitlist: { component: WaitlistScreen },
+  SignIn: { component: SignInScreen },
+  ResetPassword: { component: ResetPasswordScreen },
+  Enquiry: { component: EnquiryScreen },
+  BrokenLink: { component: BrokenLinkScreen },
 };

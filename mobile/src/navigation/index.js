@@ -2,13 +2,13 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Placeholder } from '../components/layout';
-import { useDoor } from '../stores/door';
-import { useMe } from '../stores/session';
+import { useMe, useSession } from '../stores/session';
 import { useTheme } from '../theme';
 import { DOOR_ROUTES } from './doorRoutes';
 import { linkingFor } from './linking';
@@ -21,21 +21,28 @@ const DOCUMENT_TITLE = {
     [options?.title, 'Peer Peer'].filter(Boolean).join(' · '),
 };
 
-/** After a sign-in or sign-out, it starts at her destination rather than at the address. */
-function Screens({ routes, followsAddress }) {
+/** After a sign-in or sign-out, it goes on from her `lastPlace` rather than from the address. */
+function Screens({ routes, lastPlace, onMove }) {
   const { isDark, colours } = useTheme();
   const linking = useMemo(() => linkingFor(routes), [routes]);
-  const [initialState] = useState(() =>
-    followsAddress
-      ? undefined
-      : linking.stateForDestination(useDoor.getState().destination ?? {}),
+  const [initialState] = useState(
+    () =>
+      lastPlace &&
+      linking.stateAfter(
+        lastPlace,
+        Boolean(useSession.getState().whySignedOut),
+      ),
   );
-  useEffect(() => useDoor.setState({ destination: null }), []);
+  const container = useNavigationContainerRef();
+  const notePlace = () => onMove(linking.placeIn(container.getRootState()));
   const base = isDark ? DarkTheme : DefaultTheme;
 
   return (
     <NavigationContainer
+      ref={container}
       linking={linking}
+      onReady={notePlace}
+      onStateChange={notePlace}
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
       theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
@@ -58,14 +65,12 @@ export function Navigation() {
   const { colours } = useTheme();
   const { id, role } = useMe();
   const club = useClubRoutes(Boolean(id));
-  const [firstId] = useState(id);
-  const [hasChangedHands, setChangedHands] = useState(false);
-  if (id !== firstId && !hasChangedHands) setChangedHands(true);
+  const [place, setPlace] = useState();
 
   const routes = id ? club.data?.[role] : DOOR_ROUTES;
   if (routes)
     return (
-      <Screens key={id} routes={routes} followsAddress={!hasChangedHands} />
+      <Screens key={id} routes={routes} lastPlace={place} onMove={setPlace} />
     );
   return (
     <View

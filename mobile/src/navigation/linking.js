@@ -1,45 +1,74 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { APP_URL, SERVER_URL } from '../device/address';
+import { ADDRESSES } from './addresses';
 
 const ROOT = Platform.select({ web: 'app' });
+/** Ends in only the beginning of a reset token or of an id. */
+const CUT_OFF = /^(reset\/[\w-]{1,42}|(?!invite\/)[^?]*\/[\da-f-]{1,35})$/;
+
+const configOf = (names) => ({
+  path: ROOT,
+  screens: Object.fromEntries(names.map((name) => [name, ADDRESSES[name]])),
+});
+
+/** Without `/app`, or the punctuation of a sentence that it ended. */
+const pathIn = (address) =>
+  address
+    .replace(/^\/?(app\b\/?)?/, '')
+    .replace(/^([^?]*?)[.,;:!)]+$/, '$1')
+    .replace(/^waitlist\/?(\?[^#]*)?#/, 'waitlist?ticket=');
+
+const match = (path, config) =>
+  getStateFromPath(ROOT ? `/${ROOT}/${path}` : `/${path}`, config);
 
 export function linkingFor(routes) {
-  const screens = Object.entries(routes).map(([name, { path, screens }]) => [
-    name,
-    { path, screens },
-  ]);
-  const [[first]] = screens;
+  const names = Object.keys(routes);
+  const [first] = names;
+  const isMember = Boolean(routes.Tabs);
   const config = {
-    path: ROOT,
+    ...configOf(names),
     // A visitor's Back button finds Welcome by itself, so her link opens without it.
-    initialRouteName: routes.Tabs && first,
-    screens: Object.fromEntries(screens),
+    initialRouteName: isMember ? first : undefined,
   };
-  const stateAt = (route) => ({
-    routes: [{ name: first }, ...(route ? [route] : [])],
-  });
+  const closed = configOf(
+    Object.keys(ADDRESSES).filter((name) => !routes[name]),
+  );
+  const stateAt = (...above) => ({ routes: [{ name: first }, ...above] });
 
   function stateFor(address) {
-    const path = address
-      .replace(/^\/?(app\b\/?)?/, '')
-      .replace(/^waitlist\/?(\?[^#]*)?#/, 'waitlist?ticket=');
-    const state = getStateFromPath(
-      ROOT ? `/${ROOT}/${path}` : `/${path}`,
-      config,
-    );
+    const path = pathIn(address);
+    const broken = stateAt({ name: 'BrokenLink', path: address });
+    if (CUT_OFF.test(path)) return broken;
+    const state = match(path, config);
+    if (state) return state;
+    if (!match(path, closed)) return broken;
     // An address that a visitor cannot open is kept for when she has signed in.
-    return (
-      state ??
-      stateAt(routes.SignIn && { name: 'SignIn', params: { next: path } })
-    );
+    return isMember
+      ? stateAt()
+      : stateAt({ name: 'SignIn', params: { next: path } });
+  }
+
+  /** Where she goes on from `place`, now that she has signed in, signed out or been put out. */
+  function stateAfter({ name, next, address }, wasPutOut) {
+    if (isMember) return next ? stateFor(next) : stateAt();
+    return routes[name] || wasPutOut ? stateFor(address) : stateAt();
+  }
+
+  function placeIn(state) {
+    const { name, params } = state.routes[state.index];
+    return {
+      name,
+      next: params?.next,
+      address: getPathFromState(state, config),
+    };
   }
 
   return {
     prefixes: [`${SERVER_URL}/app`, 'peerpeer://app', 'peerpeer://', APP_URL],
     config,
     getStateFromPath: stateFor,
-    stateForDestination: ({ path, route }) =>
-      path ? stateFor(path) : stateAt(route),
+    placeIn,
+    stateAfter,
   };
 }

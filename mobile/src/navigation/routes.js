@@ -1,4 +1,4 @@
-// Every screen above the tabs, with its address, by who may open it.
+// Every screen above the tabs, by who may open it.
 import { AllRentalsScreen } from '../screens/AllRentalsScreen';
 import { AllStoriesScreen } from '../screens/AllStoriesScreen';
 import { AlreadyInScreen } from '../screens/AlreadyInScreen';
@@ -36,71 +36,50 @@ import { Tabs } from './Tabs';
 
 const MODAL = { presentation: 'fullScreenModal' };
 
-const { SignUp, Waitlist, ResetPassword, Enquiry } = DOOR_ROUTES;
+const { ResetPassword, Enquiry, BrokenLink } = DOOR_ROUTES;
 
 const member = {
-  Tabs: {
-    component: Tabs,
-    screens: {
-      Home: '',
-      Search: 'search',
-      Orders: 'orders',
-      Messages: 'messages',
-      Closet: 'closet',
-      Admin: 'admin',
-    },
-  },
-  Collection: { component: CollectionScreen, path: 'collections/:id' },
-  Filters: { component: FiltersScreen, path: 'filters', options: MODAL },
-  Item: { component: ItemScreen, path: 'pieces/:id' },
-  ListItem: { component: ListItemScreen, path: 'list/:id?', options: MODAL },
-  Saved: { component: SavedScreen, path: 'saved' },
-  MemberCloset: { component: MemberClosetScreen, path: 'members/:id' },
-  Stories: { component: StoriesScreen, path: 'stories' },
-  Story: { component: StoryScreen, path: 'stories/:id' },
-  Bag: { component: BagScreen, path: 'bag' },
-  Rental: { component: RentalScreen, path: 'orders/:id' },
-  FitClaim: {
-    component: FitClaimScreen,
-    path: 'orders/:id/claim',
-    options: MODAL,
-  },
-  Credits: { component: CreditsScreen, path: 'credits' },
-  Thread: { component: ThreadScreen, path: 'messages/:id' },
-  Invites: { component: InvitesScreen, path: 'invites' },
-  Settings: { component: SettingsScreen, path: 'settings' },
-  SignUp: { ...SignUp, component: AlreadyInScreen },
-  Waitlist: { ...Waitlist, component: AlreadyInScreen },
+  Tabs: { component: Tabs },
+  Collection: { component: CollectionScreen },
+  Filters: { component: FiltersScreen, options: MODAL },
+  Item: { component: ItemScreen },
+  ListItem: { component: ListItemScreen, options: MODAL },
+  Saved: { component: SavedScreen },
+  MemberCloset: { component: MemberClosetScreen },
+  Stories: { component: StoriesScreen },
+  Story: { component: StoryScreen },
+  Bag: { component: BagScreen },
+  Rental: { component: RentalScreen },
+  FitClaim: { component: FitClaimScreen, options: MODAL },
+  Credits: { component: CreditsScreen },
+  Thread: { component: ThreadScreen },
+  Invites: { component: InvitesScreen },
+  Settings: { component: SettingsScreen },
+  SignUp: { component: AlreadyInScreen },
+  Waitlist: { component: AlreadyInScreen },
   ResetPassword,
   Enquiry,
+  BrokenLink,
 };
 
 const admin = {
   ...member,
-  Queue: { component: QueueScreen, path: 'admin/waitlist' },
-  Enquiries: { component: EnquiriesScreen, path: 'admin/enquiries' },
-  Import: { component: ImportScreen, path: 'admin/import', options: MODAL },
-  Codes: { component: CodesScreen, path: 'admin/codes' },
-  CodeBatch: { component: CodeBatchScreen, path: 'admin/codes/batch' },
-  Member: { component: MemberScreen, path: 'admin/members/:id' },
-  Members: { component: MembersScreen, path: 'admin/members' },
-  AllRentals: { component: AllRentalsScreen, path: 'admin/rentals' },
-  Claims: { component: ClaimsScreen, path: 'admin/claims' },
-  SupportInbox: { component: SupportInboxScreen, path: 'admin/support' },
-  Reports: { component: ReportsScreen, path: 'admin/reports' },
-  Payouts: { component: PayoutsScreen, path: 'admin/payouts' },
-  Collections: { component: CollectionsScreen, path: 'admin/collections' },
-  CollectionEditor: {
-    component: CollectionEditorScreen,
-    path: 'admin/collection/:id?',
-    options: MODAL,
-  },
-  AllStories: { component: AllStoriesScreen, path: 'admin/stories' },
-  StoryEditor: {
-    component: StoryEditorScreen,
-    path: 'admin/story/:id?',
-    options: MODAL,
-  },
+  Queue: { component: QueueScreen },
+  Enquiries: { component: EnquiriesScreen },
+  Import: { component: ImportScreen, options: MODAL },
+  Codes: { component: CodesScreen },
+  CodeBatch: { component: CodeBatchScreen },
+  Member: { component: MemberScreen },
+  Members: { component: MembersScreen },
+  AllRentals: { component: AllRentalsScreen },
+  Claims: { component: ClaimsScreen },
+  SupportInbox: { component: SupportInboxScreen },
+  Reports: { component: ReportsScreen },
+  Payouts: { component: PayoutsScreen },
+  Collections: { component: CollectionsScreen },
+  CollectionEditor: { component: CollectionEditorScreen, options: MODAL },
+  AllStories: { component: AllStoriesScreen },
+  StoryEditor: { component: StoryEditorScreen, options: MODAL },
 };
 
 export const CLUB_ROUTES = { member, admin };

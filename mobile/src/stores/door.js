@@ -1,7 +1,5 @@
 import { create } from 'zustand';
+import { resetAtSignOut } from './session';
 
-/**
- * What one door screen hands to the next, outside the address bar: an `email`,
- * and where to go once she has signed in or out, as a `path` or a `route`.
- */
-export const useDoor = create(() => ({ email: '', destination: null }));
+/** The email that one door screen hands to the next, outside the address bar. */
+export const useDoor = resetAtSignOut(create(() => ({ email: '' })));

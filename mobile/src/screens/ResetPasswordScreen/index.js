@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkResetLink, resetPassword } from '../../api/entry';
 import { DoorScreen } from '../../components/door/DoorScreen';
+import { SignedInChoice } from '../../components/door/SignedInChoice';
 import { WriteButton } from '../../components/door/WriteButton';
 import {
   Form,
@@ -9,7 +10,7 @@ import {
   TextField,
 } from '../../components/form';
 import { Loaded } from '../../components/layout';
-import { Button, EmptyState, Text } from '../../components/ui';
+import { Button, EmptyState, Notice, Text } from '../../components/ui';
 import { PasswordResetForm, SignInForm } from '../../generated/forms';
 import { useSecretCheck } from '../../hooks/useSecretCheck';
 import { useServerForm } from '../../hooks/useServerForm';
@@ -63,6 +64,7 @@ function NewPassword({ resetToken, account: { email, displayName } }) {
 
 export function ResetPasswordScreen({ route }) {
   const { resetToken } = route.params;
+  const me = useMe();
   const check = useSecretCheck(checkResetLink, resetToken);
   return (
     <DoorScreen title="Reset your password">
@@ -70,9 +72,18 @@ export function ResetPasswordScreen({ route }) {
         <StaleLink />
       ) : (
         <Loaded query={check}>
-          {(account) => (
-            <NewPassword resetToken={resetToken} account={account} />
-          )}
+          {(account) =>
+            me.id && me.email !== account.email ? (
+              <SignedInChoice>
+                <Notice
+                  tone="caution"
+                  text={`This link resets the password of ${account.displayName} (${account.email}). Sign out to use it?`}
+                />
+              </SignedInChoice>
+            ) : (
+              <NewPassword resetToken={resetToken} account={account} />
+            )
+          }
         </Loaded>
       )}
     </DoorScreen>

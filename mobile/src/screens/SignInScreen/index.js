@@ -7,31 +7,44 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { Row } from '../../components/layout';
 import { Notice } from '../../components/ui';
 import { SignInForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useDoor } from '../../stores/door';
-import { beginSession } from '../../stores/session';
+import { beginSession, useSession } from '../../stores/session';
+
+/** Says why she is here, rather than at the page that she opened. */
+function Detour() {
+  const { whySignedOut } = useSession();
+  if (whySignedOut) {
+    return (
+      <Notice tone="caution" text={whySignedOut}>
+        <Row>
+          <WriteButton />
+        </Row>
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      icon="lock-closed"
+      text="That page is for members. Sign in to open it."
+    />
+  );
+}
 
 export function SignInScreen({ route }) {
-  const path = route.params?.next;
   const form = useServerForm({
     rules: SignInForm,
+    defaults: { email: useDoor.getState().email },
     submit: signIn,
-    onDone(session) {
-      useDoor.setState({ destination: path && { path } });
-      beginSession(session);
-    },
+    onDone: beginSession,
   });
   const emailOf = () => form.getValues('email');
   return (
     <DoorScreen title="Welcome back">
-      {path ? (
-        <Notice
-          icon="lock-closed"
-          text="That page is for members. Sign in to open it."
-        />
-      ) : null}
+      {route.params?.next ? <Detour /> : null}
       <Form form={form}>
         <TextField name="email" autoComplete="username" autoFocus />
         <PasswordField />
