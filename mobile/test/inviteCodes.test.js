@@ -32,6 +32,46 @@ test('the code is found however it is typed or pasted', () => {
   );
 });
 
+describe('a link that mail scanners have wrapped', () => {
+  const anyScanner = fc.constantFrom(
+    (link, noise) =>
+      `https://safe.example/?url=${encodeURIComponent(link)}&data=05%7C${noise}%7C&reserved=0`,
+    (link, noise) =>
+      `https://mail.example/url?id=${noise}&q=${encodeURIComponent(link).replaceAll('%2F', '%2f')}`,
+    (link, noise) => `https://guard.example/v3/__${link}__;!!${noise}$`,
+    (link, noise) =>
+      `https://guard.example/v2/url?u=${link.replace(':', '-3A').replaceAll('/', '_')}&d=${noise}`,
+  );
+  const anyWrapping = fc
+    .tuple(fc.array(anyScanner, { minLength: 1, maxLength: 3 }), anyCode)
+    .map(
+      ([scanners, noise]) =>
+        (code) =>
+          scanners.reduce(
+            (link, scan) => scan(link, noise),
+            `https://club.example/app/invite/${code}`,
+          ),
+    );
+
+  test('gives its code', () => {
+    fc.assert(
+      fc.property(anyCode, anyWrapping, (code, wrap) => {
+        expect(codeIn(wrap(code))).toBe(code);
+        expect(codeIn(`100% yours: <${wrap(code)}>`)).toBe(code);
+      }),
+      { numRuns: 500 },
+    );
+  });
+
+  test('gives no other when its own is cut off', () => {
+    fc.assert(
+      fc.property(anyCode, fc.nat(7), anyWrapping, (code, length, wrap) => {
+        expect(codeIn(wrap(code.slice(0, length)))).toBe('');
+      }),
+    );
+  });
+});
+
 test('a paste is cut down to its code, and typing is left as it is', () => {
   expect(tidyPasted('Code: K7MP 4XQ9', '')).toBe('K7MP-4XQ9');
   expect(tidyPasted('K7P-4XQ9', 'K7MP-4XQ9')).toBe('K7P-4XQ9');

@@ -1,10 +1,20 @@
 const CODE_LENGTH = 8;
 const HALF = '[2-9A-HJKMNP-Z]{4}';
-const IN_LINK = /\/invite\/([a-z0-9]{4}-?[a-z0-9]{4})\b/i;
+const LINKS = /\b[a-z]+:\/\/\S*/gi;
+// Some mail scanners write a link's slashes as underscores.
+const IN_LINK = /[/_]invite[/_]([a-z0-9]{4}-?[a-z0-9]{4})(?![a-z0-9])/i;
 // A look-ahead, so that candidates may overlap, as in "here K7MP 4XQ9".
 const IN_MESSAGE = new RegExp(`\\b(?=(${HALF}\\s*[-–—]?\\s*${HALF})\\b)`, 'gi');
 
 const strip = (text) => text.replace(/[^a-z0-9]/gi, '').toUpperCase();
+
+/** Undoes the percent-encoding of however many mail scanners. Unlike `decodeURIComponent`, it takes any text. */
+const unwrap = (text) =>
+  text.replace(/%(?:25)*([2-7][\da-f])/gi, (_, hex) =>
+    decodeURIComponent(`%${hex}`),
+  );
+
+export const holdsLink = (text) => text.search(LINKS) >= 0;
 
 /** Ordinary words can be spelt with a code's letters, so the likeliest wins. */
 function likelihood({ 1: candidate, index, input }) {
@@ -25,10 +35,12 @@ function likelihood({ 1: candidate, index, input }) {
 /** The bare code in what she typed or pasted: a code, a link or a whole message. */
 export function codeIn(typed = '') {
   const text = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
-  const candidates = [...text.matchAll(IN_MESSAGE)].sort(
+  // The rest of a link is never a code, however like one it looks.
+  const words = text.replace(LINKS, ' ');
+  const candidates = [...words.matchAll(IN_MESSAGE)].sort(
     (a, b) => likelihood(b) - likelihood(a),
   );
-  return strip((IN_LINK.exec(text) ?? candidates[0])?.[1] ?? text);
+  return strip((IN_LINK.exec(unwrap(text)) ?? candidates[0])?.[1] ?? words);
 }
 
 export const isCompleteCode = (code) => code.length === CODE_LENGTH;

@@ -7,7 +7,6 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { Button } from '../../components/ui';
 import { SignUpForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
 import { persistentSignUp } from '../../services/joining';
@@ -16,6 +15,7 @@ import { beginSession } from '../../stores/session';
 import { localCountry } from '../../utils/countries';
 import { codeIn, displayCode } from '../../utils/inviteCodes';
 import { CodeField } from './components/CodeField';
+import { SignInButton } from './components/SignInButton';
 
 export function SignUpScreen({ route }) {
   const linkedCode = codeIn(route.params?.code);
@@ -59,7 +59,7 @@ export function SignUpScreen({ route }) {
         <CountrySelect />
         <SubmitButton label="Join the club" />
       </Form>
-      <Button kind="link" label="Already a member? Sign in" to="SignIn" />
+      <SignInButton form={form} kind="link" label="Already a member? Sign in" />
     </DoorScreen>
   );
 }

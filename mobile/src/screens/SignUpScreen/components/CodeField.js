@@ -6,13 +6,20 @@ import { TextField, useField } from '../../../components/form';
 import { Row, Stack } from '../../../components/layout';
 import { Button, Notice, Quiet } from '../../../components/ui';
 import { useSecretCheck } from '../../../hooks/useSecretCheck';
-import { codeIn, isCompleteCode, tidyPasted } from '../../../utils/inviteCodes';
+import {
+  codeIn,
+  holdsLink,
+  isCompleteCode,
+  tidyPasted,
+} from '../../../utils/inviteCodes';
 import { styles } from '../SignUpScreen.styles';
+import { SignInButton } from './SignInButton';
 
 function WaysOn() {
   const { form } = useField('email');
   return (
     <Row wrap gap={8}>
+      <SignInButton compact form={form} label="Already joined? Sign in" />
       <Button compact label="Join the waitlist instead" to="Waitlist" />
       <WriteButton topic="code" emailOf={() => form.getValues('email')} />
     </Row>
@@ -29,8 +36,11 @@ function Verdict({ code }) {
       setValue('displayName', guestName);
   }, [guestName, getValues, setValue]);
 
+  // After a lost reply it may be she who has spent it, and trying again gets her in.
+  const isRefused = error?.status === 422 && !form.failure?.isOutage;
+  if (data && !isRefused) return <Invitation {...data} />;
   if (isFetching) return <Quiet role="status">Checking your code…</Quiet>;
-  if (!error) return data ? <Invitation {...data} /> : null;
+  if (!error) return null;
   return (
     <Notice tone="bad" text={error.message}>
       {error.status === 422 ? (
@@ -42,18 +52,27 @@ function Verdict({ code }) {
   );
 }
 
+const IncompleteLink = () => (
+  <Notice
+    tone="caution"
+    text="That link is incomplete. Type the eight characters of the code in your invitation."
+  />
+);
+
 /** An invitation that came by link leads the page. One that she types follows the field. */
 export function CodeField({ linkedCode }) {
   const { value, error } = useField('code');
   const code = codeIn(value);
-  const verdict = !error && isCompleteCode(code) && <Verdict code={code} />;
-  const leads = code === linkedCode;
+  const leads = Boolean(code) && code === linkedCode;
+  const verdict = isCompleteCode(code)
+    ? !error && <Verdict code={code} />
+    : (leads || holdsLink(value)) && <IncompleteLink />;
   return (
     <Stack gap={leads ? 20 : 8}>
       {leads && verdict}
       <TextField
         name="code"
-        autoFocus={!linkedCode}
+        autoFocus={!isCompleteCode(linkedCode)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -68,7 +87,7 @@ export function CodeField({ linkedCode }) {
         style={styles.code}
       />
       {!leads && verdict}
-      {error && code ? <WaysOn /> : null}
+      {error && value ? <WaysOn /> : null}
     </Stack>
   );
 }
