@@ -5,6 +5,18 @@ import { centsAsInput, parseCents } from './money';
 export const isBlank = (value) =>
   value === undefined || value === null || value.length === 0;
 
+/** As the server reads it: a pasted one can carry unseen characters, and a typed one full-width ones. */
+function readEmail(text) {
+  const value = text
+    .replace(/[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/gu, '')
+    .normalize('NFKC')
+    .replaceAll('。', '.')
+    .trim();
+  return isEmail(value)
+    ? { value }
+    : { problem: 'must look like name@example.com' };
+}
+
 function readText({ format, minLength, maxLength }, text) {
   if (!isLength(text, { min: minLength }))
     return { problem: `needs at least ${minLength} characters` };
@@ -13,11 +25,7 @@ function readText({ format, minLength, maxLength }, text) {
       problem: `can have at most ${maxLength.toLocaleString()} characters`,
     };
   }
-  // Pasted addresses can carry invisible characters, which the server drops.
-  if (format === 'email' && !isEmail(text.replace(/[\p{Cf}\s]/gu, ''))) {
-    return { problem: 'must look like name@example.com' };
-  }
-  return { value: text };
+  return format === 'email' ? readEmail(text) : { value: text };
 }
 
 function readNumber({ format, minimum, maximum }, text, money) {
@@ -51,5 +59,5 @@ export function readField(rule, typed, money) {
   if (!isText) return { value };
   return rule.maximum === undefined
     ? readText(rule, value)
-    : readNumber(rule, value, money);
+    : readNumber(rule, value.normalize('NFKC'), money);
 }
