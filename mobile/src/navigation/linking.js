@@ -4,13 +4,16 @@ import { APP_URL, SERVER_URL } from '../device/address';
 import { ADDRESSES } from './addresses';
 
 const ROOT = Platform.select({ web: 'app' });
-/** Ends in only the beginning of a reset token or of an id. */
-const CUT_OFF = /^(reset\/[\w-]{1,42}|(?!invite\/)[^?]*\/[\da-f-]{1,35})$/;
 
 const configOf = (names) => ({
   path: ROOT,
   screens: Object.fromEntries(names.map((name) => [name, ADDRESSES[name]])),
 });
+
+// Welcome shares its address with Home, and one table cannot hold it twice.
+const EVERY_SCREEN = configOf(
+  Object.keys(ADDRESSES).filter((name) => name !== 'Welcome'),
+);
 
 /** Without `/app`, or the punctuation of a sentence that it ended. */
 const pathIn = (address) =>
@@ -22,6 +25,14 @@ const pathIn = (address) =>
 const match = (path, config) =>
   getStateFromPath(ROOT ? `/${ROOT}/${path}` : `/${path}`, config);
 
+/** False if it names no screen, or has only the beginning of an id or a reset token. */
+function isWhole(path) {
+  const route = match(path, EVERY_SCREEN)?.routes[0];
+  if (!route) return false;
+  const { id = '', resetToken = '' } = route.params ?? {};
+  return !/^[\da-f-]{1,35}$/.test(id) && !/^.{1,42}$/.test(resetToken);
+}
+
 export function linkingFor(routes) {
   const names = Object.keys(routes);
   const [first] = names;
@@ -31,18 +42,13 @@ export function linkingFor(routes) {
     // A visitor's Back button finds Welcome by itself, so her link opens without it.
     initialRouteName: isMember ? first : undefined,
   };
-  const closed = configOf(
-    Object.keys(ADDRESSES).filter((name) => !routes[name]),
-  );
   const stateAt = (...above) => ({ routes: [{ name: first }, ...above] });
 
   function stateFor(address) {
     const path = pathIn(address);
-    const broken = stateAt({ name: 'BrokenLink', path: address });
-    if (CUT_OFF.test(path)) return broken;
+    if (!isWhole(path)) return stateAt({ name: 'BrokenLink', path: address });
     const state = match(path, config);
     if (state) return state;
-    if (!match(path, closed)) return broken;
     // An address that a visitor cannot open is kept for when she has signed in.
     return isMember
       ? stateAt()
