@@ -1,5 +1,6 @@
 import { usePages } from '../../hooks/useRead';
-import { ListScreen, Row } from '../layout';
+import { Row } from '../layout';
+import { ListScreen } from '../layout/ListScreen';
 import { ActionButton, Button, IconButton, Panel, Quiet, Text } from '../ui';
 
 /** An admin's list of things to add, edit in the `editor` screen, or `remove`. */

@@ -1,4 +1,4 @@
-export { ListScreen } from './ListScreen';
+// ListScreen is imported by name, which keeps FlatList out of a visitor's first script.
 export { Loaded, Placeholder, RefreshFailure } from './Loaded';
 export { EditorScreen, LoadedScreen } from './LoadedScreen';
 export { Screen, useFirstScreen } from './Screen';

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { columnWidths, GUTTER } from '../../theme';
-import { ListScreen } from '../layout';
+import { ListScreen } from '../layout/ListScreen';
 import { ListingCard } from './ListingCard';
 
 const GAP = 12;

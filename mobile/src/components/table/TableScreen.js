@@ -1,5 +1,5 @@
 import { Platform, useWindowDimensions } from 'react-native';
-import { ListScreen } from '../layout';
+import { ListScreen } from '../layout/ListScreen';
 import { Headings, TableRow } from './TableRow';
 import { useRowCursor } from './useRowCursor';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { allRentals } from '../../api/renting';
 import { SearchBox } from '../../components/form';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Segments } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';

@@ -1,6 +1,7 @@
 import { decideClaim, openClaims } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
-import { ListScreen, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { ClaimDetails } from '../../components/rentals/ClaimDetails';
 import { Terms } from '../../components/rentals/RentalParts';
 import { ActionButton, Button, Facts, Panel } from '../../components/ui';

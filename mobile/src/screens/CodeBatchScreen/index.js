@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { codeBatch } from '../../api/invites';
 import { NewCodesButton } from '../../components/invites/NewCodesButton';
 import { QrSheet } from '../../components/invites/QrSheet';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Panel } from '../../components/ui';
 import { Figures } from '../../components/ui/Figures';
 import { useRead } from '../../hooks/useRead';

@@ -1,7 +1,8 @@
 import { codeBatches } from '../../api/invites';
 import { SearchBox, TextField } from '../../components/form';
 import { NewCodesButton } from '../../components/invites/NewCodesButton';
-import { ListScreen, Row, Stack } from '../../components/layout';
+import { Row, Stack } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Icon, Panel, Pill, Quiet, Text } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';

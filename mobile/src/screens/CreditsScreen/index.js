@@ -1,5 +1,6 @@
 import { ledger } from '../../api/renting';
-import { ListScreen, Row, Stack } from '../../components/layout';
+import { Row, Stack } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Panel, Quiet, Text } from '../../components/ui';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { enquiries } from '../../api/enquiries';
 import { SearchBox } from '../../components/form';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Quiet } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { createInvite, myInvites } from '../../api/invites';
 import { Form, SubmitButton, TextField } from '../../components/form';
 import { QrSheet } from '../../components/invites/QrSheet';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Button, Heading, Panel, Quiet } from '../../components/ui';
 import { InviteForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';

@@ -1,5 +1,6 @@
 import { actOnMember, memberDetails, members } from '../../api/account';
-import { ListScreen, LoadedScreen, Row } from '../../components/layout';
+import { LoadedScreen, Row } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { MemberActionButton } from '../../components/members/MemberActionButton';
 import { MemberCard, MemberSummary } from '../../components/members/MemberCard';
 import { MessageButton } from '../../components/messages/Inbox';

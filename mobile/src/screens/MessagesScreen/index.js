@@ -1,5 +1,5 @@
 import { inbox, openWithSupport } from '../../api/messages';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import {
   ConversationRow,
   MessageButton,

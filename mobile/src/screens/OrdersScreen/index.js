@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { rentals } from '../../api/renting';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { BagButton } from '../../components/rentals/BagButton';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Chips, Segments } from '../../components/ui';

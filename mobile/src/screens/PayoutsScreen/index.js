@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { allPayouts, settlePayout } from '../../api/renting';
 import { FormSheetButton, TextField } from '../../components/form';
-import { ListScreen, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { ActionButton, Facts, Panel, Segments } from '../../components/ui';
 import { PayoutStatus } from '../../generated/enums';
 import { PayoutSentForm } from '../../generated/forms';

@@ -1,6 +1,7 @@
 import { decideReport, openReports } from '../../api/curation';
 import { FormSheetButton, TextField } from '../../components/form';
-import { ListScreen, Row } from '../../components/layout';
+import { Row } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { PieceRow } from '../../components/listings/PieceRow';
 import { ActionButton, Button, Panel, Quiet, Text } from '../../components/ui';
 import { TakeDownForm } from '../../generated/forms';

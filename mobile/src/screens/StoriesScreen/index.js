@@ -1,5 +1,5 @@
 import { stories } from '../../api/curation';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Panel, Quiet, Text } from '../../components/ui';
 import { Photo } from '../../components/ui/Photo';
 import { usePages } from '../../hooks/useRead';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { supportInbox } from '../../api/messages';
-import { ListScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { ConversationRow } from '../../components/messages/Inbox';
 import { Segments } from '../../components/ui';
 import { usePages } from '../../hooks/useRead';

@@ -4,7 +4,8 @@ import {
   conversation as conversationSource,
   thread,
 } from '../../api/messages';
-import { ListScreen, LoadedScreen } from '../../components/layout';
+import { LoadedScreen } from '../../components/layout';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { SUPPORT } from '../../components/messages/Inbox';
 import { ActionButton, Button, Notice, Pill } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
