@@ -2,6 +2,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppGuard } from './src/components/failures';
 import { Navigation } from './src/navigation';
 import { watchConnectivity } from './src/services/connectivity';
 import { cacheOptionsFor, queryClient } from './src/services/queryCache';
@@ -27,7 +28,9 @@ export default function App() {
           persistOptions={cacheOptionsFor(memberId)}
         >
           <ThemedStatusBar />
-          <Navigation />
+          <AppGuard>
+            <Navigation />
+          </AppGuard>
         </PersistQueryClientProvider>
       </ThemeProvider>
     </SafeAreaProvider>

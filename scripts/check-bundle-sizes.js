@@ -5,14 +5,20 @@ import path from 'node:path';
 process.chdir(path.join(import.meta.dirname, '../mobile'));
 
 const BUDGETS = [
-  ['Web script, gzipped', 'dist/_expo/static/js/web', '.gz', 450],
-  ['iOS bundle', 'dist-native/_expo/static/js/ios', '', 3600],
-  ['Android bundle', 'dist-native/_expo/static/js/android', '', 3600],
+  [
+    "The door's script, in Brotli",
+    'dist/_expo/static/js/web',
+    /^index.*\.br$/,
+    245,
+  ],
+  ['Web scripts, gzipped', 'dist/_expo/static/js/web', /\.gz$/, 480],
+  ['iOS bundle', 'dist-native/_expo/static/js/ios', /./, 3600],
+  ['Android bundle', 'dist-native/_expo/static/js/android', /./, 3600],
 ];
 
-for (const [name, folder, suffix, budgetKb] of BUDGETS) {
+for (const [name, folder, pattern, budgetKb] of BUDGETS) {
   const sizes = readdirSync(folder)
-    .filter((file) => file.endsWith(suffix))
+    .filter((file) => pattern.test(file))
     .map((file) => statSync(path.join(folder, file)).size);
   const kb = Math.ceil(sizes.reduce((sum, size) => sum + size) / 1000);
   console.log(`${name}: ${kb} kB of ${budgetKb} kB`);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { me } from '../api/account';
+import { guardedScreen } from '../components/failures';
 import { IsTab } from '../components/layout/Screen';
 import { onNotificationOpened } from '../device/notifications';
 import { useBadges } from '../hooks/useClub';
@@ -49,6 +50,7 @@ export function Tabs({ navigation }) {
     <IsTab value>
       <Tab.Navigator
         tabBar={(props) => <FloatingTabBar {...props} />}
+        screenLayout={guardedScreen}
         screenOptions={{ headerShown: false }}
       >
         {tab('Home', HomeScreen, 'home')}

@@ -4,17 +4,15 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { Placeholder } from '../components/layout';
+import { guardedScreen } from '../components/failures';
+import { BarePage, Placeholder } from '../components/layout';
 import { useMe, useSession } from '../stores/session';
 import { useTheme } from '../theme';
 import { DOOR_ROUTES } from './doorRoutes';
 import { linkingFor } from './linking';
+import { Stack } from './Stack';
 import { useClubRoutes } from './useClubRoutes';
-
-const Stack = createNativeStackNavigator();
 
 const DOCUMENT_TITLE = {
   formatter: (options) =>
@@ -47,7 +45,10 @@ function Screens({ routes, lastPlace, onMove }) {
       documentTitle={DOCUMENT_TITLE}
       theme={{ ...base, colors: { ...base.colors, background: colours.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={guardedScreen}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(routes).map(([name, { component, options }]) => (
           <Stack.Screen
             key={name}
@@ -73,14 +74,8 @@ export function Navigation() {
       <Screens key={id} routes={routes} lastPlace={place} onMove={setPlace} />
     );
   return (
-    <View
-      style={{
-        flex: 1,
-        justifyContent: 'center',
-        backgroundColor: colours.page,
-      }}
-    >
+    <BarePage>
       <Placeholder query={club} />
-    </View>
+    </BarePage>
   );
 }

@@ -92,9 +92,16 @@ export async function refreshUnder(paths) {
   await queryClient.invalidateQueries({ predicate });
 }
 
+/** Replaces all that has been read, in case some of it no longer fits the screens. */
+export function readAfresh() {
+  queryClient.removeQueries({ type: 'inactive' });
+  return refreshUnder(['']);
+}
+
 onSignOut(() => {
   queryClient.clear();
-  persister.removeClient();
+  // Blocked storage holds nothing to remove.
+  persister.removeClient().catch(() => {});
   clearTabStorage();
 });
 

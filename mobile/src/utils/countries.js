@@ -1,6 +1,5 @@
 import names from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
-import { getLocales } from 'expo-localization';
 
 const fold = (text) =>
   text
@@ -39,7 +38,3 @@ export function findCountries(query) {
     (first, second) => startsWord(second) - startsWord(first),
   );
 }
-
-export const localCountry = () =>
-  getLocales().find(({ regionCode }) => countryName(regionCode))?.regionCode ??
-  '';

@@ -89,7 +89,11 @@ export function Screen({
       behavior="padding"
       style={[
         styles.page,
-        { paddingTop: insets.top },
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
         !isFocused && hiddenOnWeb,
       ]}
     >

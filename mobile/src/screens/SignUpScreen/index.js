@@ -7,12 +7,12 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { localCountry } from '../../device/localCountry';
 import { SignUpForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
 import { persistentSignUp } from '../../services/joining';
 import { forgetApplication, useApplication } from '../../stores/application';
 import { beginSession } from '../../stores/session';
-import { localCountry } from '../../utils/countries';
 import { codeIn, displayCode } from '../../utils/inviteCodes';
 import { CodeField } from './components/CodeField';
 import { SignInButton } from './components/SignInButton';

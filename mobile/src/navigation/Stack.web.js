@@ -1,0 +1,36 @@
+import {
+  createNavigatorFactory,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+const styles = StyleSheet.create({
+  stack: { flex: 1 },
+  covered: { display: 'none' },
+});
+
+/** In a browser the native stack does the same, but brings a header and Animated that no screen uses. */
+function TopScreenNavigator(props) {
+  const { state, descriptors, render } = useNavigationBuilder(
+    StackRouter,
+    props,
+  );
+  return render(
+    <View style={styles.stack}>
+      {state.routes.map(({ key }, place) => (
+        <View
+          key={key}
+          style={[
+            StyleSheet.absoluteFill,
+            place !== state.index && styles.covered,
+          ]}
+        >
+          {descriptors[key].render()}
+        </View>
+      ))}
+    </View>,
+  );
+}
+
+export const Stack = createNavigatorFactory(TopScreenNavigator)();
