@@ -1,3 +1,4 @@
+import './src/device/builtIns';
 import { registerRootComponent } from 'expo';
 import App from './App';
 

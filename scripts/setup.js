@@ -27,6 +27,7 @@ const STEPS = {
       'mobile/artwork',
       'mobile/icons.json',
       'mobile/public',
+      'mobile/index.js',
       'mobile/App.js',
       'mobile/app.json',
       'mobile/metro.config.js',

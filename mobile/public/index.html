@@ -8,7 +8,15 @@
     />
     <meta name="color-scheme" content="dark light" />
     <title>Peer Peer</title>
+    <meta name="theme-color" content="#0a0a0a" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-title" content="Peer Peer" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black" />
     <link rel="icon" href="/app/icon.png" />
+    <link rel="apple-touch-icon" href="/app/icon-180.png" />
+    <link rel="manifest" href="/app/manifest.json" />
+    <script src="/app/threshold.js" async></script>
     <meta
       name="description"
       content="A community of women who lend and borrow designer fashion from one another, by invitation."
@@ -33,9 +41,21 @@
         background: #0a0a0a;
       }
       #root {
-        display: flex;
+        display: none;
       }
-      #threshold {
+      #outdated {
+        padding-top: 25vh;
+      }
+      /* Safari gained this in 15.0, so it tells the browsers that can run the app. */
+      @supports (aspect-ratio: 1) {
+        #root {
+          display: flex;
+        }
+        #outdated {
+          display: none;
+        }
+      }
+      .threshold {
         margin: auto;
         padding: 20px;
         max-width: 320px;
@@ -45,19 +65,36 @@
           sans-serif;
         text-align: center;
       }
-      #threshold h1 {
+      .threshold h1 {
         margin: 20px 0 8px;
         color: #818cf8;
         font-size: 15px;
         letter-spacing: 5px;
         text-transform: uppercase;
       }
+      .threshold h2 {
+        margin: 24px 0 0;
+        color: #fff;
+        font-size: 20px;
+      }
+      .threshold button {
+        padding: 16px 28px;
+        border: 0;
+        border-radius: 12px;
+        background: #4f46e5;
+        color: #fff;
+        font: inherit;
+        font-weight: 700;
+      }
+      .threshold button:active {
+        opacity: 0.65;
+      }
     </style>
   </head>
   <body>
     <div id="root">
       <!-- Shown until the script has arrived. -->
-      <main id="threshold">
+      <main class="threshold">
         <svg
           aria-hidden="true"
           viewBox="20 16 60 68"
@@ -79,7 +116,21 @@
           another, by invitation.
         </p>
         <noscript>Turn on JavaScript to come in.</noscript>
+        <div id="stalled" role="alert" hidden>
+          <h2>This page hasn't loaded</h2>
+          <p>Check your connection. Trying again won't use up your link.</p>
+          <button type="button">Try again</button>
+        </div>
       </main>
     </div>
+    <main id="outdated" class="threshold">
+      <h1>Peer Peer</h1>
+      <h2>Please update your browser</h2>
+      <p>
+        The club needs iOS 15, Safari 15 or a recent Chrome, Edge or Firefox. On
+        an iPhone, open Settings, General, Software Update.
+      </p>
+      <p>You can also open the same link on another device.</p>
+    </main>
   </body>
 </html>

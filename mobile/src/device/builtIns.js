@@ -1,0 +1,1 @@
+// Hermes has all that the web twin adds.
