@@ -29,6 +29,8 @@ test('her place follows her to another browser, after a lost reply and a reload'
   await builtIn.loseNextReply('/waitlist');
   await builtIn.press('Join the waitlist');
   await builtIn.sees("We couldn't reach the club");
+  // Its cookie is lost with it.
+  await builtIn.page.context().clearCookies();
   await builtIn.page.reload();
   await builtIn.press('Join the waitlist');
   await builtIn.sees("Ana Lee, you're on the waitlist");

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { pick } from 'es-toolkit/object';
 import {
   afterCommit,
   Database,
@@ -6,7 +7,7 @@ import {
   takeTurn,
 } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
-import { invalid, notFound } from '../ground/faults/refusals.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { inviteStatus } from '../invites/invite-code.js';
 import { RateLimits } from '../ground/limits/rate-limits.js';
 import { hashToken, newSecretToken } from '../ground/secrets/secret-tokens.js';
@@ -67,6 +68,7 @@ export class ApplicantsService {
   }
 
   async #entryWith(ticket) {
+    if (!ticket) throw unknownTicket();
     const [found] = await this.db.rows`
       SELECT e.*, waitlist_position(e.arrival) AS position,
         i.code, i."usedBy", i.revoked, i."expiresAt",
@@ -79,10 +81,10 @@ export class ApplicantsService {
 
   async standing(ticket) {
     const entry = await this.#entryWith(ticket);
-    const { name, position, code, inviterName, expiresAt } = entry;
+    const { position, code, inviterName, expiresAt } = entry;
     const status = statusOf(entry);
     const standing = {
-      name,
+      ...pick(entry, ['email', 'name', 'handle', 'about']),
       status,
       link: this.#linkFor(ticket),
       plainLink: this.settings.appLink('waitlist'),
@@ -102,6 +104,27 @@ export class ApplicantsService {
       data: { stage: 'told' },
     });
     this.publisher.nudgeAdmins();
+  }
+
+  async correct(applicant, ticket, changes) {
+    const { email } = await this.#entryWith(ticket);
+    // Like a join, it shows whether an email has applied, so it costs the same.
+    if (changes.email && changes.email !== email)
+      await this.limits.count('waitlistJoins', applicant.network);
+    await this.writes.by(applicant, async (tx) => {
+      // So that no join finds the email free just before she takes it.
+      await takeTurn(tx, 'waitlist');
+      const [entry] = await tx.rows`
+        SELECT * FROM waitlist_entries WHERE "ticketHash" = ${hashToken(ticket)} FOR UPDATE`;
+      if (!entry) throw unknownTicket();
+      if (entry.stage !== 'waiting')
+        throw conflict(
+          'The club has answered your application, so it can no longer be changed.',
+        );
+      await this.waitlist.correct(tx, entry, changes);
+      afterCommit(tx, this.publisher.nudgeAdmins);
+    });
+    return this.standing(ticket);
   }
 
   async leave(ticket) {

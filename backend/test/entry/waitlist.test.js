@@ -7,7 +7,10 @@ import { atOnce, joinWith, newEmail, PASSWORD } from '../support/visitor.js';
 const club = useClub();
 const standing = async ({ ticket }) =>
   omit(await club.visitor().send('/waitlist/status', { ticket }), [
+    'email',
     'name',
+    'handle',
+    'about',
     'link',
     'plainLink',
   ]);

@@ -13,6 +13,8 @@ const PUBLIC = [
   'POST /auth/reset',
   'POST /waitlist',
   'POST /waitlist/status',
+  'POST /waitlist/correct',
+  'POST /waitlist/forget',
   'POST /waitlist/leave',
   'POST /auth/reset/check',
   'POST /enquiries',

@@ -109,6 +109,10 @@ const EXAMPLES = {
   'POST /waitlist': () => ({ body: { email: newEmail(), name: 'A' } }),
   'POST /waitlist/status': async (scene) => ({ body: await applicant(scene) }),
 
+  'POST /waitlist/correct': async (scene) => ({
+    body: { ...(await applicant(scene)), email: newEmail() },
+  }),
+  'POST /waitlist/forget': nothing,
   'POST /waitlist/leave': async (scene) => ({ body: await applicant(scene) }),
   'POST /enquiries': () => ({ body: { email: newEmail(), message: 'Help' } }),
 

@@ -15,5 +15,9 @@ export const leaveWaitlist = (ticket) =>
 export const replacePrivateLink = (id, intent) =>
   intent.post(`/admin/waitlist/${id}/link`);
 export const joinWaitlist = (form, intent) => intent.post('/waitlist', form);
+export const correctApplication = (ticket, changes) =>
+  http.post('/waitlist/correct', { ...changes, ticket });
+export const clearTicketCookie = () => http.post('/waitlist/forget');
+/** Without a ticket, the server goes by its cookie. */
 export const readStanding = (ticket) =>
   http.post('/waitlist/status', { ticket });

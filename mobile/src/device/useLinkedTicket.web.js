@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { ticketIn } from '../utils/tickets';
 
-const inAddress = () => ticketIn(window.location.hash);
+/** Even one that is cut short, so that she is told. */
+const inAddress = () => /#([\w-]{4,100})/.exec(window.location.hash)?.[1];
 
 /** The ticket stands in the address bar, so that "Open in browser" takes it along. */
 export function useLinkedTicket() {

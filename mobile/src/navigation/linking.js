@@ -20,7 +20,7 @@ const pathIn = (address) =>
   address
     .replace(/^\/?(app\b\/?)?/, '')
     .replace(/^([^?]*?)[.,;:!)]+$/, '$1')
-    .replace(/^waitlist\/?(\?[^#]*)?#/, 'waitlist?ticket=');
+    .replace(/^waitlist\/?(\?[^#]*)?(#|%(25)*23)/, 'waitlist?ticket=');
 
 const match = (path, config) =>
   getStateFromPath(ROOT ? `/${ROOT}/${path}` : `/${path}`, config);

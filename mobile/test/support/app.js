@@ -14,7 +14,7 @@ import App from '../../App';
 import { http } from '../../src/api/client';
 import { queryClient } from '../../src/services/queryCache';
 import { isSecondTap } from '../../src/device/tapGuard';
-import { forgetApplication } from '../../src/stores/application';
+import { clearStoredApplication } from '../../src/stores/application';
 import { useOverlays } from '../../src/stores/overlays';
 import { usePreferences } from '../../src/stores/preferences';
 import { beginSession, forgetSession } from '../../src/stores/session';
@@ -87,7 +87,7 @@ async function emptyMemory() {
   // A late reply would otherwise reach the next launch.
   await settle();
   forgetSession();
-  forgetApplication();
+  clearStoredApplication();
   usePreferences.setState(usePreferences.getInitialState());
   useOverlays.setState(useOverlays.getInitialState());
   queryClient.clear();

@@ -38,6 +38,13 @@ function setHeaders(response, file) {
     response.set('Cross-Origin-Resource-Policy', 'cross-origin');
 }
 
+/** Some mail apps encode the # of a private link. */
+function mendPrivateLink(request, response, next) {
+  const ticket = /%(?:25)*23([\w-]+)/.exec(request.url)?.[1];
+  if (ticket) response.redirect(`/app/waitlist#${ticket}`);
+  else next();
+}
+
 /** The web build, with its one page served at every screen's address. */
 export function webApp(settings) {
   const files = serveCompressed(BUILD, {
@@ -56,6 +63,7 @@ export function webApp(settings) {
   }
 
   return Router()
+    .get(/^(?:\/app)?\/waitlist\b/, mendPrivateLink)
     .use(leadToApp)
     .use('/app', files)
     .get(/^\/app(?:$|\/(?!_expo\/|assets\/))/, sendPage);

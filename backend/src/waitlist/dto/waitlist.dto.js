@@ -51,6 +51,15 @@ export class TicketDto {
   ticket;
 }
 
+export class StandingDto {
+  // Without one, the cookie's is read.
+  @Text('Ticket', { max: 100, optional: true })
+  ticket;
+}
+
+@ChangesTo(ApplicationDto)
+export class CorrectionDto extends TicketDto {}
+
 const Search = () =>
   Text('Search', {
     max: 90_000,
@@ -113,7 +122,10 @@ export const Place = shape('Place', {
 export const PrivateLink = shape('PrivateLink', { link: text });
 
 export const Standing = shape('Standing', {
+  email: text,
   name: text,
+  handle: maybe(text),
+  about: maybe(text),
   status: WaitlistStatus,
   position: maybe(whole),
   code: maybe(text),

@@ -1,52 +1,16 @@
 import { useState } from 'react';
-import { ApiError } from '../../../api/client';
 import { joinWaitlist } from '../../../api/entry';
 import { WriteButton } from '../../../components/door/WriteButton';
-import {
-  Form,
-  FormSheetButton,
-  SubmitButton,
-  TextField,
-} from '../../../components/form';
+import { Form, SubmitButton } from '../../../components/form';
+import { Stack } from '../../../components/layout';
 import { Button, EmptyState, Quiet, Text } from '../../../components/ui';
 import { ApplicationForm } from '../../../generated/forms';
 import { useServerForm } from '../../../hooks/useServerForm';
-import { applicationTries, useApplication } from '../../../stores/application';
-import { ticketIn } from '../../../utils/tickets';
-import { styles } from '../WaitlistScreen.styles';
+import { applicationTries, keepApplication } from '../../../stores/application';
+import { ApplicantFields } from './ApplicantFields';
+import { PasteLink } from './PasteLink';
 import { Place } from './Place';
-
-const LINK_RULES = {
-  link: { title: 'Private link', required: true, maxLength: 2000 },
-};
-
-async function readLink({ link }) {
-  const ticket = ticketIn(link);
-  if (ticket) return ticket;
-  const message = 'Paste the whole link, with the part after #.';
-  throw new ApiError({
-    status: 422,
-    data: { message, fields: { link: message } },
-  });
-}
-
-const PasteLink = ({ onLink }) => (
-  <FormSheetButton
-    button={{ kind: 'link', label: 'Applied before? Open your private link' }}
-    title="Your private link"
-    submitLabel="Open"
-    rules={LINK_RULES}
-    submit={readLink}
-    onDone={(ticket) => onLink(ticket)}
-  >
-    <TextField
-      name="link"
-      autoFocus
-      autoCapitalize="none"
-      autoCorrect={false}
-    />
-  </FormSheetButton>
-);
+import { SignInLink } from './SignInLink';
 
 /** An email alone proves nothing, so it shows no more than this. */
 function Repeat({ position, email, onLink, onBack }) {
@@ -73,8 +37,16 @@ function Repeat({ position, email, onLink, onBack }) {
         compact={false}
         kind="primary"
       />
-      <PasteLink onLink={onLink} />
-      <Button kind="link" label="Use a different email" onPress={onBack} />
+      <Stack gap={0}>
+        <SignInLink />
+        <PasteLink onLink={onLink} />
+        <Button
+          compact
+          kind="link"
+          label="Use a different email"
+          onPress={onBack}
+        />
+      </Stack>
     </>
   );
 }
@@ -86,8 +58,8 @@ export function Application({ onLink }) {
     defaults: applicationTries.read()?.unanswered.at(-1).body,
     tries: applicationTries,
     submit: joinWaitlist,
-    onDone({ ticket, position }, { email }) {
-      if (ticket) useApplication.setState({ ticket, email });
+    onDone({ link, position }, { email }) {
+      if (link) keepApplication({ link, email });
       else setRepeat({ position, email });
     },
   });
@@ -102,29 +74,17 @@ export function Application({ onLink }) {
         <Text tone="quiet">
           No invite yet? Tell us who you are, and we will hold your place.
         </Text>
-        <TextField name="email" />
-        <TextField name="name" autoComplete="name" autoCapitalize="words" />
-        <TextField
-          name="handle"
-          label="Social handle (optional)"
-          hint="Your @name, or a link to your profile."
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <TextField
-          name="about"
-          label="A line about you (optional)"
-          hint="Your city, and what you would lend."
-          multiline
-          style={styles.about}
-        />
+        <ApplicantFields />
         <SubmitButton label="Join the waitlist" />
         <Quiet centred>
           The club keeps only what you enter here, for its admins, and erases it
           if you leave.
         </Quiet>
       </Form>
-      <PasteLink onLink={onLink} />
+      <Stack gap={0}>
+        <PasteLink onLink={onLink} />
+        <SignInLink />
+      </Stack>
     </>
   );
 }

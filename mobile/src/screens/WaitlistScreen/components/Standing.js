@@ -1,24 +1,22 @@
-import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { leaveWaitlist } from '../../../api/entry';
-import { WriteButton } from '../../../components/door/WriteButton';
+import { clearTicketCookie, leaveWaitlist } from '../../../api/entry';
 import { SendButtons } from '../../../components/invites/SendButtons';
-import { Loaded, Row, Stack } from '../../../components/layout';
+import { Row, Stack } from '../../../components/layout';
 import {
   ActionButton,
   Button,
-  EmptyState,
   Icon,
   Panel,
   Quiet,
   Text,
 } from '../../../components/ui';
-import { useStanding } from '../../../hooks/useStanding';
+import { isUnknownTicket } from '../../../hooks/useStanding';
 import { shareText } from '../../../services/sharing';
 import { useApplication } from '../../../stores/application';
-import { ask } from '../../../stores/overlays';
 import { placeLetter } from '../../../utils/letters';
+import { Details } from './Details';
 import { Outcome } from './Outcome';
+import { SignInLink } from './SignInLink';
 
 const HERE = Platform.select({ web: 'browser', default: 'app' });
 
@@ -40,10 +38,10 @@ const LEAVE = {
 /** An unknown ticket means that an earlier try went through. */
 const leave = (ticket) =>
   leaveWaitlist(ticket).catch(
-    (error) => error.status === 422 || Promise.reject(error),
+    (error) => isUnknownTicket(error) || Promise.reject(error),
   );
 
-function PrivateLink({ standing: { name, link }, email }) {
+function PrivateLink({ name, email, link }) {
   return (
     <Panel>
       <Row gap={8}>
@@ -66,65 +64,40 @@ function PrivateLink({ standing: { name, link }, email }) {
   );
 }
 
-export function Standing({ ticket, onForget }) {
-  const query = useStanding(ticket);
-  const kept = useApplication();
-  const email = kept.ticket === ticket ? kept.email : null;
-
-  // A link that works is kept here too, unless someone else's already is.
-  const { isSuccess } = query;
-  useEffect(() => {
-    if (isSuccess && !useApplication.getState().ticket)
-      useApplication.setState({ ticket });
-  }, [isSuccess, ticket]);
-
-  if (query.error?.status === 422) {
-    return (
-      <EmptyState
-        icon="link-outline"
-        title="This link no longer works"
-        detail="It may be cut short or replaced, or the application was erased."
-      >
-        <Button label="Apply again" onPress={onForget} />
-        <WriteButton topic="link" kind="link" />
-      </EmptyState>
-    );
-  }
+export function Standing({ ticket, standing, onClose }) {
+  const { isFromLink } = useApplication();
+  const isOpen = standing.codeStatus !== 'used';
   const quietly = { compact: true, kind: 'link' };
+  // Reading her standing again would have it remembered again.
+  const closing = { ...quietly, refreshes: false, onDone: onClose };
   return (
-    <Loaded query={query}>
-      {(standing) => (
-        <>
-          <Outcome {...standing} />
-          {standing.codeStatus !== 'used' && (
-            <PrivateLink standing={standing} email={email} />
-          )}
-          <Stack gap={0}>
-            <Button
-              {...quietly}
-              label="Share a plain link with friends"
-              onPress={() => shareText(standing.plainLink)}
-            />
-            <Button
-              {...quietly}
-              label="Not you?"
-              onPress={async () =>
-                (!email || (await ask(FORGET))) && onForget()
-              }
-            />
-            {standing.codeStatus !== 'used' && (
-              <ActionButton
-                {...quietly}
-                label="Leave the waitlist"
-                question={LEAVE}
-                write={() => leave(ticket)}
-                done="You have left the waitlist"
-                onDone={onForget}
-              />
-            )}
-          </Stack>
-        </>
-      )}
-    </Loaded>
+    <>
+      <Outcome {...standing} />
+      <Details ticket={ticket} standing={standing} />
+      {isOpen && <PrivateLink {...standing} />}
+      <Stack gap={0}>
+        {isOpen && <SignInLink />}
+        <Button
+          {...quietly}
+          label="Share a plain link with friends"
+          onPress={() => shareText(standing.plainLink)}
+        />
+        <ActionButton
+          {...closing}
+          label="Not you?"
+          question={!isFromLink && FORGET}
+          write={clearTicketCookie}
+        />
+        {isOpen && (
+          <ActionButton
+            {...closing}
+            label="Leave the waitlist"
+            question={LEAVE}
+            write={() => leave(ticket)}
+            done="You have left the waitlist"
+          />
+        )}
+      </Stack>
+    </>
   );
 }
