@@ -30,7 +30,7 @@ test('search covers her line, a name backwards and her code', async () => {
     `Ana Lee <${ana.email}>`,
   ])
     expect([q, idsOf(await search(q))]).toEqual([q, [ana.id]]);
-  expect(await search(',')).toEqual([]);
+  expect(await search(';')).toEqual([]);
 });
 
 test('a pasted list finds exactly its emails, and names those that are missing', async () => {
