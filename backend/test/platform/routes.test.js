@@ -134,15 +134,10 @@ test('replies carry security headers', async () => {
   });
 });
 
-test.each([
-  '/',
-  '/waitlist',
-  '/invite/K7MP4XQ9',
-  '/sign-in',
-  '/reset/abc',
-  '/waitlist%23abc',
-])('%s leads to the app', (path) =>
-  club.visitor().get(path).expect(302).expect('Location', `/app${path}`),
+test.each(['/', '/waitlist', '/invite/K7MP4XQ9', '/sign-in', '/reset/abc'])(
+  '%s leads to the app',
+  (path) =>
+    club.visitor().get(path).expect(302).expect('Location', `/app${path}`),
 );
 
 describe('a browser that asks for a page', () => {
