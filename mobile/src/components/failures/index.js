@@ -3,7 +3,7 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { Failure } from './Failure';
 
 const FailedScreen = (props) => (
-  <Screen title="Something went wrong">
+  <Screen title="Sorry">
     <Failure {...props} />
   </Screen>
 );
