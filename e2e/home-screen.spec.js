@@ -67,6 +67,8 @@ test('every screen has a way back, also when opened first with nothing to show',
   const admin = await visit('', await server.found());
   expect(screenAddresses().length).toBeGreaterThan(30);
   for (const address of screenAddresses()) {
+    // It takes a member straight to Home.
+    if (address === 'sign-in') continue;
     await test.step(address, async () => {
       await admin.page.goto(address);
       await admin.press(/^(Back|Close)$/);
