@@ -63,7 +63,6 @@ function Screens({ routes, lastPlace, onMove }) {
 }
 
 export function Navigation() {
-  const { colours } = useTheme();
   const { id, role } = useMe();
   const club = useClubRoutes(Boolean(id));
   const [place, setPlace] = useState();
