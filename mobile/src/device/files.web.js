@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-const HEIC = /\.hei[cf]$/i;
 const ACCEPTED = { images: ['image/*', '.heic', '.heif'], videos: ['video/*'] };
 
 export async function openFile(uri) {
@@ -8,20 +7,11 @@ export async function openFile(uri) {
   return { part, size: part.size };
 }
 
-async function measured({ uri, name, mimeType, file }) {
-  const image = Object.assign(new window.Image(), { src: uri });
-  await new Promise((resolve) =>
-    Object.assign(image, { onload: resolve, onerror: resolve }),
-  );
-  return {
-    uri,
-    file,
-    mimeType,
-    fileName: name,
-    width: image.naturalWidth,
-    height: image.naturalHeight,
-  };
-}
+const asAsset = ({ uri, name, mimeType }) => ({
+  uri,
+  mimeType,
+  fileName: name,
+});
 
 /** Not the image picker, which refuses a HEIC file wherever the system has no type for it. */
 export async function launchLibrary(limit, mediaTypes) {
@@ -30,17 +20,11 @@ export async function launchLibrary(limit, mediaTypes) {
     multiple: limit > 1,
     base64: false,
   });
-  return { assets: await Promise.all((assets ?? []).map(measured)) };
+  return { assets: assets?.map(asAsset) };
 }
 
-/** Most browsers cannot read HEIC. It rejects a damaged file, of which an <img> would show half. */
-export const isForServerToRead = ({ file }) =>
-  createImageBitmap(file).then(
-    (bitmap) => Boolean(bitmap.close()),
-    (error) =>
-      HEIC.test(file.name) ||
-      /hei[cf]/.test(file.type) ||
-      Promise.reject(error),
-  );
-
-export const loadPicture = async (uri) => uri;
+/**
+ * It goes as it is, for the server to shrink. A canvas silently gives a blank
+ * picture past iOS's size limit, and in browsers that resist fingerprinting.
+ */
+export const openPhoto = ({ uri }) => openFile(uri);

@@ -1,15 +1,8 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as Picker from 'expo-image-picker';
-import {
-  isForServerToRead,
-  launchLibrary,
-  loadPicture,
-  openFile,
-} from '../device/files';
+import { launchLibrary, openFile, openPhoto } from '../device/files';
 import { UploadForm } from '../generated/forms';
 import { ask, showToast } from '../stores/overlays';
 
-const LONG_SIDE = 1600;
 /** Above any phone's camera. */
 const MOST_PIXELS = 210_000_000;
 
@@ -41,28 +34,6 @@ export async function takePhoto(limit) {
 export const pickedBeforeRestart = async () =>
   (await Picker.getPendingResultAsync())?.assets;
 
-async function compress(asset) {
-  if (await isForServerToRead(asset)) return openFile(asset.uri);
-  const { uri, width, height } = asset;
-  // JPEG has no transparency, and would turn a cut-out's background black.
-  const format = /jpe?g|hei[cf]/.test(asset.mimeType ?? 'jpeg')
-    ? SaveFormat.JPEG
-    : SaveFormat.PNG;
-  let picture, editing, edited;
-  try {
-    picture = await loadPicture(uri, LONG_SIDE);
-    editing = ImageManipulator.manipulate(picture);
-    if (Math.max(width, height) > LONG_SIDE)
-      editing.resize({ [width > height ? 'width' : 'height']: LONG_SIDE });
-    edited = await editing.renderAsync();
-    const saved = await edited.saveAsync({ format, compress: 0.85 });
-    return await openFile(saved.uri, `image/${format}`);
-  } finally {
-    // The garbage collector cannot see how much native memory these hold.
-    for (const held of [edited, editing, picture]) held?.release?.();
-  }
-}
-
 function withinLimit({ part, size }) {
   if (size > UploadForm.file.maxLength)
     throw new Error('That file is over 10 MB. Choose a smaller one.');
@@ -70,13 +41,16 @@ function withinLimit({ part, size }) {
 }
 
 export async function preparePhoto(asset) {
+  // The server would take it from an admin, as a story's video.
+  if (asset.mimeType?.startsWith('video/'))
+    throw new Error('That file is a video. Choose a photo.');
   if (asset.width * asset.height > MOST_PIXELS)
     throw new Error('That picture is too large. Choose a smaller one.');
   const damaged = () =>
     Promise.reject(
       new Error("That file is damaged or isn't a photo. Choose another."),
     );
-  return withinLimit(await compress(asset).catch(damaged));
+  return withinLimit(await openPhoto(asset).catch(damaged));
 }
 
 export async function prepareVideo({ uri, mimeType = 'video/mp4' }) {
