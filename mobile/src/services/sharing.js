@@ -1,14 +1,14 @@
-import * as Clipboard from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
-import { showToast } from '../stores/overlays';
+import { writeClipboard } from '../device/clipboard';
+import { showToast, showUncopied } from '../stores/overlays';
 import { mailAddressOf } from '../utils/letters';
 
 // Each resolves to whether the text was handed over.
 
 export async function copyText(text) {
-  const isCopied = await Clipboard.setStringAsync(text);
+  const isCopied = await writeClipboard(text);
   if (isCopied) showToast('Copied');
-  else showToast("We couldn't copy that. Select the text instead.", 'bad');
+  else showUncopied(text);
   return isCopied;
 }
 

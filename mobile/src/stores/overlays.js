@@ -3,7 +3,11 @@ import { announce } from '../device/announcing';
 
 const TOAST_MS = 4000;
 
-export const useOverlays = create(() => ({ question: null, toast: null }));
+export const useOverlays = create(() => ({
+  question: null,
+  toast: null,
+  uncopied: null,
+}));
 
 let toastTimer;
 
@@ -17,6 +21,9 @@ export function showToast(text, tone = 'good', undo) {
     undo ? 2 * TOAST_MS : TOAST_MS,
   );
 }
+
+/** Shows a text for her to copy by hand, or with null puts it away. */
+export const showUncopied = (uncopied) => useOverlays.setState({ uncopied });
 
 /** Asks `{ title, detail, yes, kind }`, and resolves to her answer. */
 export const ask = (question) =>

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from '../../stores/overlays';
 import { columnWidths, corners, GUTTER, stylesHook } from '../../theme';
 import { Button, Notice } from '../ui';
+import { CopyByHand } from './CopyByHand';
 import { Question } from './Question';
 
 const useStyles = stylesHook((colours) => ({
@@ -21,11 +22,11 @@ const useStyles = stylesHook((colours) => ({
   },
 }));
 
-/** The current toast and question. Inside each screen, so they show above iOS modals. */
+/** The current toast and sheets. Inside each screen, so they show above iOS modals. */
 export function Overlays() {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { toast, question } = useOverlays();
+  const { toast, question, uncopied } = useOverlays();
   return (
     <>
       {toast && (
@@ -45,6 +46,7 @@ export function Overlays() {
         </View>
       )}
       {question && <Question {...question} />}
+      {uncopied ? <CopyByHand text={uncopied} /> : null}
     </>
   );
 }
