@@ -16,13 +16,18 @@ export function Carousel({ urls, label }) {
   const [width, setWidth] = useState(0);
   const [index, setIndex] = useState(0);
   const show = (wanted) => scroller.current.scrollTo({ x: wanted * width });
+  // Slides of no width share one snap point, and WebKit settles on any of them.
+  const slides = width > 0 ? urls : [];
   if (urls.length === 0) return null;
 
   return (
     <Stack gap={8}>
       <View
         style={FRAME}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        // A covered screen measures 0, and must keep its place.
+        onLayout={({ nativeEvent }) =>
+          setWidth(nativeEvent.layout.width || width)
+        }
       >
         <ScrollView
           ref={scroller}
@@ -35,7 +40,7 @@ export function Carousel({ urls, label }) {
             setIndex(Math.round(nativeEvent.contentOffset.x / (width || 1)))
           }
         >
-          {urls.map((url, place) => (
+          {slides.map((url, place) => (
             <Photo
               key={url}
               url={url}
