@@ -1,9 +1,9 @@
-import { Platform } from 'react-native';
 import { Input } from '../../../components/form';
 import { UploadProgress } from '../../../components/form/UploadProgress';
 import { Row, Stack } from '../../../components/layout';
 import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
+import { isSendKey } from '../../../device/sendKey';
 import { MessageForm } from '../../../generated/forms';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePicker } from '../../../hooks/usePicker';
@@ -49,8 +49,7 @@ export function Composer({ conversationId, onSend }) {
     Boolean(words || draft.photoUrl);
 
   function sendOnEnter(event) {
-    const { key, shiftKey, isComposing } = event.nativeEvent;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    if (!isSendKey(event.nativeEvent)) return;
     event.preventDefault();
     if (canSend) send();
   }
@@ -92,7 +91,7 @@ export function Composer({ conversationId, onSend }) {
             placeholder="Write a message"
             value={draft.text}
             onChangeText={(text) => revise({ text })}
-            onKeyPress={Platform.select({ web: sendOnEnter })}
+            onKeyPress={sendOnEnter}
             style={styles.draft}
           />
         </Stack>
