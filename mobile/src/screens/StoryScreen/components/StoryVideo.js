@@ -14,7 +14,15 @@ function Player({ url }) {
     () => navigation.addListener('blur', () => player.pause()),
     [navigation, player],
   );
-  return <VideoView player={player} nativeControls style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      nativeControls
+      playsInline
+      fullscreenOptions={{ enable: true }}
+      style={styles.video}
+    />
+  );
 }
 
 export function StoryVideo({ id }) {
