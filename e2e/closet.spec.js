@@ -27,13 +27,21 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
   for (const [files, message] of [
     [
       file('notes.txt', Buffer.from('text'), 'text/plain'),
-      "notes.txt: That file is damaged or isn't a photo",
+      'notes.txt: Choose a JPEG, PNG, WebP or HEIC photo',
     ],
     [
       file('notes.jpg', Buffer.from('text')),
-      "notes.jpg: That file is damaged or isn't a photo",
+      'notes.jpg: Choose a JPEG, PNG, WebP or HEIC photo',
     ],
-    [file('half.jpg', await cutOffJpeg()), 'half.jpg: That file is damaged'],
+    [file('half.jpg', await cutOffJpeg()), 'half.jpg: That photo is damaged'],
+    [
+      file('heavy.jpg', Buffer.alloc(11 * 2 ** 20)),
+      'heavy.jpg: That file is over 10 MB',
+    ],
+    [
+      file('film.mp4', Buffer.from('film'), 'video/mp4'),
+      'film.mp4: That file is a video',
+    ],
     [
       file('vast.png', await absurdPng(), 'image/png'),
       'vast.png: That picture is too large',
@@ -205,11 +213,10 @@ test('an admin curates a collection and a story with video, and takes a listing 
   await member.sees('On film');
   await member.audit('stories');
   await member.press(/On film/);
-  await expect
-    .poll(() =>
-      member.page.locator('video').evaluate((video) => video.videoWidth),
-    )
-    .toBe(300);
+  const video = member.page.locator('video');
+  await expect(video).toHaveJSProperty('videoWidth', 300);
+  await expect(video).toHaveJSProperty('playsInline', true);
+  await expect(video).not.toHaveAttribute('controlslist', /nofullscreen/);
   await member.audit('story');
   await member.press(/Sample lender/);
   await member.sees('Silk ball gown');

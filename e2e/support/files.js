@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
+import sharp from 'sharp';
 import { samplePicture } from '../../backend/demo/pictures.js';
 
 export const file = (name, buffer, mimeType = 'image/jpeg') => ({
@@ -10,6 +11,17 @@ export const file = (name, buffer, mimeType = 'image/jpeg') => ({
 
 export const photoFile = async (colour = 'navy', width = 600) =>
   file(`${colour}.jpg`, await samplePicture('gown', colour, width));
+
+/** The middle of one of the bins that `colourOf` sorts pixels into. */
+export const RED = { r: 200, g: 24, b: 40 };
+
+/** 24 megapixels, as a recent iPhone takes. */
+export async function vastRedPhoto() {
+  const create = { width: 4284, height: 5712, channels: 3, background: RED };
+  return file('red.jpg', await sharp({ create }).jpeg().toBuffer());
+}
+
+export const colourOf = async (photo) => (await sharp(photo).stats()).dominant;
 
 /** A second of real video, recorded by the browser. */
 export async function videoFile(page) {
