@@ -4,6 +4,7 @@ import { noop } from 'es-toolkit/function';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { OperatorError } from '../faults/operator-error.js';
+import { refuseIfUsingPostgres } from './data-folder.js';
 import {
   allowSilence,
   hangUpOnSilence,
@@ -21,6 +22,7 @@ async function startDatabase({ databaseUrl, dataDir }) {
     throw new OperatorError(`DATA_DIR ${dataDir} cannot be used (${code}).`);
   });
   if (!databaseUrl) {
+    refuseIfUsingPostgres(dataDir);
     const { startEmbedded } = await import('./embedded.js');
     return startEmbedded(dataDir);
   }

@@ -3,6 +3,8 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { Connection } from '../../ground/database/connection.js';
+import { hasEmbeddedDatabase } from '../../ground/database/data-folder.js';
+import { logFault } from '../../ground/faults/log-fault.js';
 import { OperatorError } from '../../ground/faults/operator-error.js';
 import {
   appliedMigrations,
@@ -11,6 +13,7 @@ import {
   partsOf,
 } from './backup-folder.js';
 import { copyMedia, mediaFilesOf } from './backup-media.js';
+import { writeChecksums } from './checksums.js';
 
 /** Short-lived, or rebuilt as the other tables are loaded. */
 const LEFT_OUT = [
@@ -70,6 +73,19 @@ async function writeTables(client, folder) {
   return { format: FORMAT, migrations, rows };
 }
 
+async function recordBackup(client) {
+  // A club that release 1.0.0 last opened has nowhere to keep it.
+  const { rows } = await client.query(
+    "SELECT to_regclass('club_settings') AS found",
+  );
+  if (!rows[0].found) return;
+  await client.query(
+    `INSERT INTO club_settings (name, value) VALUES ('lastBackupAt', $1)
+     ON CONFLICT (name) DO UPDATE SET value = excluded.value`,
+    [new Date().toISOString()],
+  );
+}
+
 /** Writes a backup of an open database, or leaves nothing. */
 export async function writeBackup(connection, { mediaDir }, folder, options) {
   if (existsSync(folder) && readdirSync(folder).length > 0) {
@@ -80,14 +96,19 @@ export async function writeBackup(connection, { mediaDir }, folder, options) {
     const manifest = await connection.withClient((client) =>
       writeTables(client, folder),
     );
-    await copyMedia(
-      await mediaFilesOf(folder, mediaDir, options),
-      mediaDir,
-      parts.media,
-    );
-    await writeFile(parts.manifest, `${JSON.stringify(manifest, null, 2)}\n`, {
-      flush: true,
-    });
+    const media = await mediaFilesOf(folder, mediaDir, options);
+    await copyMedia(media, mediaDir, parts.media);
+    const files = [
+      ...Object.keys(manifest.rows).map(parts.table),
+      ...media.map((name) => path.join(parts.media, name)),
+    ];
+    const manifestText = `${JSON.stringify(manifest, null, 2)}\n`;
+    await writeChecksums(folder, files, manifestText);
+    await writeFile(parts.manifest, manifestText, { flush: true });
+    // The backup is good even if the club's own disk has no room for this.
+    await connection
+      .withClient(recordBackup)
+      .catch((error) => logFault(error, 'Recording the backup'));
     return `Backed up to ${folder}. Members: ${manifest.rows.users}.`;
   } catch (error) {
     // The folder itself may be a mount point.
@@ -98,10 +119,7 @@ export async function writeBackup(connection, { mediaDir }, folder, options) {
 }
 
 export async function backUp(settings, folder, options) {
-  if (
-    !settings.databaseUrl &&
-    !existsSync(path.join(settings.dataDir, 'database'))
-  )
+  if (!settings.databaseUrl && !hasEmbeddedDatabase(settings.dataDir))
     throw noClub();
   const connection = await Connection.open(settings);
   return writeBackup(connection, settings, folder, options).finally(() =>

@@ -3,12 +3,18 @@ import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { attempt } from 'es-toolkit/util';
 import { Connection, MIGRATIONS } from '../../ground/database/connection.js';
-import { isBadData } from '../../ground/database/database-errors.js';
+import {
+  hasEmbeddedDatabase,
+  markAsUsingPostgres,
+} from '../../ground/database/data-folder.js';
 import { DISK_FULL, isDiskFull } from '../../ground/database/disk-space.js';
+import { lockFolder } from '../../ground/database/folder-lock.js';
 import { OperatorError } from '../../ground/faults/operator-error.js';
+import { checkBackup } from './backup-checks.js';
 import {
   appliedMigrations,
   BATCH_ROWS,
+  blaming,
   damaged,
   FORMAT,
   linesIn,
@@ -82,17 +88,14 @@ async function loadTable(client, name, file) {
   return count;
 }
 
-const blaming = (file) => (error) => {
-  throw isBadData(error) || error.code === 'ENOENT' ? damaged(file) : error;
-};
-
-async function loadTables(client, manifest, folder) {
+async function loadTables(client, manifest, folder, checkRows) {
   await client.query('BEGIN; SET CONSTRAINTS ALL DEFERRED');
   for (const [name, expected] of Object.entries(manifest.rows)) {
     const file = partsOf(folder).table(name);
     if ((await loadTable(client, name, file).catch(blaming(file))) !== expected)
       throw damaged(file);
   }
+  await checkRows(client);
   await client
     .query(`${RESUME_NUMBERING}; ANALYZE; COMMIT`)
     .catch(blaming(folder));
@@ -102,7 +105,11 @@ async function loadTables(client, manifest, folder) {
 export async function restore(settings, folder, options) {
   const manifest = await readManifest(folder);
   const { media } = partsOf(folder);
-  const files = await mediaFilesOf(folder, media, options);
+  const { isMediaWhole, checkRows } = await checkBackup(folder, manifest);
+  const files = await mediaFilesOf(folder, media, { ...options, isMediaWhole });
+  // An embedded club that stayed open would take writes that the move leaves behind.
+  if (settings.databaseUrl && hasEmbeddedDatabase(settings.dataDir))
+    lockFolder(settings.dataDir).release();
   const connection = await Connection.open(settings, { alone: true });
   const copied = [];
   try {
@@ -112,10 +119,11 @@ export async function restore(settings, folder, options) {
     await connection.withClient(dropSchema);
     await connection.migrate(manifest.migrations.length);
     await connection.withClient((client) =>
-      loadTables(client, manifest, folder),
+      loadTables(client, manifest, folder, checkRows),
     );
     // The rows are in, so their files must stay. A start would migrate them too.
     copied.length = 0;
+    if (settings.databaseUrl) markAsUsingPostgres(settings.dataDir);
     await connection.migrate();
     return `Restored from ${folder}. Members: ${manifest.rows.users}.`;
   } catch (error) {

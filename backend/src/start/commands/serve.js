@@ -1,6 +1,10 @@
 import { once } from 'es-toolkit/function';
 import { writeBackup } from '../backups/back-up.js';
 import { Connection } from '../../ground/database/connection.js';
+import {
+  hasEmbeddedDatabase,
+  markAsUsingPostgres,
+} from '../../ground/database/data-folder.js';
 import { displayCode } from '../../invites/invite-code.js';
 import { InvitesService } from '../../invites/invites.service.js';
 import { serveClub } from '../server.js';
@@ -42,6 +46,12 @@ export async function serve(settings) {
   }
 
   const founderInvite = await app.get(InvitesService).founderInvite();
+  // A start on an empty PostgreSQL database moves no embedded club.
+  const isClubInFolder =
+    connection.isEmbedded ||
+    (founderInvite && hasEmbeddedDatabase(settings.dataDir));
+  if (!isClubInFolder) markAsUsingPostgres(settings.dataDir);
+
   if (founderInvite) {
     console.log(`Founder invite: ${displayCode(founderInvite.code)}`);
     console.log(`Open ${founderInvite.link} to become the first admin.`);
