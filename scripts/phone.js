@@ -2,19 +2,22 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
+import { readEnvironment } from '../backend/dist/start/environment.js';
 
 const root = path.join(import.meta.dirname, '..');
-const port = process.env.PORT ?? '3000';
+process.chdir(root);
+const given = readEnvironment();
+const port = given.PORT || '3000';
 const localAddress = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
 
 const server = spawn('backend/bin/peer-peer', {
-  cwd: root,
   stdio: ['ignore', 'inherit', 'inherit'],
   env: {
-    PUBLIC_URL: `http://${localAddress ?? '127.0.0.1'}:${port}`,
     ...process.env,
+    PUBLIC_URL:
+      given.PUBLIC_URL || `http://${localAddress ?? '127.0.0.1'}:${port}`,
     HOST: '0.0.0.0',
   },
 });

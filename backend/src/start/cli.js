@@ -3,6 +3,7 @@ import { program } from 'commander';
 import { askRunningClub, causeOf } from './commands/control.js';
 import { FolderInUse } from '../ground/database/folder-lock.js';
 import { Settings } from '../ground/settings.js';
+import { readEnvironment } from './environment.js';
 
 const A_RUNNING_CLUB_CAN = ['backUp', 'resetLink'];
 const MISSING_MEDIA = [
@@ -12,7 +13,7 @@ const MISSING_MEDIA = [
 
 /** Loads a command only once the settings are checked, and prints what it gives. */
 const run = (file, name) => async (argument, options) => {
-  const settings = new Settings(process.env);
+  const settings = new Settings(readEnvironment());
   const command = (await import(file))[name];
   const output = await command(settings, argument, options).catch((error) => {
     if (!(error instanceof FolderInUse && A_RUNNING_CLUB_CAN.includes(name)))

@@ -9,6 +9,7 @@ import { Database } from '../ground/database/database.js';
 import { OperatorError } from '../ground/faults/operator-error.js';
 import { socketAdapter } from './gateway/socket-adapter.js';
 import { HttpAdapter } from './serving/http-adapter.js';
+import { warnOfUntrustedProxy } from './serving/proxy-warning.js';
 import { webApp } from './serving/web-app.js';
 import { upgradeStoredData } from './upgrades.js';
 
@@ -45,6 +46,7 @@ export async function openClub(settings) {
   );
   app.useLogger(new ConsoleLogger({ logLevels: ['error', 'warn'] }));
   app.set('trust proxy', settings.trustProxy).set('etag', false);
+  app.use(warnOfUntrustedProxy());
   app.use(helmet(SECURITY_HEADERS));
   app.use(webApp(settings));
   app.use(neverCache);

@@ -4,10 +4,12 @@ import { fileURLToPath } from 'node:url';
 import { joinWith } from './visitor.js';
 
 const CLI = fileURLToPath(new URL('../../bin/peer-peer', import.meta.url));
+/** It holds no `.env`, so a real club's settings are never read. */
+const HERE = fileURLToPath(new URL('.', import.meta.url));
 
 const running = new Set();
 
-function launch(env, args, { program = CLI, cwd } = {}) {
+export function launch(env, args, { program = CLI, cwd = HERE } = {}) {
   const child = spawn(program, args, {
     cwd,
     env: { ...process.env, ...env },
