@@ -1,3 +1,4 @@
+import { json } from 'node:stream/consumers';
 import {
   ADDRESS,
   inDays,
@@ -111,6 +112,11 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await admin.sees('BANK-1');
 
   await borrower.page.goto('settings');
+  const download = borrower.page.waitForEvent('download');
+  await borrower.press('Download my data');
+  const data = await json(await (await download).createReadStream());
+  expect(data.rentals).toMatchObject([{ status: 'completed' }]);
+  await borrower.audit('settings-data');
   await borrower.press('Delete account');
   await borrower.fill({ 'Your password': PASSWORD });
   await borrower.press('Delete for good');

@@ -9,6 +9,7 @@ import {
 } from '../ground/contract/arguments.js';
 import { GivesFile, rawResponse } from '../ground/contract/files.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
+import { Database } from '../ground/database/database.js';
 import { clientNetwork } from '../ground/limits/client-network.js';
 import { Member, MemberExportQuery } from '../members/dto/member.dto.js';
 import { DeletionService } from './deletion.service.js';
@@ -17,6 +18,7 @@ import {
   MemberRecord,
   SuspensionDto,
 } from './dto/account.dto.js';
+import { dataOf } from './her-data.js';
 import { MemberRecordsService } from './member-records.service.js';
 import { StandingService } from './standing.service.js';
 
@@ -25,6 +27,14 @@ export class AccountsController {
   @Inject(StandingService) standing;
   @Inject(DeletionService) deletion;
   @Inject(MemberRecordsService) records;
+  @Inject(Database) db;
+
+  @Get('me/export')
+  @Takes(caller)
+  @GivesFile('application/json')
+  exportOwnData(member) {
+    return dataOf(this.db, member);
+  }
 
   @Post('me/delete')
   @Takes(caller, body(AccountDeletionDto), clientNetwork)

@@ -1,4 +1,4 @@
-import { http, source } from './client';
+import { getFile, http, source } from './client';
 
 export const me = source('/me');
 export const updateProfile = (form) => http.patch('/me', form);
@@ -6,6 +6,7 @@ export const changePassword = (form) => http.post('/auth/password', form);
 export const changeEmail = (form) => http.post('/auth/email', form);
 export const signOut = () => http.post('/auth/signout', {}, { timeout: 4000 });
 
+export const downloadMyData = () => getFile('/me/export');
 export const deleteAccount = (form) => http.post('/me/delete', form);
 
 export const club = source('/club');
@@ -14,12 +15,7 @@ export const markSeen = (list) => http.post('/admin/seen', { list });
 export const person = (id) => source(`/members/${encodeURIComponent(id)}`);
 
 export const members = (filters) => source('/admin/members', filters);
-export const exportMembers = (q) =>
-  http.get('/admin/members/export', {
-    params: { q },
-    responseType: 'arraybuffer',
-    timeout: 180_000,
-  });
+export const exportMembers = (q) => getFile('/admin/members/export', { q });
 export const suspendMember = (id, form) =>
   http.post(`/admin/members/${id}/suspend`, form);
 export const memberDetails = (id) =>

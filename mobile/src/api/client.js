@@ -82,5 +82,8 @@ export function postFile(intent, path, part, { fields = {}, ...options } = {}) {
   });
 }
 
+export const getFile = (path, params) =>
+  http.get(path, { params, responseType: 'arraybuffer', timeout: 180_000 });
+
 /** Names a GET for `useQuery` or `usePages`. */
 export const source = (path, params) => ({ queryKey: [path, params ?? {}] });

@@ -20,11 +20,16 @@ export async function pickDocument() {
 
 export const textAsPart = (text) => asPart(cachedFile('pasted.csv', text));
 
-export const saveCsv = (name, bytes) =>
-  Sharing.shareAsync(cachedFile(name, new Uint8Array(bytes)).uri, {
-    mimeType: 'text/csv',
-    UTI: 'public.comma-separated-values-text',
-  });
+const TYPES = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  json: { mimeType: 'application/json', UTI: 'public.json' },
+};
+
+export const saveFile = (name, bytes) =>
+  Sharing.shareAsync(
+    cachedFile(name, new Uint8Array(bytes)).uri,
+    TYPES[name.split('.').pop()],
+  );
 
 // On iOS it also rejects when she closes the dialog.
 export const printPage = (html) => Print.printAsync({ html }).catch(() => {});

@@ -9,8 +9,9 @@ export async function pickDocument() {
 
 export const textAsPart = (text) => new Blob([text]);
 
-export async function saveCsv(download, bytes) {
-  const href = URL.createObjectURL(new Blob([bytes], { type: 'text/csv' }));
+export async function saveFile(download, bytes) {
+  const type = download.endsWith('.json') ? 'application/json' : 'text/csv';
+  const href = URL.createObjectURL(new Blob([bytes], { type }));
   Object.assign(document.createElement('a'), { href, download }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }

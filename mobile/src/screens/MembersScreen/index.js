@@ -7,7 +7,7 @@ import {
 } from '../../components/members/MemberCard';
 import { TableScreen } from '../../components/table';
 import { ActionButton, Text } from '../../components/ui';
-import { saveCsv } from '../../device/documents';
+import { saveFile } from '../../device/documents';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
 import { countryName } from '../../utils/countries';
@@ -48,7 +48,7 @@ export function MembersScreen({ navigation }) {
           icon="download-outline"
           label={q ? 'Export matches' : 'Export'}
           disabled={pages.items.length === 0}
-          write={async () => saveCsv('members.csv', await exportMembers(q))}
+          write={async () => saveFile('members.csv', await exportMembers(q))}
           refreshes={false}
         />
       }

@@ -1,6 +1,7 @@
-import { me } from '../../api/account';
+import { downloadMyData, me } from '../../api/account';
 import { Screen } from '../../components/layout';
-import { Segments } from '../../components/ui';
+import { ActionButton, Segments } from '../../components/ui';
+import { saveFile } from '../../device/documents';
 import { useRead } from '../../hooks/useRead';
 import { usePreferences } from '../../stores/preferences';
 import { DeletionSection } from './components/DeletionSection';
@@ -23,6 +24,15 @@ export function SettingsScreen() {
       <ProfileSection />
       <EmailSection />
       <PasswordSection />
+      <ActionButton
+        kind="secondary"
+        icon="download-outline"
+        label="Download my data"
+        refreshes={false}
+        write={async () =>
+          saveFile('my-peer-peer-data.json', await downloadMyData())
+        }
+      />
       <DeletionSection />
     </Screen>
   );

@@ -4,7 +4,7 @@ import {
   readMatches,
 } from '../../../api/queue';
 import { ActionButton } from '../../../components/ui';
-import { saveCsv } from '../../../device/documents';
+import { saveFile } from '../../../device/documents';
 import { rememberExport } from '../../../stores/lastExport';
 import { idsOf } from '../stages';
 
@@ -34,7 +34,7 @@ export function ExportButton({ ticked, filters }) {
     const { name, toTell, bytes } = await (ticked.length > 0
       ? fileOfTicked(ticked)
       : fileOfMatches(filters));
-    await saveCsv(`waitlist-${name}.csv`, bytes);
+    await saveFile(`waitlist-${name}.csv`, bytes);
     if (toTell.length > 0) rememberExport(toTell);
   }
 
