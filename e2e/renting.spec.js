@@ -102,6 +102,8 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
 
   const admin = await visit('admin/payouts', club.admin);
   await admin.sees('Lena');
+  await admin.sees('no money was collected');
+  await admin.sees('US$17.50');
   await admin.audit('payouts');
   await admin.press('Mark sent');
   await admin.fill({ 'Transfer reference': 'BANK-1' });

@@ -13,6 +13,7 @@ import { Creates } from '../ground/writes/creates.js';
 import { CreditsService } from './credits.service.js';
 import {
   CashOutDto,
+  ClubPayouts,
   Ledger,
   Payout,
   PayoutPage,
@@ -50,7 +51,7 @@ export class CreditsController {
   @Get('admin/payouts')
   @AdminsOnly()
   @Takes(query(PayoutQuery))
-  @Gives(PayoutPage)
+  @Gives(ClubPayouts)
   listAll(page) {
     return this.payouts.listAll(page);
   }

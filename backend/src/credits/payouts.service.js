@@ -10,6 +10,7 @@ import { Publisher } from '../ground/publisher.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { MembersService } from '../members/members.service.js';
+import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
 import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
@@ -27,6 +28,7 @@ export class PayoutsService {
   @Inject(Writes) writes;
   @Inject(Settings) settings;
   @Inject(Publisher) publisher;
+  @Inject(PAYMENT_PROVIDER) provider;
 
   request(member, { amountCents, payoutEmail }) {
     requireWholeUnits({ amountCents }, this.settings);
@@ -69,13 +71,21 @@ export class PayoutsService {
     });
   }
 
-  listAll(page) {
+  async listAll(page) {
     const status = page.status ?? 'pending';
-    return readPage(this.db.payout, page, {
+    const payouts = await readPage(this.db.payout, page, {
       where: { status },
       include,
       order: status === 'pending' ? OLDEST_FIRST : NEWEST_FIRST,
     });
+    const [totals] = await this.db.rows`
+      SELECT (SELECT coalesce(sum("amountCents"), 0) FROM payouts WHERE status = 'pending')::float8 AS "pendingCents",
+        (SELECT sum("creditCents") FROM users WHERE status <> 'deleted')::float8 AS "owedCents"`;
+    return {
+      ...payouts,
+      ...totals,
+      isPaymentSimulated: this.provider.isSimulated,
+    };
   }
 
   countPending() {

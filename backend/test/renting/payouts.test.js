@@ -87,3 +87,18 @@ test('deletion waits for rentals and payouts, then erases her details and keeps 
   await club.newMember({ email: lender.user.email });
   await deleteAccount(club.admin).expect(409);
 });
+
+test('an admin sees what is pending and owed, and that no money was collected', async () => {
+  const totals = () => club.admin.read('/admin/payouts', { status: 'sent' });
+  const before = await totals();
+  await giveCredits(deal.lender, 7000);
+  await cashOut(2000).expect(201);
+  await giveCredits(deal.borrower, 900);
+  await deleteAccount(deal.borrower).expect(204);
+
+  expect(await totals()).toMatchObject({
+    pendingCents: before.pendingCents + 2000,
+    owedCents: before.owedCents + 5000,
+    isPaymentSimulated: true,
+  });
+});

@@ -2,6 +2,7 @@ import { Choice, Email, Text, Whole } from '../../ground/contract/fields.js';
 import { PageQuery } from '../../ground/contract/paging.js';
 import {
   enumOf,
+  flag,
   instant,
   maybe,
   pageOf,
@@ -61,3 +62,11 @@ export const Payout = shape('Payout', {
 });
 
 export const PayoutPage = pageOf(Payout);
+
+export const ClubPayouts = shape('ClubPayouts', {
+  ...PayoutPage.fields,
+  pendingCents: whole,
+  // Members' balances, which they may yet cash out.
+  owedCents: whole,
+  isPaymentSimulated: flag,
+});

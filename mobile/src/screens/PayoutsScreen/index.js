@@ -9,6 +9,7 @@ import { PayoutSentForm } from '../../generated/forms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { shortDate } from '../../utils/wording';
+import { Totals } from './components/Totals';
 
 const FAIL = {
   title: 'Mark this payout failed?',
@@ -68,17 +69,21 @@ function PayoutCard({
 
 export function PayoutsScreen() {
   const [status, setStatus] = useState('pending');
+  const pages = usePages(allPayouts(status));
   return (
     <ListScreen
       title="Payouts"
-      pages={usePages(allPayouts(status))}
+      pages={pages}
       header={
-        <Segments
-          label="Status"
-          values={PayoutStatus}
-          chosen={status}
-          onPress={setStatus}
-        />
+        <>
+          <Segments
+            label="Status"
+            values={PayoutStatus}
+            chosen={status}
+            onPress={setStatus}
+          />
+          {pages.firstPage && <Totals {...pages.firstPage} />}
+        </>
       }
       empty={{
         icon: 'wallet-outline',
