@@ -112,6 +112,19 @@ test('a cut-off link says so, and a wrapped or shortened one works', async ({
   await guest.sees("You will be the club's first admin");
 });
 
+test('a private link pasted for a code opens her application', async ({
+  server,
+  visit,
+}) => {
+  const { link } = await (
+    await server.found()
+  ).send('/waitlist', { email: 'bea@example.com', name: 'Bea' });
+  const guest = await visit('invite');
+  await guest.fill({ 'Invite code': link });
+  await guest.sees('No. 1');
+  await expect(guest.page).toHaveURL(link);
+});
+
 test('an open Invites screen follows her other device', async ({
   server,
   visit,

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 /** Even one that is cut short, so that she is told. */
@@ -6,7 +6,8 @@ const inAddress = () => /#([\w-]{4,100})/.exec(window.location.hash)?.[1];
 
 /** The ticket stands in the address bar, so that "Open in browser" takes it along. */
 export function useLinkedTicket() {
-  const [ticket, setTicket] = useState(inAddress);
+  const { params } = useRoute();
+  const [ticket, setTicket] = useState(() => inAddress() ?? params?.ticket);
   const isFocused = useIsFocused();
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { checkCode } from '../../../api/entry';
 import { Invitation } from '../../../components/door/Invitation';
@@ -12,6 +13,7 @@ import {
   isCompleteCode,
   tidyPasted,
 } from '../../../utils/inviteCodes';
+import { ticketIn } from '../../../utils/tickets';
 import { styles } from '../SignUpScreen.styles';
 import { SignInButton } from './SignInButton';
 
@@ -62,11 +64,21 @@ const IncompleteLink = () => (
 /** An invitation that came by link leads the page. One that she types follows the field. */
 export function CodeField({ linkedCode }) {
   const { value, error } = useField('code');
+  const navigation = useNavigation();
   const code = codeIn(value);
   const leads = Boolean(code) && code === linkedCode;
   const verdict = isCompleteCode(code)
     ? !error && <Verdict code={code} />
     : (leads || holdsLink(value)) && <IncompleteLink />;
+
+  /** An applicant may take her private link for her invitation. */
+  function readPasted(text, before) {
+    const ticket = text.includes('waitlist') && ticketIn(text);
+    if (!ticket) return tidyPasted(text, before);
+    navigation.navigate('Waitlist', { ticket });
+    return before;
+  }
+
   return (
     <Stack gap={leads ? 20 : 8}>
       {leads && verdict}
@@ -83,7 +95,7 @@ export function CodeField({ linkedCode }) {
             ? undefined
             : 'Eight characters. You can also paste your whole invitation.'
         }
-        tidy={tidyPasted}
+        tidy={readPasted}
         style={styles.code}
       />
       {!leads && verdict}
