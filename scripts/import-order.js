@@ -38,6 +38,7 @@ const WRITERS = {
   badges: 'seenList',
   bag: 'bagLine',
   claims: 'fitClaim',
+  club: 'houseRules',
   collections: 'collection',
   conversations: 'conversation|message',
   credits: 'creditEntry|payout',

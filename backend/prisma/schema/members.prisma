@@ -20,6 +20,10 @@ model User {
   suspendedBy    String?   @db.Uuid
   suspensionNote String?
 
+  /// The house rules that she accepted by joining.
+  rulesVersion    Int?
+  rulesAcceptedAt DateTime? @db.Timestamptz(3)
+
   suspender      User?        @relation("suspendedBy", fields: [suspendedBy], references: [id])
   suspended      User[]       @relation("suspendedBy")
   inviter        User?        @relation("invitedBy", fields: [invitedBy], references: [id])
@@ -84,4 +88,12 @@ model ClubSetting {
   value String
 
   @@map("club_settings")
+}
+
+model HouseRules {
+  version   Int      @id
+  text      String
+  updatedAt DateTime @db.Timestamptz(3)
+
+  @@map("house_rules")
 }

@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../ground/database/database.js';
 import { forbidden, signInNeeded } from '../ground/faults/refusals.js';
+import { Clock } from '../ground/time/clock.js';
 import { InvitesService } from '../invites/invites.service.js';
 import { MembersService } from '../members/members.service.js';
 import { WaitlistService } from '../waitlist/waitlist.service.js';
@@ -11,6 +12,7 @@ import { SessionsService } from './sessions.service.js';
 @Injectable()
 export class AuthService {
   @Inject(Database) db;
+  @Inject(Clock) clock;
   @Inject(InvitesService) invites;
   @Inject(WaitlistService) waitlist;
   @Inject(MembersService) members;
@@ -25,6 +27,8 @@ export class AuthService {
       // Entries are always locked before their codes.
       const entries = await this.waitlist.lockEntriesOf(tx, email, invite.id);
       await this.invites.reserve(tx, invite.id);
+      const [{ rulesVersion }] = await tx.rows`
+        SELECT max(version) AS "rulesVersion" FROM house_rules`;
       const member = await this.members.create(tx, {
         email,
         passwordHash,
@@ -32,6 +36,8 @@ export class AuthService {
         country,
         invitedBy: invite.createdBy,
         role: invite.isFounding ? 'admin' : 'member',
+        rulesVersion,
+        rulesAcceptedAt: this.clock.now(),
       });
       await this.invites.spend(tx, invite, member.id);
       await this.waitlist.markJoined(tx, entries, member);

@@ -1,19 +1,42 @@
-import { Controller, Get, Inject } from '@nestjs/common';
-import { day, Gives, shape, text } from '../ground/contract/replies.js';
-import { Clock } from '../ground/time/clock.js';
-import { Settings } from '../ground/settings.js';
+import { Controller, Get, Inject, Patch } from '@nestjs/common';
+import { AdminsOnly, Public } from '../ground/contract/access.js';
+import { body, caller, Takes } from '../ground/contract/arguments.js';
+import { Gives } from '../ground/contract/replies.js';
+import { ClubService } from './club.service.js';
+import { Club, ClubDto, ClubForAdmins, HouseRules } from './dto/club.dto.js';
+import { HouseRulesService } from './house-rules.service.js';
 
-const Club = shape('Club', { currency: text, timeZone: text, today: day });
-
-@Controller('club')
+@Controller()
 export class ClubController {
-  @Inject(Settings) settings;
-  @Inject(Clock) clock;
+  @Inject(ClubService) club;
+  @Inject(HouseRulesService) rules;
 
-  @Get()
+  @Get('club')
   @Gives(Club)
   describe() {
-    const { currency, timeZone } = this.settings;
-    return { currency, timeZone, today: this.clock.today() };
+    return this.club.describe();
+  }
+
+  @Get('rules')
+  @Public()
+  @Gives(HouseRules)
+  readRules() {
+    return this.rules.current();
+  }
+
+  @Get('admin/club')
+  @AdminsOnly()
+  @Takes(caller)
+  @Gives(ClubForAdmins)
+  describeToAdmin(admin) {
+    return this.club.describeTo(admin);
+  }
+
+  @Patch('admin/club')
+  @AdminsOnly()
+  @Takes(caller, body(ClubDto))
+  @Gives(ClubForAdmins)
+  change(admin, form) {
+    return this.club.change(admin, form);
   }
 }

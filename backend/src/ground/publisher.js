@@ -21,6 +21,19 @@ export class Publisher {
     this.#io?.to(memberIds).emit(event, payload);
   }
 
+  tellEveryone(event) {
+    this.#io?.emit(event);
+  }
+
+  /** Only on a PostgreSQL server are there others. */
+  tellOtherProcesses(event) {
+    this.#io?.serverSideEmit(event);
+  }
+
+  hearOtherProcesses(event, listener) {
+    this.#io?.on(event, listener);
+  }
+
   setRole({ id, role }) {
     this.#io?.in(id)[role === 'admin' ? 'socketsJoin' : 'socketsLeave'](ADMINS);
     this.tell([id], 'account:update');

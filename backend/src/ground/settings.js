@@ -11,10 +11,10 @@ const isOrigin = (value) =>
   hasProtocol(/^https?:$/)(value) &&
   new URL(value).href === `${new URL(value).origin}/`;
 
-const isCurrency = (value) =>
+export const isCurrency = (value) =>
   Intl.supportedValuesOf('currency').includes(value.toUpperCase());
 
-const unitCentsOf = memoize((currency) =>
+export const unitCentsOf = memoize((currency) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
     .maximumFractionDigits === 0
     ? 100
@@ -61,9 +61,12 @@ export class Settings {
     this.databaseUrl = read('DATABASE_URL');
     this.givenOrigin = read('PUBLIC_URL') && new URL(read('PUBLIC_URL')).origin;
     this.trustProxy = parseTrustProxy(read('TRUST_PROXY') ?? 'off');
-    // The club's own are stored, and join these once the database is open.
-    this.timeZone = read('CLUB_TIME_ZONE');
-    this.currency = read('CLUB_CURRENCY')?.toUpperCase();
+    this.givenTimeZone = read('CLUB_TIME_ZONE');
+    this.givenCurrency = read('CLUB_CURRENCY')?.toUpperCase();
+    // Once the database is open, these follow what the club has stored.
+    this.timeZone = this.givenTimeZone;
+    this.currency = this.givenCurrency;
+    this.storedOrigin = undefined;
   }
 
   /** The smallest amount there is, which is 100 where the currency has no minor unit. */
@@ -72,7 +75,8 @@ export class Settings {
   }
 
   get publicUrl() {
-    if (this.givenOrigin) return this.givenOrigin;
+    const origin = this.givenOrigin ?? this.storedOrigin;
+    if (origin) return origin;
     const listensEverywhere = ['0.0.0.0', '::'].includes(this.host);
     const host = listensEverywhere ? 'localhost' : this.host;
     return `http://${host.includes(':') ? `[${host}]` : host}:${this.port}`;

@@ -13,11 +13,11 @@ import { MediaService } from '../media/media.service.js';
 import { ON_OFFER, takenSpansFor } from './availability.js';
 import { earliestStart, latestStart, withBuffer } from '../rules/dates.js';
 import { UNENDED_STATUSES } from '../rules/statuses.js';
-import { requireWholeUnits } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
 import { CARD_SQL, requireComplete, withThumbnail } from './listing-rules.js';
+import { holdCurrencyFor } from './pricing.js';
 import { searchColumnsOf } from './search-terms.js';
 
 function isVisibleTo(member, listing) {
@@ -88,9 +88,9 @@ export class ListingsService {
   }
 
   /** The columns that `form` changes on `current`, once the result is checked. */
-  #changes(current, form) {
-    requireWholeUnits(form, this.settings);
-    const changes = givenIn(form);
+  async #changes(tx, current, form) {
+    await holdCurrencyFor(tx, form, this.settings);
+    const { currency: _, ...changes } = givenIn(form);
     for (const list of ['photoUrls', 'delivery']) {
       if (changes[list] === null) changes[list] = [];
     }
@@ -128,7 +128,7 @@ export class ListingsService {
       const { id } = await tx.listing.create({
         data: {
           ...blank,
-          ...this.#changes(blank, form),
+          ...(await this.#changes(tx, blank, form)),
           createdAt: this.clock.now(),
         },
       });
@@ -158,7 +158,7 @@ export class ListingsService {
         form.photoUrls,
         member.id,
       );
-      return this.#changes(listing, form);
+      return this.#changes(tx, listing, form);
     });
     return this.read(member, id);
   }

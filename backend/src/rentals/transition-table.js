@@ -101,12 +101,12 @@ export const DEADLINES = {
   returned: { hours: 5 * 24, step: 'complete' },
 };
 
-/** The deadline of a rental that has just come to be as it is. A problem stops it. */
-export function dueAtFor(rental, clock) {
+/** The deadline of a rental that has been as it is `since` then. A problem stops it. */
+export function dueAtFor(rental, clock, since = clock.now()) {
   const { hours, day, step } = DEADLINES[rental.status] ?? {};
   if (!step || hasProblem(rental)) return null;
   const limits = [
-    hours && after(clock.now(), hours * HOUR_MS),
+    hours && after(since, hours * HOUR_MS),
     day && clock.endOf(spanOf(rental)[day]),
   ];
   return new Date(Math.min(...limits.filter(Boolean)));

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 import { invalid } from '../ground/faults/refusals.js';
 
+export const FEE_PERCENT = 10;
 export const EARNING_PERCENT = 85;
 
 /** Rounds half up, in integers, to the currency's smallest amount. */
@@ -9,7 +10,7 @@ const percentOf = (cents, percent, unitCents = 1) =>
   Math.floor((cents * percent + 50 * unitCents) / (100 * unitCents));
 
 export const feeOn = (priceCents, unitCents) =>
-  percentOf(priceCents, 10, unitCents);
+  percentOf(priceCents, FEE_PERCENT, unitCents);
 
 export const earningOn = (priceCents, unitCents) =>
   percentOf(priceCents, EARNING_PERCENT, unitCents);

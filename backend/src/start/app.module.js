@@ -7,6 +7,7 @@ import { AuthModule } from '../auth/auth.module.js';
 import { BadgesModule } from '../badges/badges.module.js';
 import { BagModule } from '../bag/bag.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
+import { ClubModule } from '../club/club.module.js';
 import { CollectionsModule } from '../collections/collections.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
 import { CreditsModule } from '../credits/credits.module.js';
@@ -40,6 +41,7 @@ import { WaitlistModule } from '../waitlist/waitlist.module.js';
     ClaimsModule,
     CreditsModule,
     ConversationsModule,
+    ClubModule,
     BadgesModule,
     AccountsModule,
   ],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mapValues } from 'es-toolkit/object';
 import { jsonSchemaOf, routes } from '../support/api-routes.js';
 import { useClub } from '../support/club.js';
 import { exampleOf } from '../support/example-writes.js';
@@ -18,6 +19,7 @@ const PUBLIC = [
   'POST /waitlist/leave',
   'POST /auth/reset/check',
   'POST /enquiries',
+  'GET /rules',
 ];
 
 let member;
@@ -75,13 +77,11 @@ test.each(routes.filter(jsonSchemaOf))(
       Object.keys((await send(body).expect(422)).body.fields).sort();
     const names = Object.keys(properties).sort();
 
-    for (const value of [
-      { constructor: 1 },
-      [[]],
-      1.5,
-      1e30,
-      'x'.repeat(5001),
-    ]) {
+    const tooLong = mapValues(properties, ({ maxLength = 0 }) =>
+      'x'.repeat(Math.max(5000, maxLength) + 1),
+    );
+    expect(await fieldsRefusedIn(tooLong)).toEqual(names);
+    for (const value of [{ constructor: 1 }, [[]], 1.5, 1e30]) {
       const body = Object.fromEntries(names.map((name) => [name, value]));
       expect(await fieldsRefusedIn(body)).toEqual(names);
     }

@@ -219,6 +219,7 @@ const EXAMPLES = {
   'POST /admin/enquiries/{id}/invite': enquiry,
   'POST /admin/enquiries/{id}/sent': enquiry,
   'POST /admin/enquiries/close': enquiry,
+  'PATCH /admin/club': () => ({ body: { rules: 'Be kind.' } }),
   'POST /admin/seen': () => ({ body: { list: 'waitlist' } }),
   'DELETE /admin/enquiries/{id}': () => ({ id: randomUUID() }),
   'POST /admin/members/{id}/suspend': anotherMember,

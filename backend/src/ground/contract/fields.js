@@ -4,6 +4,7 @@ import { ApiProperty } from '@nestjs/swagger';
 import * as check from 'class-validator';
 import { countries } from 'countries-list';
 import { mapValues } from 'es-toolkit/object';
+import { isCurrency } from '../settings.js';
 import { isDay } from '../time/days.js';
 import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
 
@@ -106,6 +107,14 @@ export const Country = ({ optional } = {}) =>
     rules: [
       [(code) => Object.hasOwn(countries, code), 'must be a two-letter code'],
     ],
+  });
+
+export const Currency = () =>
+  Text('Currency', {
+    optional: true,
+    max: 60,
+    clean: (text) => cleanLine(text).normalize('NFKC').toUpperCase(),
+    rules: [[isCurrency, 'must be a three-letter code, such as GBP']],
   });
 
 const digitsAsNumber = (value) =>

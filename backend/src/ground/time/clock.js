@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { Dependencies, Injectable } from '@nestjs/common';
+import { memoize } from 'es-toolkit/function';
 import { Settings } from '../settings.js';
 
 export const MINUTE_MS = 60_000;
@@ -8,14 +9,17 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const after = (instant, ms) => new Date(instant.getTime() + ms);
 
+// Sweden writes dates as YYYY-MM-DD.
+const dayFormatIn = memoize(
+  (timeZone) => new Intl.DateTimeFormat('sv-SE', { timeZone }),
+);
+
 /** The one source of time for every rule. */
 @Injectable()
 @Dependencies(Settings)
 export class Clock {
-  constructor({ timeZone }) {
-    this.timeZone = timeZone;
-    // Sweden writes dates as YYYY-MM-DD.
-    this.dayFormat = new Intl.DateTimeFormat('sv-SE', { timeZone });
+  constructor(settings) {
+    this.settings = settings;
   }
 
   now() {
@@ -24,7 +28,7 @@ export class Clock {
 
   /** The date in the club's time zone. */
   dayOf(instant) {
-    return this.dayFormat.format(instant);
+    return dayFormatIn(this.settings.timeZone).format(instant);
   }
 
   today() {
@@ -39,7 +43,7 @@ export class Clock {
   endOf(day) {
     const [year, month, date] = day.split('-').map(Number);
     return new Date(
-      new TZDate(year, month - 1, date + 1, this.timeZone).getTime(),
+      new TZDate(year, month - 1, date + 1, this.settings.timeZone).getTime(),
     );
   }
 }

@@ -1,5 +1,6 @@
 import {
   Choice,
+  Currency,
   Day,
   Id,
   List,
@@ -107,6 +108,10 @@ export class ListingDto {
 
   @Price('14-day price')
   price14Cents;
+
+  /** The one that she saw beside her prices. */
+  @Currency()
+  currency;
 
   @List('Delivery', DELIVERY_ITEM, { max: 2, optional })
   delivery;

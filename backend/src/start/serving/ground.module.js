@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { ClubController } from '../../club/club.controller.js';
 import { adoptStoredSettings } from '../../club/stored-settings.js';
 import { Connection } from '../../ground/database/connection.js';
 import { Database } from '../../ground/database/database.js';
@@ -34,7 +33,7 @@ export class GroundModule {
     return {
       module: GroundModule,
       global: true,
-      controllers: [HealthController, ClubController],
+      controllers: [HealthController],
       providers: [...shared, EmbeddedUpkeep],
       exports: shared,
     };
