@@ -6,6 +6,7 @@ export const ADDRESSES = {
   SignIn: 'sign-in',
   ResetPassword: 'reset/:resetToken',
   Enquiry: 'write/:topic?',
+  Rules: 'rules',
   BrokenLink: 'incomplete',
 
   Tabs: {
@@ -34,6 +35,7 @@ export const ADDRESSES = {
   Invites: 'invites',
   Settings: 'settings',
 
+  Club: 'admin/club',
   Queue: 'admin/waitlist',
   Enquiries: 'admin/enquiries',
   Import: 'admin/import',

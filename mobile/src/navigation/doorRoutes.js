@@ -1,6 +1,7 @@
 import { BrokenLinkScreen } from '../screens/BrokenLinkScreen';
 import { EnquiryScreen } from '../screens/EnquiryScreen';
 import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
+import { RulesScreen } from '../screens/RulesScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { WaitlistScreen } from '../screens/WaitlistScreen';
@@ -14,5 +15,6 @@ export const DOOR_ROUTES = {
   SignIn: { component: SignInScreen },
   ResetPassword: { component: ResetPasswordScreen },
   Enquiry: { component: EnquiryScreen },
+  Rules: { component: RulesScreen },
   BrokenLink: { component: BrokenLinkScreen },
 };

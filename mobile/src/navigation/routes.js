@@ -4,6 +4,7 @@ import { AllStoriesScreen } from '../screens/AllStoriesScreen';
 import { AlreadyInScreen } from '../screens/AlreadyInScreen';
 import { BagScreen } from '../screens/BagScreen';
 import { ClaimsScreen } from '../screens/ClaimsScreen';
+import { ClubScreen } from '../screens/ClubScreen';
 import { CodeBatchScreen } from '../screens/CodeBatchScreen';
 import { CodesScreen } from '../screens/CodesScreen';
 import { CollectionEditorScreen } from '../screens/CollectionEditorScreen';
@@ -36,7 +37,7 @@ import { Tabs } from './Tabs';
 
 const MODAL = { presentation: 'fullScreenModal' };
 
-const { ResetPassword, Enquiry, BrokenLink } = DOOR_ROUTES;
+const { ResetPassword, Enquiry, Rules, BrokenLink } = DOOR_ROUTES;
 
 const member = {
   Tabs: { component: Tabs },
@@ -59,11 +60,13 @@ const member = {
   Waitlist: { component: AlreadyInScreen },
   ResetPassword,
   Enquiry,
+  Rules,
   BrokenLink,
 };
 
 const admin = {
   ...member,
+  Club: { component: ClubScreen },
   Queue: { component: QueueScreen },
   Enquiries: { component: EnquiriesScreen },
   Import: { component: ImportScreen, options: MODAL },

@@ -7,6 +7,7 @@ import { refreshUnder } from './queryCache';
 
 const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
 const RENTAL_PATHS = ['/rentals', '/credits', '/me', '/bag', '/badges'];
+const CLUB_PATHS = ['/club', '/rules', '/admin'];
 const RETRY_MS = 2000;
 
 /**
@@ -31,12 +32,20 @@ export function followClub(token, memberId) {
 
   socket.on('connect', () => {
     useLive.setState({ isConnected: true });
-    refreshUnder([...MESSAGE_PATHS, ...RENTAL_PATHS, '/invites', '/admin']);
+    refreshUnder([
+      ...MESSAGE_PATHS,
+      ...RENTAL_PATHS,
+      ...CLUB_PATHS,
+      '/invites',
+    ]);
   });
   socket.on('disconnect', markDown);
   socket.on('connect_error', markDown);
   socket.on('admin:update', () =>
     refreshUnder(['/badges', '/admin', '/rentals']),
+  );
+  socket.on('club:update', () =>
+    refreshUnder([...CLUB_PATHS, ...RENTAL_PATHS, '/listings']),
   );
   socket.on('account:update', () =>
     refreshUnder(['/me', '/badges', '/credits', '/payouts']),

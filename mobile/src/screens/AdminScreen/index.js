@@ -92,6 +92,14 @@ const sectionsWith = (counts, { unseen, urgentEnquiries }) => ({
       detail: 'Featured members',
     },
   ],
+  'The house': [
+    {
+      to: 'Club',
+      icon: 'settings-outline',
+      label: 'Club',
+      detail: 'Currency, time zone, rules and backups',
+    },
+  ],
 });
 
 export function AdminScreen() {

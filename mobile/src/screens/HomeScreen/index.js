@@ -4,9 +4,13 @@ import { BagButton } from '../../components/rentals/BagButton';
 import { Button, EmptyState, Menu } from '../../components/ui';
 import { useRead } from '../../hooks/useRead';
 import { useSearchFilters } from '../../stores/searchFilters';
+import { useMe } from '../../stores/session';
+import { OpeningCard } from './components/OpeningCard';
 import { Shelf } from './components/Shelf';
 
 export function HomeScreen({ navigation }) {
+  const { role } = useMe();
+
   function browseNewest() {
     useSearchFilters.setState(useSearchFilters.getInitialState());
     navigation.navigate('Search');
@@ -14,6 +18,7 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen title="Home" width="grid" actions={<BagButton />}>
+      {role === 'admin' && <OpeningCard />}
       <Loaded query={useRead(home)}>
         {({ newToday, collections, earlier }) => (
           <>

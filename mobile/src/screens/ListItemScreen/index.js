@@ -16,17 +16,19 @@ import { Button, Notice } from '../../components/ui';
 import { Category, Condition, Delivery } from '../../generated/enums';
 import { ListingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
+import { useClub } from '../../hooks/useClub';
 import { useKeptDraft } from '../../hooks/useKeptDraft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { showToast } from '../../stores/overlays';
 import { offerNotifications } from '../../stores/preferences';
 
-const { status: _, ...RULES } = ListingForm;
+const { status: _, currency: _currency, ...RULES } = ListingForm;
 
 /** A new piece has no id, and starts with her usual delivery. */
 function ListingEditor({ listing }) {
   const isDraft = !listing.id || listing.status === 'draft';
+  const { currency } = useClub();
   const form = useServerForm({
     rules: RULES,
     defaults: listing,
@@ -35,7 +37,7 @@ function ListingEditor({ listing }) {
     submit: (fields, intent) =>
       saveListing(
         listing.id,
-        { status: isDraft ? 'active' : undefined, ...fields },
+        { status: isDraft ? 'active' : undefined, currency, ...fields },
         intent,
       ),
     onDone({ status }) {

@@ -1,5 +1,6 @@
 import { downloadMyData, me } from '../../api/account';
 import { Screen } from '../../components/layout';
+import { RulesLink } from '../../components/rules/HouseRules';
 import { ActionButton, Segments } from '../../components/ui';
 import { saveFile } from '../../device/documents';
 import { useRead } from '../../hooks/useRead';
@@ -33,6 +34,7 @@ export function SettingsScreen() {
           saveFile('my-peer-peer-data.json', await downloadMyData())
         }
       />
+      <RulesLink compact={false} kind="secondary" icon="document-outline" />
       <DeletionSection />
     </Screen>
   );

@@ -7,6 +7,9 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { Stack } from '../../components/layout';
+import { RulesLink } from '../../components/rules/HouseRules';
+import { Quiet } from '../../components/ui';
 import { localCountry } from '../../device/localCountry';
 import { SignUpForm } from '../../generated/forms';
 import { useServerForm } from '../../hooks/useServerForm';
@@ -58,6 +61,10 @@ export function SignUpScreen({ route }) {
         />
         <CountrySelect />
         <SubmitButton label="Join the club" />
+        <Stack gap={0}>
+          <Quiet centred>By joining, you accept the house rules.</Quiet>
+          <RulesLink />
+        </Stack>
       </Form>
       <SignInButton form={form} kind="link" label="Already a member? Sign in" />
     </DoorScreen>

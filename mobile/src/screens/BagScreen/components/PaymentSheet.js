@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { checkOut } from '../../../api/renting';
 import { FormSheet, TextField } from '../../../components/form';
 import { Amounts, FitGuarantee } from '../../../components/rentals/RentalParts';
+import { RulesLink } from '../../../components/rules/HouseRules';
 import { Notice, Quiet } from '../../../components/ui';
 import { CheckoutForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
@@ -61,6 +62,7 @@ export function PaymentSheet({ bag: latest, onPaid, onClose }) {
         {`You are charged when the lender accepts. She has until ${dateAndTime(bag.answerBy)} to answer.`}
       </Quiet>
       <FitGuarantee />
+      <RulesLink />
     </FormSheet>
   );
 }

@@ -3,6 +3,7 @@ import { joinWaitlist } from '../../../api/entry';
 import { WriteButton } from '../../../components/door/WriteButton';
 import { Form, SubmitButton } from '../../../components/form';
 import { Stack } from '../../../components/layout';
+import { RulesLink } from '../../../components/rules/HouseRules';
 import { Button, EmptyState, Quiet, Text } from '../../../components/ui';
 import { ApplicationForm } from '../../../generated/forms';
 import { useServerForm } from '../../../hooks/useServerForm';
@@ -82,6 +83,7 @@ export function Application({ onLink }) {
         </Quiet>
       </Form>
       <Stack gap={0}>
+        <RulesLink />
         <PasteLink onLink={onLink} />
         <SignInLink />
       </Stack>
