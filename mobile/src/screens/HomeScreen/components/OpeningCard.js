@@ -12,7 +12,7 @@ import {
 import { useRead } from '../../../hooks/useRead';
 import { shareText } from '../../../services/sharing';
 import { proposedFor } from '../../../utils/clubChoices';
-import { styles } from './OpeningCard.styles';
+import { styles } from '../HomeScreen.styles';
 
 const Step = ({ title, detail, children }) => (
   <Stack gap={8} style={styles.step}>
