@@ -202,7 +202,7 @@ test('after kill -9 in a burst of sign-ups, accounts and spent codes agree', asy
         '-t',
         'tmpfs',
         '-o',
-        'size=120m',
+        'size=160m',
         'tmpfs',
         env.DATA_DIR,
       ]);

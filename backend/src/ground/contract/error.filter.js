@@ -20,10 +20,14 @@ export function toRefusal(error, doing) {
     const known = FRAMEWORK_REFUSALS[error.getStatus()];
     return new Refusal(...(known ?? [error.getStatus(), error.message]));
   }
-  if (isOutOfSpace(error) || isDatabaseUnreachable(error)) {
-    logOutage(
-      isOutOfSpace(error) ? DISK_FULL : 'The database is not answering.',
+  if (isOutOfSpace(error)) {
+    logOutage(DISK_FULL);
+    return unavailable(
+      'The club can save nothing more for now: the disk is full on its server. Try again later.',
     );
+  }
+  if (isDatabaseUnreachable(error)) {
+    logOutage('The database is not answering.');
     return unavailable();
   }
   logFault(error, doing);

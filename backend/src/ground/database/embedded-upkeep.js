@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { logFault } from '../faults/log-fault.js';
+import { Settings } from '../settings.js';
 import { MINUTE_MS } from '../time/clock.js';
 import { Connection } from './connection.js';
+import { adjustReserve, isDiskFull } from './disk-space.js';
 
 const GROWN_TABLES = `
   SELECT oid::regclass::text AS name FROM pg_class
@@ -13,14 +15,19 @@ const GROWN_TABLES = `
 @Injectable()
 export class EmbeddedUpkeep {
   @Inject(Connection) connection;
+  @Inject(Settings) settings;
 
   @Interval(MINUTE_MS)
   async tidy() {
     const { pool, isEmbedded } = this.connection;
     if (!isEmbedded) return;
+    const { dataDir } = this.settings;
     try {
+      await adjustReserve(dataDir);
       const { rows } = await pool.query(GROWN_TABLES);
-      for (const { name } of rows) await pool.query(`VACUUM ANALYZE ${name}`);
+      for (const { name } of rows) {
+        if (!isDiskFull(dataDir)) await pool.query(`VACUUM ANALYZE ${name}`);
+      }
       await pool.query('CHECKPOINT');
     } catch (error) {
       logFault(error, 'Database upkeep');

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -6,7 +7,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 import { logFault, logOutage } from '../faults/log-fault.js';
 import { OperatorError } from '../faults/operator-error.js';
-import { DISK_FULL, isDiskFull } from './disk-space.js';
+import {
+  adjustReserve,
+  DISK_FULL,
+  freeMegabytesIn,
+  isDiskFull,
+} from './disk-space.js';
 import { lockFolder } from './folder-lock.js';
 
 const RESTART_PAUSE_MS = 2000;
@@ -24,9 +30,9 @@ export async function startEmbedded(dataDir) {
   let isStopping = false;
 
   /** Resolves to whether it came up. `ended` then resolves to why it went down. */
-  function launch() {
+  function launch(script = 'embedded-worker.js') {
     let failure;
-    worker = new Worker(new URL('embedded-worker.js', import.meta.url), {
+    worker = new Worker(new URL(script, import.meta.url), {
       workerData,
     });
     worker.on('error', (error) => (failure = error));
@@ -42,6 +48,13 @@ export async function startEmbedded(dataDir) {
     ]);
   }
 
+  async function open() {
+    await adjustReserve(dataDir);
+    const isMade = () => existsSync(workerData.folder);
+    if (!isMade()) await launch('embedded-maker.js');
+    return isMade() && launch();
+  }
+
   async function keepRunning() {
     for (;;) {
       const cause = await ended;
@@ -49,8 +62,9 @@ export async function startEmbedded(dataDir) {
       logOutage(
         `The embedded database stopped, and will be restarted. ${cause}`,
       );
+      await adjustReserve(dataDir);
       do await sleep(RESTART_PAUSE_MS);
-      while (!isStopping && isDiskFull(dataDir));
+      while (!isStopping && freeMegabytesIn(dataDir) < 1);
       if (isStopping) return;
       launch();
     }
@@ -66,7 +80,7 @@ export async function startEmbedded(dataDir) {
     lock.release();
   }
 
-  if (!(await launch())) {
+  if (!(await open())) {
     await stop();
     throw new OperatorError(
       `The database in ${dataDir} cannot be opened. ${await ended}`,

@@ -2,8 +2,10 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import { batchedLookUp } from '../database/batched-look-up.js';
 import { Database, sql } from '../database/database.js';
+import { requireDiskSpace } from '../database/disk-space.js';
 import { logFault } from '../faults/log-fault.js';
 import { conflict } from '../faults/refusals.js';
+import { Settings } from '../settings.js';
 import { after, Clock, DAY_MS, HOUR_MS } from '../time/clock.js';
 import { holdCaller } from './holds.js';
 import { KEY_HEADER } from './intent.js';
@@ -15,6 +17,7 @@ const REMEMBERED_MS = DAY_MS;
 export class Writes {
   @Inject(Database) db;
   @Inject(Clock) clock;
+  @Inject(Settings) settings;
 
   findIntent = batchedLookUp(
     this,
@@ -28,7 +31,8 @@ export class Writes {
    * Runs `work` in a transaction that holds the caller's standing. Her intent is
    * recorded in it too, so of two requests with one key, only one commits.
    */
-  by(caller, work) {
+  async by(caller, work) {
+    if (this.db.connection.isEmbedded) requireDiskSpace(this.settings.dataDir);
     return this.db.atomically(async (tx) => {
       if (caller.id) await holdCaller(tx, caller);
       const result = await work(tx);

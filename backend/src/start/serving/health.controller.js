@@ -2,9 +2,7 @@ import { Controller, Get, Inject } from '@nestjs/common';
 import { Public } from '../../ground/contract/access.js';
 import { GivesNothing } from '../../ground/contract/replies.js';
 import { Database } from '../../ground/database/database.js';
-import { DISK_FULL, isDiskFull } from '../../ground/database/disk-space.js';
-import { logOutage } from '../../ground/faults/log-fault.js';
-import { unavailable } from '../../ground/faults/refusals.js';
+import { requireDiskSpace } from '../../ground/database/disk-space.js';
 import { Settings } from '../../ground/settings.js';
 
 @Controller('health')
@@ -16,10 +14,7 @@ export class HealthController {
   @Public()
   @GivesNothing()
   async check() {
-    if (isDiskFull(this.settings.dataDir)) {
-      logOutage(DISK_FULL);
-      throw unavailable();
-    }
+    requireDiskSpace(this.settings.dataDir);
     await this.db.rows`SELECT 1`;
   }
 }
