@@ -19,7 +19,7 @@ import { Creates } from '../ground/writes/creates.js';
 import { MOST_UPLOAD_BYTES, Upload, VideoAddress } from './dto/media.dto.js';
 import { fileOf } from './media-files.js';
 import { MediaService } from './media.service.js';
-import { UploadTurns } from './upload-turns.js';
+import { UploadLimit } from './upload-limit.js';
 
 /** A file never changes, but only its viewer's own device may keep it. */
 const CACHING = {
@@ -59,7 +59,7 @@ export class MediaController {
   @Takes(caller, uploadedBytes)
   @Creates(Upload)
   @TakesFile('UploadDto', MOST_UPLOAD_BYTES)
-  @UseInterceptors(UploadTurns)
+  @UseInterceptors(UploadLimit)
   upload(member, bytes) {
     return this.media.store(member, bytes);
   }

@@ -1,12 +1,12 @@
 // Routes that take or give a file.
 import { applyDecorators, Res, UseInterceptors } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { invalid, Refusal } from '../faults/refusals.js';
+import { invalid } from '../faults/refusals.js';
 import { fromRequest } from './arguments.js';
 import { schemasOf } from './fields.js';
 import { readInput } from './read-input.js';
 import { Answers, namedSchemas } from './replies.js';
+import { uploadReader } from './upload-reader.js';
 
 /** Reads the multipart field `file`, and any `Fields` beside it. Put it beneath `@Creates`, which compares them. */
 export function TakesFile(name, mostBytes, Fields) {
@@ -18,23 +18,10 @@ export function TakesFile(name, mostBytes, Fields) {
       ...(Fields && schemasOf(Fields)),
     },
   };
-  const tooLarge = new Refusal(
-    413,
-    `That file is too large. It can be at most ${mostBytes / 2 ** 20} MB.`,
-  );
-  class Reading extends FileInterceptor('file', {
-    limits: { fileSize: mostBytes, files: 1, fields: 4 },
-  }) {
-    intercept(context, next) {
-      return super.intercept(context, next).catch((error) => {
-        throw error.status === 413 ? tooLarge : error;
-      });
-    }
-  }
   return applyDecorators(
     ApiConsumes('multipart/form-data'),
     ApiBody({ schema: { $ref: `#/components/schemas/${name}` } }),
-    UseInterceptors(Reading),
+    UseInterceptors(uploadReader(mostBytes)),
   );
 }
 
