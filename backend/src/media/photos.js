@@ -28,11 +28,15 @@ export const PHOTO_TYPES = [
 // Each upload is seen once, so a cache would only hold memory.
 sharp.cache(false);
 
+const sizeWithin = (edge) => ({
+  width: edge,
+  height: edge,
+  fit: 'inside',
+  withoutEnlargement: true,
+});
+
 const fitted = (image, edge) =>
-  image
-    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+  image.resize(sizeWithin(edge)).jpeg({ quality: 82 }).toBuffer();
 
 const MOST_DECODED_BYTES = 400_000_000;
 const SMALL_DECODED_BYTES = 30_000_000;
@@ -63,16 +67,22 @@ async function render(source) {
 
 async function renderHeic(buffer) {
   const worker = new Worker(new URL('heic-worker.js', import.meta.url), {
-    workerData: { buffer, mostPixels: MOST_PIXELS },
+    workerData: {
+      buffer,
+      mostPixels: MOST_PIXELS,
+      size: sizeWithin(PHOTO_EDGE),
+    },
     // The library prints each file that it cannot read.
     stdout: true,
   });
-  const [{ data, width, height }] = await once(worker, 'message', {
+  const [[red, ...otherPlanes]] = await once(worker, 'message', {
     signal: AbortSignal.timeout(60_000),
   }).finally(() => worker.terminate());
-  return render(
-    sharp(Buffer.from(data.buffer), { raw: { width, height, channels: 4 } }),
-  );
+  // sharp would flatten before joining, so the planes are joined in a pass of their own.
+  const joined = sharp(red)
+    .joinChannel(otherPlanes)
+    .png({ compressionLevel: 0 });
+  return render(sharp(await joined.toBuffer()));
 }
 
 /** An upright JPEG and its thumbnail. sharp writes no metadata unless asked to. */

@@ -66,6 +66,19 @@ test('a HEIC photo is read, and a cut-out stands on white', async () => {
   await upload(member, sample('photo.heic').subarray(0, 300)).expect(422);
 });
 
+test.each([
+  ['10-bit.heic', [200, 100, 50]],
+  ['half-clear.heic', [227, 177, 152]],
+])('%s keeps its size and colour', async (name, colour) => {
+  const heic = readFileSync(new URL(`../fixtures/${name}`, import.meta.url));
+  const photo = sharp((await member.get(await newPhoto(member, heic))).body);
+
+  expect(await photo.metadata()).toMatchObject({ width: 102, height: 70 });
+  expect([...(await photo.raw().toBuffer()).subarray(-3)]).toEqual(
+    colour.map((level) => expect.closeTo(level, -1)),
+  );
+});
+
 test('what is not a whole photo gets a clear message', async () => {
   const refusals = [
     [Buffer.from('plain text'), /Choose a JPEG/],
