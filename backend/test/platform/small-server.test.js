@@ -65,7 +65,7 @@ afterAll(removeScratchFolders);
       execFileSync('mount', [
         '-t',
         'tmpfs',
-        '-osize=200m',
+        '-osize=400m',
         'none',
         env.DATA_DIR,
       ]);
