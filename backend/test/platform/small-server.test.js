@@ -103,6 +103,21 @@ afterAll(removeScratchFolders);
       expect((await bodyOf(importAs(back))).added).toBe(20_000 - kept);
     });
 
+    test('a checkpoint gives back the room that a long log took', async () => {
+      const connection = await Connection.open({ dataDir: env.DATA_DIR });
+      try {
+        for (const n of range(12))
+          await connection.pool.query(
+            `CREATE TABLE notes${n} (); SELECT pg_switch_wal()`,
+          );
+        const before = freeMegabytesIn(env.DATA_DIR);
+        await connection.pool.query('CHECKPOINT');
+        expect(freeMegabytesIn(env.DATA_DIR) - before).toBeGreaterThan(100);
+      } finally {
+        await connection.close();
+      }
+    });
+
     test('a database that runs out of room recovers in its reserve', async () => {
       const connection = await Connection.open({ dataDir: env.DATA_DIR });
       const query = (text) => connection.pool.query(text);

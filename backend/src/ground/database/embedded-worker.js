@@ -12,6 +12,8 @@ const START_PARAMS = [
   ...['-c', 'wal_sync_method=fsync'],
   // PostgreSQL's default, which a new folder's own settings lower.
   ...['-c', 'shared_buffers=128MB'],
+  // Otherwise a checkpoint keeps up to 1 GB of spent log, and a full disk stays full.
+  ...['-c', 'max_wal_size=80MB'],
 ];
 
 const { folder, socketFile } = workerData;
