@@ -39,8 +39,13 @@ model Rental {
   endedBy          String?
   unconfirmed      Boolean   @default(false)
   problemAt        DateTime? @db.Timestamptz(3)
-  problemBy        String?   @db.Uuid
-  problemNote      String?
+  problems         Json      @default("[]") @db.JsonB
+  pausedPiece      Boolean   @default(false)
+  version          Int       @default(1)
+  borrowerUnseen   Boolean   @default(false)
+  lenderUnseen     Boolean   @default(false)
+  place            Int?
+  sentOn           DateTime? @db.Date
   ruling           String?
   trackingOut      String?
   trackingBack     String?

@@ -62,7 +62,7 @@ export class MemberRecordsService {
       SELECT
         count(*) FILTER (WHERE "borrowerId" = ${id}::uuid AND r.status = ANY(${WENT_AHEAD}))::int AS borrowed,
         count(*) FILTER (WHERE "lenderId" = ${id}::uuid AND r.status = ANY(${WENT_AHEAD}))::int AS lent,
-        count("problemNote")::int AS problems,
+        (count(*) FILTER (WHERE problems <> '[]'))::int AS problems,
         count(c.id)::int AS claims
       FROM rentals r LEFT JOIN fit_claims c ON c."rentalId" = r.id
       WHERE "borrowerId" = ${id}::uuid OR "lenderId" = ${id}::uuid`;

@@ -9,10 +9,14 @@ import {
 } from '../ground/contract/arguments.js';
 import { PageQuery } from '../ground/contract/paging.js';
 import { Gives } from '../ground/contract/replies.js';
-import { FitClaim, RulingDto } from '../rentals/dto/rental.dto.js';
+import { FitClaim } from '../rentals/dto/rental.dto.js';
 import { Creates } from '../ground/writes/creates.js';
 import { ClaimsService } from './claims.service.js';
-import { FitClaimDto, OpenClaimPage } from './dto/claim.dto.js';
+import {
+  ClaimRejectionDto,
+  FitClaimDto,
+  OpenClaimPage,
+} from './dto/claim.dto.js';
 
 @Controller()
 export class ClaimsController {
@@ -27,10 +31,10 @@ export class ClaimsController {
 
   @Get('admin/claims')
   @AdminsOnly()
-  @Takes(query(PageQuery))
+  @Takes(caller, query(PageQuery))
   @Gives(OpenClaimPage)
-  listOpen(page) {
-    return this.claims.listOpen(page);
+  listOpen(admin, page) {
+    return this.claims.listOpen(admin, page);
   }
 
   @Post('admin/claims/:id/approve')
@@ -43,9 +47,10 @@ export class ClaimsController {
 
   @Post('admin/claims/:id/reject')
   @AdminsOnly()
-  @Takes(caller, pathId, body(RulingDto))
+  @Takes(caller, pathId, body(ClaimRejectionDto))
   @Gives(FitClaim)
-  reject(admin, id, { reason }) {
-    return this.claims.decide(admin, id, 'rejectClaim', reason);
+  reject(admin, id, { reason, sentBack }) {
+    const step = sentBack === false ? 'rejectUnsentClaim' : 'rejectClaim';
+    return this.claims.decide(admin, id, step, reason);
   }
 }

@@ -10,13 +10,19 @@ import { Publisher } from '../ground/publisher.js';
 import { notFound } from '../ground/faults/refusals.js';
 import { mediaIdIn } from '../media/media-urls.js';
 import { MediaService } from '../media/media.service.js';
+import { MembersService } from '../members/members.service.js';
+import { roleIn } from '../rentals/transition-table.js';
 import { StepTakingService } from '../rentals/step-taking.service.js';
 import { RentalWriter } from '../rentals/rental-writer.js';
 import { PEOPLE, RentalsService } from '../rentals/rentals.service.js';
 import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
 
-const VERDICTS = { refunded: 'approved', returned: 'rejected' };
+const VERDICTS = {
+  refunded: 'approved',
+  returned: 'rejected',
+  received: 'rejected',
+};
 
 @Injectable()
 export class ClaimsService {
@@ -28,6 +34,7 @@ export class ClaimsService {
   @Inject(Writes) writes;
   @Inject(RentalWriter) writer;
   @Inject(RentalsService) rentals;
+  @Inject(MembersService) members;
 
   onModuleInit() {
     // A deadline or a refund can decide a claim too.
@@ -76,15 +83,18 @@ export class ClaimsService {
     };
   }
 
-  async listOpen(page) {
+  async listOpen(admin, page) {
     const claims = await readPage(this.db.fitClaim, page, {
       where: this.#open(),
       include: { rental: { include: PEOPLE } },
       order: OLDEST_FIRST,
     });
+    const isOneOfSeveral = await this.members.hasOtherAdmin(this.db, admin);
     return mapPage(claims, (claim) => ({
       ...claim,
-      rental: this.rentals.flagged(claim.rental),
+      rental: this.rentals.asSeenBy(admin, claim.rental),
+      isForAnotherAdmin:
+        isOneOfSeveral && Boolean(roleIn(claim.rental, admin.id)),
     }));
   }
 

@@ -175,6 +175,13 @@ export class ListingsService {
     });
   }
 
+  pause(tx, id) {
+    return tx.listing.updateMany({
+      where: { id, status: 'active' },
+      data: { status: 'paused' },
+    });
+  }
+
   takeDown(tx, id, takeDownReason) {
     return tx.listing.updateMany({
       where: { id, status: { not: 'deleted' } },

@@ -218,9 +218,15 @@ export class MembersService {
     return admins.map(({ id }) => id);
   }
 
+  async hasOtherAdmin(db, { id }) {
+    return (
+      (await db.user.count({ where: { ...ACTIVE_ADMIN, id: { not: id } } })) > 0
+    );
+  }
+
   /** An admin decides a case of her own only when there is no one else to. */
-  async refuseOwnCase(tx, { id }) {
-    if (await tx.user.count({ where: { ...ACTIVE_ADMIN, id: { not: id } } })) {
+  async refuseOwnCase(tx, admin) {
+    if (await this.hasOtherAdmin(tx, admin)) {
       throw forbidden('This concerns you, so another admin must decide.');
     }
   }

@@ -11,7 +11,7 @@ import { Gives } from '../ground/contract/replies.js';
 import {
   OversightQuery,
   Rental,
-  RentalPage,
+  OversightPage,
   RulingDto,
 } from './dto/rental.dto.js';
 import { OversightService } from './oversight.service.js';
@@ -30,10 +30,10 @@ export class OversightController {
 
   @Get()
   @AdminsOnly()
-  @Takes(query(OversightQuery))
-  @Gives(RentalPage)
-  list(page) {
-    return this.oversight.list(page);
+  @Takes(caller, query(OversightQuery))
+  @Gives(OversightPage)
+  list(admin, page) {
+    return this.oversight.list(admin, page);
   }
 
   @Ruling('refund')

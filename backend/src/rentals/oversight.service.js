@@ -5,11 +5,12 @@ import {
   OLDEST_FIRST,
   readPage,
 } from '../ground/contract/paging.js';
+import { escapeLike } from '../ground/contract/text.js';
 import { Database } from '../ground/database/database.js';
 import { BrowsingService } from '../listings/browsing.service.js';
 import { matchingPeople } from '../members/people-search.js';
 import { OUT_STATUSES } from '../rules/statuses.js';
-import { Clock } from '../ground/time/clock.js';
+import { after, Clock, DAY_MS } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
 import { DeadlineSweep } from './deadline-sweep.js';
 import { StepTakingService } from './step-taking.service.js';
@@ -29,11 +30,16 @@ export class OversightService {
   @Inject(DeadlineSweep) deadlines;
   @Inject(BrowsingService) browsing;
 
-  /** Its ids, from two small indexes. Left to filter the whole table in order, the planner would. */
+  #aDayAgo() {
+    return after(this.clock.now(), -DAY_MS);
+  }
+
+  /** Its ids, from small indexes. Left to filter the whole table in order, the planner would. */
   async #needingAttention() {
     const rows = await this.db.rows`
       SELECT id FROM rentals WHERE "problemAt" IS NOT NULL
       UNION SELECT id FROM rentals WHERE status = ANY(${OUT_STATUSES}) AND "endDate" < ${this.clock.today()}::date
+      UNION SELECT id FROM rentals WHERE status = 'requested' AND "createdAt" <= ${this.#aDayAgo()}
       ORDER BY id LIMIT 1000`;
     return rows.map(({ id }) => id);
   }
@@ -42,7 +48,7 @@ export class OversightService {
     return (await this.#needingAttention()).length;
   }
 
-  /** By either member's name or email, or by the piece. */
+  /** By either member's name or email, or by the piece as it is now or was rented. */
   async #matching(q) {
     const people = await this.db.user.findMany({
       where: { AND: matchingPeople(q) },
@@ -52,11 +58,16 @@ export class OversightService {
     const hers = { in: people.map(({ id }) => id) };
     const pieces = { in: await this.browsing.idsMatching(q, MOST_MATCHES) };
     return {
-      OR: [{ borrowerId: hers }, { lenderId: hers }, { listingId: pieces }],
+      OR: [
+        { borrowerId: hers },
+        { lenderId: hers },
+        { listingId: pieces },
+        { title: { contains: escapeLike(q), mode: 'insensitive' } },
+      ],
     };
   }
 
-  async list(page) {
+  async list(admin, page) {
     const where = {
       ...(page.needsAttention && {
         id: { in: await this.#needingAttention() },
@@ -66,7 +77,7 @@ export class OversightService {
     const read = () =>
       readPage(this.db.rental, page, {
         where,
-        include: PEOPLE,
+        include: { ...PEOPLE, lender: true },
         order: page.needsAttention ? OLDEST_FIRST : NEWEST_FIRST,
       });
     const rentals = await read();
@@ -74,10 +85,13 @@ export class OversightService {
       isPastDeadline(rental, this.clock.now()),
     );
     for (const { id } of due) await this.deadlines.settle({ id });
-    return mapPage(
-      due.length > 0 ? await read() : rentals,
-      this.rentals.flagged,
-    );
+    return mapPage(due.length > 0 ? await read() : rentals, (rental) => ({
+      ...this.rentals.asSeenBy(admin, rental),
+      isUnanswered:
+        rental.status === 'requested' && rental.createdAt <= this.#aDayAgo(),
+      lenderEmail:
+        rental.lender.status === 'deleted' ? null : rental.lender.email,
+    }));
   }
 
   async rule(admin, id, step, reason) {

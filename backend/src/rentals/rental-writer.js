@@ -5,11 +5,12 @@ import { Publisher } from '../ground/publisher.js';
 import { notFound } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
-import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
-import { dueAtFor, MONEY_GOES_BACK, statusAfter } from './transition-table.js';
+import { placeInOrders } from './next-step.js';
+import { columnsAfter } from './step-columns.js';
+import { dueAtFor, MONEY_GOES_BACK } from './transition-table.js';
 
 /** Every change to a rental, with the money that moves with it. The caller has checked the step. */
 @Injectable()
@@ -65,9 +66,11 @@ export class RentalWriter {
         ...agreed,
         status: 'requested',
         timeline: [{ status: 'requested', at: now }],
+        lenderUnseen: true,
         createdAt: now,
       };
       data.dueAt = dueAtFor(data, this.clock);
+      data.place = placeInOrders(data);
       const rental = {
         ...data,
         ...(await tx.rental.create({ data, select: { id: true } })),
@@ -89,27 +92,10 @@ export class RentalWriter {
     return this.credits.post(tx, { userId, rentalId, kind, amountCents });
   }
 
-  #columnsAfter(rental, step, changes) {
-    const now = this.clock.now();
-    const status = statusAfter(step, rental);
-    const data = { ...changes, status };
-    if (status !== rental.status) {
-      data.timeline = [...rental.timeline, { status, at: now }];
-      data.awaitsCapture = status === 'accepted';
-    }
-    if (step === 'receive') data.receivedAt = now;
-    if (step === 'confirm') data.unconfirmed = status === 'returned';
-    if (step === 'problem')
-      Object.assign(data, { problemAt: now, ruling: null });
-    if (step === 'dismiss' || !UNENDED_STATUSES.includes(status))
-      data.problemAt = null;
-    return { ...data, dueAt: dueAtFor({ ...rental, ...data }, this.clock) };
-  }
-
-  async move(tx, rental, step, { actorId, ...changes } = {}) {
+  async move(tx, rental, step, changes = {}) {
     const moved = await tx.rental.update({
       where: { id: rental.id },
-      data: this.#columnsAfter(rental, step, changes),
+      data: columnsAfter(rental, step, changes, this.clock),
     });
     if (MONEY_GOES_BACK.includes(moved.status)) {
       await this.#credit(
@@ -134,7 +120,7 @@ export class RentalWriter {
     if (rental.problemAt || moved.problemAt)
       afterCommit(tx, this.publisher.nudgeAdmins);
     // An acceptance is news only once it is paid for.
-    if (!moved.awaitsCapture) this.announce(tx, moved, actorId);
+    if (!moved.awaitsCapture) this.announce(tx, moved, changes.actorId);
     return moved;
   }
 }

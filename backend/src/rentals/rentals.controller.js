@@ -6,12 +6,13 @@ import {
   query,
   Takes,
 } from '../ground/contract/arguments.js';
-import { Gives } from '../ground/contract/replies.js';
+import { Gives, GivesNothing } from '../ground/contract/replies.js';
 import {
   ProblemDto,
   Rental,
   RentalPage,
   RentalQuery,
+  RentalSeenDto,
   ShipmentDto,
   TrackingDto,
 } from './dto/rental.dto.js';
@@ -40,6 +41,13 @@ export class RentalsController {
   @Gives(Rental)
   read(member, id) {
     return this.rentals.read(member, id);
+  }
+
+  @Post(':id/seen')
+  @Takes(caller, pathId, body(RentalSeenDto))
+  @GivesNothing()
+  markSeen(member, id, { version }) {
+    return this.rentals.markSeen(member, id, version);
   }
 
   @Step('accept')

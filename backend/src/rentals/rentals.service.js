@@ -1,14 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { isAdmin } from '../ground/contract/access.js';
-import {
-  countForBadge,
-  mapPage,
-  NEWEST_FIRST,
-  readPage,
-} from '../ground/contract/paging.js';
+import { countForBadge, mapPage, readPage } from '../ground/contract/paging.js';
 import { Database } from '../ground/database/database.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { MembersService } from '../members/members.service.js';
 import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { earningOn } from '../rules/money.js';
 import { Clock } from '../ground/time/clock.js';
@@ -16,6 +12,7 @@ import { dayToColumn } from '../ground/time/days.js';
 import { Settings } from '../ground/settings.js';
 import { Writes } from '../ground/writes/writes.js';
 import { DeadlineSweep } from './deadline-sweep.js';
+import { nextStepOf } from './next-step.js';
 import { involving, StepTakingService } from './step-taking.service.js';
 import {
   claimDeadline,
@@ -44,10 +41,7 @@ const COLUMNS_OF = {
   return: (rental, { tracking }) => ({
     trackingBack: trackingFor(rental, tracking),
   }),
-  problem: (_, { note }, member) => ({
-    problemNote: note,
-    problemBy: member.id,
-  }),
+  problem: (_, { note }) => ({ note }),
 };
 
 /** Rentals as their borrower and lender see them. */
@@ -59,12 +53,17 @@ export class RentalsService {
   @Inject(StepTakingService) steps;
   @Inject(DeadlineSweep) deadlines;
   @Inject(Writes) writes;
+  @Inject(MembersService) members;
 
-  flagged = (rental) => ({
-    ...rental,
-    isOverdue: isOverdue(rental, this.clock.moment()),
-    hasProblem: Boolean(rental.problemAt),
-  });
+  asSeenBy(member, rental) {
+    return {
+      ...rental,
+      isOverdue: isOverdue(rental, this.clock.moment()),
+      hasProblem: Boolean(rental.problemAt),
+      isUnseen: Boolean(rental[`${roleIn(rental, member.id)}Unseen`]),
+      next: nextStepOf(rental, this.clock),
+    };
+  }
 
   /** An admin may open any, but sees no address. */
   async read(member, id) {
@@ -84,11 +83,21 @@ export class RentalsService {
         !awaitsCapture &&
         !ADDRESS_WITHHELD.includes(status));
     const isAsked = role === 'lender' && status === 'requested';
+    if (['requested', 'accepted'].includes(status))
+      Object.assign(rental, await this.steps.whereaboutsOf(this.db, rental));
+    const mayRule =
+      role === 'admin' ||
+      (isAdmin(member) && !(await this.members.hasOtherAdmin(this.db, member)));
+    const [firstProblem] = rental.problems;
     return {
-      ...this.flagged(rental),
+      isPieceAway: false,
+      isPieceOverdue: false,
+      ...this.asSeenBy(member, rental),
+      problemBy: rental[`${firstProblem?.by}Id`] ?? null,
+      problemNote: firstProblem?.note ?? null,
       role,
       actions: role === 'admin' ? [] : stepsOpenTo(role, rental, moment),
-      rulings: isAdmin(member) ? stepsOpenTo('admin', rental, moment) : [],
+      rulings: mayRule ? stepsOpenTo('admin', rental, moment) : [],
       address: seesAddress ? rental.address : null,
       returnAddress: role === 'admin' ? null : rental.returnAddress,
       earningCents: MONEY_GOES_BACK.includes(status)
@@ -110,13 +119,13 @@ export class RentalsService {
         status: status ?? undefined,
       },
       include: PEOPLE,
-      order: NEWEST_FIRST,
+      order: { key: 'place', direction: 'asc' },
     });
-    return mapPage(rentals, this.flagged);
+    return mapPage(rentals, (rental) => this.asSeenBy(member, rental));
   }
 
   async act(member, id, step, form) {
-    const columns = (rental) => COLUMNS_OF[step]?.(rental, form, member);
+    const columns = (rental) => COLUMNS_OF[step]?.(rental, form);
     if (step === 'accept') await this.steps.accept(member, id);
     else
       await this.writes.by(member, (tx) =>
@@ -125,20 +134,41 @@ export class RentalsService {
     return this.read(member, id);
   }
 
-  /** How many rentals wait on her, on each side. */
+  /** A change after the `version` that she saw stays unseen. */
+  markSeen(member, id, version) {
+    return this.writes.by(member, async (tx) => {
+      const [hers] = await tx.rows`
+        UPDATE rentals SET
+          "borrowerUnseen" = "borrowerUnseen" AND ("borrowerId" <> ${member.id}::uuid OR version > ${version}),
+          "lenderUnseen" = "lenderUnseen" AND ("lenderId" <> ${member.id}::uuid OR version > ${version})
+        WHERE id = ${id}::uuid AND ${member.id}::uuid IN ("borrowerId", "lenderId") RETURNING id`;
+      if (!hers) throw notFound('rental');
+    });
+  }
+
+  /** How many rentals wait on her or have news for her, on each side. */
   async countAwaiting({ id }) {
     const count = (where) => countForBadge(this.db.rental, where);
     const endDate = { lt: dayToColumn(this.clock.today()) };
     return {
       borrowing: await count({
         borrowerId: id,
-        OR: [{ status: 'shipped' }, { status: 'received', endDate }],
+        OR: [
+          { borrowerUnseen: true },
+          { status: 'shipped' },
+          { status: 'received', endDate },
+        ],
       }),
       lending: await count({
         lenderId: id,
-        status: { in: ['requested', 'accepted', 'returned'] },
-        unconfirmed: false,
-        problemAt: null,
+        OR: [
+          { lenderUnseen: true },
+          {
+            status: { in: ['requested', 'accepted', 'returned'] },
+            unconfirmed: false,
+            problemAt: null,
+          },
+        ],
       }),
     };
   }
@@ -157,9 +187,12 @@ export class RentalsService {
       [involving(id), { trackingOut: null, trackingBack: null }],
       [{ borrowerId: id }, { address: null }],
       [{ lenderId: id }, { returnAddress: null }],
-      [{ ...involving(id), problemBy: id }, { problemNote: null }],
     ]) {
       await tx.rental.updateMany({ where, data });
     }
+    await tx.rows`
+      UPDATE rentals SET problems = jsonb_path_query_array(problems, '$[*] ? (@.by != $her)',
+        jsonb_build_object('her', CASE "lenderId" WHEN ${id}::uuid THEN 'lender' ELSE 'borrower' END))
+      WHERE ${id}::uuid IN ("borrowerId", "lenderId") AND problems <> '[]'`;
   }
 }

@@ -7,7 +7,7 @@ import { MembersService } from '../members/members.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { clashesWith, isFreeFor } from '../listings/availability.js';
 import { spanOf } from '../rules/dates.js';
-import { UNENDED_STATUSES } from '../rules/statuses.js';
+import { OUT_STATUSES, UNENDED_STATUSES } from '../rules/statuses.js';
 import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
 import { RentalWriter } from './rental-writer.js';
@@ -19,6 +19,7 @@ import {
   roleIn,
   statusAfter,
   STEPS,
+  STEPS_THAT_HAND_OUT,
   whyNot,
 } from './transition-table.js';
 
@@ -27,7 +28,9 @@ export const involving = (id) => ({
 });
 
 const datesTaken = () =>
-  conflict('Those dates are taken by another rental, or the piece is overdue.');
+  conflict(
+    'Those dates are taken by another rental or your days off, or the piece is overdue.',
+  );
 
 /** Who may move a rental and when, and what follows from it. */
 @Injectable()
@@ -46,8 +49,19 @@ export class StepTakingService {
     );
   }
 
-  #requireOpen(step, role, rental) {
+  /** Whether another member has a rental's piece, and whether she is late with it. */
+  async whereaboutsOf(db, { id, listingId }) {
+    const [whereabouts] = await db.rows`
+      SELECT count(*) > 0 AS "isPieceAway", (min("endDate") < ${this.clock.today()}::date) IS TRUE AS "isPieceOverdue"
+      FROM rentals WHERE "listingId" = ${listingId}::uuid AND id <> ${id}::uuid AND status = ANY(${OUT_STATUSES}::text[])`;
+    return whereabouts;
+  }
+
+  async #requireOpen(tx, step, role, stored) {
     const moment = this.clock.moment();
+    const rental = STEPS_THAT_HAND_OUT.includes(step)
+      ? { ...stored, ...(await this.whereaboutsOf(tx, stored)) }
+      : stored;
     if (isPastDeadline(rental, moment.now))
       throw conflict('The time for that has passed.');
     if (!mayTake(step, role, rental, moment))
@@ -60,7 +74,7 @@ export class StepTakingService {
     const role = roleIn(rental, member.id);
     if (!role) throw notFound('rental');
     if (!STEPS[step][role]) throw forbidden(`The ${role} cannot do that.`);
-    this.#requireOpen(step, role, rental);
+    await this.#requireOpen(tx, step, role, rental);
     const endedBy = MONEY_GOES_BACK.includes(statusAfter(step, rental))
       ? role
       : undefined;
@@ -74,11 +88,15 @@ export class StepTakingService {
   async takeAsAdmin(tx, admin, id, step, ruling) {
     const rental = await this.writer.lock(tx, id);
     if (roleIn(rental, admin.id)) await this.members.refuseOwnCase(tx, admin);
-    this.#requireOpen(step, 'admin', rental);
+    await this.#requireOpen(tx, step, 'admin', rental);
+    const pausedPiece =
+      OUT_STATUSES.includes(rental.status) &&
+      !UNENDED_STATUSES.includes(statusAfter(step, rental));
+    if (pausedPiece) await this.listings.pause(tx, rental.listingId);
     // A problem can outlast the end date of a piece that was never sent.
     await this.#settleIfDue(
       tx,
-      await this.writer.move(tx, rental, step, { ruling }),
+      await this.writer.move(tx, rental, step, { ruling, pausedPiece }),
     );
   }
 
@@ -154,7 +172,7 @@ export class StepTakingService {
   }
 
   /** Declines the matching requests, and leaves the running rentals to an admin. */
-  async #interrupt(tx, listingIds, match, problemNote) {
+  async #interrupt(tx, listingIds, match, note) {
     await this.listings.lock(tx, listingIds);
     const where = { ...match, status: { in: UNENDED_STATUSES } };
     for (const rental of await tx.rental.findMany({
@@ -165,10 +183,7 @@ export class StepTakingService {
       if (rental.status === 'requested')
         await this.writer.move(tx, rental, 'lapse', { endedBy: 'club' });
       else if (mayTake('problem', 'club', rental))
-        await this.writer.move(tx, rental, 'problem', {
-          problemNote,
-          problemBy: null,
-        });
+        await this.writer.move(tx, rental, 'problem', { note });
     }
   }
 

@@ -18,6 +18,10 @@ const inClaimWindow = (rental, { now }) => now <= claimDeadline(rental);
 const afterEndDate = (rental, { today }) => today > spanOf(rental).to;
 const inSendingTime = (rental, { today }) => today >= firstSendingDay(rental);
 const hasProblem = (rental) => Boolean(rental.problemAt);
+const wasClaimed = ({ timeline }) =>
+  timeline.some(({ status }) => status === 'claimed');
+/** Another member has it. See `whereaboutsOf`. */
+const isPieceAway = (rental) => rental.isPieceAway;
 const not =
   (test) =>
   (...facts) =>
@@ -29,10 +33,10 @@ const all =
 const from = (statuses, test) =>
   Object.fromEntries(statuses.map((status) => [status, test]));
 
-const UNDISPUTED = from(
-  ['accepted', 'shipped', 'received', 'returned'],
-  all(oncePaid, not(hasProblem)),
-);
+const reportedBy = (role) => (rental) =>
+  hasProblem(rental) && rental.problems.some(({ by }) => by === role);
+const reporting = (role, statuses) =>
+  from(statuses, all(oncePaid, not(reportedBy(role))));
 
 /**
  * Every step a rental can take: where it leads, who may take it, from which
@@ -43,14 +47,25 @@ export const STEPS = {
   decline: { to: 'declined', lender: { requested: always } },
   ship: {
     to: 'shipped',
-    lender: { accepted: all(oncePaid, inSendingTime, not(afterEndDate)) },
+    lender: {
+      accepted: all(
+        oncePaid,
+        inSendingTime,
+        not(afterEndDate),
+        not(hasProblem),
+        not(isPieceAway),
+      ),
+    },
   },
   receive: { to: 'received', borrower: { shipped: not(afterEndDate) } },
   return: {
     to: 'returned',
     borrower: { received: always, shipped: afterEndDate },
   },
-  claim: { to: 'claimed', borrower: { received: inClaimWindow } },
+  claim: {
+    to: 'claimed',
+    borrower: { received: all(inClaimWindow, not(wasClaimed)) },
+  },
   confirm: {
     to: ({ status }) => (status === 'shipped' ? 'returned' : 'completed'),
     lender: {
@@ -65,9 +80,9 @@ export const STEPS = {
     lender: { accepted: always },
   },
   problem: {
-    borrower: UNDISPUTED,
-    lender: UNDISPUTED,
-    club: from(BOOKED_STATUSES, not(hasProblem)),
+    borrower: reporting('borrower', ['accepted', ...OUT_STATUSES, 'returned']),
+    lender: reporting('lender', BOOKED_STATUSES),
+    club: from(BOOKED_STATUSES, not(reportedBy('club'))),
   },
 
   refund: { to: 'refunded', admin: from(BOOKED_STATUSES, oncePaid) },
@@ -86,6 +101,7 @@ export const STEPS = {
     club: { claimed: always },
   },
   rejectClaim: { to: 'returned', admin: { claimed: always } },
+  rejectUnsentClaim: { to: 'received', admin: { claimed: not(isPieceAway) } },
   lapse: {
     to: 'declined',
     club: { requested: always, accepted: not(oncePaid) },
@@ -134,6 +150,8 @@ export const mayTake = (step, role, rental, moment) =>
 export const MEMBER_STEPS = Object.keys(STEPS).filter(
   (step) => STEPS[step].lender || STEPS[step].borrower,
 );
+/** Those that put the piece in the borrower's hands. */
+export const STEPS_THAT_HAND_OUT = ['ship', 'rejectUnsentClaim'];
 export const RULINGS = ['refund', 'complete', 'dismiss'];
 
 export const stepsOpenTo = (role, rental, moment) =>
@@ -147,12 +165,17 @@ export function whyNot(step, role, rental) {
     return `That is not possible while this rental is ${rental.status}.`;
   if (rental.awaitsCapture)
     return 'The payment is still being taken. Try again in a minute.';
-  if (hasProblem(rental) && ['confirm', 'problem'].includes(step)) {
+  if (hasProblem(rental) && ['confirm', 'ship'].includes(step))
     return 'A problem has been reported, and an admin will settle it.';
-  }
+  if (rental.isPieceAway && STEPS_THAT_HAND_OUT.includes(step))
+    return 'Another member has this piece just now.';
+  if (step === 'claim' && wasClaimed(rental))
+    return 'This rental has already had its claim.';
   const reasons = {
     ship: `It can be sent from ${dayInWords(firstSendingDay(rental))} until its end date.`,
     receive: 'The end date has passed. Mark it returned, or report a problem.',
+    problem:
+      'You have already reported a problem. Write to support to add to it.',
     return: 'Mark it received first.',
     claim: `The fit guarantee ended ${CLAIM_HOURS} hours after you received this piece.`,
     confirm: rental.unconfirmed

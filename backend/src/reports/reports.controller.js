@@ -26,10 +26,10 @@ export class ReportsController {
 
   @Get('admin/reports')
   @AdminsOnly()
-  @Takes(query(PageQuery))
+  @Takes(caller, query(PageQuery))
   @Gives(ReportPage)
-  listOpen(page) {
-    return this.reports.listOpen(page);
+  listOpen(admin, page) {
+    return this.reports.listOpen(admin, page);
   }
 
   @Post('admin/reports/:id/dismiss')

@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
 import { ListingsModule } from '../listings/listings.module.js';
+import { MembersModule } from '../members/members.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
 import { ReportsController } from './reports.controller.js';
 import { ReportsService } from './reports.service.js';
 
 @Module({
-  imports: [ListingsModule, RentalsModule],
+  imports: [ListingsModule, MembersModule, RentalsModule],
   controllers: [ReportsController],
   providers: [ReportsService],
   exports: [ReportsService],

@@ -11,9 +11,13 @@ import { conflict, notFound } from '../ground/faults/refusals.js';
 import { CARD_COLUMNS, withThumbnail } from '../listings/listing-rules.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
+import { MembersService } from '../members/members.service.js';
 import { StepTakingService } from '../rentals/step-taking.service.js';
 import { Clock } from '../ground/time/clock.js';
 import { Writes } from '../ground/writes/writes.js';
+
+const concerns = ({ id }, { reporterId, listing }) =>
+  [reporterId, listing.lenderId].includes(id);
 
 @Injectable()
 export class ReportsService {
@@ -23,6 +27,7 @@ export class ReportsService {
   @Inject(Writes) writes;
   @Inject(StepTakingService) steps;
   @Inject(Publisher) publisher;
+  @Inject(MembersService) members;
 
   file(member, listingId, reason) {
     return this.writes.by(member, async (tx) => {
@@ -54,15 +59,17 @@ export class ReportsService {
     return tx.report.deleteMany({ where: { reporterId: id } });
   }
 
-  async listOpen(page) {
+  async listOpen(admin, page) {
     const reports = await readPage(this.db.report, page, {
       where: { status: 'open' },
       include: { listing: { select: CARD_COLUMNS }, reporter: PERSON_COLUMNS },
       order: OLDEST_FIRST,
     });
+    const isOneOfSeveral = await this.members.hasOtherAdmin(this.db, admin);
     return mapPage(reports, (report) => ({
       ...report,
       listing: withThumbnail(report.listing),
+      isForAnotherAdmin: isOneOfSeveral && concerns(admin, report),
     }));
   }
 
@@ -76,6 +83,7 @@ export class ReportsService {
       if (!report) throw notFound('report');
       if (report.status !== 'open')
         throw conflict('This report has already been decided.');
+      if (concerns(admin, report)) await this.members.refuseOwnCase(tx, admin);
       const { listingId } = report;
       const isUpheld = status === 'upheld';
       if (isUpheld) {

@@ -5,6 +5,7 @@ import { searchTextOf } from '../ground/contract/text.js';
 import { raw, sql } from '../ground/database/database.js';
 import { searchColumnsOf } from '../listings/search-terms.js';
 import { bytesIn, filesOf } from '../media/media-files.js';
+import { placeInOrders } from '../rentals/next-step.js';
 import { derivedColumnsOf } from '../waitlist/entry-columns.js';
 
 const BATCH = 500;
@@ -37,6 +38,13 @@ export async function upgradeStoredData(db, { mediaDir }) {
   await fillIn(db, sql`waitlist_entries`, sql`mailbox`, derivedColumnsOf);
   await fillIn(db, sql`enquiries`, sql`"searchText"`, ({ email, message }) => ({
     searchText: searchTextOf(email, message),
+  }));
+  await fillIn(db, sql`rentals`, sql`place`, (row) => ({
+    place: placeInOrders({
+      ...row,
+      startDate: new Date(row.startDate),
+      endDate: new Date(row.endDate),
+    }),
   }));
   await fillIn(db, sql`media`, sql`bytes`, async (upload) => {
     const files = filesOf(upload).map((file) => path.join(mediaDir, file));

@@ -27,6 +27,7 @@ const SPARE_TABLES = ['waitlist_imports'];
 const SPARE_COLUMNS = {
   invite_codes: ['origin'],
   listings: ['searchText', 'designerKey', 'words'],
+  rentals: ['problemBy', 'problemNote'],
   waitlist_entries: ['status', 'codeExpiresAt', 'importId', 'searchText'],
 };
 

@@ -34,6 +34,7 @@ const ALLOWED = {
     borrower: { claim: 'claimed', return: 'returned', problem: 'received' },
     lender: { problem: 'received' },
   },
+  claimed: { lender: { problem: 'claimed' } },
   returned: {
     lender: { confirm: 'completed', problem: 'returned' },
     borrower: { problem: 'returned' },

@@ -164,6 +164,7 @@ const EXAMPLES = {
     return { body: { paidCents: 5500, address: scene.mark } };
   },
   'POST /rentals/{id}/accept': asLender('requested'),
+  'POST /rentals/{id}/seen': asLender('cancelled', { version: 2 }),
   'POST /rentals/{id}/decline': asLender('requested'),
   'POST /rentals/{id}/cancel': asBorrower('requested'),
   'POST /rentals/{id}/ship': asLender('accepted', { tracking: 'OUT-1' }),

@@ -1,5 +1,5 @@
-import { Choice, Text } from '../../ground/contract/fields.js';
-import { pageOf, shape } from '../../ground/contract/replies.js';
+import { Choice, Flag, Text } from '../../ground/contract/fields.js';
+import { flag, pageOf, shape } from '../../ground/contract/replies.js';
 import { PhotoUrls } from '../../media/dto/media.dto.js';
 import {
   ClaimReason,
@@ -7,6 +7,7 @@ import {
   Rental,
   RentalWithPeople,
   ReturnMethod,
+  RulingDto,
 } from '../../rentals/dto/rental.dto.js';
 
 export class FitClaimDto {
@@ -28,12 +29,20 @@ export class FitClaimDto {
   proof;
 }
 
+export class ClaimRejectionDto extends RulingDto {
+  // True unless given.
+  @Flag('Sent back', { optional: true })
+  sentBack;
+}
+
 export const OpenClaimPage = pageOf(
   shape('OpenClaim', {
     ...FitClaim.fields,
+    isForAnotherAdmin: flag,
     rental: shape('ClaimedRental', {
       ...RentalWithPeople.fields,
       timeline: Rental.fields.timeline,
+      problems: Rental.fields.problems,
     }),
   }),
 );

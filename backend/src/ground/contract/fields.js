@@ -170,9 +170,9 @@ export const Day = (label, { optional } = {}) =>
   });
 
 /** With `inQuery` it is optional, and written `true` or `false`. */
-export const Flag = (label, { inQuery } = {}) =>
+export const Flag = (label, { inQuery, optional = inQuery } = {}) =>
   field(label, {
-    optional: inQuery,
+    optional,
     clean: inQuery
       ? (value) =>
           ['true', 'false'].includes(value) ? value === 'true' : value

@@ -1,4 +1,4 @@
-import { Choice, Flag, Text } from '../../ground/contract/fields.js';
+import { Choice, Flag, Text, Whole } from '../../ground/contract/fields.js';
 import { PageQuery, SearchPageQuery } from '../../ground/contract/paging.js';
 import {
   arrayOf,
@@ -16,6 +16,7 @@ import {
 import { Delivery } from '../../listings/dto/listing.dto.js';
 import { Person } from '../../members/dto/member.dto.js';
 import { PERIOD_DAYS } from '../../rules/dates.js';
+import { NEXT_STEPS } from '../next-step.js';
 import { MEMBER_STEPS, RULINGS } from '../transition-table.js';
 
 export const Period = enumOf('Period', PERIOD_DAYS);
@@ -33,6 +34,7 @@ const RentalStatus = enumOf('RentalStatus', [
   'refunded',
 ]);
 const RentalRole = enumOf('RentalRole', ['borrower', 'lender']);
+const Party = enumOf('RentalParty', [...RentalRole.values, 'club']);
 const PaymentStatus = enumOf('PaymentStatus', [
   'authorised',
   'captured',
@@ -63,6 +65,11 @@ export class ShipmentDto extends TrackingDto {
 export class ProblemDto {
   @Text('What went wrong', { max: 2000, multiline: true })
   note;
+}
+
+export class RentalSeenDto {
+  @Whole('Version', { min: 1, max: 2 ** 31 - 1 })
+  version;
 }
 
 export class RulingDto {
@@ -109,11 +116,38 @@ export const RentalWithPeople = shape('RentalWithPeople', {
   ...RentalSummary.fields,
   isOverdue: flag,
   hasProblem: flag,
+  isUnseen: flag,
+  next: maybe(
+    shape('NextStep', {
+      step: enumOf('AwaitedStep', NEXT_STEPS),
+      by: Party,
+      day,
+    }),
+  ),
+  // Why it was declined or cancelled.
+  endedBy: maybe(
+    enumOf('EndedBy', [
+      'lender',
+      'borrower',
+      'timeout',
+      'booking',
+      'payment',
+      'club',
+    ]),
+  ),
   borrower: Person,
   lender: Person,
 });
 
 export const RentalPage = pageOf(RentalWithPeople);
+
+export const OversightPage = pageOf(
+  shape('OverseenRental', {
+    ...RentalWithPeople.fields,
+    isUnanswered: flag,
+    lenderEmail: maybe(text),
+  }),
+);
 
 export const ClaimReason = enumOf('ClaimReason', ['fit', 'notAsDescribed']);
 export const ReturnMethod = enumOf('ReturnMethod', ['courier', 'shipping']);
@@ -136,17 +170,16 @@ export const Rental = shape('Rental', {
   ...RentalWithPeople.fields,
   role: enumOf('RentalViewer', [...RentalRole.values, 'admin']),
   rulings: arrayOf(enumOf('Ruling', RULINGS)),
-  // Why it was declined or cancelled.
-  endedBy: maybe(
-    enumOf('EndedBy', [
-      'lender',
-      'borrower',
-      'timeout',
-      'booking',
-      'payment',
-      'club',
-    ]),
+  version: whole,
+  problems: arrayOf(
+    shape('ProblemReport', { by: Party, note: text, at: maybe(instant) }),
   ),
+  // Another member has the piece that this one waits for.
+  isPieceAway: flag,
+  isPieceOverdue: flag,
+  // An admin ended it while the piece was out.
+  pausedPiece: flag,
+  // The first of its problems.
   problemBy: maybe(uuid),
   problemNote: maybe(text),
   ruling: maybe(text),

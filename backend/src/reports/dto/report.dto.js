@@ -1,5 +1,6 @@
 import { Text } from '../../ground/contract/fields.js';
 import {
+  flag,
   instant,
   pageOf,
   shape,
@@ -25,6 +26,7 @@ export const ReportPage = pageOf(
     reason: text,
     listing: ListingCard,
     reporter: Person,
+    isForAnotherAdmin: flag,
     createdAt: instant,
   }),
 );
