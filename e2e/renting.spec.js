@@ -52,7 +52,7 @@ test('one rental from bag to cash-out', async ({ server, visit }) => {
   await expect(borrower.button('Add to bag')).toBeDisabled();
   await borrower.page.goto(`pieces/${listing.id}?from=${inDays(10)}`);
   await expect(borrower.button(/, chosen$/).first()).toHaveText(
-    String(Number(inDays(10).slice(8))),
+    String(Number(inDays(8).slice(8))),
   );
   await borrower.press('Add to bag');
   await borrower.sees('US$50 + US$5 service fee');

@@ -40,10 +40,23 @@ model Listing {
   savedBy       SavedItem[]
   reports       Report[]
   bagLines      BagLine[]
+  daysOff       DaysOff[]
   rentals       Rental[]
   conversations Conversation[]
 
   @@map("listings")
+}
+
+model DaysOff {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  lenderId  String   @db.Uuid
+  listingId String?  @db.Uuid
+  startDate DateTime @db.Date
+  endDate   DateTime @db.Date
+
+  listing Listing? @relation(fields: [listingId], references: [id])
+
+  @@map("days_off")
 }
 
 model SavedItem {

@@ -4,6 +4,7 @@ import { BagModule } from '../bag/bag.module.js';
 import { ClaimsModule } from '../claims/claims.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
 import { CreditsModule } from '../credits/credits.module.js';
+import { DaysOffModule } from '../days-off/days-off.module.js';
 import { EnquiriesModule } from '../enquiries/enquiries.module.js';
 import { InvitesModule } from '../invites/invites.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
@@ -25,6 +26,7 @@ import { StandingService } from './standing.service.js';
     ClaimsModule,
     ConversationsModule,
     CreditsModule,
+    DaysOffModule,
     EnquiriesModule,
     InvitesModule,
     ListingsModule,

@@ -5,6 +5,7 @@ import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
 import { ConversationsService } from '../conversations/conversations.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
+import { DaysOffService } from '../days-off/days-off.service.js';
 import { Database, sql } from '../ground/database/database.js';
 import { EnquiriesService } from '../enquiries/enquiries.service.js';
 import { InvitesService } from '../invites/invites.service.js';
@@ -25,6 +26,7 @@ import { Writes } from '../ground/writes/writes.js';
 const KEEPERS_OF_HER_DETAILS = [
   ListingsService,
   BagService,
+  DaysOffService,
   MembersService,
   RentalsService,
   PayoutsService,

@@ -32,6 +32,7 @@ export const HER_ROWS = {
   enquiries: 't.email = her.email',
   invite_codes: `"createdBy" = her.id AND origin = 'personal'`,
   listings: '"lenderId" = her.id',
+  days_off: '"lenderId" = her.id',
   media: '"ownerId" = her.id',
   saved_items: '"userId" = her.id',
   bag_lines: '"userId" = her.id',

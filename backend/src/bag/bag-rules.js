@@ -1,6 +1,10 @@
 import { sql } from '../ground/database/database.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
-import { isFreeFor, ON_OFFER } from '../listings/availability.js';
+import {
+  isFreeFor,
+  isOverduePiece,
+  ON_OFFER,
+} from '../listings/availability.js';
 import {
   BUFFER_DAYS,
   earliestStart,
@@ -12,7 +16,8 @@ import { dayInWords } from '../ground/time/days.js';
 /** What a line's terms depend on, as JSON columns of listing `l`. */
 export const pieceFor = (memberId, span, moment, exceptLine) => sql`
   l."lenderId", l.designer, l.title, l."photoUrls", l."price7Cents", l."price14Cents", l.delivery,
-  ${ON_OFFER} AS "isOnOffer", ${isFreeFor(memberId, span, moment, exceptLine)} AS "isFree"`;
+  ${ON_OFFER} AS "isOnOffer", ${isOverduePiece(moment)} AS "isOverdue",
+  ${isFreeFor(memberId, span, moment, exceptLine)} AS "isFree"`;
 
 const LINE_SPAN = { from: sql`b."startDate"`, to: sql`b."endDate"` };
 
@@ -25,6 +30,11 @@ export const lineWithPiece = ({ id }, moment) => sql`
 /** Why a piece cannot be rented on these terms, or nothing if it can. */
 export function objectionTo({ span, delivery }, piece, today) {
   if (!piece.isOnOffer) return conflict('This piece is no longer available.');
+  if (piece.isOverdue) {
+    return conflict(
+      'This piece is overdue from a rental, and cannot be booked until it is back.',
+    );
+  }
   if (!piece.delivery.includes(delivery)) {
     return invalid('delivery', 'The lender does not offer that delivery.');
   }

@@ -1,7 +1,7 @@
 // Which pieces can be rented, and when. These are conditions on a listing `l`,
 // which the calendar, the bag, checkout, search and accepting all share.
 import { join, raw, sql } from '../ground/database/database.js';
-import { BUFFER_DAYS } from '../rules/dates.js';
+import { BUFFER_DAYS, latestEnd } from '../rules/dates.js';
 import { BOOKED_STATUSES, OUT_STATUSES } from '../rules/statuses.js';
 
 /** The listings that members can find and rent. */
@@ -15,15 +15,21 @@ const listed = (statuses) =>
 const [BOOKED, OUT] = [BOOKED_STATUSES, OUT_STATUSES].map(listed);
 
 /** Whether a rental or bag line lies too close to a span. Its ends are days, or SQL. */
-export const clashesWith = ({ from, to }, lastDay = sql`"endDate"`) =>
-  sql`${lastDay} >= ${from}::date - ${BUFFER} AND "startDate" <= ${to}::date + ${BUFFER}`;
+export const clashesWith = ({ from, to }, firstDay = sql`"startDate"`) =>
+  sql`"endDate" >= ${from}::date - ${BUFFER} AND ${firstDay} <= ${to}::date + ${BUFFER}`;
 
-/** A piece that is overdue counts as ending today. */
-const lastDayOut = (today) =>
-  sql`greatest("endDate", CASE WHEN status IN (${OUT}) THEN ${today}::date END)`;
+const TAKEN_FROM = sql`least("startDate", "sentOn")`;
+
+const isOverdueOn = (today) =>
+  sql`(status IN (${OUT}) AND "endDate" < ${today}::date)`;
+
+/** No one knows when an overdue piece will be back, so it has no free day. */
+export const isOverduePiece = ({ today }) =>
+  sql`EXISTS (SELECT FROM rentals WHERE "listingId" = l.id AND ${isOverdueOn(today)})`;
 
 /**
- * What keeps a member from a span: anyone's bookings, and her own requests and bag.
+ * What keeps a member from a span: anyone's bookings, her own requests and bag,
+ * and its lender's days off. Each gives the days that it closes, buffers included.
  * Every deadline ends its rental, so one that is past it no longer counts.
  */
 const obstaclesTo = (
@@ -32,12 +38,18 @@ const obstaclesTo = (
   { now, today },
   exceptLine = sql`NULL`,
 ) => [
-  sql`SELECT "startDate" AS "from", ${lastDayOut(today)} AS "to" FROM rentals
-    WHERE "listingId" = l.id AND ${clashesWith(span, lastDayOut(today))} AND ("dueAt" <= ${now}) IS NOT TRUE
+  sql`SELECT ${TAKEN_FROM} - ${BUFFER} AS "from",
+      CASE WHEN ${isOverdueOn(today)} THEN ${latestEnd(today)}::date ELSE "endDate" + ${BUFFER} END AS "to"
+    FROM rentals
+    WHERE "listingId" = l.id AND (${clashesWith(span, TAKEN_FROM)} OR ${isOverdueOn(today)})
+      AND ("dueAt" <= ${now}) IS NOT TRUE
       AND (status IN (${BOOKED}) OR (status = 'requested' AND "borrowerId" = ${memberId}::uuid))`,
-  sql`SELECT "startDate", "endDate" FROM bag_lines
+  sql`SELECT "startDate" - ${BUFFER}, "endDate" + ${BUFFER} FROM bag_lines
     WHERE "listingId" = l.id AND ${clashesWith(span)}
       AND "userId" = ${memberId}::uuid AND notice IS NULL AND id IS DISTINCT FROM ${exceptLine}`,
+  sql`SELECT "startDate", "endDate" FROM days_off
+    WHERE "lenderId" = l."lenderId" AND ("listingId" IS NULL OR "listingId" = l.id)
+      AND "endDate" >= ${span.from}::date AND "startDate" <= ${span.to}::date`,
 ];
 
 /** A bag line passes its id, to leave itself out. */

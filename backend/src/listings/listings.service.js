@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { sortBy } from 'es-toolkit/array';
 import { isAdmin } from '../ground/contract/access.js';
 import { givenIn } from '../ground/contract/read-input.js';
 import { batchedLookUp } from '../ground/database/batched-look-up.js';
@@ -10,8 +11,8 @@ import {
   notFound,
 } from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
-import { ON_OFFER, takenSpansFor } from './availability.js';
-import { earliestStart, latestStart, withBuffer } from '../rules/dates.js';
+import { isOverduePiece, ON_OFFER, takenSpansFor } from './availability.js';
+import { earliestStart, latestStart } from '../rules/dates.js';
 import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
@@ -38,6 +39,7 @@ const COLUMNS = sql`${CARD_SQL}, description, "retailCents", "price14Cents", del
 const detailSql = (memberId, id, clock) => sql`
   SELECT ${COLUMNS},
     ${takenSpansFor(memberId, clock.moment())} AS "takenSpans",
+    ${isOverduePiece(clock.moment())} AS "isOverdue",
     (SELECT to_json(u) FROM (
       SELECT id, "displayName", country, "avatarUrl"
       FROM users WHERE id = l."lenderId") u) AS lender,
@@ -47,7 +49,7 @@ const detailSql = (memberId, id, clock) => sql`
 
 const withCalendar = (listing, today) => ({
   ...withThumbnail(listing),
-  bookedDates: listing.takenSpans.map(withBuffer),
+  bookedDates: sortBy(listing.takenSpans, ['from']),
   earliestStart: {
     shipping: earliestStart(today, 'shipping'),
     local: earliestStart(today, 'local'),

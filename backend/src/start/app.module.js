@@ -11,6 +11,7 @@ import { ClubModule } from '../club/club.module.js';
 import { CollectionsModule } from '../collections/collections.module.js';
 import { ConversationsModule } from '../conversations/conversations.module.js';
 import { CreditsModule } from '../credits/credits.module.js';
+import { DaysOffModule } from '../days-off/days-off.module.js';
 import { EnquiriesModule } from '../enquiries/enquiries.module.js';
 import { SocketGateway } from './gateway/socket.gateway.js';
 import { InvitesModule } from '../invites/invites.module.js';
@@ -40,6 +41,7 @@ import { WaitlistModule } from '../waitlist/waitlist.module.js';
     RentalsModule,
     ClaimsModule,
     CreditsModule,
+    DaysOffModule,
     ConversationsModule,
     ClubModule,
     BadgesModule,

@@ -4,7 +4,7 @@ import { AppModule } from './app.module.js';
 import { namedSchemas } from '../ground/contract/replies.js';
 import { CODE_DAYS, CODES_PER_MEMBER } from '../invites/invite-code.js';
 import { CLAIM_HOURS, DEADLINES } from '../rentals/transition-table.js';
-import { BUFFER_DAYS } from '../rules/dates.js';
+import { BUFFER_DAYS, LONGEST_DAYS } from '../rules/dates.js';
 import { EARNING_PERCENT } from '../rules/money.js';
 
 /** The figures that the app quotes. */
@@ -13,6 +13,7 @@ const TERMS = {
   codeDays: CODE_DAYS,
   earningPercent: EARNING_PERCENT,
   bufferDays: BUFFER_DAYS,
+  longestDays: LONGEST_DAYS,
   claimHours: CLAIM_HOURS,
   claimDecisionHours: DEADLINES.claimed.hours,
 };

@@ -1,5 +1,6 @@
 import { jest } from '@jest/globals';
 import { Logger } from '@nestjs/common';
+import { intersectionBy } from 'es-toolkit/array';
 import fc from 'fast-check';
 import { PaymentRefused } from '../../src/payments/payment-provider.js';
 import { RULINGS } from '../../src/rentals/transition-table.js';
@@ -13,6 +14,11 @@ import {
   takeStep,
 } from '../support/market.js';
 import { atOnce } from '../support/visitor.js';
+import {
+  expectDaysOffKept,
+  expectOneHolderEach,
+  expectSearchCalendarAndBagAgree,
+} from './calendar-checks.js';
 import { useMarket } from './support.js';
 
 const { club, giveCredits, provider, sweep } = useMarket();
@@ -144,9 +150,38 @@ const MOVES = {
       ? club.admin.post(`/admin/payouts/${reply.body.id}/failed`)
       : reply;
   },
+  async takeDaysOff(_, n, { members, pieces, daysOff }) {
+    const { id, lenderId } = oneOf(pieces, n >> 2);
+    const range = await members
+      .find((member) => member.id === lenderId)
+      .send('/days-off', {
+        from: inDays(n % 31),
+        to: inDays((n % 31) + (n % 3)),
+        listingId: n % 4 ? id : undefined,
+      });
+    daysOff.push({ ...range, lenderId });
+  },
+  async removeDaysOff(member, n) {
+    const range = oneOf(await member.readAll('/days-off'), n);
+    return range && member.delete(`/days-off/${range.id}`);
+  },
   wait: (_, n) => club.wait(oneOf([1, 5, 25, 49, 121], n) * HOUR),
   sweep,
 };
+
+/** Seventy rounds, each of up to three simultaneous moves. */
+function scriptsOf(kinds) {
+  const move = fc.tuple(fc.constantFrom(...kinds), fc.nat(2), fc.nat(999));
+  const round = fc.array(move, { minLength: 1, maxLength: 3 });
+  return fc.noBias(fc.array(round, { minLength: 70, maxLength: 70 }));
+}
+
+async function play(round, scene) {
+  const replies = await Promise.all(
+    round.map(([kind, who, n]) => MOVES[kind](scene.members[who], n, scene)),
+  );
+  expect(replies.map((reply) => reply?.status)).not.toContain(500);
+}
 
 test('random actions, clock jumps and provider failures never break the books', async () => {
   jest.spyOn(Logger.prototype, 'error').mockImplementation(() => {});
@@ -162,11 +197,6 @@ test('random actions, clock jumps and provider failures never break the books', 
     'wait',
     'sweep',
   ];
-  const move = fc.tuple(fc.constantFrom(...kinds), fc.nat(2), fc.nat(999));
-  const rounds = fc.array(fc.array(move, { minLength: 1, maxLength: 3 }), {
-    minLength: 70,
-    maxLength: 70,
-  });
   const failures = fc.array(
     fc.constantFrom(
       ...Array(7).fill(null),
@@ -179,7 +209,7 @@ test('random actions, clock jumps and provider failures never break the books', 
 
   await fc.assert(
     fc.asyncProperty(
-      fc.noBias(rounds),
+      scriptsOf(kinds),
       fc.noBias(failures),
       async (script, planned) => {
         const members = await atOnce(3, () => club.newMember());
@@ -188,14 +218,7 @@ test('random actions, clock jumps and provider failures never break the books', 
         );
         await giveCredits(members[0], 6000);
         faults.push(...planned);
-        for (const simultaneous of script) {
-          const replies = await Promise.all(
-            simultaneous.map(([kind, who, n]) =>
-              MOVES[kind](members[who], n, { members, pieces }),
-            ),
-          );
-          expect(replies.map((reply) => reply?.status)).not.toContain(500);
-        }
+        for (const round of script) await play(round, { members, pieces });
 
         faults.length = 0;
         club.wait(HOUR);
@@ -215,4 +238,45 @@ test('random actions, clock jumps and provider failures never break the books', 
   expect(endings.map(({ status }) => status)).toEqual(
     expect.arrayContaining(['declined', 'cancelled', 'completed', 'refunded']),
   );
+});
+
+test('no piece is with two members or booked on its days off, and search, the calendar and the bag agree', async () => {
+  const kinds = [
+    ...Array(6).fill('rent'),
+    ...Array(8).fill('step'),
+    ...Array(2).fill('wait'),
+    'takeDaysOff',
+    'removeDaysOff',
+    'judge',
+  ];
+  const answers = new Set();
+  let rentalsInDaysOff = 0;
+
+  await fc.assert(
+    fc.asyncProperty(scriptsOf(kinds), async (script) => {
+      const members = await atOnce(3, () => club.newMember());
+      const pieces = await atOnce(3, (n) => listPiece(members[n % 2]));
+      const daysOff = [];
+      for (const [index, round] of script.entries()) {
+        await play(round, { members, pieces, daysOff });
+        await expectOneHolderEach(club.db);
+        const kept = await club.db.daysOff.findMany({ select: { id: true } });
+        await expectDaysOffKept(
+          club.db,
+          intersectionBy(daysOff, kept, ({ id }) => id),
+        );
+        if (index % 23 !== 22) continue;
+        const agreed = await expectSearchCalendarAndBagAgree(
+          members[2],
+          oneOf(pieces, index),
+        );
+        for (const isFree of agreed) answers.add(isFree);
+      }
+      rentalsInDaysOff += daysOff.flatMap(({ rentals }) => rentals).length;
+    }),
+    { numRuns: 4, endOnFailure: true },
+  );
+  // Days must have been both free and taken, and days off must have met rentals.
+  expect(answers.size).toBe(2);
+  expect(rentalsInDaysOff).toBeGreaterThan(0);
 });

@@ -64,6 +64,7 @@ const story = ({ other }) => ({
   body: 'Words',
   isPublished: true,
 });
+const holiday = () => ({ from: inDays(40), to: inDays(47) });
 const stored = (path, formFor) => async (scene) => {
   const body = await formFor(scene);
   return { id: (await scene.her.send(path, body)).id, body };
@@ -144,6 +145,8 @@ const EXAMPLES = {
     status: 'active',
   })),
   'DELETE /listings/{id}': herPiece,
+  'POST /days-off': withBody(nothing, holiday),
+  'DELETE /days-off/{id}': stored('/days-off', holiday),
   'PUT /saved/{id}': anotherPiece,
   'DELETE /saved/{id}': anotherPiece,
   'POST /listings/{id}/report': withBody(anotherPiece, ({ mark }) => ({

@@ -15,5 +15,9 @@ export const saveListing = (id, fields, intent) =>
 export const deleteListing = (id) => http.delete(`/listings/${id}`);
 export const setSaved = (id, isSaved) =>
   http[isSaved ? 'put' : 'delete'](`/saved/${id}`);
+export const daysOff = (listingId) =>
+  source('/days-off', { listingId, limit: 100 });
+export const addDaysOff = (range, intent) => intent.post('/days-off', range);
+export const removeDaysOff = (id) => http.delete(`/days-off/${id}`);
 export const reportListing = (id, form, intent) =>
   intent.post(`/listings/${id}/report`, form);

@@ -23,6 +23,7 @@ export const ADDRESSES = {
   Filters: 'filters',
   Item: 'pieces/:id',
   ListItem: 'list/:id?',
+  DaysOff: 'days-off',
   Saved: 'saved',
   MemberCloset: 'members/:id',
   Stories: 'stories',

@@ -11,6 +11,7 @@ import { CollectionEditorScreen } from '../screens/CollectionEditorScreen';
 import { CollectionScreen } from '../screens/CollectionScreen';
 import { CollectionsScreen } from '../screens/CollectionsScreen';
 import { CreditsScreen } from '../screens/CreditsScreen';
+import { DaysOffScreen } from '../screens/DaysOffScreen';
 import { EnquiriesScreen } from '../screens/EnquiriesScreen';
 import { FiltersScreen } from '../screens/FiltersScreen';
 import { FitClaimScreen } from '../screens/FitClaimScreen';
@@ -45,6 +46,7 @@ const member = {
   Filters: { component: FiltersScreen, options: MODAL },
   Item: { component: ItemScreen },
   ListItem: { component: ListItemScreen, options: MODAL },
+  DaysOff: { component: DaysOffScreen },
   Saved: { component: SavedScreen },
   MemberCloset: { component: MemberClosetScreen },
   Stories: { component: StoriesScreen },

@@ -13,7 +13,16 @@ export const formatDay = (day, parts = SHORT_DATE) =>
   new Date(day).toLocaleDateString(undefined, { ...parts, timeZone: 'UTC' });
 
 export const formatSpan = (from, to) =>
-  `${formatDay(from, DAY_AND_MONTH)} – ${formatDay(to)}`;
+  from === to
+    ? formatDay(to)
+    : `${formatDay(from, DAY_AND_MONTH)} – ${formatDay(to)}`;
+
+export const countDays = ({ from, to }) =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+
+/** A tap on a calendar ends the span that she has begun, or begins another. */
+export const spanAfterTap = ({ from, to }, day) =>
+  from && !to && day >= from ? { from, to: day } : { from: day, to: '' };
 
 export const touchesAny = (spans, from, to = from) =>
   spans.some((span) => from <= span.to && to >= span.from);

@@ -203,7 +203,9 @@ export const Listing = shape('Listing', {
   lender: Person,
   takeDownReason: maybe(text),
   isSaved: flag,
-  // Closed to this member, buffers included.
+  // Still out after a rental's end date, and so closed on every day.
+  isOverdue: flag,
+  // Closed to this member, buffers and days off included.
   bookedDates: arrayOf(shape('DateSpan', { from: day, to: day })),
   earliestStart: shape('EarliestStart', { shipping: day, local: day }),
   latestStart: day,

@@ -19,9 +19,10 @@ const useStyles = stylesHook((colours) => ({
     justifyContent: 'center',
     borderRadius: corners.field,
   },
+  off: { backgroundColor: tint(colours.bad) },
   within: { backgroundColor: tint(colours.accent) },
   first: { backgroundColor: colours.fill },
-  booked: { textDecorationLine: 'line-through' },
+  closed: { textDecorationLine: 'line-through' },
 }));
 
 // The library redraws a day only when its own props change, so days read this instead.
@@ -63,10 +64,12 @@ function MonthHeader({ month, addMonth }) {
 
 function Day({ date: { dateString: day, day: number } }) {
   const styles = useStyles();
-  const { from, to, canPick, isBooked, onPick } = use(Choice);
+  const { from, to, canPick, isBooked, isOff, onPick } = use(Choice);
   const isWithin = from && day >= from && day <= (to || from);
-  const note =
-    (isBooked?.(day) && ', booked') || (isWithin && ', chosen') || '';
+  const closure =
+    (isOff?.(day) && ', day off') || (isBooked?.(day) && ', booked') || '';
+  const note = closure + (isWithin ? ', chosen' : '');
+  const tone = isOff?.(day) ? 'bad' : 'text';
   return (
     <Touchable
       aria-label={formatDay(day, LONG_DATE) + note}
@@ -74,14 +77,15 @@ function Day({ date: { dateString: day, day: number } }) {
       onPress={() => onPick(day)}
       style={[
         styles.day,
+        isOff?.(day) && styles.off,
         isWithin && styles.within,
         day === from && styles.first,
       ]}
     >
       <Text
         centred
-        tone={day === from ? 'onFill' : 'text'}
-        style={isBooked?.(day) && styles.booked}
+        tone={day === from ? 'onFill' : tone}
+        style={Boolean(closure) && styles.closed}
       >
         {number}
       </Text>

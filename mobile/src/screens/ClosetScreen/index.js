@@ -22,6 +22,7 @@ export function ClosetScreen() {
             detail: `${money(me.creditCents ?? 0)} to spend or cash out`,
             to: 'Credits',
           },
+          { icon: 'calendar-outline', label: 'Days off', to: 'DaysOff' },
           { icon: 'heart-outline', label: 'Saved', to: 'Saved' },
           { icon: 'settings-outline', label: 'Settings', to: 'Settings' },
           { icon: 'log-out-outline', label: 'Sign out', onPress: leaveClub },

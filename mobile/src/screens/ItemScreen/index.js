@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { listing as listingSource, setSaved } from '../../api/listings';
 import { openWithSupport } from '../../api/messages';
+import { DaysOff } from '../../components/calendar/DaysOff';
 import {
   LoadedScreen,
   RefreshFailure,
@@ -22,6 +23,13 @@ import { BookingPanel } from './components/BookingPanel';
 import { LenderPanel, Particulars } from './components/Particulars';
 import { styles } from './ItemScreen.styles';
 import { useBooking } from './useBooking';
+
+const OVERDUE = {
+  lender:
+    'This piece is overdue, so nobody can book it. Once you have it back, confirm its return in Orders.',
+  borrower:
+    'This piece is overdue from a rental, and cannot be booked until it is back. Save it, or message its lender.',
+};
 
 function SaveButton({ listing: { id, isSaved } }) {
   const { run, isPending } = useAction(() => setSaved(id, !isSaved));
@@ -75,15 +83,20 @@ function Item({ listing, query }) {
           )}
         </Notice>
       )}
+      {listing.isOverdue && (
+        <Notice
+          tone="caution"
+          text={isOwn ? OVERDUE.lender : OVERDUE.borrower}
+        />
+      )}
       <View style={isWide ? styles.sideBySide : styles.stacked}>
         <Stack grow={isWide}>
           <Carousel urls={listing.photoUrls} label={listing.title ?? 'Piece'} />
         </Stack>
         <Stack grow={isWide}>
           <Particulars listing={listing} />
-          {listing.status !== 'draft' && (
-            <BookingPanel listing={listing} booking={booking} isOwn={isOwn} />
-          )}
+          {isOwn && listing.status !== 'draft' && <DaysOff listing={listing} />}
+          {!isOwn && <BookingPanel listing={listing} booking={booking} />}
           {!isOwn && <FitGuarantee />}
           {!isOwn && <LenderPanel listing={listing} />}
         </Stack>

@@ -1,14 +1,22 @@
 import { DayPicker } from '../../../components/calendar/DayPicker';
 import { FieldFrame, useField } from '../../../components/form';
 import { Button, Panel } from '../../../components/ui';
+import { TERMS } from '../../../generated/terms';
 import { useClub } from '../../../hooks/useClub';
-import { formatDay, formatSpan } from '../../../utils/days';
+import {
+  countDays,
+  formatDay,
+  formatSpan,
+  spanAfterTap,
+} from '../../../utils/days';
 
 function describe(from, to) {
   if (!from) return 'Choose your first day, then your last.';
-  return to
-    ? formatSpan(from, to)
-    : `The week from ${formatDay(from)}, or choose a last day.`;
+  if (!to)
+    return `${formatDay(from)}. Choose a last day if you need it for longer.`;
+  return countDays({ from, to }) > TERMS.longestDays
+    ? `${formatSpan(from, to)}. One rental cannot cover it all: ${TERMS.longestDays} days is the most.`
+    : formatSpan(from, to);
 }
 
 export function DatesField() {
@@ -16,12 +24,12 @@ export function DatesField() {
   const first = useField('from');
   const last = useField('to');
 
-  function set(from, to = '') {
+  function set({ from, to }) {
     first.onChange(from);
     last.onChange(to);
   }
 
-  const isEnding = (day) => first.value && !last.value && day >= first.value;
+  const span = { from: first.value, to: last.value };
   return (
     <FieldFrame
       label="Available dates"
@@ -34,14 +42,14 @@ export function DatesField() {
           from={first.value}
           to={last.value}
           canPick={(day) => day > today}
-          onPick={(day) => (isEnding(day) ? set(first.value, day) : set(day))}
+          onPick={(day) => set(spanAfterTap(span, day))}
         />
         {first.value ? (
           <Button
             compact
             kind="link"
             label="Any dates"
-            onPress={() => set('')}
+            onPress={() => set({ from: '', to: '' })}
           />
         ) : null}
       </Panel>

@@ -2,7 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { deleteListing, saveListing } from '../../../api/listings';
 import { addToBag } from '../../../api/renting';
 import { Row, Stack } from '../../../components/layout';
-import { ActionButton, Button, Quiet, Text } from '../../../components/ui';
+import {
+  ActionButton,
+  Button,
+  Notice,
+  Quiet,
+  Text,
+} from '../../../components/ui';
 import { useMoney } from '../../../hooks/useClub';
 import { formatSpan } from '../../../utils/days';
 import { styles } from '../ItemScreen.styles';
@@ -10,31 +16,35 @@ import { styles } from '../ItemScreen.styles';
 export function BorrowerBar({ listing, booking }) {
   const navigation = useNavigation();
   const money = useMoney();
-  const { terms, endDate, priceCents, choose } = booking;
+  const { terms, endDate, priceCents, remark, choose } = booking;
+  const prompt = listing.isOverdue
+    ? 'Not back yet'
+    : 'Choose a start date in the calendar';
   return (
-    <Row>
-      <Stack grow gap={0}>
-        <Text variant="section" tone="accent">
-          {money(priceCents)}
-        </Text>
-        <Quiet>
-          {terms.startDate
-            ? formatSpan(terms.startDate, endDate)
-            : 'Choose a start date in the calendar'}
-        </Quiet>
-      </Stack>
-      <ActionButton
-        label="Add to bag"
-        disabled={!terms.startDate}
-        write={(_, intent) =>
-          addToBag({ listingId: listing.id, ...terms }, intent)
-        }
-        onDone={() => {
-          choose({ startDate: undefined });
-          navigation.navigate('Bag');
-        }}
-      />
-    </Row>
+    <Stack gap={8}>
+      {remark && !listing.isOverdue && <Notice text={remark} />}
+      <Row>
+        <Stack grow gap={0}>
+          <Text variant="section" tone="accent">
+            {money(priceCents)}
+          </Text>
+          <Quiet>
+            {terms.startDate ? formatSpan(terms.startDate, endDate) : prompt}
+          </Quiet>
+        </Stack>
+        <ActionButton
+          label="Add to bag"
+          disabled={!terms.startDate}
+          write={(_, intent) =>
+            addToBag({ listingId: listing.id, ...terms }, intent)
+          }
+          onDone={() => {
+            choose({ startDate: undefined });
+            navigation.navigate('Bag');
+          }}
+        />
+      </Row>
+    </Stack>
   );
 }
 

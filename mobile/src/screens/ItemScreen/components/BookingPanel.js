@@ -4,33 +4,28 @@ import { Period } from '../../../generated/enums';
 import { TERMS } from '../../../generated/terms';
 import { touchesAny } from '../../../utils/days';
 
-/** For its own lender it only shows what is booked. */
-export function BookingPanel({ listing, booking, isOwn }) {
+export function BookingPanel({ listing, booking }) {
   const { terms, choose } = booking;
   const isBooked = (day) => touchesAny(listing.bookedDates, day);
   return (
     <Panel>
-      <Heading>{isOwn ? 'Booked dates' : 'Choose your dates'}</Heading>
-      {!isOwn && (
-        <>
-          <Segments
-            label="Period"
-            values={Period}
-            nameOf={(days) => `${days} days`}
-            chosen={terms.periodDays}
-            onPress={(periodDays) => choose({ periodDays })}
-          />
-          <Segments
-            label="Delivery"
-            values={listing.delivery}
-            chosen={terms.delivery}
-            onPress={(delivery) => choose({ delivery })}
-          />
-        </>
-      )}
+      <Heading>Choose your dates</Heading>
+      <Segments
+        label="Period"
+        values={Period}
+        nameOf={(days) => `${days} days`}
+        chosen={terms.periodDays}
+        onPress={(periodDays) => choose({ periodDays })}
+      />
+      <Segments
+        label="Delivery"
+        values={listing.delivery}
+        chosen={terms.delivery}
+        onPress={(delivery) => choose({ delivery })}
+      />
       <DayPicker
         opensAt={booking.opensAt}
-        from={!isOwn && terms.startDate}
+        from={terms.startDate}
         to={booking.endDate}
         isBooked={isBooked}
         canPick={booking.canStart}
