@@ -159,7 +159,7 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   await borrower.press('Yes, I have it');
   await borrower.press('Claim fit guarantee');
   await borrower.choose("Doesn't fit");
-  await borrower.choose('Courier');
+  await borrower.choose('Hand or courier');
   await borrower.press('Submit claim');
   await borrower.sees('Proof of return is required.');
   await borrower.upload('Choose a photo', await photoFile());

@@ -9,6 +9,8 @@ export const rentals = (filters) => source('/rentals', filters);
 export const rental = (id) => source(`/rentals/${encodeURIComponent(id)}`);
 export const takeStep = (id, step, form) =>
   http.post(`/rentals/${encodeURIComponent(id)}/${step}`, form);
+export const markRentalSeen = (id, version) =>
+  http.post(`/rentals/${id}/seen`, { version });
 
 export const fileClaim = (id, form, intent) =>
   intent.post(`/rentals/${encodeURIComponent(id)}/claim`, form);

@@ -4,13 +4,13 @@ import { DAY_MS, formatDay, LONG_DATE } from './days';
 import { displayCode } from './inviteCodes';
 import { dateAndTime, longDate } from './wording';
 
-const letter = (to, subject, ...paragraphs) => ({
+export const letter = (to, subject, ...paragraphs) => ({
   to,
   subject,
   text: paragraphs.filter(Boolean).join('\n\n'),
 });
 
-const greeting = (name) => name && `Dear ${name},`;
+export const greeting = (name) => name && `Dear ${name},`;
 
 /** A code ends part-way through a day, so a letter promises only the one before. */
 const lastWholeDay = (expiresAt) => longDate(Date.parse(expiresAt) - DAY_MS);

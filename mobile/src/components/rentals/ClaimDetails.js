@@ -1,5 +1,6 @@
 import { corners } from '../../theme';
 import { labelOf } from '../../utils/labels';
+import { returnMethodLabel } from '../../utils/rentalWording';
 import { Row } from '../layout';
 import { Facts, Text } from '../ui';
 import { Photo } from '../ui/Photo';
@@ -13,7 +14,7 @@ const EVIDENCE = {
 
 const Evidence = (props) => <Photo fit="contain" style={EVIDENCE} {...props} />;
 
-export function ClaimDetails({ claim }) {
+export function ClaimDetails({ claim, delivery }) {
   const isProofAPhoto = claim.proof.startsWith('/media/');
   return (
     <>
@@ -21,7 +22,7 @@ export function ClaimDetails({ claim }) {
         rows={[
           ['Claim', labelOf(claim.status)],
           ['Reason', labelOf(claim.reason)],
-          ['Returned by', labelOf(claim.returnMethod)],
+          ['Returned by', returnMethodLabel(claim.returnMethod, delivery)],
           ['Proof of return', isProofAPhoto ? 'Photo below' : claim.proof],
           ['Why it was rejected', claim.rejectionReason],
         ]}

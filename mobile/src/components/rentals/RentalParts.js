@@ -2,9 +2,10 @@ import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { formatSpan } from '../../utils/days';
 import { labelOf, statusLabel } from '../../utils/labels';
+import { hasLapsed } from '../../utils/rentalWording';
 import { Row } from '../layout';
 import { PieceRow } from '../listings/PieceRow';
-import { Facts, Notice, Panel, Pill, Quiet } from '../ui';
+import { Facts, Notice, Panel, Pill, Quiet, Text } from '../ui';
 
 const TONES = {
   requested: 'caution',
@@ -24,9 +25,9 @@ export const Terms = ({ terms, trailing, children }) => (
   </PieceRow>
 );
 
-export function RentalPill({
-  rental: { status, delivery, hasProblem, isOverdue },
-}) {
+export function RentalPill({ rental }) {
+  const { status, delivery, hasProblem, isOverdue } = rental;
+  if (hasLapsed(rental)) return <Pill label="Lapsed" />;
   if (hasProblem || isOverdue)
     return <Pill label={hasProblem ? 'Problem' : 'Overdue'} tone="bad" />;
   return (
@@ -44,9 +45,21 @@ export const FitGuarantee = () => (
   />
 );
 
-export const RentalCard = ({ rental, note }) => (
+/** `step` is a line on what comes next, which stands out when it `isHers`. */
+export const RentalCard = ({ rental, note, step, isNew }) => (
   <Panel to={['Rental', { id: rental.id }]}>
-    <Terms terms={rental} />
+    <Terms
+      terms={rental}
+      trailing={isNew && <Pill label="New" tone="accent" />}
+    />
+    {step && (
+      <Text
+        variant={step.isHers ? 'label' : 'small'}
+        tone={step.isHers ? 'accent' : 'quiet'}
+      >
+        {step.text}
+      </Text>
+    )}
     <Row spread>
       <RentalPill rental={rental} />
       <Quiet>{note}</Quiet>

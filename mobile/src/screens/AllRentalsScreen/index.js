@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { allRentals } from '../../api/renting';
 import { SearchBox } from '../../components/form';
+import { Stack } from '../../components/layout';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { RentalCard } from '../../components/rentals/RentalParts';
 import { Segments } from '../../components/ui';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { useSearch } from '../../hooks/useSearch';
+import { Unanswered } from './components/Unanswered';
 
 export function AllRentalsScreen() {
   const [needsAttention, setNeedsAttention] = useState(true);
@@ -37,14 +39,17 @@ export function AllRentalsScreen() {
         icon: 'receipt-outline',
         title: isFiltered ? 'Nothing needs attention' : 'No rentals found',
         detail: isFiltered
-          ? 'Problems and overdue pieces appear here.'
+          ? 'Problems, overdue pieces and unanswered requests appear here.'
           : "Try part of a member's name or email, or a piece's title.",
       }}
       renderItem={(rental) => (
-        <RentalCard
-          rental={rental}
-          note={`${rental.lender.displayName} to ${rental.borrower.displayName}`}
-        />
+        <Stack gap={4}>
+          <RentalCard
+            rental={rental}
+            note={`${rental.lender.displayName} to ${rental.borrower.displayName}`}
+          />
+          {rental.isUnanswered && <Unanswered rental={rental} />}
+        </Stack>
       )}
     />
   );

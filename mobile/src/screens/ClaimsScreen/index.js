@@ -1,24 +1,18 @@
-import { decideClaim, openClaims } from '../../api/renting';
-import { FormSheetButton, TextField } from '../../components/form';
+import { openClaims } from '../../api/renting';
 import { Row } from '../../components/layout';
 import { ListScreen } from '../../components/layout/ListScreen';
 import { ClaimDetails } from '../../components/rentals/ClaimDetails';
+import { Problems } from '../../components/rentals/Problems';
 import { Terms } from '../../components/rentals/RentalParts';
-import { ActionButton, Button, Facts, Panel } from '../../components/ui';
-import { RulingForm } from '../../generated/forms';
+import { Button, Facts, Notice, Panel } from '../../components/ui';
 import { TERMS } from '../../generated/terms';
 import { useMoney } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { dateAndTime } from '../../utils/wording';
-
-const APPROVE = {
-  title: 'Approve this claim?',
-  detail: 'The borrower is refunded in full, and the lender earns nothing.',
-  yes: 'Approve and refund',
-};
+import { Verdicts } from './components/Verdicts';
 
 function ClaimCard({ claim }) {
-  const { id, rental } = claim;
+  const { rental } = claim;
   const money = useMoney();
   const timeOf = (wanted) =>
     dateAndTime(
@@ -39,7 +33,8 @@ function ClaimCard({ claim }) {
           ['Approves itself', rental.dueAt && dateAndTime(rental.dueAt)],
         ]}
       />
-      <ClaimDetails claim={claim} />
+      <ClaimDetails claim={claim} delivery={rental.delivery} />
+      <Problems rental={rental} />
       <Row gap={8}>
         <Button
           compact
@@ -48,24 +43,11 @@ function ClaimCard({ claim }) {
         />
         <Button compact label="See rental" to={['Rental', { id: rental.id }]} />
       </Row>
-      <Row gap={8}>
-        <ActionButton
-          compact
-          kind="primary"
-          label="Approve"
-          question={APPROVE}
-          write={() => decideClaim(id, 'approve')}
-        />
-        <FormSheetButton
-          button={{ compact: true, kind: 'danger', label: 'Reject' }}
-          title="Reject this claim"
-          submitLabel="Reject claim"
-          rules={RulingForm}
-          submit={(form) => decideClaim(id, 'reject', form)}
-        >
-          <TextField name="reason" multiline hint="Both members will see it." />
-        </FormSheetButton>
-      </Row>
+      {claim.isForAnotherAdmin ? (
+        <Notice text="This rental is your own, so another admin decides." />
+      ) : (
+        <Verdicts claim={claim} />
+      )}
     </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import { fileClaim } from '../../api/renting';
+import { fileClaim, rental as rentalSource } from '../../api/renting';
 import {
   ChoiceField,
   Form,
@@ -6,13 +6,16 @@ import {
   TextField,
 } from '../../components/form';
 import { PhotosField } from '../../components/form/PhotosField';
-import { Screen } from '../../components/layout';
+import { LoadedScreen, Screen } from '../../components/layout';
 import { Text } from '../../components/ui';
 import { ClaimReason, ReturnMethod } from '../../generated/enums';
 import { FitClaimForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useRead } from '../../hooks/useRead';
 import { useServerForm } from '../../hooks/useServerForm';
+import { returnMethodLabel } from '../../utils/rentalWording';
+import { HowToReturn } from './components/HowToReturn';
 
 // The server takes one proof. The form offers it as a number or as a photo.
 const RULES = {
@@ -25,8 +28,10 @@ const RULES = {
   proofPhotos: { title: 'Or a photo as proof of return', maxItems: 1 },
 };
 
-export function FitClaimScreen({ route, navigation }) {
-  const { id } = route.params;
+const FRAME = { title: 'Fit guarantee', closes: true };
+
+function Claim({ rental, navigation }) {
+  const { id, delivery } = rental;
   const form = useServerForm({
     rules: RULES,
     sendsOnEnter: false,
@@ -50,7 +55,7 @@ export function FitClaimScreen({ route, navigation }) {
   const leave = useLeaveGuard(form.formState.isDirty);
 
   return (
-    <Screen title="Fit guarantee" closes>
+    <Screen {...FRAME}>
       <Form form={form}>
         <Text tone="quiet">
           {`Send the piece back within ${TERMS.claimHours} hours of receiving it, and an approved claim refunds you in full.`}
@@ -58,7 +63,12 @@ export function FitClaimScreen({ route, navigation }) {
         <ChoiceField name="reason" values={ClaimReason} />
         <TextField name="note" label="Note (optional)" multiline />
         <PhotosField label="Photos (optional)" />
-        <ChoiceField name="returnMethod" values={ReturnMethod} />
+        <HowToReturn rental={rental} />
+        <ChoiceField
+          name="returnMethod"
+          values={ReturnMethod}
+          nameOf={(method) => returnMethodLabel(method, delivery)}
+        />
         <TextField
           name="proof"
           label="Tracking number"
@@ -72,5 +82,14 @@ export function FitClaimScreen({ route, navigation }) {
         <SubmitButton label="Submit claim" />
       </Form>
     </Screen>
+  );
+}
+
+export function FitClaimScreen({ route, navigation }) {
+  const query = useRead(rentalSource(route.params.id));
+  return (
+    <LoadedScreen {...FRAME} query={query}>
+      {(rental) => <Claim rental={rental} navigation={navigation} />}
+    </LoadedScreen>
   );
 }

@@ -9,6 +9,7 @@ import { RentalStatus } from '../../generated/enums';
 import { useBadges } from '../../hooks/useClub';
 import { usePages } from '../../hooks/useRead';
 import { labelOf } from '../../utils/labels';
+import { rowStepOf } from './rowStep';
 
 const EMPTY = {
   borrower: {
@@ -28,9 +29,10 @@ export function OrdersScreen({ route, navigation }) {
 
   const [status, setStatus] = useState(null);
   // It opens on the side that waits for her, and then stays put.
-  const [busierSide, setBusierSide] = useState('borrower');
-  if (busierSide === 'borrower' && lending > borrowing) setBusierSide('lender');
-  const role = route.params?.role ?? busierSide;
+  const [busierSide, setBusierSide] = useState(null);
+  if (!busierSide && (borrowing || lending))
+    setBusierSide(lending > borrowing ? 'lender' : 'borrower');
+  const role = route.params?.role ?? busierSide ?? 'borrower';
   const sides = {
     borrower: withCount('Borrowing', borrowing),
     lender: withCount('Lending', lending),
@@ -69,6 +71,8 @@ export function OrdersScreen({ route, navigation }) {
       renderItem={(rental) => (
         <RentalCard
           rental={rental}
+          isNew={rental.isUnseen}
+          step={rowStepOf(rental, role)}
           note={
             role === 'lender'
               ? `To ${rental.borrower.displayName}`

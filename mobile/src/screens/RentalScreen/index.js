@@ -5,20 +5,22 @@ import { Loaded, Screen } from '../../components/layout';
 import { MemberLink } from '../../components/members/MemberLink';
 import { MessageButton } from '../../components/messages/Inbox';
 import { ClaimDetails } from '../../components/rentals/ClaimDetails';
+import { Problems, Statement } from '../../components/rentals/Problems';
 import {
   Amounts,
   RentalPill,
   Terms,
 } from '../../components/rentals/RentalParts';
-import { Facts, Heading, Icon, Notice, Panel, Text } from '../../components/ui';
+import { Facts, Heading, Icon, Panel } from '../../components/ui';
 import { RentalRole } from '../../generated/enums';
 import { useMoney } from '../../hooks/useClub';
 import { useRead } from '../../hooks/useRead';
 import { labelOf } from '../../utils/labels';
+import { Notices } from './components/Notices';
 import { Rulings } from './components/Rulings';
-import { StepButton } from './components/StepButton';
+import { answersClaim, StepButton } from './components/StepButton';
 import { Timeline } from './components/Timeline';
-import { nextStepOf } from './nextStep';
+import { useSeenRental } from './useSeenRental';
 
 const PAYMENTS = {
   authorised: 'Held, not yet charged',
@@ -29,26 +31,18 @@ const PAYMENTS = {
   refunded: 'Refunded',
 };
 
-const Statement = ({ heading, text }) =>
-  text ? (
-    <>
-      <Text variant="strong">{heading}</Text>
-      <Text selectable>{text}</Text>
-    </>
-  ) : null;
+/** Reporting a problem is kept out of the way, at the end of the page. */
+const isMainStep = (step, rental) => step !== 'problem' || answersClaim(rental);
 
-function Problem({
-  rental: { problemNote, problemBy, ruling, lender, borrower },
-}) {
-  if (!problemNote && !ruling) return null;
-  const reporter = [lender, borrower].find(({ id }) => id === problemBy);
-  const heading = reporter
-    ? `${reporter.displayName} reported a problem`
-    : 'From the club';
+function Dispute({ rental }) {
+  const { problems, ruling } = rental;
+  if (problems.length === 0 && !ruling) return null;
   return (
     <Panel>
-      <Statement heading={heading} text={problemNote} />
-      <Statement heading="The club's decision" text={ruling} />
+      <Problems rental={rental} />
+      {ruling ? (
+        <Statement heading="The club's decision" text={ruling} />
+      ) : null}
     </Panel>
   );
 }
@@ -57,17 +51,16 @@ function RentalDetails({ rental }) {
   const money = useMoney();
   const { id, role } = rental;
   const isLender = role === 'lender';
-  const nextStep = nextStepOf(rental);
   return (
     <>
-      {nextStep ? <Notice {...nextStep} /> : null}
+      <Notices rental={rental} />
       <Panel to={['Item', { id: rental.listingId }]}>
         <Terms
           terms={rental}
           trailing={<Icon name="chevron-forward" size={18} tone="quiet" />}
         />
       </Panel>
-      <Problem rental={rental} />
+      <Dispute rental={rental} />
       {rental.rulings.length > 0 && <Rulings rental={rental} />}
       <Panel>
         {!isLender && <Amounts of={rental} />}
@@ -86,7 +79,7 @@ function RentalDetails({ rental }) {
       {rental.claim && (
         <Panel>
           <Heading>Fit claim</Heading>
-          <ClaimDetails claim={rental.claim} />
+          <ClaimDetails claim={rental.claim} delivery={rental.delivery} />
         </Panel>
       )}
       <Timeline rental={rental} />
@@ -103,7 +96,7 @@ function RentalDetails({ rental }) {
           />
         </Panel>
       ))}
-      {rental.actions.includes('problem') && (
+      {rental.actions.includes('problem') && !isMainStep('problem', rental) && (
         <StepButton rental={rental} step="problem" />
       )}
     </>
@@ -117,8 +110,9 @@ export function RentalScreen({ route }) {
     refetchInterval: 60_000,
   });
   const rental = query.data;
+  useSeenRental(rental);
   const steps = rental?.actions
-    .filter((step) => step !== 'problem')
+    .filter((step) => isMainStep(step, rental))
     .map((step) => <StepButton key={step} rental={rental} step={step} />);
   return (
     <Screen

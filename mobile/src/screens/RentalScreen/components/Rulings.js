@@ -22,7 +22,10 @@ const LOOKS = {
   ],
 };
 
-export const Rulings = ({ rental: { id, rulings } }) => (
+const pausesThePiece = (ruling, status) =>
+  ruling !== 'dismiss' && ['shipped', 'received'].includes(status);
+
+export const Rulings = ({ rental: { id, status, rulings } }) => (
   <Panel>
     <Heading>As an admin</Heading>
     <Row wrap gap={8}>
@@ -38,6 +41,11 @@ export const Rulings = ({ rental: { id, rulings } }) => (
             submit={(form) => ruleOn(id, ruling, form)}
           >
             <Text tone="quiet">{effect}</Text>
+            {pausesThePiece(ruling, status) && (
+              <Text tone="quiet">
+                The piece is still out, so its listing will be paused.
+              </Text>
+            )}
             <TextField
               name="reason"
               multiline

@@ -26,10 +26,15 @@ const Tracking = () => (
   />
 );
 
+/** During a claim, the lender's `problem` step is her answer to it. */
+export const answersClaim = ({ status, role }) =>
+  status === 'claimed' && role === 'lender';
+
 // How each step looks. Which steps are open is the server's to say.
 const LOOKS = {
-  accept: ({ rivalCount }) => ({
+  accept: ({ rivalCount, isPieceOverdue }) => ({
     label: 'Accept',
+    disabled: isPieceOverdue,
     question:
       rivalCount > 0 &&
       question(
@@ -134,20 +139,26 @@ const LOOKS = {
       'Yes, it is back',
     ),
   }),
-  problem: () => ({
-    label: 'Report a problem',
-    kind: 'link',
-    submitLabel: 'Send to the club',
-    rules: ProblemForm,
-    fields: (
-      <TextField
-        name="note"
-        multiline
-        autoFocus
-        hint="She and the admins will see it. Deadlines stop until an admin settles it."
-      />
-    ),
-  }),
+  problem({ status, role }) {
+    const isClaimed = status === 'claimed';
+    const isAnswer = answersClaim({ status, role });
+    return {
+      label: isAnswer ? 'Answer the claim' : 'Report a problem',
+      kind: isAnswer ? 'secondary' : 'link',
+      submitLabel: 'Send to the club',
+      rules: isAnswer
+        ? { note: { ...ProblemForm.note, title: 'Your answer' } }
+        : ProblemForm,
+      fields: (
+        <TextField
+          name="note"
+          multiline
+          autoFocus
+          hint={`She and the admins will see it. ${isClaimed ? "The claim's deadline still runs." : 'Deadlines stop until an admin settles it.'}`}
+        />
+      ),
+    };
+  },
 };
 
 export function StepButton({ rental, step }) {
@@ -170,7 +181,7 @@ export function StepButton({ rental, step }) {
     return (
       <ActionButton
         {...look}
-        disabled={disabled}
+        disabled={disabled || look.disabled}
         write={() => takeStep(id, step)}
       />
     );

@@ -1,13 +1,14 @@
 import { Row } from '../../../components/layout';
 import { Heading, Icon, Panel, Quiet, Text } from '../../../components/ui';
 import { statusLabel } from '../../../utils/labels';
+import { hasLapsed } from '../../../utils/rentalWording';
 import { dateAndTime } from '../../../utils/wording';
 
-export const Timeline = ({ rental: { timeline, delivery } }) => (
+export const Timeline = ({ rental: { timeline, delivery, endedBy } }) => (
   <Panel>
     <Heading>Timeline</Heading>
     {timeline.map(({ status, at }, index) => (
-      <Row key={status}>
+      <Row key={`${status} ${at}`}>
         <Icon
           name={
             index === timeline.length - 1
@@ -16,7 +17,11 @@ export const Timeline = ({ rental: { timeline, delivery } }) => (
           }
           tone="accent"
         />
-        <Text grow>{statusLabel(status, delivery)}</Text>
+        <Text grow>
+          {hasLapsed({ status, endedBy })
+            ? 'Lapsed'
+            : statusLabel(status, delivery)}
+        </Text>
         <Quiet>{dateAndTime(at)}</Quiet>
       </Row>
     ))}

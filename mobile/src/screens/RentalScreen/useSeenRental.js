@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { markRentalSeen } from '../../api/renting';
+import { useIsLooking } from '../../hooks/useIsLooking';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { refreshUnder } from '../../services/queryCache';
+
+/** Takes a rental off her badge once she is looking at it. A later version stays unseen. */
+export function useSeenRental({ id, version, isUnseen } = {}) {
+  const isLooking = useIsLooking();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (!isUnseen || !isLooking || !isOnline) return;
+    markRentalSeen(id, version).then(
+      () => refreshUnder(['/badges', '/rentals']),
+      // The mark stays, and her next look tries again.
+      () => {},
+    );
+  }, [id, version, isUnseen, isLooking, isOnline]);
+}
