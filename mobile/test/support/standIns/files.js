@@ -1,7 +1,7 @@
 // expo-file-system on a real folder, and React Native's FormData, whose parts name a file.
 import {
+  createReadStream,
   mkdtempSync,
-  readFileSync,
   rmSync,
   statSync,
   writeFileSync,
@@ -30,6 +30,10 @@ export class PhoneFormData extends NodeFormData {
   append(field, part) {
     if (typeof part === 'string') return super.append(field, part);
     const { uri, name: filename, type: contentType } = part;
-    return super.append(field, readFileSync(uri), { filename, contentType });
+    // A form of buffers alone ends before axios listens, and its request stays open.
+    return super.append(field, createReadStream(uri), {
+      filename,
+      contentType,
+    });
   }
 }
