@@ -35,7 +35,7 @@ export class PaymentsService {
   /** How many hand-backs have outlasted a request's patience. */
   #lagging = 0;
 
-  #call(step, payment) {
+  async #call(step, payment) {
     return within(
       CALL_TIMEOUT_MS,
       this.provider[step](requestFor(step, payment)),
@@ -84,13 +84,17 @@ export class PaymentsService {
     }
   }
 
-  /** Voids those of the payments that no order has kept. */
-  async abandon(ids) {
-    await this.db.payment.updateMany({
+  #markAbandoned(ids) {
+    return this.db.payment.updateMany({
       where: { id: { in: ids }, status: 'pending' },
       data: { status: 'voiding', releaseAt: this.clock.now() },
     });
-    await Promise.all(ids.map((id) => this.#inTurn(() => this.#handBack(id))));
+  }
+
+  /** Voids those of the payments that no order has kept. */
+  async abandon(ids) {
+    await this.#markAbandoned(ids);
+    await Promise.all(ids.map((id) => this.#handBackUnlessSlow(id)));
   }
 
   /** Whether the money was taken. If unknown it is false, and `release` sorts it out. */
@@ -101,7 +105,10 @@ export class PaymentsService {
     } catch (error) {
       if (!(error instanceof PaymentRefused))
         logFault(error, 'Capturing a payment');
-      return false;
+      // The sweep may have captured it while this call hung.
+      return (
+        (await this.db.payment.count({ where: { id, status: 'captured' } })) > 0
+      );
     }
     await this.db.payment.updateMany({
       where: { id, status: 'authorised' },
@@ -132,8 +139,13 @@ export class PaymentsService {
     const due = await this.db.payment.findMany({
       where: { releaseAt: { lte: this.clock.now() } },
     });
-    for (const some of chunk(due, 100))
-      await this.abandon(some.map(({ id }) => id));
+    for (const some of chunk(due, 100)) {
+      const ids = some.map(({ id }) => id);
+      await this.#markAbandoned(ids);
+      await Promise.all(
+        ids.map((id) => this.#inTurn(() => this.#handBack(id))),
+      );
+    }
   }
 
   /** A failure leaves `releaseAt` set, so the next sweep tries again. */
