@@ -41,6 +41,7 @@ model Payout {
   payoutEmail String?
   status      String   @default("pending")
   providerRef String?
+  failureReason String?
   decidedBy   String?  @db.Uuid
   createdAt   DateTime @db.Timestamptz(3)
 

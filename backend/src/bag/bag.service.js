@@ -105,12 +105,21 @@ export class BagService {
   async show(member, creditsCents) {
     const bag = await this.read(member, creditsCents);
     const soonest = minBy(bag.lines, ({ startDate }) => startDate.getTime());
+    const ships = bag.lines.some(({ delivery }) => delivery === 'shipping');
     return {
       ...bag,
+      lastAddress: ships ? await this.#lastAddressOf(member) : null,
       answerBy: soonest
         ? dueAtFor({ ...soonest, status: 'requested' }, this.clock)
         : null,
     };
+  }
+
+  async #lastAddressOf({ id }) {
+    const [rental] = await this.db.rows`
+      SELECT address FROM rentals WHERE "borrowerId" = ${id}::uuid AND address IS NOT NULL
+      ORDER BY id DESC LIMIT 1`;
+    return rental?.address ?? null;
   }
 
   /** Removes these lines and her old notices, and gives them on today's terms. */

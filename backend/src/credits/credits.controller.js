@@ -16,6 +16,7 @@ import {
   ClubPayouts,
   Ledger,
   Payout,
+  PayoutFailedDto,
   PayoutPage,
   PayoutQuery,
   PayoutSentDto,
@@ -50,10 +51,10 @@ export class CreditsController {
 
   @Get('admin/payouts')
   @AdminsOnly()
-  @Takes(query(PayoutQuery))
+  @Takes(caller, query(PayoutQuery))
   @Gives(ClubPayouts)
-  listAll(page) {
-    return this.payouts.listAll(page);
+  listAll(admin, page) {
+    return this.payouts.listAll(admin, page);
   }
 
   @Post('admin/payouts/:id/sent')
@@ -66,9 +67,12 @@ export class CreditsController {
 
   @Post('admin/payouts/:id/failed')
   @AdminsOnly()
-  @Takes(caller, pathId)
+  @Takes(caller, pathId, body(PayoutFailedDto))
   @Gives(Payout)
-  markFailed(admin, id) {
-    return this.payouts.settle(admin, id, { status: 'failed' });
+  markFailed(admin, id, { reason }) {
+    return this.payouts.settle(admin, id, {
+      status: 'failed',
+      failureReason: reason,
+    });
   }
 }

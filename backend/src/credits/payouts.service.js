@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import {
   countForBadge,
+  mapPage,
   NEWEST_FIRST,
   OLDEST_FIRST,
   readPage,
@@ -58,9 +59,14 @@ export class PayoutsService {
         payoutId: payout.id,
       });
       await this.members.rememberPayoutEmail(tx, userId, payoutEmail);
-      afterCommit(tx, this.publisher.nudgeAdmins);
+      this.#announce(tx, payout);
       return payout;
     });
+  }
+
+  #announce(tx, { userId }) {
+    afterCommit(tx, () => this.publisher.tell([userId], 'account:update'));
+    afterCommit(tx, this.publisher.nudgeAdmins);
   }
 
   listOwn(member, page) {
@@ -71,7 +77,7 @@ export class PayoutsService {
     });
   }
 
-  async listAll(page) {
+  async listAll(admin, page) {
     const status = page.status ?? 'pending';
     const payouts = await readPage(this.db.payout, page, {
       where: { status },
@@ -81,8 +87,15 @@ export class PayoutsService {
     const [totals] = await this.db.rows`
       SELECT (SELECT coalesce(sum("amountCents"), 0) FROM payouts WHERE status = 'pending')::float8 AS "pendingCents",
         (SELECT sum("creditCents") FROM users WHERE status <> 'deleted')::float8 AS "owedCents"`;
+    const isHers = ({ userId }) => userId === admin.id;
+    const standsAside =
+      payouts.items.some(isHers) &&
+      (await this.members.hasOtherAdmin(this.db, admin));
     return {
-      ...payouts,
+      ...mapPage(payouts, (payout) => ({
+        ...payout,
+        maySettle: status === 'pending' && !(standsAside && isHers(payout)),
+      })),
       ...totals,
       isPaymentSimulated: this.provider.isSimulated,
     };
@@ -102,10 +115,7 @@ export class PayoutsService {
       if (!payout) throw notFound('payout');
       if (payout.userId === admin.id)
         await this.members.refuseOwnCase(tx, admin);
-      afterCommit(tx, () =>
-        this.publisher.tell([payout.userId], 'account:update'),
-      );
-      afterCommit(tx, this.publisher.nudgeAdmins);
+      this.#announce(tx, payout);
       if (count === 0)
         throw conflict(`This payout is already marked ${payout.status}.`);
       if (payout.status === 'failed') {
@@ -129,7 +139,7 @@ export class PayoutsService {
     }
     await tx.payout.updateMany({
       where: { userId },
-      data: { payoutEmail: null },
+      data: { payoutEmail: null, failureReason: null },
     });
   }
 }

@@ -15,8 +15,8 @@ import { KEYS, matchesTerms } from './search-terms.js';
 
 export const ORDERS = {
   newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
-  price: { key: 'price7Cents', direction: 'asc' },
-  priceDesc: { key: 'price7Cents', direction: 'desc' },
+  price: { key: 'price7Cents', direction: 'asc', isAmount: true },
+  priceDesc: { key: 'price7Cents', direction: 'desc', isAmount: true },
 };
 
 const column = (name) => raw(`"${name}"`);

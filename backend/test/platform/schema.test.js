@@ -16,7 +16,10 @@ function columnsInPrismaSchema() {
       [...body.matchAll(/^ {2}(\w+) +(\w+)(\?|\[])?(?:.*@db\.(\w+))?/gm)]
         .filter(([, , type]) => !Prisma.ModelName[type])
         .map(([, column, type, suffix, nativeType]) => {
-          const sqlType = nativeType?.toLowerCase() ?? SQL_TYPES[type];
+          const isAmount = type === 'Int' && column.endsWith('Cents');
+          const sqlType = isAmount
+            ? 'int8'
+            : (nativeType?.toLowerCase() ?? SQL_TYPES[type]);
           return `${table}.${column} ${sqlType}${suffix ?? ''}`;
         }),
   );

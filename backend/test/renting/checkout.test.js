@@ -240,6 +240,27 @@ test('the lender sees the address only once she accepts, and the rental keeps it
   await deal.lender.delete(path).expect(204);
 });
 
+test("her bag offers the address that she last gave, and no one else's", async () => {
+  const offered = async (member) => (await member.read('/bag')).lastAddress;
+  await add();
+  expect(await offered(deal.borrower)).toBeNull();
+  await checkOut(deal.borrower);
+  await add({ startDate: '2027-05-01' });
+  expect(await offered(deal.borrower)).toBe(ADDRESS);
+  await pay(deal.borrower, { paidCents: 5500, address: '2 New Road' }).expect(
+    201,
+  );
+  await requestRental(deal.borrower, deal.listing, {
+    startDate: '2027-06-01',
+    delivery: 'local',
+  });
+  await add({ startDate: '2027-07-01' });
+  expect(await offered(deal.borrower)).toBe('2 New Road');
+
+  await addToBag(deal.lender, await listPiece(deal.borrower));
+  expect(await offered(deal.lender)).toBeNull();
+});
+
 test('two rentals clash unless three clear days lie between them', async () => {
   const rental = fc.tuple(fc.nat(60), fc.constantFrom(7, 14));
   const spanAt = ([offset, days]) => {

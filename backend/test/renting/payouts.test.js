@@ -13,7 +13,7 @@ const deleteAccount = (member, currentPassword = PASSWORD) =>
 test('acceptance check 11: a balance of 1,500 cannot be cashed out', async () => {
   await giveCredits(deal.lender, 1500);
   expect((await cashOut(1500).expect(422)).body.message).toBe(
-    'Amount must be at least 2,000 cents.',
+    'Amount must be at least $20.',
   );
   await cashOut(2000).expect(422);
   expect(await balanceOf(deal.lender)).toBe(1500);
@@ -101,4 +101,40 @@ test('an admin sees what is pending and owed, and that no money was collected', 
     owedCents: before.owedCents + 5000,
     isPaymentSimulated: true,
   });
+});
+
+test('she reads why a payout failed, until she deletes her account', async () => {
+  await giveCredits(deal.lender, 2000);
+  const { id } = (await cashOut(2000)).body;
+  const reason = 'pay@example.com has no account.';
+  await settle({ id }, 'failed', { reason }).expect(200);
+  expect(await deal.lender.readAll('/payouts')).toMatchObject([
+    { status: 'failed', failureReason: reason },
+  ]);
+
+  await deleteAccount(deal.lender).expect(204);
+  expect(await club.db.payout.findUnique({ where: { id } })).toMatchObject({
+    failureReason: null,
+  });
+});
+
+test('an admin is offered her own payout only while no other is active', async () => {
+  await giveCredits(club.admin, 2000);
+  const own = await club.admin.send('/payouts', {
+    amountCents: 2000,
+    payoutEmail: 'a@example.com',
+  });
+  const isOfferedTo = async (admin) =>
+    (await admin.readAll('/admin/payouts')).find(({ id }) => id === own.id)
+      .maySettle;
+  expect(await isOfferedTo(club.admin)).toBe(true);
+
+  await club.admin.send(`/admin/members/${deal.lender.id}/promote`);
+  expect(await isOfferedTo(club.admin)).toBe(false);
+  expect(await isOfferedTo(deal.lender)).toBe(true);
+  await settle(own, 'failed').expect(403);
+
+  await club.admin.send(`/admin/members/${deal.lender.id}/suspend`);
+  expect(await isOfferedTo(club.admin)).toBe(true);
+  await settle(own, 'failed').expect(200);
 });

@@ -4,7 +4,7 @@ import { Clock } from '../../src/ground/time/clock.js';
 import { isDay } from '../../src/ground/time/days.js';
 import { Settings } from '../../src/ground/settings.js';
 
-const cents = fc.integer({ min: 100, max: 10_000_000 });
+const cents = fc.integer({ min: 100, max: 10 ** 12 });
 
 test('rounding is half up', () => {
   expect([feeOn(1010), earningOn(1010), feeOn(105), feeOn(104)]).toEqual([

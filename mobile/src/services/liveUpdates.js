@@ -6,7 +6,8 @@ import { checkReachability } from './connectivity';
 import { refreshUnder } from './queryCache';
 
 const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
-const RENTAL_PATHS = ['/rentals', '/credits', '/me', '/bag', '/badges'];
+const BALANCE_PATHS = ['/me', '/credits', '/payouts', '/bag'];
+const RENTAL_PATHS = ['/rentals', '/badges', ...BALANCE_PATHS];
 const CLUB_PATHS = ['/club', '/rules', '/admin'];
 const RETRY_MS = 2000;
 
@@ -48,7 +49,7 @@ export function followClub(token, memberId) {
     refreshUnder([...CLUB_PATHS, ...RENTAL_PATHS, '/listings']),
   );
   socket.on('account:update', () =>
-    refreshUnder(['/me', '/badges', '/credits', '/payouts']),
+    refreshUnder(['/badges', ...BALANCE_PATHS]),
   );
   socket.on('listing:takenDown', ({ id, title }) => {
     refreshUnder(['/closet', '/listings']);

@@ -1,4 +1,4 @@
-import { Choice, Day, Id, Text, Whole } from '../../ground/contract/fields.js';
+import { Amount, Choice, Day, Id, Text } from '../../ground/contract/fields.js';
 import {
   arrayOf,
   flag,
@@ -16,9 +16,6 @@ import {
   RentalSummary,
   TERMS,
 } from '../../rentals/dto/rental.dto.js';
-
-const Amount = (label, options) =>
-  Whole(label, { min: 0, max: 1_000_000_000, format: 'cents', ...options });
 
 export class BagLineDto {
   @Id('Piece')
@@ -60,6 +57,8 @@ export const Bag = shape('Bag', {
   isPaymentSimulated: flag,
   // The soonest that a request made now would lapse.
   answerBy: maybe(instant),
+  // The one that she last gave, if a line here is shipped.
+  lastAddress: maybe(text),
 });
 
 export const Order = shape('Order', {

@@ -1,6 +1,7 @@
-import { Choice, Email, Text, Whole } from '../../ground/contract/fields.js';
+import { Amount, Choice, Email, Text } from '../../ground/contract/fields.js';
 import { PageQuery } from '../../ground/contract/paging.js';
 import {
+  arrayOf,
   enumOf,
   flag,
   instant,
@@ -14,7 +15,7 @@ import {
 import { Person } from '../../members/dto/member.dto.js';
 
 export class CashOutDto {
-  @Whole('Amount', { min: 2000, max: 1_000_000_000, format: 'cents' })
+  @Amount('Amount', { min: 2000 })
   amountCents;
 
   @Email('Payout email')
@@ -31,6 +32,11 @@ export class PayoutQuery extends PageQuery {
 export class PayoutSentDto {
   @Text('Transfer reference', { max: 100 })
   providerRef;
+}
+
+export class PayoutFailedDto {
+  @Text('Reason', { max: 300, optional: true })
+  reason;
 }
 
 const CreditEntry = shape('CreditEntry', {
@@ -58,6 +64,7 @@ export const Payout = shape('Payout', {
   payoutEmail: maybe(text),
   status: PayoutStatus,
   providerRef: maybe(text),
+  failureReason: maybe(text),
   createdAt: instant,
 });
 
@@ -65,6 +72,7 @@ export const PayoutPage = pageOf(Payout);
 
 export const ClubPayouts = shape('ClubPayouts', {
   ...PayoutPage.fields,
+  items: arrayOf(shape('ClubPayout', { ...Payout.fields, maySettle: flag })),
   pendingCents: whole,
   // Members' balances, which they may yet cash out.
   owedCents: whole,

@@ -4,15 +4,27 @@ import {
   Bind,
   Body,
   createParamDecorator,
+  Inject,
+  mixin,
   Param,
   ParseUUIDPipe,
   Query,
 } from '@nestjs/common';
 import { MessageBody } from '@nestjs/websockets';
 import { notFound } from '../faults/refusals.js';
+import { Settings } from '../settings.js';
 import { readInput } from './read-input.js';
 
-const checkedAs = (Dto) => ({ transform: (raw) => readInput(Dto, raw) });
+function checkedAs(Dto) {
+  class InputPipe {
+    @Inject(Settings) settings;
+
+    transform(raw) {
+      return readInput(Dto, raw, this.settings.currency);
+    }
+  }
+  return mixin(InputPipe);
+}
 
 const idOrNotFound = new ParseUUIDPipe({
   exceptionFactory: () => notFound('page'),

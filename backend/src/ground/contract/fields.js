@@ -10,6 +10,9 @@ import { cleanEmail, cleanLine, cleanParagraphs } from './text.js';
 
 export const CLEANERS = Symbol('cleaners');
 
+/** The currency of each input that is being checked. */
+export const currencyOf = new WeakMap();
+
 const DECLARED = Symbol('declared');
 
 const onText = (clean) => (value) =>
@@ -29,9 +32,10 @@ function field(label, options) {
       : check.IsDefined({ message: `${label} is required.` });
     presence(prototype, name);
     for (const [index, [validate, problem]] of rules.entries()) {
+      const say = typeof problem === 'function' ? problem : () => problem;
       check.ValidateBy(
         { name: `rule${index}`, validator: { validate } },
-        { message: `${label} ${problem}.` },
+        { message: ({ object }) => `${label} ${say(currencyOf.get(object))}.` },
       )(prototype, name);
     }
   };
@@ -123,20 +127,46 @@ const digitsAsNumber = (value) =>
     : value;
 
 /** `inQuery` accepts digits, as a query string has no numbers. */
-export function Whole(label, { min, max, optional, inQuery, format }) {
-  const unit = format === 'cents' ? ' cents' : '';
-  const show = (number) => `${number.toLocaleString('en-US')}${unit}`;
+export function Whole(label, options) {
+  const { min, max, optional, inQuery, format } = options;
+  const { show = (number) => number.toLocaleString('en-US') } = options;
   return field(label, {
     optional,
     schema: { type: 'integer', minimum: min, maximum: max, format },
     clean: inQuery ? (value) => digitsAsNumber(value || null) : undefined,
     rules: [
       [check.isInt, 'must be a whole number'],
-      [(number) => number >= min, `must be at least ${show(min)}`],
-      [(number) => number <= max, `can be at most ${show(max)}`],
+      [
+        (number) => number >= min,
+        (currency) => `must be at least ${show(min, currency)}`,
+      ],
+      [
+        (number) => number <= max,
+        (currency) => `can be at most ${show(max, currency)}`,
+      ],
     ],
   });
 }
+
+const asMoney = (cents, currency) =>
+  (cents / 100).toLocaleString('en-US', {
+    style: 'currency',
+    currency,
+    trailingZeroDisplay: 'stripIfInteger',
+  });
+
+/** Ten billion units, which is ample in dong or rupiah. */
+export const MOST_PRICE_CENTS = 10 ** 12;
+
+/** Money, in cents. The usual limit holds a full bag at the highest price. */
+export const Amount = (label, options) =>
+  Whole(label, {
+    min: 0,
+    max: 100 * MOST_PRICE_CENTS,
+    format: 'cents',
+    show: asMoney,
+    ...options,
+  });
 
 export function Choice(label, choices, { optional } = {}) {
   return field(label, {

@@ -25,14 +25,12 @@ export const OLDEST_FIRST = { direction: 'asc' };
 export const pageSize = ({ limit }) => limit ?? DEFAULT_LIMIT;
 
 /** The sort value and id of the last row of the previous page. */
-export function readCursor(cursor, { isInstant }) {
+export function readCursor(cursor, { isInstant, isAmount }) {
   const [, digits, id] = CURSOR.exec(cursor) ?? [];
   if (!id) throw invalid('cursor', 'Cursor must come from the previous page.');
   const number = Number(digits);
-  return {
-    id,
-    value: isInstant ? new Date(number) : Math.min(number, LARGEST_INTEGER),
-  };
+  if (isInstant) return { id, value: new Date(number) };
+  return { id, value: isAmount ? number : Math.min(number, LARGEST_INTEGER) };
 }
 
 /** Makes a page of `rows`, which hold one row too many if another page follows. */

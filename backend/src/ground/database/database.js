@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { Dependencies, Injectable } from '@nestjs/common';
 import { PrismaPg } from '@prisma/adapter-pg';
 import { memoize } from 'es-toolkit/function';
+import { mapValues } from 'es-toolkit/object';
 import pg from 'pg';
 import { Prisma, PrismaClient } from '../../../prisma/client/index.js';
 import { dayToColumn } from '../time/days.js';
@@ -13,6 +14,13 @@ export const { empty, join, raw, sql } = Prisma;
 // pg would read a `date` as local midnight, where Prisma reads midnight UTC.
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, dayToColumn);
+
+// Amounts are bigints, which pg would read as text and Prisma's raw queries as BigInt.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+const withNumbers = (row) =>
+  mapValues(row, (value) =>
+    typeof value === 'bigint' ? Number(value) : value,
+  );
 
 const digestOf = memoize((text) =>
   createHash('sha1').update(text).digest('base64url'),
@@ -69,7 +77,8 @@ export class Database extends PrismaClient {
   /** A tag for SQL that Prisma cannot express or makes slow. A `tx` has it too. */
   async rows(...template) {
     const query = sql(...template);
-    if (followUpsOf.has(this)) return this.$queryRaw(query);
+    if (followUpsOf.has(this))
+      return (await this.$queryRaw(query)).map(withNumbers);
     const { text, values } = query;
     const name = statementName(text, values);
     return (await this.connection.pool.query({ name, text, values, types }))

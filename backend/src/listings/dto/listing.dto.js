@@ -1,12 +1,13 @@
 import {
+  Amount,
   Choice,
   Currency,
   Day,
   Id,
   List,
+  MOST_PRICE_CENTS,
   Repeated,
   Text,
-  Whole,
 } from '../../ground/contract/fields.js';
 import { SearchPageQuery } from '../../ground/contract/paging.js';
 import {
@@ -53,15 +54,8 @@ const SuggestedField = enumOf('SuggestedField', ['designer', 'size', 'colour']);
 
 const optional = true;
 const Price = (label) =>
-  Whole(label, { min: 100, max: 10_000_000, format: 'cents', optional });
-const PriceBound = (label) =>
-  Whole(label, {
-    min: 0,
-    max: 1_000_000_000,
-    format: 'cents',
-    optional,
-    inQuery: true,
-  });
+  Amount(label, { min: 100, max: MOST_PRICE_CENTS, optional });
+const PriceBound = (label) => Amount(label, { optional, inQuery: true });
 
 const DELIVERY_ITEM = {
   schema: Delivery.schema,
@@ -95,12 +89,7 @@ export class ListingDto {
   @Text('Description', { max: 2000, multiline: true, optional })
   description;
 
-  @Whole('Retail value', {
-    min: 100,
-    max: 1_000_000_000,
-    format: 'cents',
-    optional,
-  })
+  @Amount('Retail value', { min: 100, optional })
   retailCents;
 
   @Price('7-day price')

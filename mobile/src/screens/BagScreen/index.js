@@ -32,7 +32,7 @@ export function BagScreen({ navigation }) {
   function confirm(placed) {
     setOrder(placed);
     setPaying(false);
-    useBagChoices.setState({ creditsText: '' });
+    useBagChoices.setState(useBagChoices.getInitialState());
     offerNotifications();
   }
 

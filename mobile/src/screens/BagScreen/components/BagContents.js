@@ -34,7 +34,7 @@ function CreditsInput({ bag: { balanceCents, priceCents, feeCents } }) {
       <Input
         aria-label="Credits to apply"
         inputMode="decimal"
-        maxLength={12}
+        maxLength={24}
         isInvalid={Boolean(error)}
         value={creditsText}
         onChangeText={setCredits}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { checkOut } from '../../../api/renting';
 import { FormSheet, TextField } from '../../../components/form';
 import { Amounts, FitGuarantee } from '../../../components/rentals/RentalParts';
@@ -16,11 +16,16 @@ export function PaymentSheet({ bag: latest, onPaid, onClose }) {
   // If a reply is lost, the bag empties while she is still waiting for her order.
   const [bag, setBag] = useState(latest);
   if (latest !== bag && latest.lines.length > 0) setBag(latest);
+  const [awaitsOrder, setAwaitsOrder] = useState(false);
+  const hasNothingToPay = latest.lines.length === 0 && !awaitsOrder;
+  useEffect(() => {
+    if (hasNothingToPay) onClose();
+  }, [hasNothingToPay, onClose]);
   const money = useMoney();
 
   const ships = bag.lines.some(({ delivery }) => delivery === 'shipping');
 
-  function pay({ address }, intent) {
+  async function pay({ address }, intent) {
     if (address) useBagChoices.setState({ address });
     const send = () =>
       checkOut(
@@ -31,9 +36,15 @@ export function PaymentSheet({ bag: latest, onPaid, onClose }) {
         },
         intent,
       );
-    return send().catch((error) =>
-      error.isOutage ? send() : Promise.reject(error),
-    );
+    setAwaitsOrder(true);
+    try {
+      return await send().catch((error) =>
+        error.isOutage ? send() : Promise.reject(error),
+      );
+    } catch (error) {
+      if (!error.isOutage) setAwaitsOrder(false);
+      throw error;
+    }
   }
 
   return (
@@ -43,7 +54,9 @@ export function PaymentSheet({ bag: latest, onPaid, onClose }) {
       rules={
         ships ? { address: { ...CheckoutForm.address, required: true } } : {}
       }
-      defaults={useBagChoices.getState()}
+      defaults={{
+        address: useBagChoices.getState().address || bag.lastAddress,
+      }}
       submit={pay}
       onDone={onPaid}
       onClose={onClose}

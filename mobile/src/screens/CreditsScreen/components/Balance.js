@@ -1,6 +1,6 @@
 import { cashOut, myPayouts } from '../../../api/renting';
 import { FormSheetButton, TextField } from '../../../components/form';
-import { Loaded, Row } from '../../../components/layout';
+import { Loaded, Row, Stack } from '../../../components/layout';
 import { Panel, Pill, Quiet, Text } from '../../../components/ui';
 import { CashOutForm } from '../../../generated/forms';
 import { useMoney } from '../../../hooks/useClub';
@@ -8,6 +8,32 @@ import { useRead } from '../../../hooks/useRead';
 import { useMe } from '../../../stores/session';
 
 const TONES = { pending: 'caution', sent: 'good', failed: 'bad' };
+
+function CashOut({
+  amountCents,
+  payoutEmail,
+  providerRef,
+  status,
+  failureReason,
+}) {
+  const money = useMoney();
+  return (
+    <Row>
+      <Stack grow gap={0}>
+        <Quiet>
+          {[`${money(amountCents)} to ${payoutEmail}`, providerRef]
+            .filter(Boolean)
+            .join(' · ')}
+        </Quiet>
+        {failureReason && <Text>{failureReason}</Text>}
+        {status === 'failed' && (
+          <Quiet>The credits went back to your balance.</Quiet>
+        )}
+      </Stack>
+      <Pill label={status} tone={TONES[status]} />
+    </Row>
+  );
+}
 
 export function Balance({ balanceCents }) {
   const money = useMoney();
@@ -38,19 +64,7 @@ export function Balance({ balanceCents }) {
       </FormSheetButton>
       <Loaded query={useRead(myPayouts)}>
         {({ items }) =>
-          items.map((payout) => (
-            <Row key={payout.id} spread>
-              <Quiet>
-                {[
-                  `${money(payout.amountCents)} to ${payout.payoutEmail}`,
-                  payout.providerRef,
-                ]
-                  .filter(Boolean)
-                  .join(' · ')}
-              </Quiet>
-              <Pill label={payout.status} tone={TONES[payout.status]} />
-            </Row>
-          ))
+          items.map((payout) => <CashOut key={payout.id} {...payout} />)
         }
       </Loaded>
     </Panel>
