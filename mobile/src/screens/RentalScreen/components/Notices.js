@@ -2,15 +2,9 @@ import { Button, Notice } from '../../../components/ui';
 import { hasLapsed } from '../../../utils/rentalWording';
 import { nextStepOf, whereThePieceIs } from '../nextStep';
 
-/** The piece, with the same days chosen while they are still ahead. */
-const pieceToAskFor = ({ listingId: id, startDate, endDate }) =>
-  Date.parse(startDate) > Date.now()
-    ? { id, from: startDate, to: endDate }
-    : { id };
-
 /** What she should know first, each with its way on. */
 export function Notices({ rental }) {
-  const { role, listingId } = rental;
+  const { role, listingId, startDate, endDate } = rental;
   const nextStep = nextStepOf(rental);
   const whereabouts = whereThePieceIs(rental);
   return (
@@ -23,7 +17,7 @@ export function Notices({ rental }) {
               compact
               kind="primary"
               label="Ask again"
-              to={['Item', pieceToAskFor(rental)]}
+              to={['Item', { id: listingId, from: startDate, to: endDate }]}
             />
           )}
         </Notice>
