@@ -7,7 +7,7 @@ import { refreshUnder } from './queryCache';
 
 const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
 const BALANCE_PATHS = ['/me', '/credits', '/payouts', '/bag'];
-const RENTAL_PATHS = ['/rentals', '/badges', ...BALANCE_PATHS];
+const RENTAL_PATHS = ['/days-off', '/rentals', '/badges', ...BALANCE_PATHS];
 const CLUB_PATHS = ['/club', '/rules', '/admin'];
 const RETRY_MS = 2000;
 
