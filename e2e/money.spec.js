@@ -16,6 +16,7 @@ test('a cash-out fails while her bag is open, and she can use it all', async ({
   const founder = await server.found();
   const member = await founder.invite({ displayName: 'Lena' });
   await earnCredits(member, founder);
+  await earnCredits(founder, member);
   await member.send('/payouts', CASH_OUT);
   await addToBag(member, await listPiece(founder));
   const lena = await visit('bag', member);
@@ -41,10 +42,9 @@ test('a cash-out fails while her bag is open, and she can use it all', async ({
   await lena.audit('payout-failed');
 
   await founder.send(`/admin/members/${member.id}/promote`);
-  await member.send('/payouts', CASH_OUT);
-  await lena.page.goto('admin/payouts');
-  await lena.sees('another admin pays it');
-  await lena.doesNotSee('Mark sent');
+  await founder.send('/payouts', CASH_OUT);
+  await admin.sees('another admin pays it');
+  await admin.doesNotSee('Mark sent');
 });
 
 test('the payment sheet offers her last address, and closes when the bag empties', async ({
