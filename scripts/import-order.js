@@ -4,12 +4,11 @@
 const BACKEND = [
   ['start'],
   ['accounts', 'badges', 'club'],
-  ['enquiries', 'auth', 'waitlist', 'invites', 'conversations'],
+  ['enquiries', 'auth', 'waitlist', 'invites', 'reports', 'conversations'],
   [
     'bag',
     'days-off',
     'claims',
-    'reports',
     'rentals',
     'collections',
     'listings',

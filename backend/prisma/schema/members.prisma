@@ -2,6 +2,7 @@ model User {
   id           String   @id @default(uuid(7)) @db.Uuid
   email        String   @unique
   sharedEmail  String?
+  formerEmails String[]
   passwordHash String
   displayName  String
   country      String

@@ -3,7 +3,7 @@ import { PasswordsService } from '../auth/passwords.service.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { BagService } from '../bag/bag.service.js';
 import { ClaimsService } from '../claims/claims.service.js';
-import { ConversationsService } from '../conversations/conversations.service.js';
+import { MessagesService } from '../conversations/messages.service.js';
 import { PayoutsService } from '../credits/payouts.service.js';
 import { DaysOffService } from '../days-off/days-off.service.js';
 import { Database, sql } from '../ground/database/database.js';
@@ -31,7 +31,7 @@ const KEEPERS_OF_HER_DETAILS = [
   RentalsService,
   PayoutsService,
   ClaimsService,
-  ConversationsService,
+  MessagesService,
   StoriesService,
   ReportsService,
   InvitesService,
@@ -55,7 +55,6 @@ export class DeletionService {
     this.passwords = passwords;
     this.sessions = sessions;
     this.media = media;
-
     this.stories = stories;
     this.keepers = keepers;
   }
@@ -66,7 +65,8 @@ export class DeletionService {
       await haltWritesOf(tx, member.id);
       await holdCaller(tx, member);
       const inStories = await this.stories.mediaAbout(tx, member);
-      for (const keeper of this.keepers) await keeper.erase(tx, member);
+      const her = await tx.user.findUnique({ where: { id: member.id } });
+      for (const keeper of this.keepers) await keeper.erase(tx, her);
       await this.media.eraseIfUnused(
         tx,
         sql`"ownerId" = ${member.id}::uuid OR id = ANY(${inStories}::uuid[])`,

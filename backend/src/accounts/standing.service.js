@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { SessionsService } from '../auth/sessions.service.js';
+import { ConversationsService } from '../conversations/conversations.service.js';
 import { isAdmin } from '../ground/contract/access.js';
 import { afterCommit } from '../ground/database/database.js';
 import { Publisher } from '../ground/publisher.js';
@@ -20,12 +21,14 @@ export class StandingService {
   @Inject(SessionsService) sessions;
   @Inject(Publisher) publisher;
   @Inject(StepTakingService) steps;
+  @Inject(ConversationsService) conversations;
 
   #change(admin, id, change) {
     return this.writes.by(admin, async (tx) => {
       await haltWritesOf(tx, id);
       await change(tx, await this.members.lock(tx, id));
       const changed = await this.members.read(tx, admin, id);
+      await this.conversations.announceStanding(tx, id);
       afterCommit(tx, () => this.publisher.setRole(changed));
       afterCommit(tx, this.publisher.nudgeAdmins);
       return changed;

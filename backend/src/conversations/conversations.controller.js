@@ -18,6 +18,7 @@ import {
   ConversationPage,
   MessageDto,
   MessagePage,
+  SupportClosingDto,
   SupportQuery,
 } from './dto/conversation.dto.js';
 import { MessagesService } from './messages.service.js';
@@ -91,9 +92,9 @@ export class ConversationsController {
 
   @Post('admin/support/:id/close')
   @AdminsOnly()
-  @Takes(caller, pathId)
+  @Takes(caller, pathId, body(SupportClosingDto))
   @GivesNothing()
-  closeSupport(admin, id) {
-    return this.conversations.closeSupport(admin, id);
+  closeSupport(admin, id, { upTo }) {
+    return this.conversations.closeSupport(admin, id, upTo);
   }
 }

@@ -8,9 +8,9 @@ import {
   readPage,
   toPage,
 } from '../ground/contract/paging.js';
-import { afterCommit, Database } from '../ground/database/database.js';
-import { Publisher } from '../ground/publisher.js';
-import { invalid, notFound } from '../ground/faults/refusals.js';
+import { afterCommit, Database, sql } from '../ground/database/database.js';
+import { ADMINS, Publisher } from '../ground/publisher.js';
+import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { RentalsService } from '../rentals/rentals.service.js';
@@ -36,6 +36,12 @@ const LATEST_FIRST = {
   isInstant: true,
 };
 
+export const supportOf = (askerId) => ({
+  listingId: null,
+  askerId,
+  hostId: null,
+});
+
 /** Refuses anyone but its two members or, for support, an admin. */
 export function requireParty(member, conversation) {
   const isParty =
@@ -47,6 +53,11 @@ export function requireParty(member, conversation) {
   if (!isParty) throw notFound('conversation');
   return conversation;
 }
+
+/** The condition on a message that the other side sent and she has not read. */
+export const unreadBy = (member, { id, askerId }) => sql`
+  "conversationId" = ${id}::uuid AND "readAt" IS NULL
+  AND ("senderId" = ${askerId}::uuid) <> ${askerId === member.id}`;
 
 function asSeenBy(member, conversation) {
   const { askerId, hostId, asker, host, askerUnread, hostUnread } =
@@ -71,17 +82,18 @@ export class ConversationsService {
   @Inject(Writes) writes;
   @Inject(Publisher) publisher;
 
-  #open(member, parties) {
-    return this.writes.by(member, async (tx) => {
-      await tx.conversation.createMany({
-        data: { ...parties, lastMessageAt: this.clock.now() },
-        skipDuplicates: true,
-      });
-      return asSeenBy(
-        member,
-        await tx.conversation.findFirst({ where: parties, include }),
-      );
+  async between(tx, parties) {
+    await tx.conversation.createMany({
+      data: { ...parties, lastMessageAt: this.clock.now() },
+      skipDuplicates: true,
     });
+    return tx.conversation.findFirst({ where: parties, include });
+  }
+
+  #open(member, parties) {
+    return this.writes.by(member, async (tx) =>
+      asSeenBy(member, await this.between(tx, parties)),
+    );
   }
 
   async openAboutListing(member, listingId) {
@@ -117,7 +129,7 @@ export class ConversationsService {
       }))
     )
       throw notFound('member');
-    return this.#open(member, { listingId: null, askerId, hostId: null });
+    return this.#open(member, supportOf(askerId));
   }
 
   async read(member, id) {
@@ -125,7 +137,12 @@ export class ConversationsService {
       where: { id },
       include,
     });
-    return asSeenBy(member, requireParty(member, conversation));
+    const seen = asSeenBy(member, requireParty(member, conversation));
+    if (seen.unreadCount === 0) return { ...seen, firstUnread: null };
+    const [{ firstUnread }] = await this.db.rows`
+      SELECT min(number) AS "firstUnread" FROM (
+        SELECT number FROM messages WHERE ${unreadBy(member, conversation)} OFFSET 0) unread`;
+    return { ...seen, firstUnread };
   }
 
   async #list(member, page, where) {
@@ -161,13 +178,15 @@ export class ConversationsService {
   }
 
   /** For a question that needs no answer. */
-  closeSupport(admin, id) {
+  closeSupport(admin, id, upTo) {
     return this.writes.by(admin, async (tx) => {
-      const { count } = await tx.conversation.updateMany({
+      const [closed] = await tx.conversation.updateManyAndReturn({
         where: { id, hostId: null },
         data: { isWaiting: false },
       });
-      if (count === 0) throw notFound('conversation');
+      if (!closed) throw notFound('conversation');
+      if (closed.messageCount > (upTo ?? Infinity))
+        throw conflict('A new message has just come. Read it first.');
       afterCommit(tx, this.publisher.nudgeAdmins);
     });
   }
@@ -187,19 +206,12 @@ export class ConversationsService {
     });
   }
 
-  /** Blanks what she wrote, and leaves the other side's words. */
-  async erase(tx, { id }) {
-    await tx.message.updateMany({
-      where: { senderId: id },
-      data: { text: null, photoUrl: null },
-    });
-    await tx.conversation.updateMany({
-      where: { OR: [{ askerId: id }, { hostId: id }] },
-      data: { preview: null },
-    });
-    await tx.conversation.updateMany({
-      where: { askerId: id },
-      data: { isWaiting: false },
-    });
+  /** Tells all who talk with her that she can no longer, or can again, be written to. */
+  async announceStanding(tx, id) {
+    const others = await tx.rows`
+      SELECT "hostId" AS id FROM conversations WHERE "askerId" = ${id}::uuid
+      UNION SELECT "askerId" FROM conversations WHERE "hostId" = ${id}::uuid`;
+    const audience = [id, ...others.map((other) => other.id ?? ADMINS)];
+    afterCommit(tx, () => this.publisher.tell(audience, 'conversation:update'));
   }
 }

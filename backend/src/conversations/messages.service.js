@@ -1,7 +1,12 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { mapPage, readPage } from '../ground/contract/paging.js';
 import { isDuplicate } from '../ground/database/database-errors.js';
-import { Database } from '../ground/database/database.js';
+import {
+  afterCommit,
+  Database,
+  raw,
+  sql,
+} from '../ground/database/database.js';
 import { ADMINS, Publisher } from '../ground/publisher.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
@@ -9,7 +14,13 @@ import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../ground/time/clock.js';
 import { holdMember } from '../ground/writes/holds.js';
 import { Writes } from '../ground/writes/writes.js';
-import { OUT_OF_REACH, requireParty } from './conversations.service.js';
+import {
+  ConversationsService,
+  OUT_OF_REACH,
+  requireParty,
+  supportOf,
+  unreadBy,
+} from './conversations.service.js';
 import { Message } from './dto/conversation.dto.js';
 
 const LATEST_FIRST = { key: 'number', direction: 'desc', isUnique: true };
@@ -18,6 +29,9 @@ const previewOf = (text) => [...(text ?? 'Photo')].slice(0, 100).join('');
 
 const audienceOf = ({ askerId, hostId }) => [askerId, hostId ?? ADMINS];
 
+const isFromClub = ({ senderId }, { askerId, hostId }) =>
+  !hostId && senderId !== askerId;
+
 @Injectable()
 export class MessagesService {
   @Inject(Database) db;
@@ -25,6 +39,7 @@ export class MessagesService {
   @Inject(MediaService) media;
   @Inject(Publisher) publisher;
   @Inject(Writes) writes;
+  @Inject(ConversationsService) conversations;
 
   async #conversation(member, id) {
     return requireParty(
@@ -46,87 +61,139 @@ export class MessagesService {
     });
     return mapPage(messages, (message) => ({
       ...message,
+      isFromClub: isFromClub(message, { askerId, hostId }),
       senderName: message.sender?.displayName,
     }));
   }
 
-  async send(
-    member,
-    { conversationId, text = null, photoUrl = null, clientId = null },
+  async #append(
+    tx,
+    sender,
+    conversation,
+    { text = null, photoUrl = null, clientId = null },
   ) {
+    const isAsker = conversation.askerId === sender.id;
+    const sentAt = this.clock.now();
+    // The conversation's row lock numbers its messages in order, with no gap.
+    const { messageCount: number } = await tx.conversation.update({
+      where: { id: conversation.id },
+      data: {
+        messageCount: { increment: 1 },
+        [isAsker ? 'hostUnread' : 'askerUnread']: { increment: 1 },
+        preview: previewOf(text),
+        isWaiting: isAsker && !conversation.hostId,
+        lastMessageAt: sentAt,
+      },
+    });
+    const stored = await tx.message.create({
+      data: {
+        conversationId: conversation.id,
+        number,
+        senderId: sender.id,
+        clientId,
+        text,
+        photoUrl,
+        sentAt,
+      },
+    });
+    const message = Message.pick({
+      ...stored,
+      isFromClub: isFromClub(stored, conversation),
+    });
+    afterCommit(tx, () =>
+      this.publisher.tell(audienceOf(conversation), 'message:new', message),
+    );
+    return message;
+  }
+
+  async send(member, form) {
+    const { conversationId, text, photoUrl, clientId } = form;
     if (!text && !photoUrl)
       throw invalid('text', 'Write a message or add a photo.');
     const conversation = await this.#conversation(member, conversationId);
-    const isAsker = conversation.askerId === member.id;
-    const otherId = isAsker ? conversation.hostId : conversation.askerId;
-    const sentAt = this.clock.now();
+    const { askerId, hostId } = conversation;
+    const otherId = askerId === member.id ? hostId : askerId;
     try {
-      const stored = await this.writes.by(member, async (tx) => {
+      return await this.writes.by(member, async (tx) => {
         const refusal =
           otherId && OUT_OF_REACH[(await holdMember(tx, otherId)).status];
         if (refusal) throw conflict(refusal);
         await this.media.requirePhotos(tx, 'photoUrl', [photoUrl], member.id);
-        // The conversation's row lock numbers its messages in order, with no gap.
-        const { messageCount: number } = await tx.conversation.update({
-          where: { id: conversationId },
-          data: {
-            messageCount: { increment: 1 },
-            [isAsker ? 'hostUnread' : 'askerUnread']: { increment: 1 },
-            preview: previewOf(text),
-            isWaiting: isAsker && !conversation.hostId,
-            lastMessageAt: sentAt,
-          },
-        });
-        return tx.message.create({
-          data: {
-            conversationId,
-            number,
-            senderId: member.id,
-            clientId,
-            text,
-            photoUrl,
-            sentAt,
-          },
-        });
+        return this.#append(tx, member, conversation, form);
       });
-      const message = Message.pick(stored);
-      this.publisher.tell(audienceOf(conversation), 'message:new', message);
-      return message;
     } catch (error) {
-      if (!isDuplicate(error)) throw error;
+      // A repeat is answered as its first was, even if she can no longer be reached.
+      const isRepeat = clientId && (isDuplicate(error) || error.status === 409);
       const where = { conversationId, senderId: member.id, clientId };
-      return Message.pick(await this.db.message.findFirst({ where }));
+      const first = isRepeat && (await this.db.message.findFirst({ where }));
+      if (!first) throw error;
+      return Message.pick({
+        ...first,
+        isFromClub: isFromClub(first, conversation),
+      });
     }
+  }
+
+  /** A notice from the club. It answers nothing, so a question of hers still waits. */
+  async notify(tx, admin, memberId, text) {
+    if (memberId === admin.id) return;
+    const conversation = await this.conversations.between(
+      tx,
+      supportOf(memberId),
+    );
+    const [{ isWaiting }] = await tx.rows`
+      SELECT "isWaiting" FROM conversations WHERE id = ${conversation.id}::uuid FOR NO KEY UPDATE`;
+    await this.#append(tx, admin, conversation, { text });
+    await tx.conversation.update({
+      where: { id: conversation.id },
+      data: { isWaiting },
+    });
   }
 
   async markRead(member, { conversationId, upTo }) {
     const conversation = await this.#conversation(member, conversationId);
-    const { askerId } = conversation;
-    const isAsker = askerId === member.id;
-    const readAt = this.clock.now();
-    const count = await this.writes.by(member, async (tx) => {
-      const read = await tx.message.updateMany({
-        where: {
-          conversationId,
-          readAt: null,
-          senderId: isAsker ? { not: askerId } : askerId,
-          number: { lte: upTo ?? undefined },
-        },
-        data: { readAt },
-      });
-      await tx.conversation.updateMany({
-        where: { id: conversationId },
-        data: {
-          [isAsker ? 'askerUnread' : 'hostUnread']: { decrement: read.count },
-        },
-      });
-      return read.count;
-    });
-    if (count === 0) return;
-    this.publisher.tell(audienceOf(conversation), 'message:read', {
+    const receipt = {
       conversationId,
       readerId: member.id,
-      readAt,
+      readAt: this.clock.now(),
+      upTo: upTo ?? conversation.messageCount,
+    };
+    const changed = await this.writes.by(member, (tx) =>
+      this.#setRead(
+        tx,
+        sql`${unreadBy(member, conversation)} AND number <= ${receipt.upTo}`,
+        receipt.readAt,
+      ),
+    );
+    if (changed.length > 0)
+      this.publisher.tell(audienceOf(conversation), 'message:read', receipt);
+  }
+
+  /** Marks the unread messages that meet a condition, and lowers their conversations' counts. */
+  #setRead(tx, condition, readAt) {
+    const counted = (senderIs) =>
+      sql`(SELECT count(*) FROM read WHERE "conversationId" = c.id AND "senderId" ${raw(senderIs)} c."askerId")`;
+    return tx.rows`
+      WITH read AS (
+        UPDATE messages SET "readAt" = ${readAt} WHERE "readAt" IS NULL AND ${condition}
+        RETURNING "conversationId", "senderId")
+      UPDATE conversations c
+      SET "askerUnread" = "askerUnread" - ${counted('<>')}, "hostUnread" = "hostUnread" - ${counted('=')}
+      WHERE id = ANY(ARRAY(SELECT "conversationId" FROM read)) RETURNING id`;
+  }
+
+  /** Blanks what she wrote, and leaves the other side's words. */
+  async erase(tx, { id }) {
+    await this.#setRead(tx, sql`"senderId" = ${id}::uuid`, this.clock.now());
+    await tx.rows`
+      WITH hers AS (
+        UPDATE messages SET text = NULL, "photoUrl" = NULL WHERE "senderId" = ${id}::uuid
+        RETURNING "conversationId", number)
+      UPDATE conversations SET preview = NULL WHERE (id, "messageCount") IN (SELECT * FROM hers)`;
+    await tx.conversation.updateMany({
+      where: { askerId: id },
+      data: { isWaiting: false },
     });
+    await this.conversations.announceStanding(tx, id);
   }
 }

@@ -118,7 +118,10 @@ export class EnquiriesService {
 
   /** What they wrote, and any code made in answer. An email that a member has is left alone. */
   async erase(tx, ...people) {
-    const all = people.map(({ email }) => email);
+    const all = people.flatMap(({ email, formerEmails = [] }) => [
+      email,
+      ...formerEmails,
+    ]);
     const members = await this.members.byEmail(tx, all);
     const emails = all.filter((email) => !members.has(email));
     await tx.enquiry.deleteMany({ where: { email: { in: emails } } });

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { union } from 'es-toolkit/array';
 import { isAdmin } from '../ground/contract/access.js';
 import { mapPage, NEWEST_FIRST, readPage } from '../ground/contract/paging.js';
 import { searchTextOf } from '../ground/contract/text.js';
@@ -109,9 +110,10 @@ export class MembersService {
     return this.#change(tx, id, { passwordHash });
   }
 
-  setEmail(tx, { id, displayName }, email) {
+  setEmail(tx, { id, displayName, formerEmails, email: former }, email) {
     return this.#change(tx, id, {
       email,
+      formerEmails: union(formerEmails, [former]),
       sharedEmail: null,
       searchText: searchTextOf(displayName, email),
     }).catch(refuseTakenEmail('Another account has that email.'));
@@ -172,6 +174,7 @@ export class MembersService {
     await this.#change(tx, id, {
       status: 'deleted',
       email: id,
+      formerEmails: [],
       sharedEmail: null,
       displayName: 'Former member',
       passwordHash: '',

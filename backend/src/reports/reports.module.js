@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { ConversationsModule } from '../conversations/conversations.module.js';
 import { ListingsModule } from '../listings/listings.module.js';
 import { MembersModule } from '../members/members.module.js';
 import { RentalsModule } from '../rentals/rentals.module.js';
@@ -6,7 +7,7 @@ import { ReportsController } from './reports.controller.js';
 import { ReportsService } from './reports.service.js';
 
 @Module({
-  imports: [ListingsModule, MembersModule, RentalsModule],
+  imports: [ConversationsModule, ListingsModule, MembersModule, RentalsModule],
   controllers: [ReportsController],
   providers: [ReportsService],
   exports: [ReportsService],

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { MessagesService } from '../conversations/messages.service.js';
 import {
   countForBadge,
   mapPage,
@@ -28,6 +29,7 @@ export class ReportsService {
   @Inject(StepTakingService) steps;
   @Inject(Publisher) publisher;
   @Inject(MembersService) members;
+  @Inject(MessagesService) messages;
 
   file(member, listingId, reason) {
     return this.writes.by(member, async (tx) => {
@@ -90,6 +92,17 @@ export class ReportsService {
         await this.listings.takeDown(tx, listingId, reason);
         await this.steps.interruptPiece(tx, listingId);
         const { lenderId, title } = report.listing;
+        const notice = [
+          `We have taken down “${title}”.`,
+          reason,
+          'Reply here if you have a question.',
+        ];
+        await this.messages.notify(
+          tx,
+          admin,
+          lenderId,
+          notice.filter(Boolean).join('\n\n'),
+        );
         afterCommit(tx, () =>
           this.publisher.tell([lenderId], 'listing:takenDown', {
             id: listingId,

@@ -24,6 +24,15 @@ export class SupportQuery extends PageQuery {
   waiting;
 }
 
+const UpTo = () =>
+  Whole('Number', { min: 0, max: 2 ** 31 - 1, optional: true });
+
+export class SupportClosingDto {
+  // The latest message that she has seen.
+  @UpTo()
+  upTo;
+}
+
 class InConversation {
   @Id('Conversation')
   conversationId;
@@ -31,7 +40,7 @@ class InConversation {
 
 export class ReadReceiptDto extends InConversation {
   // The latest message that she has seen. Without it, all are read.
-  @Whole('Number', { min: 1, max: 2 ** 31 - 1, optional: true })
+  @UpTo()
   upTo;
 }
 
@@ -54,6 +63,7 @@ export const Message = shape('Message', {
   senderId: uuid,
   // Given to admins in support, to show which of them replied.
   senderName: maybe(text),
+  isFromClub: flag,
   clientId: maybe(text),
   text: maybe(text),
   photoUrl: maybe(text),
@@ -72,7 +82,10 @@ export const Conversation = shape('Conversation', {
   // Null when the other side is the club's support.
   other: maybe(Person),
   preview: maybe(text),
+  messageCount: whole,
   unreadCount: whole,
+  // The number of her first unread message. Lists leave it out.
+  firstUnread: maybe(whole),
   // Why nothing can be sent, if so.
   closedBecause: maybe(text),
   isWaiting: flag,

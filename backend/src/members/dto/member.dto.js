@@ -16,14 +16,22 @@ import { PhotoUrl } from '../../media/dto/media.dto.js';
 import { MEMBER_ACTIONS } from '../powers.js';
 
 const isNotTheClubs = (name) =>
-  !/^(the)?(clubsupport|support|peerpeer.*|formermember)$/.test(
+  !/^(the)?(clubsupport.*|support(team)?|peerpeer.*|formermember)$/.test(
     fold(name).replace(/[^\p{L}\p{N}]/gu, ''),
+  );
+
+const isVisible = (name) =>
+  /[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(
+    name.replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
   );
 
 export const DisplayName = (options) =>
   Text('Display name', {
     max: 60,
-    rules: [[isNotTheClubs, 'could be mistaken for the club. Choose another']],
+    rules: [
+      [isVisible, 'needs at least one letter'],
+      [isNotTheClubs, 'could be mistaken for the club. Choose another'],
+    ],
     ...options,
   });
 
