@@ -15,7 +15,7 @@ function soughtIn(params) {
   return from && { from, to: to && to > from ? to : from };
 }
 
-/** Her period, delivery and start date, among the days that the server says are free. `searched` is her `{ from, to }`. */
+/** Her period, delivery and start date, among the days that the server says are free. `searched` is her `{ from, to, delivery }`. */
 export function useBooking(
   {
     delivery: offered,
@@ -30,7 +30,9 @@ export function useBooking(
   const sought = soughtIn(searched);
   const soughtDays = sought ? countDays(sought) : 0;
   const [chosen, setChosen] = useState({
-    delivery: offered.find((method) => earliestStart[method] <= sought?.from),
+    delivery:
+      searched.delivery ??
+      offered.find((method) => earliestStart[method] <= sought?.from),
     periodDays: Period.find((days) => days >= soughtDays) ?? TERMS.longestDays,
   });
   const { periodDays } = chosen;

@@ -17,7 +17,15 @@ export function Notices({ rental }) {
               compact
               kind="primary"
               label="Ask again"
-              to={['Item', { id: listingId, from: startDate, to: endDate }]}
+              to={[
+                'Item',
+                {
+                  id: listingId,
+                  from: startDate,
+                  to: endDate,
+                  delivery: rental.delivery,
+                },
+              ]}
             />
           )}
         </Notice>
