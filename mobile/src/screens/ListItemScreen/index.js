@@ -22,6 +22,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { showToast } from '../../stores/overlays';
 import { offerNotifications } from '../../stores/preferences';
+import { useOneSize } from './useOneSize';
 
 const { status: _, currency: _currency, ...RULES } = ListingForm;
 
@@ -51,6 +52,7 @@ function ListingEditor({ listing }) {
   });
   const leave = useLeaveGuard(form.formState.isDirty);
   const wasRestored = useKeptDraft(`listing ${listing.id}`, form);
+  useOneSize(form);
 
   return (
     <Screen title={listing.id ? 'Edit your piece' : 'List a piece'} closes>
@@ -83,7 +85,7 @@ function ListingEditor({ listing }) {
         <TextField
           name="localArea"
           label="Local area (optional)"
-          hint="A neighbourhood for handovers, not your address."
+          hint="Your neighbourhood and city, for handovers. Not your address."
         />
         <SubmitButton label={isDraft ? 'Publish' : 'Save changes'} />
         {isDraft && (
