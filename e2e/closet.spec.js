@@ -74,8 +74,8 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
 
   const borrower = await visit('search', founder);
   await borrower.press('Filters');
-  await borrower.fill({ Designer: 'herm', 'Another size': 'fr 40' });
-  await borrower.choose('Hermès');
+  await borrower.fill({ Designer: 'herm', Size: 'fr 40' });
+  await borrower.find('checkbox', 'Hermès').click();
   await borrower.audit('filters');
   await borrower.press('Show results');
   await borrower.sees('No matches — clear filters');
@@ -90,6 +90,25 @@ test('acceptance check 4: she lists a piece, through every mistake, and it is fo
   expect(await borrower.pictureWidth(/photo 1$/)).toBe(1200);
   await borrower.press('Next photo');
   await borrower.sees('2 of 3');
+});
+
+test('a bag or jewel starts as one size, and a size that she gave stays', async ({
+  server,
+  visit,
+}) => {
+  const { borrower: member } = await fillSampleClub(server);
+  const lender = await visit('list', member);
+  const size = lender.field('Size');
+
+  await lender.choose('Handbag');
+  await expect(size).toHaveValue('One size');
+  await lender.choose('Shoes');
+  await expect(size).toHaveValue('');
+  await lender.choose(/^Jewel/);
+  await expect(size).toHaveValue('One size');
+  await lender.fill({ Size: 'Mini' });
+  await lender.choose('Handbag');
+  await expect(size).toHaveValue('Mini');
 });
 
 test('acceptance check 12: offline, what she browsed shows and writes are off', async ({

@@ -15,6 +15,8 @@ import { CARD_COLUMNS, CARD_SQL, withThumbnail } from './listing-rules.js';
 import { allMet, ORDERS, searchSql } from './search-sql.js';
 import { KEYS, matchesTerms } from './search-terms.js';
 
+const holding = (text) => `%${escapeLike(text)}%`;
+
 /** Lists of listings, as cards. */
 @Injectable()
 export class BrowsingService {
@@ -93,7 +95,8 @@ export class BrowsingService {
     const conditions = allMet([
       ON_OFFER,
       matchesTerms({ q }),
-      q && sql`${key} LIKE ${`%${escapeLike(KEYS[field](q))}%`}`,
+      q &&
+        sql`(${key} LIKE ${holding(KEYS[field](q))} OR ${label} ILIKE ${holding(q)})`,
     ]);
     const rows = await this.db.rows`
       SELECT mode() WITHIN GROUP (ORDER BY ${label}) AS label FROM (

@@ -11,7 +11,7 @@ import {
 import { addDays } from '../ground/time/days.js';
 import { Delivery } from './dto/listing.dto.js';
 import { CARD_SQL } from './listing-rules.js';
-import { KEYS, matchesTerms } from './search-terms.js';
+import { matchesTerms } from './search-terms.js';
 
 export const ORDERS = {
   newest: { key: 'publishedAt', direction: 'desc', isInstant: true },
@@ -54,7 +54,7 @@ function beyond(cursor, order) {
 
 /** One page of a search, and one row more to show whether another follows. */
 export function searchSql(memberId, search, order, moment) {
-  const { designer, lenderId, minCents, cursor } = search;
+  const { lenderId, minCents, cursor } = search;
   const maxCents = search.maxCents ?? null;
   if (maxCents !== null && minCents > maxCents) {
     throw invalid('maxCents', 'The highest price cannot be below the lowest.');
@@ -62,7 +62,6 @@ export function searchSql(memberId, search, order, moment) {
   const conditions = allMet([
     ON_OFFER,
     matchesTerms(search),
-    designer && sql`"designerKey" = ${KEYS.designer(designer)}`,
     lenderId && sql`"lenderId" = ${lenderId}`,
     minCents && sql`"price7Cents" >= ${minCents}`,
     maxCents !== null && sql`"price7Cents" <= ${maxCents}`,

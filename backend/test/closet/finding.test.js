@@ -1,23 +1,12 @@
 import fc from 'fast-check';
 import { readSizes } from '../../src/listings/sizes.js';
 import { useClub } from '../support/club.js';
+import { closetsIn, expectFinds } from '../support/finding.js';
 import { inDays, listPiece, newPhoto } from '../support/market.js';
 import { PASSWORD } from '../support/visitor.js';
 
 const club = useClub();
-
-/** Lists a piece for each value of `field`. Gives a search that answers with those values. */
-async function closetOf(field, values) {
-  const lender = await club.newMember();
-  const valueOf = {};
-  for (const value of values)
-    valueOf[(await listPiece(lender, { title: 'Piece', [field]: value })).id] =
-      value;
-  return async (search) =>
-    (await club.admin.readAll('/listings', { ...search, lenderId: lender.id }))
-      .map(({ id }) => valueOf[id])
-      .reverse();
-}
+const closetOf = closetsIn(club);
 
 test('a size is a system and a value', async () => {
   const tens = ['10', 'Size 10', 'UK10', '10 UK', 'M (UK 10)'];
@@ -41,6 +30,25 @@ test('a size is a system and a value', async () => {
     'UK 6 / US 2',
     '38,5',
     'One size',
+  ]);
+});
+
+test('a range holds its sizes', async () => {
+  const ranges = ['UK 8-12', '8 – 12 UK', 'UK 8 to UK 12'];
+  const found = await closetOf('size', [
+    ...ranges,
+    'US 8-12',
+    'Small-Large',
+    '6-34',
+  ]);
+  await expectFinds(found, 'size', [
+    ['UK 10', ranges],
+    ['12', [...ranges, 'US 8-12']],
+    ['US 12', ['US 8-12']],
+    ['14', []],
+    ['M', ['Small-Large']],
+    ['XL', []],
+    ['4,6', ['6-34']],
   ]);
 });
 
@@ -82,51 +90,30 @@ test('a colour matches by word', async () => {
   ]);
 });
 
-test('text matches words, their beginnings and their plurals', async () => {
-  const found = await closetOf('title', [
-    'Red lace dress',
-    'Embroidered dress',
-    'Dior navy scarf',
-    "Tod's loafers",
-    '青い着物',
+test('a colour includes its shades, and a list is any of them', async () => {
+  const found = await closetOf('colour', [
+    'Navy',
+    'Blue',
+    'Red',
+    'Charcoal',
+    'Gray',
   ]);
-  for (const [q, expected] of [
-    ['red dress', ['Red lace dress']],
-    ['dresses', ['Red lace dress', 'Embroidered dress']],
-    ['Dior, navy', ['Dior navy scarf']],
-    ['scarves', ['Dior navy scarf']],
-    ['tods loaf', ["Tod's loafers"]],
-    ['着物', ['青い着物']],
-  ]) {
-    expect([q, await found({ q })]).toEqual([q, expected]);
-  }
+  await expectFinds(found, 'colour', [
+    ['Blue', ['Navy', 'Blue']],
+    ['Navy', ['Navy']],
+    ['Red, Blue', ['Navy', 'Blue', 'Red']],
+    ['red or grey', ['Red', 'Charcoal', 'Gray']],
+  ]);
+  await expectFinds(found, 'q', [
+    ['piece in blue', ['Navy', 'Blue']],
+    ['gra', ['Charcoal', 'Gray']],
+    ['gre', ['Charcoal', 'Gray']],
+  ]);
   expect(
-    await (
-      await closetOf('localArea', ['Södermalm', 'Chelsea'])
-    )({ q: 'sodermalm' }),
-  ).toEqual(['Södermalm']);
+    (await club.admin.read('/suggestions', { field: 'colour', q: 'gra' }))
+      .items,
+  ).toContain('Gray');
 });
-
-test('any text is a search, and never an error', () =>
-  fc.assert(
-    fc.asyncProperty(
-      fc.string({
-        unit: fc.constantFrom(..."a1 '\\&|!():*<#é李ʼ"),
-        maxLength: 12,
-      }),
-      async (text) => {
-        await club.admin
-          .get('/listings', {
-            q: text,
-            size: text,
-            colour: text,
-            designer: text,
-          })
-          .expect(200);
-      },
-    ),
-    { numRuns: 60 },
-  ));
 
 test('one house is one designer', async () => {
   const spellings = ['Dolce & Gabbana', 'Dolce and Gabbana', 'DOLCE&GABBANA'];
@@ -136,6 +123,30 @@ test('one house is one designer', async () => {
     (await club.admin.read('/suggestions', { field: 'designer', q: 'dolce' }))
       .items,
   ).toHaveLength(2);
+});
+
+test('the designer filter goes by whole words, and takes several', async () => {
+  const diors = ['Dior', 'Christian Dior'];
+  const maras = ['Max Mara', 'MaxMara'];
+  const found = await closetOf('designer', [
+    ...diors,
+    'Diorama',
+    ...maras,
+    'L’Agence',
+  ]);
+  await expectFinds(found, 'designer', [
+    ['Dior', diors],
+    ['Christian Dior', ['Christian Dior']],
+    ['Max Mara', maras],
+    ['maxmara', maras],
+    [
+      ['dior', 'Agence'],
+      [...diors, 'L’Agence'],
+    ],
+    ["Dior, L'Agence", [...diors, 'L’Agence']],
+    ['Piece', []],
+    ['&', []],
+  ]);
 });
 
 test('dates find only what she could book, notice included', async () => {

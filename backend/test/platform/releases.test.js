@@ -121,6 +121,14 @@ describe.each(FORMS)("release 1.0.0's %s", (_, open) => {
         designer: 'Sample-House A',
       }),
     ).toHaveLength(1);
+    const dresses = await lender.readAll('/listings', {
+      q: 'dress in size S',
+      designer: 'House A',
+    });
+    expect(dresses.map(({ title }) => title)).toEqual([
+      'Evening dress',
+      'Silk ball gown',
+    ]);
   });
 });
 
@@ -143,6 +151,15 @@ describe.each(FORMS)("release 1.1.0's %s", (_, open) => {
   });
 
   testThatNothingIsLost(club, release);
+
+  test('has its pieces read again for search', async () => {
+    const pieces = await admin.readAll('/listings');
+    expect(pieces).not.toEqual([]);
+    for (const piece of pieces) {
+      const search = { designer: piece.designer, q: `size ${piece.size}` };
+      expect(await admin.readAll('/listings', search)).toContainEqual(piece);
+    }
+  });
 
   test('has its interrupted import finished by importing again', () => {
     expect(imported.map(({ email }) => email)).toEqual(UNFINISHED_IMPORT);

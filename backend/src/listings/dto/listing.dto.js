@@ -113,7 +113,7 @@ export class ListingDto {
 }
 
 export class ListingSearchQuery extends SearchPageQuery {
-  @Text('Designer', { max: 60, optional })
+  @Repeated('Designer', 60)
   designer;
 
   @Choice('Category', Category, { optional })

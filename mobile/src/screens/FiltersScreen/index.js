@@ -5,7 +5,6 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
-import { SuggestingField } from '../../components/form/SuggestingField';
 import { Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
 import { Category, Condition } from '../../generated/enums';
@@ -46,7 +45,7 @@ export function FiltersScreen({ navigation }) {
       }
     >
       <Form form={form}>
-        <SuggestingField name="designer" />
+        <SeveralField name="designer" />
         <ChoiceField name="category" values={Category} />
         <SeveralField name="size" />
         <SeveralField name="colour" />
