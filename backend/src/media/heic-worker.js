@@ -2,6 +2,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import libheif from 'libheif-js/wasm-bundle.js';
 import sharp from 'sharp';
+import { profileOf } from './colour-profiles.js';
 
 const { buffer, mostPixels, size } = workerData;
 
@@ -29,4 +30,7 @@ const { channels } = await libheif.heif_js_decode_image2(
   libheif.heif_colorspace.heif_colorspace_RGB,
   libheif.heif_chroma.heif_chroma_444,
 );
-parentPort.postMessage(await Promise.all(channels.map(shrink)));
+parentPort.postMessage({
+  planes: await Promise.all(channels.map(shrink)),
+  profile: await profileOf(libheif, image),
+});

@@ -3,6 +3,7 @@ import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../ground/faults/refusals.js';
+import { withProfile } from './colour-profiles.js';
 
 const PHOTO_EDGE = 1600;
 const THUMBNAIL_EDGE = 480;
@@ -75,14 +76,16 @@ async function renderHeic(buffer) {
     // The library prints each file that it cannot read.
     stdout: true,
   });
-  const [[red, ...otherPlanes]] = await once(worker, 'message', {
+  const [{ planes, profile }] = await once(worker, 'message', {
     signal: AbortSignal.timeout(60_000),
   }).finally(() => worker.terminate());
   // sharp would flatten before joining, so the planes are joined in a pass of their own.
-  const joined = sharp(red)
-    .joinChannel(otherPlanes)
-    .png({ compressionLevel: 0 });
-  return render(sharp(await joined.toBuffer()));
+  const joined = await sharp(planes[0])
+    .joinChannel(planes.slice(1))
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  const png = profile ? withProfile(joined, profile) : joined;
+  return render(sharp(png, { failOn: 'error' }));
 }
 
 /** An upright JPEG and its thumbnail. sharp writes no metadata unless asked to. */

@@ -79,6 +79,25 @@ test.each([
   );
 });
 
+test.each([
+  ['its profile', 'prof', [220, 20, 60]],
+  ['numbered primaries', 'nclx\0\x0c\0\x0d\0\x06\x80', [220, 20, 60]],
+  ['sRGB if its profile is damaged', `prof${'x'.repeat(60)}`, [202, 50, 65]],
+])("a HEIC's colours go by %s", async (_, colourBox, colour) => {
+  const heic = readFileSync(
+    new URL('../fixtures/crimson-p3.heic', import.meta.url),
+  );
+  heic.write(colourBox, heic.indexOf('prof'), 'latin1');
+  const url = await newPhoto(member, heic);
+
+  for (const path of [url, `${url}/thumbnail`]) {
+    const photo = sharp((await member.get(path)).body, { ignoreIcc: true });
+    expect([...(await photo.raw().toBuffer()).subarray(0, 3)]).toEqual(
+      colour.map((level) => expect.closeTo(level, -1)),
+    );
+  }
+});
+
 test('what is not a whole photo gets a clear message', async () => {
   const refusals = [
     [Buffer.from('plain text'), /Choose a JPEG/],
