@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Database, takeTurn } from '../ground/database/database.js';
 import { conflict, invalid, notFound } from '../ground/faults/refusals.js';
 import { BrowsingService } from '../listings/browsing.service.js';
+import { changesTo } from '../ground/writes/edits.js';
 import { Writes } from '../ground/writes/writes.js';
 
 const MOST_COLLECTIONS = 20;
@@ -82,12 +83,12 @@ export class CollectionsService {
 
   update(admin, id, form) {
     return this.writes.by(admin, async (tx) => {
-      const [changed] = await tx.collection.updateManyAndReturn({
-        where: { id },
-        data: { id, ...form },
-      });
-      if (!changed) throw notFound('collection');
-      return this.#checked(tx, changed);
+      await takeTurn(tx, 'collections');
+      const current = await tx.collection.findUnique({ where: { id } });
+      if (!current) throw notFound('collection');
+      const data = changesTo(current, form);
+      await tx.collection.updateMany({ where: { id }, data });
+      return this.#checked(tx, { ...current, ...data });
     });
   }
 

@@ -63,9 +63,15 @@ export class BrowsingService {
       WHERE s."userId" = ${member.id}::uuid AND ${ON_OFFER}
         ${before ? sql`AND s.id < ${before}::uuid` : empty}
       ORDER BY s.id DESC LIMIT ${pageSize(page) + 1}`;
-    return mapPage(toPage(rows, page, NEWEST_FIRST), ({ card }) =>
+    const [{ pausedCount }] = await this.db.rows`
+      SELECT count(*)::int AS "pausedCount"
+      FROM saved_items s JOIN listings l ON l.id = s."listingId"
+      WHERE s."userId" = ${member.id}::uuid AND NOT (${ON_OFFER})
+        AND l.status IN ('active', 'paused') AND NOT l."takenDown"`;
+    const cards = mapPage(toPage(rows, page, NEWEST_FIRST), ({ card }) =>
       withThumbnail(card),
     );
+    return { ...cards, pausedCount };
   }
 
   /** The latest listings, split into those of the last 24 hours and the rest. */

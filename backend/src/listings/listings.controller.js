@@ -22,8 +22,10 @@ import { BrowsingService } from './browsing.service.js';
 import {
   Listing,
   ListingCardPage,
+  ListingChangesDto,
   ListingDto,
   ListingSearchQuery,
+  SavedPage,
   SuggestionQuery,
   Suggestions,
   UsualDelivery,
@@ -59,7 +61,7 @@ export class ListingsController {
   }
 
   @Patch('listings/:id')
-  @Takes(caller, pathId, body(ListingDto))
+  @Takes(caller, pathId, body(ListingChangesDto))
   @Gives(Listing)
   update(member, id, form) {
     return this.listings.update(member, id, form);
@@ -95,7 +97,7 @@ export class ListingsController {
 
   @Get('saved')
   @Takes(caller, query(PageQuery))
-  @Gives(ListingCardPage)
+  @Gives(SavedPage)
   saved(member, page) {
     return this.browsing.saved(member, page);
   }

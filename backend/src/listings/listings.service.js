@@ -1,7 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { sortBy } from 'es-toolkit/array';
 import { isAdmin } from '../ground/contract/access.js';
-import { givenIn } from '../ground/contract/read-input.js';
 import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { Database, sql } from '../ground/database/database.js';
 import {
@@ -16,6 +15,7 @@ import { earliestStart, latestStart } from '../rules/dates.js';
 import { UNENDED_STATUSES } from '../rules/statuses.js';
 import { Clock } from '../ground/time/clock.js';
 import { Settings } from '../ground/settings.js';
+import { changesTo } from '../ground/writes/edits.js';
 import { Writes } from '../ground/writes/writes.js';
 import { CARD_SQL, requireComplete, withThumbnail } from './listing-rules.js';
 import { holdCurrencyFor } from './pricing.js';
@@ -92,7 +92,7 @@ export class ListingsService {
   /** The columns that `form` changes on `current`, once the result is checked. */
   async #changes(tx, current, form) {
     await holdCurrencyFor(tx, form, this.settings);
-    const { currency: _, ...changes } = givenIn(form);
+    const { currency: _, ...changes } = changesTo(current, form);
     for (const list of ['photoUrls', 'delivery']) {
       if (changes[list] === null) changes[list] = [];
     }

@@ -8,7 +8,6 @@ import {
   Takes,
 } from '../ground/contract/arguments.js';
 import { PageQuery } from '../ground/contract/paging.js';
-import { givenIn } from '../ground/contract/read-input.js';
 import { Gives, GivesNothing } from '../ground/contract/replies.js';
 import { Creates } from '../ground/writes/creates.js';
 import {
@@ -66,7 +65,7 @@ export class StoriesController {
   @Takes(caller, pathId, body(StoryChangesDto))
   @Gives(Story)
   update(admin, id, form) {
-    return this.stories.update(admin, id, givenIn(form));
+    return this.stories.update(admin, id, form);
   }
 
   @Delete('admin/stories/:id')

@@ -8,6 +8,7 @@ import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../ground/time/clock.js';
 import { holdMember } from '../ground/writes/holds.js';
+import { changesTo } from '../ground/writes/edits.js';
 import { Writes } from '../ground/writes/writes.js';
 
 const include = { member: PERSON_COLUMNS };
@@ -67,14 +68,14 @@ export class StoriesService {
     );
   }
 
-  update(admin, id, changes) {
+  update(admin, id, edit) {
     return this.writes.by(admin, async (tx) => {
       await takeTurn(tx, 'stories');
       const { publishedAt, ...story } = await this.read(id, {}, tx);
       const form = {
         ...omit(story, ['id', 'member']),
         isPublished: Boolean(publishedAt),
-        ...changes,
+        ...changesTo(story, edit),
       };
       return tx.story.update({
         where: { id },

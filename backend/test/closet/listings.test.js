@@ -115,6 +115,18 @@ test('saved pieces are listed while they are on offer', async () => {
   expect(await other.readAll('/saved')).toEqual([]);
 });
 
+test('saved pieces that may return are counted', async () => {
+  const [owner, shopper] = await atOnce(2, () => club.newMember());
+  const { id } = await listPiece(owner);
+  const counted = async () => (await shopper.read('/saved')).pausedCount;
+  await shopper.put(`/saved/${id}`).expect(204);
+  expect(await counted()).toBe(0);
+  await owner.patch(`/listings/${id}`, { status: 'paused' }).expect(200);
+  expect(await counted()).toBe(1);
+  await owner.delete(`/listings/${id}`).expect(204);
+  expect(await counted()).toBe(0);
+});
+
 test('any filters, sort and page size give exactly the matching pieces in order', async () => {
   const owner = await club.newMember();
   const facets = {

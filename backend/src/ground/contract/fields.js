@@ -13,6 +13,11 @@ export const CLEANERS = Symbol('cleaners');
 /** The currency of each input that is being checked. */
 export const currencyOf = new WeakMap();
 
+/** Ends the name of a PATCH's field that holds a list as its sender last read it. */
+export const BEFORE = 'Before';
+
+const NONE_GIVEN = 'cannot be empty. Add at least one';
+
 const DECLARED = Symbol('declared');
 
 const onText = (clean) => (value) =>
@@ -20,6 +25,7 @@ const onText = (clean) => (value) =>
 
 function field(label, options) {
   const { schema, clean = (value) => value, rules, optional } = options;
+  const missing = schema.type === 'array' ? NONE_GIVEN : 'is required';
   return (prototype, name) => {
     prototype[DECLARED] = { ...prototype[DECLARED], [name]: [label, options] };
     prototype[CLEANERS] = { ...prototype[CLEANERS], [name]: clean };
@@ -29,7 +35,7 @@ function field(label, options) {
     );
     const presence = optional
       ? check.IsOptional()
-      : check.IsDefined({ message: `${label} is required.` });
+      : check.IsDefined({ message: `${label} ${missing}.` });
     presence(prototype, name);
     for (const [index, [validate, problem]] of rules.entries()) {
       const say = typeof problem === 'function' ? problem : () => problem;
@@ -60,6 +66,10 @@ export const ChangesTo = (Dto) => (Changes) => {
       optional: true,
       clean: optional ? clean : keepingIfBlank,
     })(Changes.prototype, name);
+    if (options.schema.type === 'array') {
+      const asRead = field(`${label} before`, { ...options, optional: true });
+      asRead(Changes.prototype, name + BEFORE);
+    }
   }
 };
 
@@ -224,7 +234,7 @@ export function List(
       Array.isArray(gather(value)) ? [...new Set(gather(value))] : value,
     rules: [
       [check.isArray, 'must be a list'],
-      [(list) => list.length >= min, `must have at least ${min}`],
+      [(list) => list.length >= min, NONE_GIVEN],
       [(list) => list.length <= max, `can have at most ${max}`],
       [(list) => list.every(item.accepts), `must hold only ${item.plural}`],
     ],

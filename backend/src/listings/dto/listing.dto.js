@@ -1,5 +1,6 @@
 import {
   Amount,
+  ChangesTo,
   Choice,
   Currency,
   Day,
@@ -112,6 +113,9 @@ export class ListingDto {
   status;
 }
 
+@ChangesTo(ListingDto)
+export class ListingChangesDto {}
+
 export class ListingSearchQuery extends SearchPageQuery {
   @Repeated('Designer', 60)
   designer;
@@ -180,6 +184,12 @@ export const ListingCard = shape('ListingCard', {
 });
 
 export const ListingCardPage = pageOf(ListingCard);
+
+export const SavedPage = shape('SavedPage', {
+  ...ListingCardPage.fields,
+  // Saved pieces that are left out for now, but may return.
+  pausedCount: whole,
+});
 
 export const Listing = shape('Listing', {
   ...ListingCard.fields,
