@@ -1,6 +1,11 @@
 import { getFile, http, source } from './client';
 
 export const me = source('/me');
+export const hasSessionEnded = () =>
+  http.get('/me').then(
+    () => false,
+    ({ status }) => status === 401,
+  );
 export const updateProfile = (form) => http.patch('/me', form);
 export const changePassword = (form) => http.post('/auth/password', form);
 export const changeEmail = (form) => http.post('/auth/email', form);

@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
+import { useUnloadGuard } from '../device/useUnloadGuard';
 import { ask } from '../stores/overlays';
 
-const DISCARD = {
+export const DISCARD = {
   title: 'Discard your changes?',
   detail: 'What you entered here has not been saved.',
   yes: 'Discard',
@@ -13,6 +14,7 @@ const DISCARD = {
 export function useLeaveGuard(hasChanges) {
   const navigation = useNavigation();
   const isSaved = useRef(false);
+  useUnloadGuard(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isSaved.current || (await ask(DISCARD)))
       navigation.dispatch(data.action);

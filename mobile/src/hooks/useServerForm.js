@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { UPLOADING } from '../api/media';
 import { DOUBLE_TAP_MS } from '../constants/doubleTaps';
-import { asTyped, isBlank, readField } from '../utils/formRules';
+import { asTyped, changedFrom, isBlank, readField } from '../utils/formRules';
 import { useAction } from './useAction';
 import { useMoney } from './useClub';
 
@@ -20,13 +20,13 @@ function resolve(rules, typed, money) {
   return { values, errors };
 }
 
-const without = (values, unchanged) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(unchanged[name]),
-    ),
-  );
+/** A field, and the one whose error she may mend by changing it. */
+const ALSO_MENDS = {
+  price7Cents: 'price14Cents',
+  minCents: 'maxCents',
+  from: 'to',
+  proofPhotos: 'proof',
+};
 
 /** A form checked by generated `rules` and sent by `submit`. A failure keeps all she typed. */
 export function useServerForm({
@@ -54,12 +54,24 @@ export function useServerForm({
     resetOptions: { keepDirtyValues: sendsChangesOnly },
     resolver: (typed) => resolve(rules, typed, money),
   });
+  const { subscribe, getFieldState, trigger } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          const other = ALSO_MENDS[name];
+          if (other && getFieldState(other).error) trigger(other);
+        },
+      }),
+    [subscribe, getFieldState, trigger],
+  );
   const action = useAction(
     ({ values, extra }, intent) =>
       submit(
         {
           ...(sendsChangesOnly
-            ? without(values, resolve(rules, start, money).values)
+            ? changedFrom(values, resolve(rules, start, money).values)
             : values),
           ...extra,
         },
@@ -98,6 +110,7 @@ export function useServerForm({
   return {
     ...form,
     rules,
+    saved: start,
     inputs,
     failedUploads,
     setFailedUploads,

@@ -10,8 +10,20 @@ export const beginSession = ({ token, user }) =>
 
 export const forgetSession = () => useSession.setState(SIGNED_OUT);
 
+let renewal;
+
+/** For a `request` that ends her token and answers with the next. Until it does, no refusal signs her out. */
+export function renewingSession(request) {
+  renewal = {
+    token: useSession.getState().token,
+    nextSession: request.catch(() => null),
+  };
+  return request;
+}
+
 /** Signs her out, unless a late reply or an older tab is speaking of an earlier token. */
 export async function sessionRefused(token, whySignedOut) {
+  if (renewal?.token === token && (await renewal.nextSession)) return;
   await useSession.persist.rehydrate();
   if (useSession.getState().token === token)
     useSession.setState({ ...SIGNED_OUT, whySignedOut });

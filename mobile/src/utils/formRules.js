@@ -5,6 +5,16 @@ import { centsAsInput, parseCents } from './money';
 export const isBlank = (value) =>
   value === undefined || value === null || value.length === 0;
 
+export const isSame = (one, other) =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+export const changedFrom = (values, saved) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => !isSame(value, saved[name]),
+    ),
+  );
+
 /** As the server reads it: a pasted one can carry unseen characters, and a typed one full-width ones. */
 function readEmail(text) {
   const value = text
@@ -54,8 +64,12 @@ export function asTyped({ format, maxItems }, value) {
 export function readField(rule, typed, money) {
   const isText = typeof typed === 'string';
   const value = isText && rule.format !== 'password' ? typed.trim() : typed;
-  if (isBlank(value))
-    return rule.required ? { problem: 'is required' } : { value: null };
+  if (isBlank(value)) {
+    const problem = rule.maxItems
+      ? 'cannot be empty. Add at least one'
+      : 'is required';
+    return rule.required ? { problem } : { value: null };
+  }
   if (!isText) return { value };
   return rule.maximum === undefined
     ? readText(rule, value)

@@ -1,5 +1,8 @@
 import { useState } from 'react';
+import { useUnloadGuard } from '../../device/useUnloadGuard';
+import { DISCARD } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
+import { Answers } from '../layout/Question';
 import { Button, Sheet } from '../ui';
 import { Form, SubmitButton } from './Form';
 
@@ -20,12 +23,27 @@ export function FormSheet({
       onDone?.(...outcome);
     },
   });
+  const { isDirty } = form.formState;
+  const [isAsking, setAsking] = useState(false);
+  useUnloadGuard(isDirty);
+
   return (
-    <Sheet title={title} onClose={onClose} holdsTyping={form.formState.isDirty}>
-      <Form form={form} label={title}>
-        {children}
-        <SubmitButton label={submitLabel} kind={kind} />
-      </Form>
+    <Sheet
+      title={isAsking ? DISCARD.title : title}
+      onClose={isDirty ? () => setAsking(!isAsking) : onClose}
+      holdsTyping={isDirty}
+    >
+      {isAsking ? (
+        <Answers
+          {...DISCARD}
+          reply={(discards) => (discards ? onClose() : setAsking(false))}
+        />
+      ) : (
+        <Form form={form} label={title}>
+          {children}
+          <SubmitButton label={submitLabel} kind={kind} />
+        </Form>
+      )}
     </Sheet>
   );
 }

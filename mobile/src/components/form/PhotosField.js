@@ -11,18 +11,11 @@ import { useFieldUploads } from './useFieldUploads';
 
 const TILE = { width: 102, height: 136, borderRadius: corners.field };
 
-export function PhotosField({
-  name = 'photoUrls',
-  label,
-  hint,
-  hasCover,
-  onAdded,
-}) {
+export function PhotosField({ name = 'photoUrls', label, hint, hasCover }) {
   const { value: urls, onChange, form, rule, ...frame } = useField(name, label);
-  const uploads = useFieldUploads(name, ({ url }) => {
-    onChange([...form.getValues(name), url]);
-    onAdded?.();
-  });
+  const uploads = useFieldUploads(name, ({ url }) =>
+    onChange([...form.getValues(name), url]),
+  );
   const onTheirWay = uploads.pending.filter(
     ({ error }) => !error || error.isOutage,
   );

@@ -21,7 +21,10 @@ function Editing({ source, ...props }) {
     staleTime: Infinity,
     gcTime: 0,
   });
-  return <LoadedScreen closes query={query} {...props} />;
+  // It is read again only when a save finds it stale, and the editor then starts afresh.
+  return (
+    <LoadedScreen key={query.dataUpdatedAt} closes query={query} {...props} />
+  );
 }
 
 /** Draws an editor for what `source` names or, with none, for something new. */

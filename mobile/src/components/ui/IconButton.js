@@ -28,6 +28,8 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable
+      // A ✕ takes something away, and whatever takes its place lies under her finger.
+      once={icon === 'close'}
       aria-label={count ? `${label}, ${count}` : label}
       style={[styles.round, styles[kind], style]}
       {...props}

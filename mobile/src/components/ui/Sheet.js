@@ -77,7 +77,7 @@ export function Sheet({
         >
           <Row spread style={styles.header}>
             <Heading>{title}</Heading>
-            <IconButton once icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={onClose} />
           </Row>
           {hasOwnScroll ? (
             <View style={[styles.content, { flex: 1 }]}>{children}</View>

@@ -5,26 +5,26 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { EditorScreen, Screen } from '../../components/layout';
 import { CollectionKind } from '../../generated/enums';
 import { CollectionForm } from '../../generated/forms';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServerForm } from '../../hooks/useServerForm';
+import { useEditorForm } from '../../hooks/useEditorForm';
 import { PiecesField } from './components/PiecesField';
 
 function CollectionEditor({ collection = { order: 1, listings: [] } }) {
-  const form = useServerForm({
+  const form = useEditorForm(`collection ${collection.id}`, {
     rules: CollectionForm,
     sendsChangesOnly: Boolean(collection.id),
     defaults: collection,
     submit: (fields, intent) => saveCollection(collection.id, fields, intent),
     done: 'Collection saved',
-    onDone: () => leave(),
+    onDone: () => form.leave(),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen title="Collection" closes>
       <Form form={form}>
+        <DraftNotice form={form} />
         <TextField name="title" />
         <ChoiceField name="kind" values={CollectionKind} />
         <TextField

@@ -5,6 +5,7 @@ import { Form, SubmitButton, TextField } from '../../components/form';
 import { useFirstScreen } from '../../components/layout';
 import { Button, EmptyState, Text } from '../../components/ui';
 import { EnquiryForm } from '../../generated/forms';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { useApplication } from '../../stores/application';
 import { useDoor } from '../../stores/door';
@@ -37,6 +38,7 @@ export function EnquiryScreen({ route, navigation }) {
     submit: sendEnquiry,
     onDone: (_, { email }) => setSentFrom(email),
   });
+  useLeaveGuard(Boolean(form.formState.dirtyFields.message) && !sentFrom);
 
   return (
     <DoorScreen title="Write to the club">

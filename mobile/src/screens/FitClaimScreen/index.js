@@ -5,15 +5,15 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { PhotosField } from '../../components/form/PhotosField';
 import { LoadedScreen, Screen } from '../../components/layout';
 import { Text } from '../../components/ui';
 import { ClaimReason, ReturnMethod } from '../../generated/enums';
 import { FitClaimForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRead } from '../../hooks/useRead';
-import { useServerForm } from '../../hooks/useServerForm';
+import { useEditorForm } from '../../hooks/useEditorForm';
 import { returnMethodLabel } from '../../utils/rentalWording';
 import { HowToReturn } from './components/HowToReturn';
 
@@ -32,7 +32,7 @@ const FRAME = { title: 'Fit guarantee', closes: true };
 
 function Claim({ rental, navigation }) {
   const { id, delivery } = rental;
-  const form = useServerForm({
+  const form = useEditorForm(`claim ${id}`, {
     rules: RULES,
     sendsOnEnter: false,
     submit: ({ proofPhotos, ...claim }, intent) =>
@@ -50,13 +50,13 @@ function Claim({ rental, navigation }) {
         intent,
       ),
     done: 'Your claim is open',
-    onDone: () => leave(() => navigation.popTo('Rental', { id })),
+    onDone: () => form.leave(() => navigation.popTo('Rental', { id })),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
 
   return (
     <Screen {...FRAME}>
       <Form form={form}>
+        <DraftNotice form={form} />
         <Text tone="quiet">
           {`Send the piece back within ${TERMS.claimHours} hours of receiving it, and an approved claim refunds you in full.`}
         </Text>
@@ -75,10 +75,7 @@ function Claim({ rental, navigation }) {
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <PhotosField
-          name="proofPhotos"
-          onAdded={() => form.clearErrors('proof')}
-        />
+        <PhotosField name="proofPhotos" />
         <SubmitButton label="Submit claim" />
       </Form>
     </Screen>

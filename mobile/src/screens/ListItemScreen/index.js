@@ -9,17 +9,16 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { PhotosField } from '../../components/form/PhotosField';
 import { SuggestingField } from '../../components/form/SuggestingField';
 import { EditorScreen, Screen } from '../../components/layout';
-import { Button, Notice } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { Category, Condition, Delivery } from '../../generated/enums';
 import { ListingForm } from '../../generated/forms';
 import { TERMS } from '../../generated/terms';
 import { useClub } from '../../hooks/useClub';
-import { useKeptDraft } from '../../hooks/useKeptDraft';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServerForm } from '../../hooks/useServerForm';
+import { useEditorForm } from '../../hooks/useEditorForm';
 import { showToast } from '../../stores/overlays';
 import { offerNotifications } from '../../stores/preferences';
 import { useOneSize } from './useOneSize';
@@ -30,7 +29,7 @@ const { status: _, currency: _currency, ...RULES } = ListingForm;
 function ListingEditor({ listing }) {
   const isDraft = !listing.id || listing.status === 'draft';
   const { currency } = useClub();
-  const form = useServerForm({
+  const form = useEditorForm(`listing ${listing.id}`, {
     rules: RULES,
     defaults: listing,
     sendsOnEnter: false,
@@ -47,19 +46,15 @@ function ListingEditor({ listing }) {
         isNewlyPublished ? 'Your piece is listed' : 'Saved to your closet',
       );
       if (isNewlyPublished) offerNotifications();
-      leave();
+      form.leave();
     },
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
-  const wasRestored = useKeptDraft(`listing ${listing.id}`, form);
   useOneSize(form);
 
   return (
     <Screen title={listing.id ? 'Edit your piece' : 'List a piece'} closes>
       <Form form={form}>
-        {wasRestored && (
-          <Notice text="What you had entered is back. It is not saved yet." />
-        )}
+        <DraftNotice form={form} />
         <PhotosField
           hasCover
           hint="One to ten. The first is the cover, and a star makes another the cover."

@@ -14,7 +14,7 @@ import { Button, EmptyState, Notice, Text } from '../../components/ui';
 import { PasswordResetForm, SignInForm } from '../../generated/forms';
 import { useSecretCheck } from '../../hooks/useSecretCheck';
 import { useServerForm } from '../../hooks/useServerForm';
-import { beginSession, useMe } from '../../stores/session';
+import { beginSession, renewingSession, useMe } from '../../stores/session';
 
 const RULES = { email: SignInForm.email, password: PasswordResetForm.password };
 
@@ -44,7 +44,8 @@ function NewPassword({ resetToken, account: { email, displayName } }) {
   const form = useServerForm({
     rules: RULES,
     defaults: { email },
-    submit: ({ password }) => resetPassword({ resetToken, password }),
+    submit: ({ password }) =>
+      renewingSession(resetPassword({ resetToken, password })),
     done: 'Your new password is saved',
     onDone(session) {
       beginSession(session);

@@ -5,27 +5,27 @@ import {
   SubmitButton,
   TextField,
 } from '../../components/form';
+import { DraftNotice } from '../../components/form/DraftNotice';
 import { PhotosField } from '../../components/form/PhotosField';
 import { EditorScreen, Screen } from '../../components/layout';
 import { StoryForm } from '../../generated/forms';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServerForm } from '../../hooks/useServerForm';
+import { useEditorForm } from '../../hooks/useEditorForm';
 import { MemberField } from './components/MemberField';
 import { VideoField } from './components/VideoField';
 
 function StoryEditor({ story = {} }) {
-  const form = useServerForm({
+  const form = useEditorForm(`story ${story.id}`, {
     rules: StoryForm,
     sendsChangesOnly: Boolean(story.id),
     defaults: { ...story, isPublished: Boolean(story.publishedAt) },
     submit: (fields, intent) => saveStory(story.id, fields, intent),
     done: 'Story saved',
-    onDone: () => leave(),
+    onDone: () => form.leave(),
   });
-  const leave = useLeaveGuard(form.formState.isDirty);
   return (
     <Screen title="Story" closes>
       <Form form={form}>
+        <DraftNotice form={form} />
         <MemberField initial={story.member} />
         <TextField name="title" />
         <TextField name="body" multiline />

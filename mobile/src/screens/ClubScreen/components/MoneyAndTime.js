@@ -2,6 +2,7 @@ import { changeClub } from '../../../api/club';
 import { Form, SubmitButton, TextField } from '../../../components/form';
 import { Heading, Notice, Panel } from '../../../components/ui';
 import { ClubForm } from '../../../generated/forms';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { proposedFor } from '../../../utils/clubChoices';
 
@@ -26,6 +27,7 @@ export function MoneyAndTime({ club }) {
     onDone: ({ currency, timeZone }) =>
       form.reset({ currency, timeZone }, { keepDirtyValues: false }),
   });
+  useLeaveGuard(form.formState.isDirty);
   return (
     <Panel>
       <Heading>Money and time</Heading>

@@ -1,16 +1,16 @@
 import { changeClub } from '../../../api/club';
 import { Form, SubmitButton, TextField } from '../../../components/form';
+import { DraftNotice } from '../../../components/form/DraftNotice';
 import { RULES_TITLE } from '../../../components/rules/HouseRules';
 import { Heading, Panel } from '../../../components/ui';
 import { ClubForm } from '../../../generated/forms';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useServerForm } from '../../../hooks/useServerForm';
+import { useEditorForm } from '../../../hooks/useEditorForm';
 import { styles } from '../ClubScreen.styles';
 
 const RULES = { rules: { ...ClubForm.rules, required: true } };
 
 export function RulesEditor({ rules }) {
-  const form = useServerForm({
+  const form = useEditorForm('house rules', {
     rules: RULES,
     defaults: { rules },
     sendsChangesOnly: true,
@@ -19,11 +19,11 @@ export function RulesEditor({ rules }) {
     onDone: (club) =>
       form.reset({ rules: club.rules }, { keepDirtyValues: false }),
   });
-  useLeaveGuard(form.formState.isDirty);
   return (
     <Panel>
       <Heading>{RULES_TITLE}</Heading>
       <Form form={form} label={RULES_TITLE}>
+        <DraftNotice form={form} />
         <TextField
           name="rules"
           multiline

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { search } from '../../../api/listings';
 import { Finder } from '../../../components/curation/Finder';
 import { FieldFrame, useField } from '../../../components/form';
@@ -6,15 +5,17 @@ import { PieceRow } from '../../../components/listings/PieceRow';
 import { IconButton, Panel, Quiet } from '../../../components/ui';
 
 export function PiecesField({ initial }) {
-  const { onChange, rule, ...frame } = useField('listingIds');
-  const [pieces, setPieces] = useState(initial);
+  const { value: ids, onChange, form, rule, ...frame } = useField('listingIds');
+  // In the form, so that her draft can still show them.
+  const added = form.getValues('addedPieces') ?? [];
+  const known = [...initial, ...added];
+  const pieces = ids.map((id) => known.find((piece) => piece.id === id));
 
-  function keep(kept) {
-    setPieces(kept);
-    onChange(kept.map(({ id }) => id));
+  function add(piece) {
+    form.setValue('addedPieces', [...added, piece]);
+    onChange([...ids, piece.id]);
   }
 
-  const without = (piece) => pieces.filter(({ id }) => id !== piece.id);
   return (
     <FieldFrame
       {...frame}
@@ -28,7 +29,7 @@ export function PiecesField({ initial }) {
             <IconButton
               icon="close"
               label={`Remove ${piece.title}`}
-              onPress={() => keep(without(piece))}
+              onPress={() => onChange(ids.filter((id) => id !== piece.id))}
             />
           }
         >
@@ -49,13 +50,13 @@ export function PiecesField({ initial }) {
               piece={piece}
               trailing={
                 <IconButton
+                  once
                   icon="add"
                   label={`Add ${piece.title}`}
                   disabled={
-                    pieces.length >= rule.maxItems ||
-                    without(piece).length < pieces.length
+                    pieces.length >= rule.maxItems || ids.includes(piece.id)
                   }
-                  onPress={() => keep([...pieces, piece])}
+                  onPress={() => add(piece)}
                 />
               }
             />

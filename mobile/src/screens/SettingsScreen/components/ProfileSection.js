@@ -5,10 +5,11 @@ import {
   SubmitButton,
   TextField,
 } from '../../../components/form';
+import { DraftNotice } from '../../../components/form/DraftNotice';
 import { PhotosField } from '../../../components/form/PhotosField';
 import { Heading, Panel } from '../../../components/ui';
 import { SignUpForm } from '../../../generated/forms';
-import { useServerForm } from '../../../hooks/useServerForm';
+import { useEditorForm } from '../../../hooks/useEditorForm';
 import { refreshUser, useMe } from '../../../stores/session';
 
 const RULES = {
@@ -19,12 +20,12 @@ const RULES = {
 
 export function ProfileSection() {
   const { displayName, country, avatarUrl } = useMe();
-  const form = useServerForm({
+  const form = useEditorForm('profile', {
     rules: RULES,
     defaults: { displayName, country, photos: avatarUrl && [avatarUrl] },
     sendsChangesOnly: true,
     submit: ({ photos, ...profile }) =>
-      updateProfile({ ...profile, avatarUrl: photos && photos[0] }),
+      updateProfile({ ...profile, avatarUrl: photos && photos.at(-1) }),
     done: 'Profile saved',
     onDone(user) {
       form.reset(form.getValues(), { keepDirtyValues: false });
@@ -36,6 +37,7 @@ export function ProfileSection() {
       <Heading>Profile</Heading>
 
       <Form form={form} label="Profile">
+        <DraftNotice form={form} />
         <PhotosField name="photos" />
         <TextField name="displayName" autoComplete="name" />
         <CountrySelect />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { members } from '../../../api/account';
 import { Finder } from '../../../components/curation/Finder';
 import { FieldFrame, useField } from '../../../components/form';
@@ -7,12 +6,15 @@ import { Button, Text } from '../../../components/ui';
 import { Avatar } from '../../../components/ui/Avatar';
 
 export function MemberField({ initial }) {
-  const { onChange, ...frame } = useField('memberId');
-  const [member, setMember] = useState(initial);
+  const { value, onChange, form, ...frame } = useField('memberId');
+  const member = [initial, form.getValues('member')].find(
+    (one) => one?.id === value,
+  );
 
-  function choose(chosen) {
-    setMember(chosen);
-    onChange(chosen?.id ?? '');
+  function choose({ id, displayName, avatarUrl }) {
+    // In the form, so that her draft can still show who it is.
+    form.setValue('member', { id, displayName, avatarUrl });
+    onChange(id);
   }
 
   return (
@@ -27,7 +29,7 @@ export function MemberField({ initial }) {
             compact
             kind="link"
             label="Change"
-            onPress={() => choose(null)}
+            onPress={() => onChange('')}
           />
         </Row>
       ) : (
