@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
+  admin,
   callerWith,
   fill,
   launch,
@@ -112,4 +113,44 @@ test('she is notified only with permission, and not of the thread in front of he
   expect(system.shown).toMatchObject([
     { title: 'Silk dress', body: 'Accepted' },
   ]);
+});
+
+test('a first message that fails after she has left is listed in Messages, with a retry', async () => {
+  await openSupport();
+  await deliver('connect');
+  let timeOut;
+  latestSocket.answer = () => new Promise((_, reject) => (timeOut = reject));
+  await send('Hello');
+  await press('Back');
+  await screen.findByRole('tab', { name: 'Messages' });
+  await act(async () => timeOut(new Error('timed out')));
+
+  await press('Messages, 1 new', 'tab');
+  await sees('Club support');
+  await sees('Hello');
+  await press('Send again');
+  await waitFor(() => expect(latestSocket.sent).toHaveLength(2));
+  expect(latestSocket.sent[1]).toEqual(latestSocket.sent[0]);
+});
+
+test('a send to a member who was just suspended says so, and is offered again once she is restored', async () => {
+  const session = {
+    token: process.env.TEST_ADMIN_TOKEN,
+    user: await admin.get('/me'),
+  };
+  const member = `/admin/members/${(await newMember()).user.id}`;
+  const { id } = await admin.post(`${member}/conversation`);
+  launch({ session, link: `peerpeer://messages/${id}` });
+  await sees('Start the conversation');
+  await deliver('connect');
+  await act(settle);
+  await admin.post(`${member}/suspend`);
+  latestSocket.answer = async () => ({ status: 409, error: 'Refused.' });
+  await send('Hello');
+  await sees(/was not sent. This member cannot receive messages/);
+  expect(screen.queryByText('Send again')).toBeNull();
+
+  await admin.post(`${member}/restore`);
+  await deliver('conversation:update');
+  await sees('Send again');
 });

@@ -4,7 +4,8 @@ import { ApiError, http, source } from './client';
 
 export const inbox = source('/conversations');
 export const supportInbox = (waiting) => source('/admin/support', { waiting });
-export const closeSupport = (id) => http.post(`/admin/support/${id}/close`);
+export const closeSupport = (id, upTo) =>
+  http.post(`/admin/support/${id}/close`, { upTo });
 export const conversation = (id) =>
   source(`/conversations/${encodeURIComponent(id)}`);
 export const thread = (id) =>

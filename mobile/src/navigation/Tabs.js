@@ -14,6 +14,7 @@ import { MessagesScreen } from '../screens/MessagesScreen';
 import { OrdersScreen } from '../screens/OrdersScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { followClub } from '../services/liveUpdates';
+import { useFailedCount } from '../services/outbox';
 import { refreshUser, useMe, useSession } from '../stores/session';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -38,7 +39,8 @@ function useMembership(navigation) {
 export function Tabs({ navigation }) {
   useMembership(navigation);
   const isAdmin = useMe().role === 'admin';
-  const { borrowing, lending, messages, attention } = useBadges();
+  const { borrowing, lending, messages = 0, attention } = useBadges();
+  const unsent = useFailedCount();
   const tab = (name, component, icon, tabBarBadge) => (
     <Tab.Screen
       name={name}
@@ -56,7 +58,7 @@ export function Tabs({ navigation }) {
         {tab('Home', HomeScreen, 'home')}
         {tab('Search', SearchScreen, 'search')}
         {tab('Orders', OrdersScreen, 'receipt', borrowing + lending)}
-        {tab('Messages', MessagesScreen, 'chatbubbles', messages)}
+        {tab('Messages', MessagesScreen, 'chatbubbles', messages + unsent)}
         {tab('Closet', ClosetScreen, 'shirt')}
         {isAdmin &&
           tab('Admin', AdminScreen, 'shield-checkmark', attention?.total)}

@@ -3,6 +3,7 @@ import { notify } from '../device/notifications';
 import { useLive } from '../stores/live';
 import { statusLabel } from '../utils/labels';
 import { checkReachability } from './connectivity';
+import { markStored } from './outbox';
 import { refreshUnder } from './queryCache';
 
 const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
@@ -51,21 +52,17 @@ export function followClub(token, memberId) {
   socket.on('account:update', () =>
     refreshUnder(['/badges', ...BALANCE_PATHS]),
   );
-  socket.on('listing:takenDown', ({ id, title }) => {
-    refreshUnder(['/closet', '/listings']);
-    notify({
-      title,
-      body: 'An admin took this piece down',
-      target: ['Item', { id }],
-    });
-  });
+  socket.on('listing:takenDown', () => refreshUnder(['/closet', '/listings']));
   socket.on('invite:update', () => refreshUnder(['/invites']));
+  socket.on('conversation:update', () => refreshUnder(MESSAGE_PATHS));
   socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
-  socket.on('message:new', ({ conversationId: id, senderId, text }) => {
+  socket.on('message:new', (message) => {
+    const { conversationId: id, senderId, text, isFromClub } = message;
+    if (senderId === memberId) markStored(message);
     refreshUnder(MESSAGE_PATHS);
     if (senderId === memberId || id === useLive.getState().openThreadId) return;
     notify({
-      title: 'New message',
+      title: isFromClub ? 'Message from the club' : 'New message',
       body: text ?? 'Photo',
       target: ['Thread', { id }],
     });

@@ -69,13 +69,14 @@ function PagedList({
 /** A screen that lists a `usePages` query, with its loading, `empty` and error states. */
 export const ListScreen = ({
   title,
+  subtitle,
   pageTitle,
   width = 'list',
   actions,
   footer,
   ...list
 }) => (
-  <Screen {...{ title, pageTitle, width, actions, footer }}>
+  <Screen {...{ title, subtitle, pageTitle, width, actions, footer }}>
     {(column) => <PagedList column={column} {...list} />}
   </Screen>
 );

@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../stores/session';
 import { columnWidths, GUTTER, stylesHook, TAB_BAR, tint } from '../../theme';
-import { Heading, Icon, IconButton, Text } from '../ui';
+import { Heading, Icon, IconButton, Quiet, Text } from '../ui';
 import { Overlays } from './Overlays';
-import { Row } from './Stack';
+import { Row, Stack } from './Stack';
 
 const useStyles = stylesHook((colours) => ({
   page: { flex: 1, backgroundColor: colours.page },
@@ -50,6 +50,7 @@ export function BackButton({ closes }) {
 /** The frame of every screen. A child that scrolls by itself is a function of its column's style. */
 export function Screen({
   title,
+  subtitle,
   pageTitle = title,
   actions,
   footer,
@@ -108,14 +109,16 @@ export function Screen({
       {title ? (
         <Row style={[column, styles.header]}>
           {!isTab && <BackButton closes={closes} />}
-          <Heading
-            level={1}
-            variant={isTab ? 'title' : 'section'}
-            numberOfLines={2}
-            grow
-          >
-            {title}
-          </Heading>
+          <Stack grow gap={0}>
+            <Heading
+              level={1}
+              variant={isTab ? 'title' : 'section'}
+              numberOfLines={subtitle ? 1 : 2}
+            >
+              {title}
+            </Heading>
+            {subtitle ? <Quiet numberOfLines={1}>{subtitle}</Quiet> : null}
+          </Stack>
           {actions}
         </Row>
       ) : null}

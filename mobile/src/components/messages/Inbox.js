@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { shortDate } from '../../utils/wording';
 import { Row, Stack } from '../layout';
-import { ActionButton, Badge, Panel, Pill, Quiet, Text } from '../ui';
+import { ActionButton, Badge, Panel, Quiet, Text } from '../ui';
 import { Avatar } from '../ui/Avatar';
+import { ClubMark, useClubOutline } from './ClubMark';
 
 export const SUPPORT = { displayName: 'Club support', isClub: true };
 
 export function ConversationRow({ conversation }) {
   const { id, listing, preview, unreadCount, lastMessageAt } = conversation;
   const other = conversation.other ?? SUPPORT;
+  const clubOutline = useClubOutline();
   return (
-    <Panel to={['Thread', { id }]}>
+    <Panel to={['Thread', { id }]} style={other.isClub && clubOutline}>
       <Row>
         <Avatar person={other} />
         <Stack grow gap={0}>
@@ -18,9 +20,13 @@ export function ConversationRow({ conversation }) {
             <Text variant="strong" numberOfLines={1}>
               {other.displayName}
             </Text>
-            {other.isClub && <Pill label="Official" tone="accent" />}
             <Quiet style={{ flexShrink: 0 }}>{shortDate(lastMessageAt)}</Quiet>
           </Row>
+          {other.isClub && (
+            <Row>
+              <ClubMark />
+            </Row>
+          )}
           {listing && (
             <Quiet tone="accent" numberOfLines={1}>
               {listing.title}

@@ -1,6 +1,9 @@
 import { bordered, corners, GUTTER, stylesHook } from '../../theme';
 
 export const useStyles = stylesHook((colours) => ({
+  // Not the list's gap, which it leaves out when it works out what is on screen.
+  row: { paddingTop: 12 },
+  rule: { flex: 1, height: 1, backgroundColor: colours.accent },
   ourSide: { alignItems: 'flex-end' },
   theirSide: { alignItems: 'flex-start' },
   bubble: {

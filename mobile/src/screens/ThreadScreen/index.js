@@ -4,10 +4,11 @@ import {
   conversation as conversationSource,
   thread,
 } from '../../api/messages';
-import { LoadedScreen } from '../../components/layout';
+import { LoadedScreen, Row, Stack } from '../../components/layout';
 import { ListScreen } from '../../components/layout/ListScreen';
+import { ClubMark } from '../../components/messages/ClubMark';
 import { SUPPORT } from '../../components/messages/Inbox';
-import { ActionButton, Button, Notice, Pill } from '../../components/ui';
+import { ActionButton, Button, Notice, Text } from '../../components/ui';
 import { usePages, useRead } from '../../hooks/useRead';
 import { discard, useOutbox } from '../../services/outbox';
 import { useMe } from '../../stores/session';
@@ -15,6 +16,8 @@ import { counted } from '../../utils/wording';
 import { Bubble } from './components/Bubble';
 import { Composer } from './components/Composer';
 import { PhotoViewer } from './components/PhotoViewer';
+import { useStyles } from './ThreadScreen.styles';
+import { useFirstUnread } from './useFirstUnread';
 import { useReading } from './useReading';
 
 /** Her unsent messages, newest first. One that turns up in the thread was sent after all. */
@@ -22,7 +25,8 @@ function useUnsent(conversationId, stored) {
   const outbox = Object.values(useOutbox()).filter(
     (message) => message.conversationId === conversationId,
   );
-  const isStored = ({ clientId }) =>
+  const isStored = ({ clientId, number }) =>
+    number <= stored[0]?.number ||
     stored.some((message) => message.clientId === clientId);
   useEffect(() => outbox.filter(isStored).forEach(discard));
   return outbox
@@ -31,11 +35,27 @@ function useUnsent(conversationId, stored) {
     .reverse();
 }
 
+function UnreadLine() {
+  const styles = useStyles();
+  return (
+    <Row>
+      <Stack style={styles.rule} />
+      <Text variant="caps" tone="accent">
+        New from here
+      </Text>
+      <Stack style={styles.rule} />
+    </Row>
+  );
+}
+
 function Thread({ conversation }) {
   const { id, askerId, other, listing, listingId, closedBecause, isWaiting } =
     conversation;
+  const { firstUnread, unreadCount } = conversation;
+  const styles = useStyles();
   const messages = usePages(thread(id));
   const items = [...useUnsent(id, messages.items), ...messages.items];
+  const pages = { ...messages, items };
   const list = useRef();
   const [isAtEnd, setAtEnd] = useState(true);
   const [openPhoto, setOpenPhoto] = useState();
@@ -43,19 +63,26 @@ function Thread({ conversation }) {
   // In support, every admin's message is on the same side.
   const isOurs = ({ senderId }) =>
     !senderId || (senderId === askerId) === isAsker;
-  const unread = items.filter((message) => !message.readAt && !isOurs(message));
-  useReading(id, isAtEnd && unread[0]?.number);
+  const { openedAt, lastOnScreen, seenUpTo, listProps } = useFirstUnread(
+    list,
+    pages,
+    firstUnread,
+  );
+  useReading(id, firstUnread && seenUpTo >= firstUnread && seenUpTo);
+  const lastSeen = messages.items.find(
+    ({ number, readAt }) => readAt || number <= lastOnScreen,
+  );
   const showEnd = () =>
     list.current.scrollToOffset({ offset: 0, animated: false });
 
   const footer = (
     <>
-      {!isAtEnd && unread.length > 0 && (
+      {!isAtEnd && unreadCount > 0 && (
         <Button
           compact
           kind="primary"
           icon="arrow-down"
-          label={counted(unread.length, 'new message')}
+          label={counted(unreadCount, 'new message')}
           onPress={showEnd}
         />
       )}
@@ -70,7 +97,8 @@ function Thread({ conversation }) {
   return (
     <>
       <ListScreen
-        title={listing ? `${displayName} · ${listing.title}` : displayName}
+        title={displayName}
+        subtitle={listing?.title}
         actions={
           listing ? (
             <Button
@@ -79,21 +107,24 @@ function Thread({ conversation }) {
               label="See piece"
               to={['Item', { id: listingId }]}
             />
-          ) : isAsker ? (
-            <Pill label="Official" tone="accent" />
+          ) : !other ? (
+            <ClubMark />
           ) : (
             isWaiting && (
               <ActionButton
                 compact
                 label="No answer needed"
-                write={() => closeSupport(id)}
+                disabled={!lastSeen}
+                write={() => closeSupport(id, lastSeen.number)}
               />
             )
           )
         }
         footer={footer}
         ref={list}
-        pages={{ ...messages, items }}
+        pages={pages}
+        gap={0}
+        {...listProps}
         inverted={items.length > 0}
         scrollEventThrottle={50}
         onScroll={({ nativeEvent }) =>
@@ -103,11 +134,15 @@ function Thread({ conversation }) {
         onRefresh={undefined}
         empty={{ icon: 'chatbubble-outline', title: 'Start the conversation' }}
         renderItem={(message) => (
-          <Bubble
-            message={message}
-            isOurs={isOurs(message)}
-            onOpenPhoto={setOpenPhoto}
-          />
+          <Stack gap={12} style={styles.row}>
+            {message.number === openedAt && <UnreadLine />}
+            <Bubble
+              message={message}
+              isOurs={isOurs(message)}
+              closedBecause={closedBecause}
+              onOpenPhoto={setOpenPhoto}
+            />
+          </Stack>
         )}
       />
       {openPhoto ? (

@@ -1,52 +1,39 @@
-import { Row, Stack } from '../../../components/layout';
-import { Button, Notice, Quiet, Text, Touchable } from '../../../components/ui';
+import { Stack } from '../../../components/layout';
+import {
+  ClubMark,
+  useClubOutline,
+} from '../../../components/messages/ClubMark';
+import { Unsent } from '../../../components/messages/Unsent';
+import { Quiet, Text } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
-import { discard, isOnItsWay, post } from '../../../services/outbox';
 import { dateAndTime } from '../../../utils/wording';
 import { useStyles } from '../ThreadScreen.styles';
 
-function Unsent({ message }) {
-  if (isOnItsWay(message)) return <Quiet>Sending…</Quiet>;
-  return (
-    <Notice
-      tone="bad"
-      text={`This may not have been sent. ${message.failure ?? ''}`}
-    >
-      <Row gap={8}>
-        <Button
-          compact
-          writes
-          label="Send again"
-          onPress={() => post(message)}
-        />
-        <Button compact label="Remove" onPress={() => discard(message)} />
-      </Row>
-    </Notice>
-  );
-}
-
-export function Bubble({ message, isOurs, onOpenPhoto }) {
-  const { text, photoUrl, sentAt, readAt, senderName } = message;
+export function Bubble({ message, isOurs, closedBecause, onOpenPhoto }) {
+  const { text, photoUrl, sentAt, readAt, senderName, isFromClub } = message;
   const styles = useStyles();
-  const words = text ?? (photoUrl ? null : 'This message was erased.');
+  const clubOutline = useClubOutline();
+  const hasPhoto = Boolean(photoUrl || message.uploadKey);
+  const words = text || (hasPhoto ? null : 'This message was erased.');
   return (
     <Stack gap={2} style={isOurs ? styles.ourSide : styles.theirSide}>
+      {isFromClub && <ClubMark />}
       <Stack
         gap={8}
-        style={[styles.bubble, isOurs ? styles.ours : styles.theirs]}
+        style={[
+          styles.bubble,
+          isOurs ? styles.ours : styles.theirs,
+          isFromClub && clubOutline,
+        ]}
       >
-        {photoUrl && (
-          <Touchable
-            aria-label="Open photo"
-            onPress={() => onOpenPhoto(photoUrl)}
-          >
-            <Photo
-              url={photoUrl}
-              fit="contain"
-              label="Sent photo"
-              style={styles.photo}
-            />
-          </Touchable>
+        {hasPhoto && (
+          <Photo
+            url={photoUrl}
+            fit="contain"
+            label="Sent photo"
+            style={styles.photo}
+            onOpen={onOpenPhoto}
+          />
         )}
         {words && (
           <Text selectable tone={isOurs ? 'onFill' : 'text'}>
@@ -65,7 +52,7 @@ export function Bubble({ message, isOurs, onOpenPhoto }) {
             .join(' · ')}
         </Quiet>
       ) : (
-        <Unsent message={message} />
+        <Unsent message={message} closedBecause={closedBecause} />
       )}
     </Stack>
   );

@@ -4,49 +4,69 @@ import { Row, Stack } from '../../../components/layout';
 import { Button, IconButton, Notice, Quiet } from '../../../components/ui';
 import { Photo } from '../../../components/ui/Photo';
 import { isSendKey } from '../../../device/sendKey';
+import { useGrowingBox } from '../../../device/useGrowingBox';
 import { MessageForm } from '../../../generated/forms';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePicker } from '../../../hooks/usePicker';
-import { useUploads } from '../../../hooks/useUploads';
+import {
+  attach,
+  detach,
+  startUpload,
+  useUpload,
+} from '../../../services/attachments';
 import { post } from '../../../services/outbox';
 import { pickFromLibrary } from '../../../services/picking';
-import { useDrafts, useLive } from '../../../stores/live';
+import {
+  BLANK_DRAFT,
+  reviseDraft,
+  useDrafts,
+  useLive,
+} from '../../../stores/live';
+import { ask } from '../../../stores/overlays';
 import { offerNotifications } from '../../../stores/preferences';
 import { readField } from '../../../utils/formRules';
 import { useStyles } from '../ThreadScreen.styles';
 
-const BLANK = { text: '', photoUrl: null };
+const REPLACE_PHOTO = {
+  title: 'Replace the photo?',
+  detail: 'A message holds one photo. To send both, send this message first.',
+  yes: 'Replace',
+};
+
+const hasPhoto = ({ photoUrl, uploadKey }) => Boolean(photoUrl || uploadKey);
 
 export function Composer({ conversationId, onSend }) {
   const styles = useStyles();
   const { isConnected } = useLive();
   const isOnline = useIsOnline();
-  const draft = useDrafts((drafts) => drafts[conversationId] ?? BLANK);
-  const revise = (change) =>
-    useDrafts.setState((drafts) => ({
-      [conversationId]: { ...BLANK, ...drafts[conversationId], ...change },
-    }));
-  const uploads = useUploads(({ url }) => revise({ photoUrl: url }));
-  const pickWith = usePicker('photoUrl', uploads.add);
+  const draftIn = (drafts) => drafts[conversationId] ?? BLANK_DRAFT;
+  const draft = useDrafts(draftIn);
+  const upload = useUpload(draft.uploadKey);
+  const box = useGrowingBox(draft.text);
+  const removePhoto = () => detach(conversationId);
+  const pickWith = usePicker('photoUrl', async ([asset]) => {
+    if (!asset) return;
+    if (!hasPhoto(draftIn(useDrafts.getState())) || (await ask(REPLACE_PHOTO)))
+      attach(conversationId, asset);
+  });
 
   function send() {
     // Read afresh, as a second Enter can come before the next render.
-    const { text, photoUrl } = useDrafts.getState()[conversationId];
-    if (!text.trim() && !photoUrl) return;
-    revise(BLANK);
-    post({ conversationId, text, photoUrl });
+    const latest = draftIn(useDrafts.getState());
+    if (!latest.text.trim() && !hasPhoto(latest)) return;
+    reviseDraft(conversationId, BLANK_DRAFT);
+    post({ conversationId, ...latest });
     onSend();
     offerNotifications();
   }
 
   const { value: words, problem } = readField(MessageForm.text, draft.text);
-  const isUploading = uploads.pending.length > 0;
   const canSend =
     isOnline &&
     isConnected &&
     !problem &&
-    !isUploading &&
-    Boolean(words || draft.photoUrl);
+    !upload?.error &&
+    Boolean(words || hasPhoto(draft));
 
   function sendOnEnter(event) {
     if (!isSendKey(event.nativeEvent)) return;
@@ -60,8 +80,16 @@ export function Composer({ conversationId, onSend }) {
         <Quiet role="status">Reconnecting… What you type is kept.</Quiet>
       )}
       {problem && <Notice tone="bad" text={`A message ${problem}.`} />}
-      <UploadProgress uploads={uploads} />
-      {draft.photoUrl && (
+      {upload && (
+        <UploadProgress
+          uploads={{
+            pending: [upload],
+            retry: startUpload,
+            dismiss: removePhoto,
+          }}
+        />
+      )}
+      {hasPhoto(draft) && !upload?.error && (
         <Row>
           <Photo
             small
@@ -73,7 +101,7 @@ export function Composer({ conversationId, onSend }) {
             compact
             kind="link"
             label="Remove photo"
-            onPress={() => revise({ photoUrl: null })}
+            onPress={removePhoto}
           />
         </Row>
       )}
@@ -87,10 +115,11 @@ export function Composer({ conversationId, onSend }) {
         <Stack grow>
           <Input
             multiline
+            ref={box}
             aria-label="Message"
             placeholder="Write a message"
             value={draft.text}
-            onChangeText={(text) => revise({ text })}
+            onChangeText={(text) => reviseDraft(conversationId, { text })}
             onKeyPress={sendOnEnter}
             style={styles.draft}
           />
