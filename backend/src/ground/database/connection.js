@@ -91,7 +91,7 @@ export class Connection {
   async withClient(work) {
     const client = await this.pool.connect();
     try {
-      allowSilence(client);
+      if (!this.isEmbedded) allowSilence(client);
       await client.query(NO_TIMEOUTS);
       return await work(client);
     } finally {
