@@ -25,7 +25,7 @@ async function finish(request, beforeOpening) {
 }
 
 async function isWaitedFor(tx) {
-  const waiters = await tx.$queryRaw`
+  const waiters = await tx.rows`
     SELECT pid FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))`;
   return waiters.length > 0;
 }
