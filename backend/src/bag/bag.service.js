@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
+import { insertInto } from '../ground/database/row-sql.js';
 import { minBy } from 'es-toolkit/array';
-import { Database } from '../ground/database/database.js';
+import { Database, sql } from '../ground/database/database.js';
 import { conflict, invalid } from '../ground/faults/refusals.js';
-import { ListingsService } from '../listings/listings.service.js';
+import { requireVisible } from '../listings/listings.service.js';
 import { MembersService } from '../members/members.service.js';
 import { PAYMENT_PROVIDER } from '../payments/payment-provider.js';
 import { dueAtFor } from '../rentals/transition-table.js';
@@ -22,11 +24,13 @@ import {
 
 const MOST_LINES = 20;
 
+const countFor = ({ id }) =>
+  sql`SELECT count(*) FROM bag_lines WHERE "userId" = ${id}::uuid AND notice IS NULL`;
+
 @Injectable()
 export class BagService {
   @Inject(Database) db;
   @Inject(Clock) clock;
-  @Inject(ListingsService) listings;
   @Inject(MembersService) members;
   @Inject(PAYMENT_PROVIDER) provider;
   @Inject(Writes) writes;
@@ -36,9 +40,10 @@ export class BagService {
     const span = { from: startDate, to: lastDayOf(startDate, periodDays) };
     return this.writes.by(member, async (tx) => {
       await this.members.lock(tx, member.id);
-      await this.listings.find(tx, member, listingId);
       const [piece] = await tx.rows`
-        SELECT ${pieceFor(member.id, span, this.clock.moment())} FROM listings l WHERE l.id = ${listingId}::uuid`;
+        SELECT l.status, ${pieceFor(member.id, span, this.clock.moment())}, (${countFor(member)}) AS "lineCount"
+        FROM listings l WHERE l.id = ${listingId}::uuid`;
+      requireVisible(member, piece);
       if (piece.lenderId === member.id)
         throw invalid('listingId', 'You cannot rent your own piece.');
       const objection = objectionTo(
@@ -47,28 +52,29 @@ export class BagService {
         this.clock.today(),
       );
       if (objection) throw objection;
-      if ((await this.count(member, tx)) >= MOST_LINES) {
+      if (piece.lineCount >= MOST_LINES) {
         throw conflict(
           `A bag holds ${MOST_LINES} pieces. Check out or remove one first.`,
         );
       }
-      const line = await tx.bagLine.create({
-        data: {
-          userId: member.id,
-          listingId,
-          periodDays,
-          delivery,
-          startDate: dayToColumn(span.from),
-          endDate: dayToColumn(span.to),
-        },
-      });
+      const line = {
+        id: newId(),
+        userId: member.id,
+        listingId,
+        periodDays,
+        delivery,
+        startDate: dayToColumn(span.from),
+        endDate: dayToColumn(span.to),
+      };
+      await tx.rows`${insertInto('bag_lines', line)}`;
       return priceLines([termsOf(line, piece)], 0, this.settings.unitCents)
         .lines[0];
     });
   }
 
-  count({ id }, db = this.db) {
-    return db.bagLine.count({ where: { userId: id, notice: null } });
+  async count(member) {
+    const [{ count }] = await this.db.rows`${countFor(member)}`;
+    return count;
   }
 
   async remove(member, id) {

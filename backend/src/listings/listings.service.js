@@ -27,7 +27,7 @@ function isVisibleTo(member, listing) {
   return isAdmin(member) && listing.status !== 'draft';
 }
 
-function requireVisible(member, listing) {
+export function requireVisible(member, listing) {
   if (!isVisibleTo(member, listing)) throw notFound('piece');
   return listing;
 }

@@ -99,7 +99,8 @@ export class PaymentsService {
 
   /** Whether the money was taken. If unknown it is false, and `release` sorts it out. */
   async capture(id) {
-    const payment = await this.db.payment.findUnique({ where: { id } });
+    const [payment] = await this.db
+      .rows`SELECT * FROM payments WHERE id = ${id}::uuid`;
     try {
       await this.#call('capture', payment);
     } catch (error) {
@@ -110,11 +111,11 @@ export class PaymentsService {
         (await this.db.payment.count({ where: { id, status: 'captured' } })) > 0
       );
     }
-    await this.db.payment.updateMany({
-      where: { id, status: 'authorised' },
-      data: { status: 'captured' },
-    });
     return true;
+  }
+
+  noteCaptured(tx, id) {
+    return tx.rows`UPDATE payments SET status = 'captured' WHERE id = ${id}::uuid AND status = 'authorised'`;
   }
 
   /** Gives the money back once `tx` commits, whether or not it was captured. */

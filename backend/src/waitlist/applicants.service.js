@@ -1,4 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
+import { insertInto } from '../ground/database/row-sql.js';
 import { pick } from 'es-toolkit/object';
 import {
   afterCommit,
@@ -43,20 +45,18 @@ export class ApplicantsService {
     const { email } = application;
     await this.limits.count('waitlistJoins', applicant.network);
     const ticket = newSecretToken();
+    const entry = {
+      ...columnsOf(application),
+      id: newId(),
+      ticketHash: hashToken(ticket),
+      createdAt: this.clock.now(),
+    };
     return this.writes.by(applicant, async (tx) => {
       // So that two at once are never told the same place.
       await takeTurn(tx, 'waitlist');
-      const isNew = !(await tx.waitlistEntry.findUnique({ where: { email } }));
-      if (isNew) {
-        await tx.waitlistEntry.create({
-          data: {
-            ...columnsOf(application),
-            ticketHash: hashToken(ticket),
-            createdAt: this.clock.now(),
-          },
-        });
-        afterCommit(tx, this.publisher.nudgeAdmins);
-      }
+      const [isNew] =
+        await tx.rows`${insertInto('waitlist_entries', entry)} ON CONFLICT (email) DO NOTHING RETURNING true`;
+      if (isNew) afterCommit(tx, this.publisher.nudgeAdmins);
       const [place] = await tx.rows`
         SELECT waitlist_position(arrival) AS position
         FROM waitlist_entries WHERE email = ${email} AND stage = 'waiting'`;
