@@ -1,8 +1,11 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { mapValues } from 'es-toolkit/object';
+import { v7 as newId } from 'uuid';
 import { sortBy } from 'es-toolkit/array';
 import { isAdmin } from '../ground/contract/access.js';
 import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { Database, sql } from '../ground/database/database.js';
+import { insertInto } from '../ground/database/row-sql.js';
 import {
   conflict,
   forbidden,
@@ -120,6 +123,8 @@ export class ListingsService {
       photoUrls: [],
       delivery: [],
     };
+    // With every column named, all drafts share one prepared statement.
+    const whole = mapValues(form, (value) => value ?? null);
     return this.writes.by(member, async (tx) => {
       await this.media.requirePhotos(
         tx,
@@ -127,13 +132,13 @@ export class ListingsService {
         form.photoUrls,
         member.id,
       );
-      const { id } = await tx.listing.create({
-        data: {
-          ...blank,
-          ...(await this.#changes(tx, blank, form)),
-          createdAt: this.clock.now(),
-        },
-      });
+      const id = newId();
+      await tx.rows`${insertInto('listings', {
+        ...blank,
+        ...(await this.#changes(tx, blank, whole)),
+        id,
+        createdAt: this.clock.now(),
+      })}`;
       const [listing] = await tx.rows`${detailSql(member.id, id, this.clock)}`;
       return withCalendar(listing, this.clock.today());
     });
