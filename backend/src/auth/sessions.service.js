@@ -7,7 +7,10 @@ import { logFault } from '../ground/faults/log-fault.js';
 import { signInNeeded } from '../ground/faults/refusals.js';
 import { Tokens } from '../ground/secrets/tokens.js';
 import { after, Clock, DAY_MS, HOUR_MS } from '../ground/time/clock.js';
-import { DeadlineSweep } from '../rentals/deadline-sweep.js';
+import {
+  DeadlineSweep,
+  membersPastDeadline,
+} from '../rentals/deadline-sweep.js';
 import { involving } from '../rentals/step-taking.service.js';
 
 export const SESSION_AUDIENCE = 'session';
@@ -40,8 +43,7 @@ export class SessionsService {
     () => sql`
       SELECT u.id, email, "passwordHash", "displayName", country, role, "adminRank", status, "avatarUrl",
         "invitedBy", "creditCents", "payoutEmail", u."createdAt", s.id AS "sessionId", "endedBy", "lastUsedAt",
-        EXISTS (SELECT FROM rentals WHERE "dueAt" <= ${this.clock.now()}
-          AND ARRAY["borrowerId", "lenderId"] @> ARRAY[u.id]) AS "hasDeadlinePassed"
+        u.id = ANY(${membersPastDeadline(this.clock.now())}) AS "hasDeadlinePassed"
       FROM sessions s JOIN users u ON u.id = s."userId" WHERE s.id = asked.id`,
   );
 

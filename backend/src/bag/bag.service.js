@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
+import { together } from '../ground/database/transaction.js';
 import { insertInto } from '../ground/database/row-sql.js';
 import { minBy } from 'es-toolkit/array';
 import { Database, sql } from '../ground/database/database.js';
@@ -39,10 +40,12 @@ export class BagService {
   add(member, { listingId, periodDays, startDate, delivery }) {
     const span = { from: startDate, to: lastDayOf(startDate, periodDays) };
     return this.writes.by(member, async (tx) => {
-      await this.members.lock(tx, member.id);
-      const [piece] = await tx.rows`
+      const [, [piece]] = await together(
+        this.members.lock(tx, member.id),
+        tx.rows`
         SELECT l.status, ${pieceFor(member.id, span, this.clock.moment())}, (${countFor(member)}) AS "lineCount"
-        FROM listings l WHERE l.id = ${listingId}::uuid`;
+        FROM listings l WHERE l.id = ${listingId}::uuid`,
+      );
       requireVisible(member, piece);
       if (piece.lenderId === member.id)
         throw invalid('listingId', 'You cannot rent your own piece.');

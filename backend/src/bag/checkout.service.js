@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { omit } from 'es-toolkit/object';
 import { v5 as derivedId } from 'uuid';
+import { together } from '../ground/database/transaction.js';
 import { conflict, invalid, Refusal } from '../ground/faults/refusals.js';
 import { ListingsService } from '../listings/listings.service.js';
 import { PaymentsService } from '../payments/payments.service.js';
@@ -74,14 +75,17 @@ export class CheckoutService {
   }
 
   async #place(tx, member, lines, authorised) {
-    await this.listings.lock(
-      tx,
-      lines.map(({ listingId }) => listingId),
-    );
-    const latest = await this.bag.takeOut(
-      tx,
-      member,
-      lines.map(({ id }) => id),
+    const [, latest] = await together(
+      this.listings.lock(
+        tx,
+        lines.map(({ listingId }) => listingId),
+      ),
+      this.bag.takeOut(
+        tx,
+        member,
+        lines.map(({ id }) => id),
+      ),
+      this.payments.keep(tx, authorised),
     );
     const isUnchanged = ({ id, priceCents }) =>
       latest.some(
@@ -90,7 +94,6 @@ export class CheckoutService {
       );
     if (!lines.every(isUnchanged)) throw bagChanged();
 
-    await this.payments.keep(tx, authorised);
     return this.writer.request(
       tx,
       lines.map((line) => omit(line, ['id', 'notice'])),

@@ -2,7 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import pLimit from 'p-limit';
 import { isDatabaseUnreachable } from '../ground/database/database-errors.js';
-import { Database } from '../ground/database/database.js';
+import { Database, sql } from '../ground/database/database.js';
 import { logFault } from '../ground/faults/log-fault.js';
 import { PaymentsService } from '../payments/payments.service.js';
 import { Clock, MINUTE_MS } from '../ground/time/clock.js';
@@ -13,6 +13,11 @@ function noteFailure(error) {
   if (isDatabaseUnreachable(error)) throw error;
   logFault(error, 'Settling a rental');
 }
+
+/** Their ids, as SQL. A range with hidden ends gets one plan for good, and that on the index. */
+export const membersPastDeadline = (now) => sql`ARRAY(
+  SELECT unnest(ARRAY["borrowerId", "lenderId"]) FROM rentals
+  WHERE "dueAt" BETWEEN (SELECT timestamptz '-infinity') AND (SELECT ${now}::timestamptz))`;
 
 @Injectable()
 export class DeadlineSweep {

@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { v7 as newId } from 'uuid';
+import { together } from '../ground/database/transaction.js';
 import { insertInto } from '../ground/database/row-sql.js';
 import { pick } from 'es-toolkit/object';
 import {
@@ -52,14 +53,14 @@ export class ApplicantsService {
       createdAt: this.clock.now(),
     };
     return this.writes.by(applicant, async (tx) => {
-      // So that two at once are never told the same place.
-      await takeTurn(tx, 'waitlist');
-      const [isNew] =
-        await tx.rows`${insertInto('waitlist_entries', entry)} ON CONFLICT (email) DO NOTHING RETURNING true`;
+      const [, [isNew], [place]] = await together(
+        // So that two at once are never told the same place.
+        takeTurn(tx, 'waitlist'),
+        tx.rows`${insertInto('waitlist_entries', entry)} ON CONFLICT (email) DO NOTHING RETURNING true`,
+        tx.rows`SELECT waitlist_position(arrival) AS position
+          FROM waitlist_entries WHERE email = ${email} AND stage = 'waiting'`,
+      );
       if (isNew) afterCommit(tx, this.publisher.nudgeAdmins);
-      const [place] = await tx.rows`
-        SELECT waitlist_position(arrival) AS position
-        FROM waitlist_entries WHERE email = ${email} AND stage = 'waiting'`;
       return {
         ...place,
         ...(isNew && { ticket, link: this.#linkFor(ticket) }),

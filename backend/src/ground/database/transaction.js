@@ -3,6 +3,17 @@ import { lowerFirst } from 'es-toolkit/string';
 import { Prisma } from '../../../prisma/client/index.js';
 import { rowsFrom } from './statements.js';
 
+/**
+ * Awaits statements that were started one after another. They share a round trip,
+ * and the database still runs them in that order, each after any wait for the last.
+ */
+export async function together(...statements) {
+  const outcomes = await Promise.allSettled(statements);
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
+  return outcomes.map(({ value }) => value);
+}
+
 /** A `tx`. It has `rows` and Prisma's models, and pays for Prisma only if it uses one. */
 export class Transaction {
   followUps = [];
@@ -20,7 +31,6 @@ export class Transaction {
   async run(work) {
     const client = this.#client;
     try {
-      await client.query('BEGIN');
       const result = await this.#whileOpen(work);
       // PostgreSQL answers so if `work` hid a failed statement.
       if ((await client.query('COMMIT')).command === 'ROLLBACK')
@@ -35,7 +45,11 @@ export class Transaction {
 
   async #whileOpen(work) {
     try {
-      return await work(this);
+      const [, result] = await together(
+        this.query('BEGIN'),
+        Promise.resolve(this).then(work),
+      );
+      return result;
     } finally {
       this.#client = null;
       this.#returnModels();
@@ -48,6 +62,9 @@ export class Transaction {
 
   query(query) {
     this.#requireOpen();
+    const { stream } = this.#client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
     return this.#client.query(query);
   }
 

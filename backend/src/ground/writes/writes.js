@@ -1,5 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
+import { together } from '../database/transaction.js';
 import { batchedLookUp } from '../database/batched-look-up.js';
 import { Database, sql } from '../database/database.js';
 import { requireDiskSpace } from '../database/disk-space.js';
@@ -34,8 +35,10 @@ export class Writes {
   async by(caller, work) {
     if (this.db.connection.isEmbedded) requireDiskSpace(this.settings.dataDir);
     return this.db.atomically(async (tx) => {
-      if (caller.id) await holdCaller(tx, caller);
-      const result = await work(tx);
+      const [, result] = await together(
+        caller.id && holdCaller(tx, caller),
+        Promise.resolve(tx).then(work),
+      );
       if (caller.intent) await this.#record(tx, caller, result);
       return result;
     });
