@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { v7 as newId } from 'uuid';
 import { mapPage, readPage } from '../ground/contract/paging.js';
 import { isDuplicate } from '../ground/database/database-errors.js';
 import {
@@ -12,7 +13,6 @@ import { conflict, invalid } from '../ground/faults/refusals.js';
 import { MediaService } from '../media/media.service.js';
 import { PERSON_COLUMNS } from '../members/dto/member.dto.js';
 import { Clock } from '../ground/time/clock.js';
-import { holdMember } from '../ground/writes/holds.js';
 import { Writes } from '../ground/writes/writes.js';
 import {
   ConversationsService,
@@ -42,10 +42,9 @@ export class MessagesService {
   @Inject(ConversationsService) conversations;
 
   async #conversation(member, id) {
-    return requireParty(
-      member,
-      await this.db.conversation.findUnique({ where: { id } }),
-    );
+    const [conversation] = await this.db
+      .rows`SELECT * FROM conversations WHERE id = ${id}::uuid`;
+    return requireParty(member, conversation);
   }
 
   async list(member, conversationId, page) {
@@ -73,29 +72,17 @@ export class MessagesService {
     { text = null, photoUrl = null, clientId = null },
   ) {
     const isAsker = conversation.askerId === sender.id;
-    const sentAt = this.clock.now();
+    const unread = raw(isAsker ? '"hostUnread"' : '"askerUnread"');
     // The conversation's row lock numbers its messages in order, with no gap.
-    const { messageCount: number } = await tx.conversation.update({
-      where: { id: conversation.id },
-      data: {
-        messageCount: { increment: 1 },
-        [isAsker ? 'hostUnread' : 'askerUnread']: { increment: 1 },
-        preview: previewOf(text),
-        isWaiting: isAsker && !conversation.hostId,
-        lastMessageAt: sentAt,
-      },
-    });
-    const stored = await tx.message.create({
-      data: {
-        conversationId: conversation.id,
-        number,
-        senderId: sender.id,
-        clientId,
-        text,
-        photoUrl,
-        sentAt,
-      },
-    });
+    const [stored] = await tx.rows`
+      WITH c AS (
+        UPDATE conversations
+        SET "messageCount" = "messageCount" + 1, ${unread} = ${unread} + 1, preview = ${previewOf(text)},
+          "isWaiting" = ${isAsker && !conversation.hostId}, "lastMessageAt" = ${this.clock.now()}
+        WHERE id = ${conversation.id}::uuid RETURNING *)
+      INSERT INTO messages (id, "conversationId", number, "senderId", "clientId", text, "photoUrl", "sentAt")
+      SELECT ${newId()}, id, "messageCount", ${sender.id}, ${clientId}, ${text}, ${photoUrl}, "lastMessageAt"
+      FROM c RETURNING *`;
     const message = Message.pick({
       ...stored,
       isFromClub: isFromClub(stored, conversation),
@@ -110,13 +97,14 @@ export class MessagesService {
     const { conversationId, text, photoUrl, clientId } = form;
     if (!text && !photoUrl)
       throw invalid('text', 'Write a message or add a photo.');
-    const conversation = await this.#conversation(member, conversationId);
-    const { askerId, hostId } = conversation;
-    const otherId = askerId === member.id ? hostId : askerId;
     try {
       return await this.writes.by(member, async (tx) => {
-        const refusal =
-          otherId && OUT_OF_REACH[(await holdMember(tx, otherId)).status];
+        // The other member is held too, so that nothing reaches her after her deletion.
+        const [conversation] = await tx.rows`
+          SELECT id, "askerId", "hostId",
+            (SELECT status FROM hold_member(CASE "askerId" WHEN ${member.id}::uuid THEN "hostId" ELSE "askerId" END))
+          FROM conversations WHERE id = ${conversationId}::uuid`;
+        const refusal = OUT_OF_REACH[requireParty(member, conversation).status];
         if (refusal) throw conflict(refusal);
         await this.media.requirePhotos(tx, 'photoUrl', [photoUrl], member.id);
         return this.#append(tx, member, conversation, form);
@@ -127,6 +115,7 @@ export class MessagesService {
       const where = { conversationId, senderId: member.id, clientId };
       const first = isRepeat && (await this.db.message.findFirst({ where }));
       if (!first) throw error;
+      const conversation = await this.#conversation(member, conversationId);
       return Message.pick({
         ...first,
         isFromClub: isFromClub(first, conversation),

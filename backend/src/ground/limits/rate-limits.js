@@ -1,5 +1,6 @@
 import { Dependencies, Inject, Injectable } from '@nestjs/common';
 import { mapValues } from 'es-toolkit/object';
+import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.js';
 import { batchedLookUp } from '../database/batched-look-up.js';
 import { Connection } from '../database/connection.js';
@@ -14,7 +15,8 @@ const LIMITS = {
   waitlistJoins: { points: 300, duration: 3600 },
   enquiries: { points: 60, duration: 3600 },
   uploads: { points: 300, duration: 3600 },
-  socketEvents: { points: 200, duration: 10 },
+  // It guards no secret, and a row for each event would double a message's commits.
+  socketEvents: { points: 200, duration: 10, Store: RateLimiterMemory },
 };
 
 function tooMany({ msBeforeNext }) {
@@ -39,8 +41,8 @@ export class RateLimits {
   constructor({ pool }) {
     this.limiters = mapValues(
       LIMITS,
-      (limit, keyPrefix) =>
-        new RateLimiterPostgres({
+      ({ Store = RateLimiterPostgres, ...limit }, keyPrefix) =>
+        new Store({
           ...limit,
           keyPrefix,
           storeClient: pool,
