@@ -153,6 +153,39 @@ const NODE_OPTIONS = `--import=${new URL('../support/shifted-clock.js', import.m
     await expectMessageToCross();
   });
 
+  test('through a restart in mid-conversation, every acknowledged message shows', async () => {
+    const [lender, borrower] = await atOnce(2, () => admin.invite());
+    const { id: conversationId } = await borrower.send('/conversations', {
+      listingId: (await listPiece(lender)).id,
+    });
+    const [sending, hearing] = [
+      await connect(via(0, borrower)),
+      await connect(via(1, lender)),
+    ];
+    const shown = new Set();
+    const show = ({ id }) => shown.add(id);
+    hearing.on('message:new', show);
+    hearing.on('events:missed', async () =>
+      (
+        await lender.readAll(`/conversations/${conversationId}/messages`)
+      ).forEach(show),
+    );
+
+    await cluster.crash();
+    await cluster.start();
+    const acknowledged = [];
+    while (acknowledged.length < 40) {
+      const { message } = await sending.say({ conversationId, text: 'Hello' });
+      if (message) acknowledged.push(message.id);
+      await sleep(25);
+    }
+    const missing = () => acknowledged.filter((id) => !shown.has(id));
+    for (let tries = 0; tries < 100 && missing().length > 0; tries += 1)
+      await sleep(200);
+    expect(missing()).toEqual([]);
+    closeSockets();
+  });
+
   test('a frozen PostgreSQL gives 503, and service returns by itself', async () => {
     const { rows } = await runSql(
       env.DATABASE_URL,

@@ -17,7 +17,7 @@ import { Connection } from '../../ground/database/connection.js';
 import { ADMINS, Publisher } from '../../ground/publisher.js';
 import { logFault } from '../../ground/faults/log-fault.js';
 import { MINUTE_MS } from '../../ground/time/clock.js';
-import { relayThrough } from './socket-adapter.js';
+import { relayEvents } from './socket-adapter.js';
 
 const roomsOf = (member) => [
   member.id,
@@ -37,7 +37,7 @@ export class SocketGateway {
   afterInit(io) {
     this.io = io;
     const { isEmbedded, pool } = this.connection;
-    if (!isEmbedded) io.adapter(relayThrough(pool));
+    if (!isEmbedded) relayEvents(io, pool);
     io.use((socket, next) => this.#authenticate(socket, next));
     this.publisher.deliverThrough(io);
   }
