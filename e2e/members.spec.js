@@ -142,3 +142,22 @@ test("members are a table that exports, and a member's page tells her story", as
   await admin.doesNotSee(shown(code));
   await admin.audit('member-suspended');
 });
+
+test('a member who was promoted while away opens an admin link with her stored session', async ({
+  server,
+  visit,
+}) => {
+  const founder = await server.found();
+  const member = await founder.invite();
+  await founder.invite({ displayName: 'Lena' });
+  await founder.send(`/admin/members/${member.id}/promote`);
+
+  const inList = await visit('admin/members', member);
+  await inList.sees('Lena');
+  await expect(inList.page).toHaveURL(/admin\/members$/);
+  const inTab = await visit('admin', member);
+  await expect(inTab.find('tab', /^Admin/)).toHaveAttribute(
+    'aria-selected',
+    'true',
+  );
+});

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { guardedScreen } from '../components/failures';
 import { BarePage, Placeholder } from '../components/layout';
 import { useMe, useSession } from '../stores/session';
@@ -33,6 +33,11 @@ function Screens({ routes, lastPlace, onMove }) {
   );
   const container = useNavigationContainerRef();
   const notePlace = () => onMove(linking.placeIn(container.getRootState()));
+  useEffect(() => {
+    const wanted = linking.stateOnPromotion();
+    if (wanted && container.getCurrentRoute()?.name === 'Home')
+      container.resetRoot(wanted);
+  }, [linking, container]);
   const base = isDark ? DarkTheme : DefaultTheme;
 
   return (

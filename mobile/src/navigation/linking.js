@@ -33,10 +33,14 @@ function isWhole(path) {
   return !/^[\da-f-]{1,35}$/.test(id) && !/^.{1,42}$/.test(resetToken);
 }
 
+/** An admin's address that a member has opened. Her stored role may be out of date. */
+let withheld = null;
+
 export function linkingFor(routes) {
   const names = Object.keys(routes);
   const [first] = names;
   const isMember = Boolean(routes.Tabs);
+  const isAdmin = Boolean(routes.Members);
   const config = {
     ...configOf(names),
     // A visitor's Back button finds Welcome by itself, so her link opens without it.
@@ -47,6 +51,7 @@ export function linkingFor(routes) {
   function stateFor(address) {
     const path = pathIn(address);
     if (!isWhole(path)) return stateAt({ name: 'BrokenLink', path: address });
+    withheld = isMember && !isAdmin && /^admin\b/.test(path) ? address : null;
     const state = match(path, config);
     if (state) return state;
     // An address that a visitor cannot open is kept for when she has signed in.
@@ -76,5 +81,6 @@ export function linkingFor(routes) {
     getStateFromPath: stateFor,
     placeIn,
     stateAfter,
+    stateOnPromotion: () => isAdmin && withheld && stateFor(withheld),
   };
 }
