@@ -110,8 +110,12 @@ test('she is notified only with permission, and not of the thread in front of he
     text: 'Hi',
   });
   await deliver('rental:update', update);
+  for (const endedBy of ['lender', 'timeout'])
+    await deliver('rental:update', { ...update, status: 'declined', endedBy });
   expect(system.shown).toMatchObject([
     { title: 'Silk dress', body: 'Accepted' },
+    { body: 'Declined' },
+    { body: 'Lapsed' },
   ]);
 });
 

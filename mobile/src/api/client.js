@@ -47,6 +47,18 @@ export function authoriseWith({ currentToken, onRefused, onOutage }) {
   );
 }
 
+/** Tells `watch` of each write as it leaves: its method and path, and the promise of its reply. */
+export function watchWrites(watch) {
+  for (const method of ['post', 'put', 'patch', 'delete']) {
+    const send = http[method];
+    http[method] = (path, ...rest) => {
+      const reply = send(path, ...rest);
+      watch(`${method.toUpperCase()} ${path}`, reply);
+      return reply;
+    };
+  }
+}
+
 /** Every item of a list, up to `most`. */
 export async function readAll({ queryKey: [path, params] }, most) {
   const items = [];

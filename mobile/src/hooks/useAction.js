@@ -1,27 +1,19 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { Intent } from '../api/intent';
+import { caughtUp } from '../services/freshness';
 import { ask, showToast } from '../stores/overlays';
 
 const toastFailure = (error) => showToast(error.message, 'bad');
 
 /**
  * A write, called with its input and an `Intent`. It asks `question` first if
- * there is one, runs once at a time, and refreshes what is on screen, also after
- * a refusal, which often means it was stale.
+ * there is one, runs once at a time, and is pending until the screen shows its result.
  */
 export function useAction(
   write,
-  {
-    question,
-    done,
-    onDone,
-    onError = toastFailure,
-    refreshes = true,
-    tries,
-  } = {},
+  { question, done, onDone, onError = toastFailure, tries } = {},
 ) {
-  const queryClient = useQueryClient();
   const isRunning = useRef(false);
   const [intent] = useState(() => new Intent(tries));
   const { mutate, isPending, isSuccess, submittedAt, error, variables } =
@@ -34,11 +26,7 @@ export function useAction(
         if (intent.caveat) showToast(intent.caveat, 'caution');
       },
       async onSettled(result, failure) {
-        if (refreshes && !failure?.isOutage) {
-          await queryClient.invalidateQueries({
-            predicate: ({ meta }) => !meta?.isFleeting,
-          });
-        }
+        if (!failure?.isOutage) await caughtUp();
         isRunning.current = false;
       },
     });

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { badges, club } from '../api/account';
 import { useSession } from '../stores/session';
 import { formatCents } from '../utils/money';
+import { useRead } from './useRead';
 
 export function useClub() {
   const enabled = useSession(({ token }) => Boolean(token));
@@ -15,5 +16,4 @@ export function useMoney() {
 }
 
 export const useBadges = () =>
-  useQuery({ ...badges, staleTime: 10_000, refetchInterval: 60_000 }).data ??
-  {};
+  useRead({ ...badges, staleTime: 10_000, refetchInterval: 60_000 }).data ?? {};

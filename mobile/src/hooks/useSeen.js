@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { markSeen } from '../api/account';
-import { refreshUnder } from '../services/queryCache';
 import { useBadges } from './useClub';
 import { useIsLooking } from './useIsLooking';
 
@@ -12,10 +11,7 @@ export function useSeen(list, pages) {
 
   useEffect(() => {
     if (!hasNews || !isShown) return;
-    markSeen(list).then(
-      () => refreshUnder(['/badges']),
-      // The badge stays, and the list's next read tries again.
-      () => {},
-    );
+    // If it fails the badge stays, and the list's next read tries again.
+    markSeen(list).catch(() => {});
   }, [list, hasNews, isShown]);
 }

@@ -1,21 +1,24 @@
 import { openSocket } from '../api/messages';
+import { STALE_AFTER_EVENT, staleAfterEvent } from '../api/staleness';
 import { notify } from '../device/notifications';
 import { useLive } from '../stores/live';
 import { statusLabel } from '../utils/labels';
+import { hasLapsed } from '../utils/rentalWording';
 import { checkReachability } from './connectivity';
+import { refresh } from './freshness';
+import { takeMessage, takeReceipt } from './liveThreads';
 import { markStored } from './outbox';
-import { refreshUnder } from './queryCache';
 
-const MESSAGE_PATHS = ['/conversations', '/admin/support', '/badges'];
-const BALANCE_PATHS = ['/me', '/credits', '/payouts', '/bag'];
-const RENTAL_PATHS = ['/days-off', '/rentals', '/badges', ...BALANCE_PATHS];
-const CLUB_PATHS = ['/club', '/rules', '/admin'];
 const RETRY_MS = 2000;
 
-/**
- * Keeps the cache in step with the club until the returned function is called.
- * An event only says what to read again, so nothing can be missed or doubled.
- */
+function newsOf(rental) {
+  if (rental.hasProblem) return 'A problem is with the club';
+  return hasLapsed(rental)
+    ? 'Lapsed'
+    : statusLabel(rental.status, rental.delivery);
+}
+
+/** Keeps the cache in step with the club until the returned function is called. */
 export function followClub(token, memberId) {
   const socket = openSocket(token);
   let retry;
@@ -27,39 +30,21 @@ export function followClub(token, memberId) {
     checkReachability();
     if (socket.active) return;
     retry = setTimeout(() => {
-      refreshUnder(['/me']);
+      refresh(['/me']);
       socket.connect();
     }, RETRY_MS);
   }
 
-  socket.on('connect', () => {
-    useLive.setState({ isConnected: true });
-    refreshUnder([
-      ...MESSAGE_PATHS,
-      ...RENTAL_PATHS,
-      ...CLUB_PATHS,
-      '/invites',
-    ]);
-  });
+  for (const event of Object.keys(STALE_AFTER_EVENT))
+    socket.on(event, (payload) => refresh(staleAfterEvent(event, payload)));
+  socket.on('connect', () => useLive.setState({ isConnected: true }));
   socket.on('disconnect', markDown);
   socket.on('connect_error', markDown);
-  socket.on('admin:update', () =>
-    refreshUnder(['/badges', '/admin', '/rentals']),
-  );
-  socket.on('club:update', () =>
-    refreshUnder([...CLUB_PATHS, ...RENTAL_PATHS, '/listings']),
-  );
-  socket.on('account:update', () =>
-    refreshUnder(['/badges', ...BALANCE_PATHS]),
-  );
-  socket.on('listing:takenDown', () => refreshUnder(['/closet', '/listings']));
-  socket.on('invite:update', () => refreshUnder(['/invites']));
-  socket.on('conversation:update', () => refreshUnder(MESSAGE_PATHS));
-  socket.on('message:read', () => refreshUnder(MESSAGE_PATHS));
+  socket.on('message:read', takeReceipt);
   socket.on('message:new', (message) => {
     const { conversationId: id, senderId, text, isFromClub } = message;
     if (senderId === memberId) markStored(message);
-    refreshUnder(MESSAGE_PATHS);
+    takeMessage(message);
     if (senderId === memberId || id === useLive.getState().openThreadId) return;
     notify({
       title: isFromClub ? 'Message from the club' : 'New message',
@@ -67,17 +52,11 @@ export function followClub(token, memberId) {
       target: ['Thread', { id }],
     });
   });
-  socket.on(
-    'rental:update',
-    ({ id, status, title, delivery, hasProblem, actorId }) => {
-      refreshUnder(RENTAL_PATHS);
-      const body = hasProblem
-        ? 'A problem is with the club'
-        : statusLabel(status, delivery);
-      if (actorId !== memberId)
-        notify({ title, body, target: ['Rental', { id }] });
-    },
-  );
+  socket.on('rental:update', (rental) => {
+    const { id, title, actorId } = rental;
+    if (actorId !== memberId)
+      notify({ title, body: newsOf(rental), target: ['Rental', { id }] });
+  });
 
   useLive.setState({ socket });
   return () => {

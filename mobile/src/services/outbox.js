@@ -5,7 +5,8 @@ import { useLive } from '../stores/live';
 import { showToast } from '../stores/overlays';
 import { unfinishedStore } from '../stores/unfinished';
 import { finishUpload, forgetUpload } from './attachments';
-import { refreshUnder } from './queryCache';
+import { refresh } from './freshness';
+import { takeMessage } from './liveThreads';
 
 /** By client id. */
 export const useOutbox = unfinishedStore('outbox', {});
@@ -26,7 +27,7 @@ const amend = (clientId, fields) =>
       : outbox,
   );
 
-/** The server has stored it. It stays until its thread has been read again, so as not to blink. */
+/** The server has stored it. It stays until it is in its thread, so as not to blink. */
 export const markStored = ({ clientId, number, sentAt }) =>
   amend(clientId, { number, sentAt });
 
@@ -69,9 +70,11 @@ export async function post({
       if (!useOutbox.getState()[clientId]) return;
       amend(clientId, { photoUrl: message.photoUrl, uploadKey: null });
     }
-    markStored(await sendMessage(useLive.getState().socket, message));
+    const stored = await sendMessage(useLive.getState().socket, message);
+    markStored(stored);
+    takeMessage(stored);
   } catch (error) {
     markFailed(message, error);
+    refresh([`/conversations/${conversationId}/*`]);
   }
-  refreshUnder([`/conversations/${conversationId}`]);
 }

@@ -82,22 +82,6 @@ export const cacheOptionsFor = (memberId) => ({
   dehydrateOptions: { shouldDehydrateQuery: isWorthKeeping },
 });
 
-/** Reads again whatever lies at or under `paths`. */
-export async function refreshUnder(paths) {
-  const predicate = ({ queryKey: [path], meta }) =>
-    !meta?.isFleeting &&
-    paths.some((root) => `${path}/`.startsWith(`${root}/`));
-  // A first read still in flight may predate the news, and would not be restarted.
-  await queryClient.cancelQueries({ predicate });
-  await queryClient.invalidateQueries({ predicate });
-}
-
-/** Replaces all that has been read, in case some of it no longer fits the screens. */
-export function readAfresh() {
-  queryClient.removeQueries({ type: 'inactive' });
-  return refreshUnder(['']);
-}
-
 onSignOut(() => {
   queryClient.clear();
   // Blocked storage holds nothing to remove.

@@ -12,6 +12,7 @@ import { AxiosError, create, getAdapter } from 'axios';
 import { Linking } from 'react-native';
 import App from '../../App';
 import { http } from '../../src/api/client';
+import { GATHER_MS } from '../../src/services/freshness';
 import { queryClient } from '../../src/services/queryCache';
 import { isSecondTap } from '../../src/device/tapGuard';
 import { clearStoredApplication } from '../../src/stores/application';
@@ -39,6 +40,7 @@ export async function settle() {
   do {
     await Promise.allSettled([...unanswered]);
     await new Promise((resolve) => setTimeout(resolve));
+    await new Promise((resolve) => setTimeout(resolve, GATHER_MS));
   } while (unanswered.size > 0);
 }
 

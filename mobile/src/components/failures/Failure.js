@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { readAfresh } from '../../services/queryCache';
+import { readAfresh } from '../../services/freshness';
 import { leaveClub } from '../../services/signingOut';
 import { useMe } from '../../stores/session';
 import { Button, EmptyState, Quiet } from '../ui';

@@ -1,6 +1,5 @@
 import { noteSent } from '../../api/enquiries';
 import { decideApplicants } from '../../api/queue';
-import { refreshUnder } from '../../services/queryCache';
 import { showToast } from '../../stores/overlays';
 
 /** Records that a letter of this kind was copied, shared or mailed. */
@@ -12,5 +11,4 @@ export async function recordAnswer({ id, applicant }, kind) {
   } catch ({ message }) {
     showToast(`That was not noted. ${message}`, 'bad');
   }
-  await refreshUnder(['/admin', '/badges']);
 }

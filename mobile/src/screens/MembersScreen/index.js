@@ -49,7 +49,6 @@ export function MembersScreen({ navigation }) {
           label={q ? 'Export matches' : 'Export'}
           disabled={pages.items.length === 0}
           write={async () => saveFile('members.csv', await exportMembers(q))}
-          refreshes={false}
         />
       }
       pages={pages}

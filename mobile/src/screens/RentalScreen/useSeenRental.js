@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { markRentalSeen } from '../../api/renting';
 import { useIsLooking } from '../../hooks/useIsLooking';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { refreshUnder } from '../../services/queryCache';
 
 /** Takes a rental off her badge once she is looking at it. A later version stays unseen. */
 export function useSeenRental({ id, version, isUnseen } = {}) {
@@ -11,10 +10,7 @@ export function useSeenRental({ id, version, isUnseen } = {}) {
 
   useEffect(() => {
     if (!isUnseen || !isLooking || !isOnline) return;
-    markRentalSeen(id, version).then(
-      () => refreshUnder(['/badges', '/rentals']),
-      // The mark stays, and her next look tries again.
-      () => {},
-    );
+    // If it fails the mark stays, and her next look tries again.
+    markRentalSeen(id, version).catch(() => {});
   }, [id, version, isUnseen, isLooking, isOnline]);
 }

@@ -29,7 +29,6 @@ export function SettingsScreen() {
         kind="secondary"
         icon="download-outline"
         label="Download my data"
-        refreshes={false}
         write={async () =>
           saveFile('my-peer-peer-data.json', await downloadMyData())
         }

@@ -9,7 +9,6 @@ const MOST_AT_ONCE = 5000;
 export function SelectButtons({ matches, selection }) {
   const selecting = (isWanted) => ({
     compact: true,
-    refreshes: false,
     write: () => readAll(matches, MOST_AT_ONCE),
     onDone(enquiries) {
       const wanted = enquiries.filter(isWanted);

@@ -19,7 +19,6 @@ async function layOut(choose) {
 export function ChooseList({ text, onType, onRead }) {
   const styles = useStyles();
   const reading = useAction(layOut, {
-    refreshes: false,
     onDone: (list) => onRead(list),
     onError() {},
   });

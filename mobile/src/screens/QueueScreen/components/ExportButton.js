@@ -39,12 +39,6 @@ export function ExportButton({ ticked, filters }) {
   }
 
   return (
-    <ActionButton
-      compact
-      icon="download-outline"
-      label="Export"
-      write={save}
-      refreshes={false}
-    />
+    <ActionButton compact icon="download-outline" label="Export" write={save} />
   );
 }

@@ -1,7 +1,6 @@
 import { SendButtons } from '../../../components/invites/SendButtons';
 import { Row } from '../../../components/layout';
 import { Button, Quiet, Text } from '../../../components/ui';
-import { refreshUnder } from '../../../services/queryCache';
 import { showToast } from '../../../stores/overlays';
 import { displayCode } from '../../../utils/inviteCodes';
 import { invitationLetter } from '../../../utils/letters';
@@ -13,7 +12,6 @@ import { holdsCode } from '../stages';
 async function mark(verdict, entry, undo) {
   try {
     await decide(verdict, [entry], undo);
-    await refreshUnder(['/admin/waitlist']);
   } catch ({ message }) {
     showToast(`That was not noted. ${message}`, 'bad');
   }

@@ -44,7 +44,6 @@ export function StageTools({ filters, count, selection, onSort }) {
         }
         write={() => readMatches(filters)}
         onDone={({ items }) => selection.add(items)}
-        refreshes={false}
       />
       <ExportButton ticked={selection.entries} filters={filters} />
       {stage === 'told' && (

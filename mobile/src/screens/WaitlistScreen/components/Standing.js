@@ -68,8 +68,7 @@ export function Standing({ ticket, standing, onClose }) {
   const { isFromLink } = useApplication();
   const isOpen = standing.codeStatus !== 'used';
   const quietly = { compact: true, kind: 'link' };
-  // Reading her standing again would have it remembered again.
-  const closing = { ...quietly, refreshes: false, onDone: onClose };
+  const closing = { ...quietly, onDone: onClose };
   return (
     <>
       <Outcome {...standing} />
