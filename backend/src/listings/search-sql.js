@@ -19,6 +19,13 @@ export const ORDERS = {
   priceDesc: { key: 'price7Cents', direction: 'desc', isAmount: true },
 };
 
+/**
+ * The planner expects any word in about 1% of pieces at least. For one page it would read
+ * them in order, and so read them all for a rare word. For this many rows it does so only
+ * if the words are truly common. No more than a page is fetched.
+ */
+const ROWS_PLANNED_FOR_TEXT = 200;
+
 const column = (name) => raw(`"${name}"`);
 export const allMet = (conditions) => join(conditions.filter(Boolean), ' AND ');
 
@@ -70,7 +77,10 @@ export function searchSql(memberId, search, order, moment) {
     cursor && beyond(cursor, order),
   ]);
   const direction = raw(order.direction);
-  return sql`
-    SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${conditions}
-    ORDER BY ${column(order.key)} ${direction}, id ${direction} LIMIT ${pageSize(search) + 1}`;
+  const inOrder = sql`ORDER BY ${column(order.key)} ${direction}, id ${direction}`;
+  const matches = sql`SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${conditions}`;
+  const planned = search.q
+    ? sql`SELECT * FROM (${matches} ${inOrder} LIMIT ${ROWS_PLANNED_FOR_TEXT}) matches`
+    : matches;
+  return sql`${planned} ${inOrder} LIMIT ${pageSize(search) + 1}`;
 }

@@ -1,6 +1,6 @@
 // What a piece is found by, and what a search asks for. A term is a word, or a
 // facet such as "#colour:blue", which no word can be mistaken for. A piece is
-// stored with every word that should find it, so a search asks one term a word.
+// stored with every word that should find it, so a search widens no word.
 import { fold } from '../ground/contract/text.js';
 import { sql } from '../ground/database/database.js';
 import { readSizes, takeSizesFrom } from './sizes.js';
@@ -24,6 +24,18 @@ const facet = (name, ...parts) => `#${name}:${parts.join(':')}`;
 const isNumber = (word) => /^\d/.test(word);
 const beginningsOf = (number) =>
   [...number].map((_, last, digits) => digits.slice(0, last + 1).join(''));
+
+/**
+ * A word is stored with a mark before its singular's last letter: "velve~ts".
+ * The index gathers every piece that a beginning matches, but skips ahead among
+ * those of an exact term. The mark puts a finished word out of reach of the first
+ * way, so that it is found by the second.
+ */
+const termOf = (word) =>
+  isNumber(word) ? word : word.replace(/([sxh]es|.s?)$/u, '~$1');
+
+/** All that can follow the letter after a mark. */
+const ENDINGS = ['', 's', 'es'];
 
 export const KEYS = {
   designer: (typed) => wordsIn(typed).join('') || fold(typed),
@@ -60,7 +72,8 @@ function wordTermsOf(piece) {
       .flatMap(beginningsOf),
   ]
     .flatMap(spellingsOf)
-    .flatMap(numberFormsOf);
+    .flatMap(numberFormsOf)
+    .map(termOf);
 }
 
 const sizeFacets = (name, sizes) =>
@@ -118,8 +131,14 @@ const sizeQuery = (name, sizes) =>
       .map(exactly),
   );
 
-const wordQuery = (word) =>
-  isNumber(word) ? exactly(word) : `${exactly(word)}:*`;
+/** Finds the words that `word` begins, whether it stops before their mark or after. */
+function wordQuery(word) {
+  if (isNumber(word)) return exactly(word);
+  const finished = ENDINGS.map((ending) => termOf(word + ending)).filter(
+    (term) => !term.startsWith(word),
+  );
+  return anyOf([...finished.map(exactly), `${exactly(word)}:*`]);
+}
 
 function textQuery(q) {
   const { sizes, rest } = takeSizesFrom(q);

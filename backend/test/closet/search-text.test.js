@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { numberFormsOf } from '../../src/listings/words.js';
 import { useClub } from '../support/club.js';
 import { closetsIn, expectFinds } from '../support/finding.js';
 import { listPiece } from '../support/market.js';
@@ -107,6 +108,31 @@ test('each beginning of a word in its title or designer finds a piece', async ()
       }
     }),
     { numRuns: 20 },
+  );
+});
+
+test('a word finds the pieces with a word that it begins, and no others', async () => {
+  const word = fc
+    .string({
+      unit: fc.constantFrom(...'sehxyi𐐨'),
+      minLength: 1,
+      maxLength: 4,
+    })
+    .map((end) => `z${end}`);
+  const areas = [...new Set(fc.sample(word, { numRuns: 30, seed: 2027 }))];
+  const found = await closetOf('localArea', areas);
+  const typed = areas.flatMap((area) =>
+    ['', 'e', 's', 'es'].map((ending) => area + ending),
+  );
+  await expectFinds(
+    found,
+    'q',
+    typed.map((q) => [
+      q,
+      areas.filter((area) =>
+        numberFormsOf(area).some((form) => form.startsWith(q)),
+      ),
+    ]),
   );
 });
 
