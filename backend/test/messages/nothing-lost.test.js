@@ -1,3 +1,5 @@
+import { jest } from '@jest/globals';
+import pg from 'pg';
 import { useClub } from '../support/club.js';
 import { listPiece } from '../support/market.js';
 import { closeSockets, connect } from '../support/sockets.js';
@@ -106,3 +108,19 @@ test.each(['\u3164', '\u2800\u2800', '\u200d', 'Club Support Team'])(
   '%j is refused as a name',
   (displayName) => club.admin.patch('/me', { displayName }).expect(422),
 );
+
+test('a message and its receipt take at most 15 statements', async () => {
+  const { conversationId, say } = await askSupport();
+  const reading = await connect(club.admin);
+  const query = jest.spyOn(pg.Client.prototype, 'query');
+  const counts = [];
+  for (let round = 0; round < 5; round += 1) {
+    query.mockClear();
+    await say('Hello');
+    await reading.emitWithAck('message:read', { conversationId });
+    counts.push(query.mock.calls.length);
+  }
+  // A timer's own statements may fall in some rounds.
+  expect(counts.sort((a, b) => a - b)[2]).toBeLessThanOrEqual(15);
+  expect(counts[0]).toBeGreaterThan(0);
+});
