@@ -18,49 +18,56 @@ const WITHHELD = [
   'suspensionNote',
 ];
 
-const HER_RENTALS =
-  '(SELECT id FROM rentals WHERE "borrowerId" = her.id OR "lenderId" = her.id)';
-const HER_CONVERSATIONS =
-  '(SELECT id FROM conversations WHERE "askerId" = her.id OR "hostId" = her.id)';
+// Her id goes in as a value. Given a join instead, the planner expects the busiest members' share of rows.
+const namesHer =
+  (...columns) =>
+  ({ id }) =>
+    sql`${id}::uuid IN (${raw(columns.map((name) => `"${name}"`).join())})`;
 
-/** Which rows of each table are about member `her`. */
+const isHerRental = namesHer('borrowerId', 'lenderId');
+const isHerConversation = namesHer('askerId', 'hostId');
+
+/** Which rows of each table are about a member. */
 export const HER_ROWS = {
-  users: 't.id = her.id',
-  sessions: '"userId" = her.id',
-  password_resets: '"userId" = her.id',
-  waitlist_entries: '"memberId" = her.id OR t.email = her.email',
-  enquiries: 't.email = her.email',
-  invite_codes: `"createdBy" = her.id AND origin = 'personal'`,
-  listings: '"lenderId" = her.id',
-  days_off: '"lenderId" = her.id',
-  media: '"ownerId" = her.id',
-  saved_items: '"userId" = her.id',
-  bag_lines: '"userId" = her.id',
-  rentals: `t.id IN ${HER_RENTALS}`,
-  fit_claims: `"rentalId" IN ${HER_RENTALS}`,
-  credit_entries: '"userId" = her.id',
-  payouts: '"userId" = her.id',
-  conversations: `t.id IN ${HER_CONVERSATIONS}`,
-  messages: `"conversationId" IN ${HER_CONVERSATIONS}`,
-  stories: '"memberId" = her.id',
-  reports: '"reporterId" = her.id',
-  seen_lists: '"userId" = her.id',
+  users: namesHer('id'),
+  sessions: namesHer('userId'),
+  password_resets: namesHer('userId'),
+  waitlist_entries: ({ id, email }) =>
+    sql`"memberId" = ${id}::uuid OR email = ${email}`,
+  enquiries: ({ email }) => sql`email = ${email}`,
+  invite_codes: ({ id }) =>
+    sql`"createdBy" = ${id}::uuid AND origin = 'personal'`,
+  listings: namesHer('lenderId'),
+  days_off: namesHer('lenderId'),
+  media: namesHer('ownerId'),
+  saved_items: namesHer('userId'),
+  bag_lines: namesHer('userId'),
+  rentals: isHerRental,
+  fit_claims: (her) =>
+    sql`"rentalId" IN (SELECT id FROM rentals WHERE ${isHerRental(her)})`,
+  credit_entries: namesHer('userId'),
+  payouts: namesHer('userId'),
+  conversations: isHerConversation,
+  messages: (her) =>
+    sql`"conversationId" IN (SELECT id FROM conversations WHERE ${isHerConversation(her)})`,
+  stories: namesHer('memberId'),
+  reports: namesHer('reporterId'),
+  seen_lists: namesHer('userId'),
 };
 
 /** The one more column of a row that is not hers to see. */
 const NOT_HERS = {
-  sessions: sql`'id'`,
-  rentals: sql`CASE "lenderId" WHEN her.id THEN 'address' ELSE 'returnAddress' END`,
+  sessions: () => sql`'id'`,
+  rentals: ({ id }) =>
+    sql`CASE "lenderId" WHEN ${id}::uuid THEN 'address' ELSE 'returnAddress' END`,
 };
 
-export async function dataOf(db, { id }) {
+export async function dataOf(db, her) {
   const data = {};
   for (const [table, isHers] of Object.entries(HER_ROWS)) {
     const [{ rows }] = await db.rows`
-      SELECT (
-        SELECT coalesce(jsonb_agg(to_jsonb(t) - ${WITHHELD}::text[] - ${NOT_HERS[table] ?? sql`''`}), '[]')
-        FROM ${raw(table)} t WHERE ${raw(isHers)}) AS rows
-      FROM users her WHERE her.id = ${id}::uuid`;
+      SELECT coalesce(jsonb_agg(to_jsonb(t) - ${WITHHELD}::text[] - ${NOT_HERS[table]?.(her) ?? sql`''`}), '[]') AS rows
+      FROM ${raw(table)} t WHERE ${isHers(her)}`;
     data[camelCase(table)] = rows;
   }
   const { users, ...records } = data;

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { maxBy } from 'es-toolkit/array';
 import { readPage } from '../ground/contract/paging.js';
 import { Database, takeTurn } from '../ground/database/database.js';
 import { conflict, forbidden, invalid } from '../ground/faults/refusals.js';
@@ -48,10 +49,18 @@ export class DaysOffService {
     };
   }
 
+  /** The ranges come soonest first. */
   async #withRentals(db, member, ranges) {
     if (ranges.length === 0) return [];
     const rentals = await db.rental.findMany({
-      where: { lenderId: member.id, status: { in: UNENDED_STATUSES } },
+      where: {
+        lenderId: member.id,
+        status: { in: UNENDED_STATUSES },
+        startDate: {
+          lte: maxBy(ranges, ({ endDate }) => endDate.getTime()).endDate,
+        },
+        endDate: { gte: ranges[0].startDate },
+      },
       include: { borrower: PERSON_COLUMNS },
       orderBy: [{ startDate: 'asc' }, { id: 'asc' }],
     });

@@ -55,19 +55,27 @@ export class ClubCodesService {
   /** The last added to comes first. A search finds part of a label, or a whole code. */
   async listBatches(page) {
     const { q, cursor } = page;
+    // Arrays are equal even where both hold a null, the label of the unlabelled.
     const matches = q
-      ? sql`label ILIKE ${`%${escapeLike(q)}%`} OR bool_or(code = ${bareCode(q)})`
+      ? sql`label ILIKE ${`%${escapeLike(q)}%`}
+          OR ARRAY[label] = ARRAY(SELECT label FROM invite_codes WHERE origin = 'club' AND code = ${bareCode(q)})`
       : sql`true`;
     const isBeyondCursor = cursor
       ? sql`id < ${readCursor(cursor, NEWEST_FIRST).id}::uuid`
       : sql`true`;
+    // The index alone finds the page, and only its batches' codes are read.
     const batches = await this.db.rows`
-      SELECT * FROM (
-        SELECT label, max(id::text COLLATE "C")::uuid AS id, max("createdAt") AS "lastCreatedAt",
-          count(*)::int AS total, count("usedBy")::int AS used,
+      WITH page AS (
+        SELECT * FROM (
+          SELECT DISTINCT ON (label) label, id FROM invite_codes WHERE origin = 'club'
+          ORDER BY label DESC, id DESC OFFSET 0
+        ) latest WHERE (${matches}) AND ${isBeyondCursor} ORDER BY id DESC LIMIT ${pageSize(page) + 1})
+      SELECT page.id, totals.* FROM page JOIN (
+        SELECT label, max("createdAt") AS "lastCreatedAt", count(*)::int AS total, count("usedBy")::int AS used,
           count(*) FILTER (WHERE "usedBy" IS NULL AND NOT revoked AND "expiresAt" > ${this.clock.now()})::int AS active
-        FROM invite_codes WHERE origin = 'club' GROUP BY label HAVING ${matches}
-      ) batches WHERE ${isBeyondCursor} ORDER BY id DESC LIMIT ${pageSize(page) + 1}`;
+        FROM invite_codes WHERE origin = 'club' AND (label = ANY(ARRAY(SELECT label FROM page)) OR label IS NULL)
+        GROUP BY label
+      ) totals ON totals.label IS NOT DISTINCT FROM page.label ORDER BY page.id DESC`;
     return toPage(batches, page, NEWEST_FIRST);
   }
 

@@ -9,6 +9,10 @@ import { BOOKED_STATUSES, OUT_STATUSES } from '../rules/statuses.js';
 export const ON_OFFER = sql`(l.status = 'active'
   AND (l."lenderId" IN (SELECT id FROM users WHERE status = 'suspended')) IS FALSE)`;
 
+/** Those that are off offer only until their lender resumes them, or is restored. */
+export const ON_HOLD = sql`(NOT l."takenDown" AND (l.status = 'paused'
+  OR (l.status = 'active' AND l."lenderId" = ANY(ARRAY(SELECT id FROM users WHERE status = 'suspended')))))`;
+
 const BUFFER = raw(String(BUFFER_DAYS));
 const listed = (statuses) =>
   raw(statuses.map((status) => `'${status}'`).join());

@@ -9,7 +9,7 @@ import {
 } from '../ground/contract/paging.js';
 import { escapeLike } from '../ground/contract/text.js';
 import { Database, empty, raw, sql } from '../ground/database/database.js';
-import { ON_OFFER } from './availability.js';
+import { ON_HOLD, ON_OFFER } from './availability.js';
 import { after, Clock, HOUR_MS } from '../ground/time/clock.js';
 import { CARD_COLUMNS, CARD_SQL, withThumbnail } from './listing-rules.js';
 import { allMet, ORDERS, searchSql } from './search-sql.js';
@@ -66,8 +66,7 @@ export class BrowsingService {
     const [{ pausedCount }] = await this.db.rows`
       SELECT count(*)::int AS "pausedCount"
       FROM saved_items s JOIN listings l ON l.id = s."listingId"
-      WHERE s."userId" = ${member.id}::uuid AND NOT (${ON_OFFER})
-        AND l.status IN ('active', 'paused') AND NOT l."takenDown"`;
+      WHERE s."userId" = ${member.id}::uuid AND ${ON_HOLD}`;
     const cards = mapPage(toPage(rows, page, NEWEST_FIRST), ({ card }) =>
       withThumbnail(card),
     );

@@ -207,8 +207,11 @@ export class MembersService {
     return asSeenByAdmin(admin, member);
   }
 
-  count() {
-    return this.db.user.count({ where: NOT_DELETED });
+  /** Each half is read from an index alone. */
+  async count() {
+    const [{ total }] = await this.db.rows`
+      SELECT (SELECT count(*) FROM users) - (SELECT count(*) FROM users WHERE status = 'deleted') AS total`;
+    return total;
   }
 
   /** The answer holds until `tx` ends, as all who ask take turns. */

@@ -18,6 +18,7 @@ import { PEOPLE, RentalsService } from './rentals.service.js';
 import { isPastDeadline } from './transition-table.js';
 
 const MOST_MATCHES = 200;
+const EMAIL_OR_ITS_START = /^\S+@\S*$/;
 
 /** Rentals as an admin looks after them. */
 @Injectable()
@@ -56,11 +57,14 @@ export class OversightService {
       take: MOST_MATCHES,
     });
     const hers = { in: people.map(({ id }) => id) };
+    const byMember = [{ borrowerId: hers }, { lenderId: hers }];
+    // Titles have no index, which every step of a rental would pay for, so an email is spared reading them.
+    if (people.length > 0 && EMAIL_OR_ITS_START.test(q))
+      return { OR: byMember };
     const pieces = { in: await this.browsing.idsMatching(q, MOST_MATCHES) };
     return {
       OR: [
-        { borrowerId: hers },
-        { lenderId: hers },
+        ...byMember,
         { listingId: pieces },
         { title: { contains: escapeLike(q), mode: 'insensitive' } },
       ],
