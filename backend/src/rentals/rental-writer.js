@@ -33,7 +33,7 @@ export class RentalWriter {
 
   announce(
     tx,
-    { id, status, title, delivery, problemAt, borrowerId, lenderId },
+    { id, status, title, delivery, endedBy, problemAt, borrowerId, lenderId },
     actorId = null,
   ) {
     const update = {
@@ -41,6 +41,7 @@ export class RentalWriter {
       status,
       title,
       delivery,
+      endedBy,
       hasProblem: Boolean(problemAt),
       actorId,
     };

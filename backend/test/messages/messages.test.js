@@ -56,6 +56,13 @@ test('there is one conversation for a piece and a pair, also from their rental',
   await lender.post('/conversations', { listingId: listing.id }).expect(422);
 });
 
+test("a rental's event says what ended it", async () => {
+  const rental = await requestRental(borrower, listing);
+  const update = (await connect(borrower)).next('rental:update');
+  await takeStep(lender, rental, 'decline');
+  expect(await update).toMatchObject({ status: 'declined', endedBy: 'lender' });
+});
+
 test('a third member, even an admin, can neither read, send nor hear', async () => {
   const third = await club.newMember();
   const [asking, lending, ...outsiders] = await Promise.all(
