@@ -22,7 +22,7 @@ export const ORDERS = {
 /**
  * The planner expects any word in about 1% of pieces at least. For one page it would read
  * them in order, and so read them all for a rare word. For this many rows it does so only
- * if the words are truly common. No more than a page is fetched.
+ * if the words are truly common.
  */
 const ROWS_PLANNED_FOR_TEXT = 200;
 
@@ -77,10 +77,13 @@ export function searchSql(memberId, search, order, moment) {
     cursor && beyond(cursor, order),
   ]);
   const direction = raw(order.direction);
-  const inOrder = sql`ORDER BY ${column(order.key)} ${direction}, id ${direction}`;
-  const matches = sql`SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${conditions}`;
-  const planned = search.q
-    ? sql`SELECT * FROM (${matches} ${inOrder} LIMIT ${ROWS_PLANNED_FOR_TEXT}) matches`
-    : matches;
-  return sql`${planned} ${inOrder} LIMIT ${pageSize(search) + 1}`;
+  const matches = sql`
+    SELECT ${CARD_SQL}, l."publishedAt" FROM listings l WHERE ${conditions}
+    ORDER BY ${column(order.key)} ${direction}, id ${direction}`;
+  const limit = pageSize(search) + 1;
+  if (!search.q) return sql`${matches} LIMIT ${limit}`;
+  // Materialised, it is planned by itself, and read in its own order only as far as is asked.
+  return sql`
+    WITH matches AS MATERIALIZED (${matches} LIMIT ${ROWS_PLANNED_FOR_TEXT})
+    SELECT * FROM matches LIMIT ${limit}`;
 }
