@@ -228,7 +228,7 @@ test('an admin curates a collection and a story with video, and takes a listing 
   await member.audit('collection');
   await member.press('Back');
   await member.doesNotSee('Day bag');
-  await member.press(/^Featured members/);
+  await member.press('See all: Featured members');
   await member.sees('On film');
   await member.audit('stories');
   await member.press(/On film/);

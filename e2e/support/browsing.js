@@ -4,10 +4,22 @@ import { expect } from '@playwright/test';
 export const PHONE = { width: 390, height: 844 };
 const DESKTOP = { width: 1280, height: 800 };
 
-const LOOKS = [
-  ['desktop', DESKTOP, 'light'],
-  ['phone', PHONE, 'dark'],
-];
+// A test goes on in the last of each.
+const DEVICES = { desktop: DESKTOP, phone: PHONE };
+const THEMES = ['light', 'dark'];
+
+const nextFrame = () => new Promise(requestAnimationFrame);
+
+async function violationsOn(page) {
+  // Legacy mode spares a second page for each run, and misses only cross-origin frames.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+}
 
 /** One person's browser, driven by what she can see. */
 export class Browsing {
@@ -104,20 +116,22 @@ export class Browsing {
   async audit(name) {
     const { page } = this;
     await page.mouse.move(0, 0);
-    for (const [device, viewport, colorScheme] of LOOKS) {
+    for (const [device, viewport] of Object.entries(DEVICES)) {
       await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(250);
-      if (process.env.SCREENSHOTS) {
-        await page.screenshot({
-          path: `${process.env.SCREENSHOTS}/${name}.${device}.png`,
-        });
+      await page.waitForTimeout(200);
+      for (const colorScheme of THEMES) {
+        await page.emulateMedia({ colorScheme });
+        // The page hears of the theme in one frame, and draws it in the next.
+        await page.evaluate(nextFrame);
+        await page.evaluate(nextFrame);
+        const look = `${name}.${device}.${colorScheme}`;
+        if (process.env.SCREENSHOTS) {
+          await page.screenshot({
+            path: `${process.env.SCREENSHOTS}/${look}.png`,
+          });
+        }
+        expect.soft(await violationsOn(page), look).toEqual([]);
       }
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
-      );
-      expect.soft(found, `${name} on a ${colorScheme} ${device}`).toEqual([]);
     }
   }
 }

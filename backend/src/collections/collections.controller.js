@@ -11,15 +11,18 @@ import {
   CollectionPage,
   Home,
 } from './dto/collection.dto.js';
+import { HomeService } from './home.service.js';
 
 @Controller()
 export class CollectionsController {
   @Inject(CollectionsService) collections;
+  @Inject(HomeService) homes;
 
   @Get('home')
+  @Takes(caller)
   @Gives(Home)
-  home() {
-    return this.collections.home();
+  home(member) {
+    return this.homes.read(member);
   }
 
   @Get('admin/collections')

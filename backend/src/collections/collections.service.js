@@ -38,16 +38,14 @@ export class CollectionsService {
     });
   }
 
-  async home() {
+  /** Those that have a piece on offer, with only such pieces. */
+  async onOffer() {
     const collections = await this.#withListings(
       this.db,
       await this.#all(),
       ({ isOnOffer }) => isOnOffer,
     );
-    return {
-      collections: collections.filter(({ listings }) => listings.length > 0),
-      ...(await this.browsing.latest()),
-    };
+    return collections.filter(({ listings }) => listings.length > 0);
   }
 
   async list() {

@@ -18,6 +18,8 @@ test('acceptance check 4: a new piece is in New today, and found by designer and
     collections: [],
     newToday: [],
     earlier: [],
+    story: null,
+    welcome: expect.anything(),
   });
   const photoUrls = await atOnce(3, () => newPhoto(lender));
   const { id } = await listPiece(lender, {

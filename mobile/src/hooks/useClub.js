@@ -4,15 +4,23 @@ import { useSession } from '../stores/session';
 import { formatCents } from '../utils/money';
 import { useRead } from './useRead';
 
+const untilKnown = ({ state }) => (state.data ? false : 3000);
+
 export function useClub() {
   const enabled = useSession(({ token }) => Boolean(token));
-  return useQuery({ ...club, enabled, staleTime: 60_000 }).data ?? {};
+  const { data } = useQuery({
+    ...club,
+    enabled,
+    staleTime: 60_000,
+    refetchInterval: untilKnown,
+  });
+  return data ?? {};
 }
 
-/** Gives a function that writes cents in the club's currency. */
+/** Gives a function that writes cents in the club's currency, and no figure until that is known. */
 export function useMoney() {
   const { currency } = useClub();
-  return (cents) => formatCents(cents, currency);
+  return (cents) => (currency ? formatCents(cents, currency) : '…');
 }
 
 export const useBadges = () =>

@@ -1,8 +1,9 @@
-import { bordered, stylesHook, TAB_BAR } from '../theme';
+import { bordered, corners, stylesHook, TAB_BAR, tint } from '../theme';
 
-export const useStyles = stylesHook((colours) => ({
+export const useBottomStyles = stylesHook((colours) => ({
   lane: {
     position: 'absolute',
+    bottom: 0,
     left: TAB_BAR.inset,
     right: TAB_BAR.inset,
     alignItems: 'center',
@@ -27,4 +28,33 @@ export const useStyles = stylesHook((colours) => ({
   },
   label: { fontSize: 10, lineHeight: 14, fontWeight: '700' },
   badge: { position: 'absolute', top: 6, left: '52%' },
+}));
+
+export const useSideStyles = stylesHook((colours) => ({
+  lane: {
+    width: TAB_BAR.sideWidth - TAB_BAR.inset,
+    marginLeft: TAB_BAR.inset,
+    padding: 12,
+    borderRadius: corners.card,
+    ...bordered(colours),
+  },
+  // In a short window it gives way to the tabs.
+  mark: {
+    alignItems: 'center',
+    flexShrink: 1,
+    marginTop: 8,
+    marginBottom: 20,
+    overflow: 'hidden',
+  },
+  bar: { gap: 4 },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 48,
+    paddingHorizontal: 12,
+    borderRadius: corners.button,
+  },
+  current: { backgroundColor: tint(colours.accent) },
+  label: { flex: 1, fontSize: 14, lineHeight: 20, fontWeight: '600' },
 }));

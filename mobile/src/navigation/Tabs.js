@@ -6,6 +6,7 @@ import { guardedScreen } from '../components/failures';
 import { IsTab } from '../components/layout/Screen';
 import { onNotificationOpened } from '../device/notifications';
 import { useBadges } from '../hooks/useClub';
+import { useIsWide } from '../hooks/useIsWide';
 import { resumePicking } from '../hooks/usePicker';
 import { AdminScreen } from '../screens/AdminScreen';
 import { ClosetScreen } from '../screens/ClosetScreen';
@@ -41,6 +42,7 @@ export function Tabs({ navigation }) {
   const isAdmin = useMe().role === 'admin';
   const { borrowing, lending, messages = 0, attention } = useBadges();
   const unsent = useFailedCount();
+  const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   const tab = (name, component, icon, tabBarBadge) => (
     <Tab.Screen
       name={name}
@@ -53,7 +55,7 @@ export function Tabs({ navigation }) {
       <Tab.Navigator
         tabBar={(props) => <FloatingTabBar {...props} />}
         screenLayout={guardedScreen}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, tabBarPosition }}
       >
         {tab('Home', HomeScreen, 'home')}
         {tab('Search', SearchScreen, 'search')}

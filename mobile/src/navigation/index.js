@@ -7,6 +7,7 @@ import {
 import { useEffect, useMemo, useState } from 'react';
 import { guardedScreen } from '../components/failures';
 import { BarePage, Placeholder } from '../components/layout';
+import { useClub } from '../hooks/useClub';
 import { useMe, useSession } from '../stores/session';
 import { useTheme } from '../theme';
 import { DOOR_ROUTES } from './doorRoutes';
@@ -71,6 +72,8 @@ export function Navigation() {
   const { id, role } = useMe();
   const club = useClubRoutes(Boolean(id));
   const [place, setPlace] = useState();
+  // Asked for ahead of her screens, so that their prices need not wait for the currency.
+  useClub();
 
   const routes = id ? club.data?.[role] : DOOR_ROUTES;
   if (routes)

@@ -4,7 +4,7 @@ import { keptStore } from './kept';
 
 export const usePreferences = keptStore(
   'preferences',
-  { appearance: 'dark', wasOfferedNotifications: false },
+  { appearance: 'dark', wasOfferedNotifications: false, welcomedIds: [] },
   AsyncStorage,
 );
 

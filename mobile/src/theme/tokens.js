@@ -1,7 +1,7 @@
 export const GUTTER = 20;
 export const TOUCH_SIZE = 44;
 export const INPUT_HEIGHT = 56;
-export const TAB_BAR = { height: 70, radius: 30, inset: 15 };
+export const TAB_BAR = { height: 70, radius: 30, inset: 15, sideWidth: 216 };
 
 export const corners = { pill: 6, field: 10, button: 12, panel: 16, card: 20 };
 

@@ -20,11 +20,12 @@ export function parseCents(typed) {
 export const centsAsInput = (cents) =>
   typeof cents === 'number' ? (cents / 100).toFixed(cents % 100 ? 2 : 0) : '';
 
-/** Whole amounts drop their zeros. Until the currency is known there is no symbol. */
+/** Whole amounts drop their zeros. */
 export function formatCents(cents, currency) {
   const digits = cents % 100 ? 2 : 0;
   return (cents / 100).toLocaleString(undefined, {
-    ...(currency && { style: 'currency', currency }),
+    style: 'currency',
+    currency,
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   });

@@ -9,6 +9,8 @@ import {
 import {
   arrayOf,
   enumOf,
+  flag,
+  maybe,
   pageOf,
   shape,
   text,
@@ -16,6 +18,7 @@ import {
   whole,
 } from '../../ground/contract/replies.js';
 import { ListingCard } from '../../listings/dto/listing.dto.js';
+import { Story } from '../../stories/dto/story.dto.js';
 
 const CollectionKind = enumOf('CollectionKind', ['occasion', 'season']);
 
@@ -47,8 +50,16 @@ export const Collection = shape('Collection', {
 
 export const CollectionPage = pageOf(Collection);
 
+const Welcome = shape('Welcome', {
+  inviterName: maybe(text),
+  invitesMade: whole,
+  hasListed: flag,
+});
+
 export const Home = shape('Home', {
   collections: arrayOf(Collection),
   newToday: arrayOf(ListingCard),
   earlier: arrayOf(ListingCard),
+  story: maybe(Story),
+  welcome: maybe(Welcome),
 });

@@ -1,4 +1,4 @@
-import { Image, useWindowDimensions } from 'react-native';
+import { Image } from 'react-native';
 import small from '../../../assets/wardrobe-small.webp';
 import large from '../../../assets/wardrobe.webp';
 import { Text } from '../ui';
@@ -8,14 +8,12 @@ const RATIO = 400 / 460;
 export const WHAT_THE_CLUB_IS =
   'A community of women who lend and borrow designer fashion from one another, by invitation.';
 
-export const useIsWide = () => useWindowDimensions().width >= 1000;
-
-export const Wordmark = ({ centred }) => (
+export const Wordmark = ({ size = 13, ...props }) => (
   <Text
     variant="caps"
     tone="accent"
-    centred={centred}
-    style={{ fontSize: 13, letterSpacing: 5 }}
+    style={{ fontSize: size, lineHeight: size + 3, letterSpacing: 5 }}
+    {...props}
   >
     Peer Peer
   </Text>

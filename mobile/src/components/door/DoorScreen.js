@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import { columnWidths, GUTTER } from '../../theme';
 import { Row, Screen, Stack } from '../layout';
 import { BackButton } from '../layout/Screen';
 import { Heading, Quiet, Text } from '../ui';
-import { Arch, useIsWide, WHAT_THE_CLUB_IS, Wordmark } from './Brand';
+import { Arch, WHAT_THE_CLUB_IS, Wordmark } from './Brand';
 
 const styles = StyleSheet.create({
   beside: {

@@ -3,6 +3,7 @@ import { createContext, use, useEffect } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useSession } from '../../stores/session';
 import { columnWidths, GUTTER, stylesHook, TAB_BAR, tint } from '../../theme';
 import { Heading, Icon, IconButton, Quiet, Text } from '../ui';
@@ -29,6 +30,16 @@ const useStyles = stylesHook((colours) => ({
 const hiddenOnWeb = Platform.select({ web: { display: 'none' } });
 
 export const IsTab = createContext(false);
+
+/** How much of the window the tabs take, beside this screen or beneath it. */
+export function useRoomForTabs() {
+  const isWide = useIsWide();
+  const isTab = use(IsTab);
+  return {
+    beside: isTab && isWide ? TAB_BAR.sideWidth : 0,
+    beneath: isTab && !isWide ? TAB_BAR.height + TAB_BAR.inset : 0,
+  };
+}
 
 export const useFirstScreen = () =>
   useSession(({ token }) => (token ? 'Tabs' : 'Welcome'));
@@ -74,7 +85,7 @@ export function Screen({
     alignSelf: 'center',
     paddingHorizontal: GUTTER,
   };
-  const clearance = isTab ? TAB_BAR.height + TAB_BAR.inset : 0;
+  const clearance = useRoomForTabs().beneath;
   const paddingBottom = GUTTER + (footer ? 0 : clearance + insets.bottom);
   const content = {
     ...column,

@@ -1,14 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 import { columnWidths, GUTTER } from '../../theme';
 import { ListScreen } from '../layout/ListScreen';
+import { useRoomForTabs } from '../layout/Screen';
 import { ListingCard } from './ListingCard';
 
 const GAP = 12;
 const NARROWEST_CARD = 190;
 
 export function useGridMeasures() {
-  const room =
-    Math.min(useWindowDimensions().width, columnWidths.grid) - 2 * GUTTER;
+  const width = useWindowDimensions().width - useRoomForTabs().beside;
+  const room = Math.min(width, columnWidths.grid) - 2 * GUTTER;
   const columns = Math.max(2, Math.floor(room / NARROWEST_CARD));
   return { columns, cardWidth: (room - GAP * (columns - 1)) / columns };
 }

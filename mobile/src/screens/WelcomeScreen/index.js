@@ -1,13 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
-import {
-  Arch,
-  useIsWide,
-  WHAT_THE_CLUB_IS,
-  Wordmark,
-} from '../../components/door/Brand';
+import { Arch, WHAT_THE_CLUB_IS, Wordmark } from '../../components/door/Brand';
 import { WriteButton } from '../../components/door/WriteButton';
 import { Row, Screen, Stack } from '../../components/layout';
 import { Button, Heading, Notice, Text } from '../../components/ui';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useStanding } from '../../hooks/useStanding';
 import { useApplication } from '../../stores/application';
 import { forgetSession, useSession } from '../../stores/session';

@@ -12,10 +12,10 @@ import {
 import { useRead } from '../../../hooks/useRead';
 import { shareText } from '../../../services/sharing';
 import { proposedFor } from '../../../utils/clubChoices';
-import { styles } from '../HomeScreen.styles';
+import { useStyles } from '../HomeScreen.styles';
 
 const Step = ({ title, detail, children }) => (
-  <Stack gap={8} style={styles.step}>
+  <Stack gap={8} style={useStyles().step}>
     <Stack gap={2}>
       <Text variant="strong">{title}</Text>
       <Quiet selectable>{detail}</Quiet>
@@ -28,6 +28,7 @@ const Step = ({ title, detail, children }) => (
 
 /** For admins, until the currency and time zone are confirmed and someone has applied or joined. */
 export function OpeningCard() {
+  const styles = useStyles();
   const { data: club } = useRead(clubForAdmins);
   if (!club || (club.confirmedAt && club.isOpened)) return null;
   const proposed = proposedFor(club);
@@ -35,7 +36,7 @@ export function OpeningCard() {
   return (
     <Panel>
       <Heading>Open your club</Heading>
-      <Row wrap gap={16} style={styles.steps}>
+      <Row wrap gap={16} style={styles.level}>
         <Step
           title="1. Currency and time zone"
           detail={

@@ -1,32 +1,15 @@
 import { FlatList } from 'react-native';
-import { Row, Stack } from '../../../components/layout';
 import { useGridMeasures } from '../../../components/listings/GridScreen';
 import { ListingCard } from '../../../components/listings/ListingCard';
-import { Button, Heading, Text } from '../../../components/ui';
-import { styles } from '../HomeScreen.styles';
+import { useStyles } from '../HomeScreen.styles';
+import { Section } from './Section';
 
-export function Shelf({ title, kind, listings, onSeeAll }) {
+export function Shelf({ listings, ...heading }) {
+  const styles = useStyles();
   const { cardWidth } = useGridMeasures();
   if (listings.length === 0) return null;
   return (
-    <Stack gap={8}>
-      <Row spread>
-        <Stack grow gap={0}>
-          {kind && (
-            <Text variant="caps" tone="accent">
-              {kind}
-            </Text>
-          )}
-          <Heading>{title}</Heading>
-        </Stack>
-        <Button
-          compact
-          kind="link"
-          label="See all"
-          aria-label={`See all: ${title}`}
-          onPress={onSeeAll}
-        />
-      </Row>
+    <Section {...heading}>
       <FlatList
         horizontal
         data={listings}
@@ -39,6 +22,6 @@ export function Shelf({ title, kind, listings, onSeeAll }) {
           <ListingCard listing={item} width={cardWidth - 14} />
         )}
       />
-    </Stack>
+    </Section>
   );
 }
