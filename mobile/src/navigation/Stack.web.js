@@ -2,6 +2,7 @@ import {
   createNavigatorFactory,
   StackRouter,
   useNavigationBuilder,
+  useTheme,
 } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,8 +17,9 @@ function TopScreenNavigator(props) {
     StackRouter,
     props,
   );
+  const backgroundColor = useTheme().colors.background;
   return render(
-    <View style={styles.stack}>
+    <View style={[styles.stack, { backgroundColor }]}>
       {state.routes.map(({ key }, place) => (
         <View
           key={key}
