@@ -26,7 +26,7 @@ export async function describeApi() {
   });
   const heading = new DocumentBuilder()
     .setTitle('Peer Peer Luxury Rental')
-    .setVersion('1.1.0')
+    .setVersion('1.2.0')
     .addExtension('x-terms', TERMS)
     .addBearerAuth()
     .addSecurityRequirements('bearer')
