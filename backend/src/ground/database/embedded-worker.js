@@ -10,6 +10,8 @@ const START_PARAMS = [
   ...['-c', 'wal_sync_method=fsync'],
   // PostgreSQL's default, which a new folder's own settings lower.
   ...['-c', 'shared_buffers=128MB'],
+  // Its pages are in memory or on a solid-state disk, so an index costs little more than a scan.
+  ...['-c', 'random_page_cost=1.1'],
   // Otherwise a checkpoint keeps up to 1 GB of spent log, and a full disk stays full.
   ...['-c', 'max_wal_size=80MB'],
 ];
