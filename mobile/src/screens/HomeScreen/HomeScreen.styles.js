@@ -21,6 +21,8 @@ export const useStyles = stylesHook((colours) => ({
     backgroundColor: tint(colours.accent),
   },
   greeting: { paddingRight: 28, fontWeight: '300' },
+  firstSteps: { maxWidth: 400 },
+  firstStep: { flexGrow: 1, paddingHorizontal: 8 },
   dismiss: { position: 'absolute', top: 4, right: 4 },
   category: {
     flex: 1,

@@ -45,17 +45,23 @@ export function WelcomeCard({ inviterName, invitesMade, hasListed }) {
           </Text>
         </Stack>
         {(hasInvites || !hasListed) && (
-          <Row wrap gap={8}>
+          <Row wrap gap={8} style={styles.firstSteps}>
             {!hasListed && (
               <Button
                 compact
                 kind="primary"
                 label="List your first piece"
                 to="ListItem"
+                style={styles.firstStep}
               />
             )}
             {hasInvites && (
-              <Button compact label="Invite a friend" to="Invites" />
+              <Button
+                compact
+                label="Invite a friend"
+                to="Invites"
+                style={styles.firstStep}
+              />
             )}
           </Row>
         )}
