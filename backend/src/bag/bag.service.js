@@ -69,7 +69,7 @@ export class BagService {
         startDate: dayToColumn(span.from),
         endDate: dayToColumn(span.to),
       };
-      await tx.rows`${insertInto('bag_lines', line)}`;
+      tx.send`${insertInto('bag_lines', line)}`;
       return priceLines([termsOf(line, piece)], 0, this.settings.unitCents)
         .lines[0];
     });

@@ -6,6 +6,7 @@ import { isAdmin } from '../ground/contract/access.js';
 import { batchedLookUp } from '../ground/database/batched-look-up.js';
 import { Database, sql } from '../ground/database/database.js';
 import { insertInto } from '../ground/database/row-sql.js';
+import { together } from '../ground/database/transaction.js';
 import {
   conflict,
   forbidden,
@@ -126,19 +127,13 @@ export class ListingsService {
     // With every column named, all drafts share one prepared statement.
     const whole = mapValues(form, (value) => value ?? null);
     return this.writes.by(member, async (tx) => {
-      await this.media.requirePhotos(
-        tx,
-        'photoUrls',
-        form.photoUrls,
-        member.id,
+      const [, columns] = await together(
+        this.media.requirePhotos(tx, 'photoUrls', form.photoUrls, member.id),
+        this.#changes(tx, blank, whole),
       );
       const id = newId();
-      await tx.rows`${insertInto('listings', {
-        ...blank,
-        ...(await this.#changes(tx, blank, whole)),
-        id,
-        createdAt: this.clock.now(),
-      })}`;
+      const row = { ...blank, ...columns, id, createdAt: this.clock.now() };
+      tx.send`${insertInto('listings', row)}`;
       const [listing] = await tx.rows`${detailSql(member.id, id, this.clock)}`;
       return withCalendar(listing, this.clock.today());
     });

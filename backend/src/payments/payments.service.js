@@ -115,7 +115,7 @@ export class PaymentsService {
   }
 
   noteCaptured(tx, id) {
-    return tx.rows`UPDATE payments SET status = 'captured' WHERE id = ${id}::uuid AND status = 'authorised'`;
+    tx.send`UPDATE payments SET status = 'captured' WHERE id = ${id}::uuid AND status = 'authorised'`;
   }
 
   /** Gives the money back once `tx` commits, whether or not it was captured. */

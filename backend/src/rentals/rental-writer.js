@@ -78,7 +78,7 @@ export class RentalWriter {
       };
       rental.dueAt = dueAtFor(rental, this.clock);
       rental.place = placeInOrders(rental);
-      await tx.rows`${insertInto('rentals', rental)}`;
+      tx.send`${insertInto('rentals', rental)}`;
       await this.#credit(
         tx,
         rental,

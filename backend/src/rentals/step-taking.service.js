@@ -133,8 +133,8 @@ export class StepTakingService {
       if (!rental.awaitsCapture) return;
       if (!isPaid)
         return this.writer.move(tx, rental, 'lapse', { endedBy: 'payment' });
-      if (paymentId) await this.payments.noteCaptured(tx, paymentId);
-      await tx.rows`UPDATE rentals SET "awaitsCapture" = false WHERE id = ${id}::uuid`;
+      if (paymentId) this.payments.noteCaptured(tx, paymentId);
+      tx.send`UPDATE rentals SET "awaitsCapture" = false WHERE id = ${id}::uuid`;
       this.writer.announce(tx, rental, rental.lenderId);
       for (const rival of await this.rivalsOf(tx, rental)) {
         await this.writer.move(tx, rival, 'lapse', {

@@ -17,6 +17,7 @@ export async function together(...statements) {
 /** A `tx`. It has `rows` and Prisma's models, and pays for Prisma only if it uses one. */
 export class Transaction {
   followUps = [];
+  #sent = [];
   #client;
   #lendModels;
   #models;
@@ -32,13 +33,18 @@ export class Transaction {
     const client = this.#client;
     try {
       const result = await this.#whileOpen(work);
+      const commit = (
+        await together(...this.#sent, client.query('COMMIT'))
+      ).pop();
       // PostgreSQL answers so if `work` hid a failed statement.
-      if ((await client.query('COMMIT')).command === 'ROLLBACK')
+      if (commit.command === 'ROLLBACK')
         throw new Error('The transaction was rolled back.');
       client.release();
       return result;
     } catch (error) {
       client.release(await client.query('ROLLBACK').then(noop, (lost) => lost));
+      // If one of these failed, that is the cause.
+      await together(...this.#sent);
       throw error;
     }
   }
@@ -70,6 +76,13 @@ export class Transaction {
 
   rows(...template) {
     return rowsFrom(this, Prisma.sql(...template));
+  }
+
+  /** As `rows`, for a write whose result is not needed. Nothing waits for it but the commit. */
+  send(...template) {
+    const sending = this.rows(...template);
+    sending.catch(noop);
+    this.#sent.push(sending);
   }
 
   async #callModel(model, operation, args) {

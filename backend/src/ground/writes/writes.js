@@ -39,20 +39,19 @@ export class Writes {
         caller.id && holdCaller(tx, caller),
         Promise.resolve(tx).then(work),
       );
-      if (caller.intent) await this.#record(tx, caller, result);
+      if (caller.intent) this.#record(tx, caller, result);
       return result;
     });
   }
 
-  /** Takes the place of a forgotten intent with the same key, but never of a twin. */
-  async #record(tx, { id: userId = null, intent }, result) {
-    const [isFirst] = await tx.rows`
+  /** Takes the place of a forgotten intent with the same key. A twin's fails the transaction. */
+  #record(tx, { id: userId = null, intent }, result) {
+    tx.send`
+      WITH forgotten AS (
+        DELETE FROM intents WHERE id = ${intent.id} AND "createdAt" < ${this.#forgottenBefore()} RETURNING id)
       INSERT INTO intents (id, "userId", fingerprint, "sealedReply", "createdAt")
-      VALUES (${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()})
-      ON CONFLICT (id) DO UPDATE SET (fingerprint, "sealedReply", "createdAt")
-        = (excluded.fingerprint, excluded."sealedReply", excluded."createdAt")
-      WHERE intents."createdAt" < ${this.#forgottenBefore()} RETURNING true`;
-    if (!isFirst) throw conflict('That has already been done.');
+      SELECT ${intent.id}, ${userId}::uuid, ${intent.fingerprint}, ${intent.seal(result)}, ${this.clock.now()}
+      FROM (SELECT count(*) FROM forgotten) deleted_first`;
   }
 
   #forgottenBefore() {
