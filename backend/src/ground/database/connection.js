@@ -88,6 +88,22 @@ export class Connection {
     this.pool.on('connect', (client) => client.on('error', noop));
   }
 
+  /**
+   * Sends a borrowed client's last statement, and gives the client back. The embedded
+   * database's only one goes back at once, so that the next statement is already waiting.
+   */
+  async finishWith(client, query) {
+    const answer = client.query(query);
+    client.release(
+      !this.isEmbedded && (await answer.then(noop, (error) => error)),
+    );
+    return answer;
+  }
+
+  async query(query) {
+    return this.finishWith(await this.pool.connect(), query);
+  }
+
   /** For long work, such as a migration or a backup. No timeout applies. */
   async withClient(work) {
     const client = await this.pool.connect();

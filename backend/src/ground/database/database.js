@@ -28,6 +28,7 @@ export class Database extends PrismaClient {
    */
   async atomically(work, retries = 2) {
     const tx = new Transaction(
+      this.connection,
       await this.connection.pool.connect(),
       this.#lendModels,
     );
@@ -44,7 +45,7 @@ export class Database extends PrismaClient {
 
   /** A tag for SQL that Prisma cannot express or makes slow. A `tx` has it too. */
   rows(...template) {
-    return rowsFrom(this.connection.pool, sql(...template));
+    return rowsFrom(this.connection, sql(...template));
   }
 }
 

@@ -18,12 +18,14 @@ export async function together(...statements) {
 export class Transaction {
   followUps = [];
   #sent = [];
+  #connection;
   #client;
   #lendModels;
   #models;
   #returnModels = noop;
 
-  constructor(client, lendModels) {
+  constructor(connection, client, lendModels) {
+    this.#connection = connection;
     this.#client = client;
     this.#lendModels = lendModels;
   }
@@ -31,22 +33,17 @@ export class Transaction {
   /** Runs `work`, commits, and gives the connection back. */
   async run(work) {
     const client = this.#client;
-    try {
-      const result = await this.#whileOpen(work);
-      const commit = (
-        await together(...this.#sent, client.query('COMMIT'))
-      ).pop();
-      // PostgreSQL answers so if `work` hid a failed statement.
-      if (commit.command === 'ROLLBACK')
-        throw new Error('The transaction was rolled back.');
-      client.release();
-      return result;
-    } catch (error) {
-      client.release(await client.query('ROLLBACK').then(noop, (lost) => lost));
-      // If one of these failed, that is the cause.
-      await together(...this.#sent);
+    const end = (command) => this.#connection.finishWith(client, command);
+    const result = await this.#whileOpen(work).catch(async (error) => {
+      // If a write that was only sent has failed, that is the cause.
+      await together(...this.#sent, end('ROLLBACK').catch(noop));
       throw error;
-    }
+    });
+    const commit = (await together(...this.#sent, end('COMMIT'))).pop();
+    // PostgreSQL answers so if `work` hid a failed statement.
+    if (commit.command === 'ROLLBACK')
+      throw new Error('The transaction was rolled back.');
+    return result;
   }
 
   async #whileOpen(work) {
