@@ -14,12 +14,10 @@ test('an applicant counts until this admin has seen the waitlist, on any device'
   expect(await attentionOf(colleague)).toBeNull();
   await club.admin.send(`/admin/members/${colleague.id}/promote`);
   const herPhone = club.visitor(
-    await club
-      .visitor()
-      .send('/auth/signin', {
-        email: club.admin.user.email,
-        password: PASSWORD,
-      }),
+    await club.visitor().send('/auth/signin', {
+      email: club.admin.user.email,
+      password: PASSWORD,
+    }),
   );
   await bodyOf(
     club.admin
