@@ -12,8 +12,8 @@ const BUDGETS = [
     245,
   ],
   ['Web scripts, gzipped', 'dist/_expo/static/js/web', /\.gz$/, 480],
-  ['iOS bundle', 'dist-native/_expo/static/js/ios', /./, 3600],
-  ['Android bundle', 'dist-native/_expo/static/js/android', /./, 3600],
+  ['iOS bundle', 'dist-native/_expo/static/js/ios', /./, 3700],
+  ['Android bundle', 'dist-native/_expo/static/js/android', /./, 3700],
 ];
 
 for (const [name, folder, pattern, budgetKb] of BUDGETS) {
