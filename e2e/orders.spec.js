@@ -101,13 +101,19 @@ test('a piece that another member has is not sent, and its next borrower is told
     listing: await listPiece(club.lender),
     delivery: 'local',
   };
-  const first = await rentalAt('received', {
+  const first = await rentalAt('accepted', {
     ...deal,
     borrower: club.admin,
     startDate: inDays(1),
   });
   const { id } = await rentalAt('accepted', { ...deal, startDate: inDays(12) });
   const lender = await visit(`orders/${id}`, club.lender);
+  await lender.sees('Another member has booked this piece first');
+  await expect(lender.button('Mark handed over')).toHaveCount(0);
+  await lender.audit('rental-booked-earlier');
+
+  await club.lender.send(`/rentals/${first.id}/ship`);
+  await club.admin.send(`/rentals/${first.id}/receive`);
   await lender.sees('Another member has this piece');
   await lender.doesNotSee('not before');
   await expect(lender.button('Mark handed over')).toHaveCount(0);

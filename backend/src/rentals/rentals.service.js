@@ -92,6 +92,7 @@ export class RentalsService {
     return {
       isPieceAway: false,
       isPieceOverdue: false,
+      isBookedEarlier: false,
       ...this.asSeenBy(member, rental),
       problemBy: rental[`${firstProblem?.by}Id`] ?? null,
       problemNote: firstProblem?.note ?? null,

@@ -49,11 +49,17 @@ export class StepTakingService {
     );
   }
 
-  /** Whether another member has a rental's piece, and whether she is late with it. */
-  async whereaboutsOf(db, { id, listingId }) {
+  /** Whether another member has a rental's piece, is late with it, or is due to have it first. */
+  async whereaboutsOf(db, rental) {
     const [whereabouts] = await db.rows`
-      SELECT count(*) > 0 AS "isPieceAway", (min("endDate") < ${this.clock.today()}::date) IS TRUE AS "isPieceOverdue"
-      FROM rentals WHERE "listingId" = ${listingId}::uuid AND id <> ${id}::uuid AND status = ANY(${OUT_STATUSES}::text[])`;
+      SELECT bool_or("isOut") IS TRUE AS "isPieceAway",
+        bool_or("isOut" AND "hasEnded") IS TRUE AS "isPieceOverdue",
+        bool_or(NOT "isOut" AND NOT "hasEnded" AND "startDate" < ${spanOf(rental).from}::date) IS TRUE AS "isBookedEarlier"
+      FROM (
+        SELECT status <> 'accepted' AS "isOut", "endDate" < ${this.clock.today()}::date AS "hasEnded", "startDate"
+        FROM rentals WHERE "listingId" = ${rental.listingId}::uuid AND id <> ${rental.id}::uuid
+          AND status = ANY(${['accepted', ...OUT_STATUSES]}::text[])
+      ) others`;
     return whereabouts;
   }
 

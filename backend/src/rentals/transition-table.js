@@ -20,8 +20,9 @@ const inSendingTime = (rental, { today }) => today >= firstSendingDay(rental);
 const hasProblem = (rental) => Boolean(rental.problemAt);
 const wasClaimed = ({ timeline }) =>
   timeline.some(({ status }) => status === 'claimed');
-/** Another member has it. See `whereaboutsOf`. */
+// These two come from `whereaboutsOf`.
 const isPieceAway = (rental) => rental.isPieceAway;
+const isBookedEarlier = (rental) => rental.isBookedEarlier;
 const not =
   (test) =>
   (...facts) =>
@@ -54,6 +55,7 @@ export const STEPS = {
         not(afterEndDate),
         not(hasProblem),
         not(isPieceAway),
+        not(isBookedEarlier),
       ),
     },
   },
@@ -169,6 +171,8 @@ export function whyNot(step, role, rental) {
     return 'A problem has been reported, and an admin will settle it.';
   if (rental.isPieceAway && STEPS_THAT_HAND_OUT.includes(step))
     return 'Another member has this piece just now.';
+  if (rental.isBookedEarlier && step === 'ship')
+    return 'Another member has booked this piece first. Send it once it is back from her.';
   if (step === 'claim' && wasClaimed(rental))
     return 'This rental has already had its claim.';
   const reasons = {

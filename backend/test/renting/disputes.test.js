@@ -52,6 +52,26 @@ test('a piece is not sent to one member while another has it, and the next sees 
   await takeStep(deal.lender, next, 'ship').expect(200);
 });
 
+test('a piece is not sent early across the days of an earlier booking', async () => {
+  const { first, next, asNextSees } = await twoInARow('accepted');
+  const { body } = await takeStep(deal.lender, next, 'ship').expect(409);
+  expect(body.message).toMatch(/booked this piece first/);
+  expect((await asNextSees()).isBookedEarlier).toBe(true);
+  expect((await deal.lender.read(`/rentals/${first.id}`)).actions).toContain(
+    'ship',
+  );
+
+  await takeStep(deal.lender, first, 'cancel').expect(200);
+  await takeStep(deal.lender, next, 'ship').expect(200);
+});
+
+test('an earlier booking that was never sent holds up nothing after its end date', async () => {
+  const { first, next } = await twoInARow('accepted');
+  await report(deal.borrower, first, 'I am away').expect(200);
+  club.setTime('2027-03-11T12:00:00Z');
+  await takeStep(deal.lender, next, 'ship').expect(200);
+});
+
 test('nothing is sent to a suspended borrower', async () => {
   const rental = await rentalAt('accepted', deal);
   await club.admin.send(`/admin/members/${deal.borrower.id}/suspend`);

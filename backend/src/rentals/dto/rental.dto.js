@@ -177,6 +177,8 @@ export const Rental = shape('Rental', {
   // Another member has the piece that this one waits for.
   isPieceAway: flag,
   isPieceOverdue: flag,
+  // An earlier rental of the piece is still to be sent.
+  isBookedEarlier: flag,
   // An admin ended it while the piece was out.
   pausedPiece: flag,
   // The first of its problems.

@@ -37,7 +37,8 @@ function sentencesFor(rental) {
     ? ` Your fit guarantee runs until ${dateAndTime(rental.claimBy)}.`
     : '';
   const mayConfirm = actions.includes('confirm');
-  const isTooEarly = !actions.includes('ship') && !rental.isPieceAway;
+  const isTooEarly =
+    !actions.includes('ship') && !rental.isPieceAway && !rental.isBookedEarlier;
   const wasRejected = rental.claim?.status === 'rejected';
   const ifLost = (advice) =>
     isLocal ? '' : ` If the parcel has not come by ${start}, ${advice}.`;
@@ -119,13 +120,16 @@ const UNTIL_IT_IS_BACK = {
   },
 };
 
-/** Says so when a rental is held up because another member has its piece. */
-export function whereThePieceIs({ status, role, isPieceAway, isPieceOverdue }) {
+/** Says so when a rental is held up because another member has its piece, or comes first. */
+export function whereThePieceIs(rental) {
+  const { status, role, isPieceAway, isPieceOverdue, isBookedEarlier } = rental;
   const advice = UNTIL_IT_IS_BACK[status];
   if (!advice) return null;
   if (isPieceOverdue)
     return `This piece is overdue from another member. ${advice[role] ?? ''}`.trim();
-  return isPieceAway && role === 'lender' && status === 'accepted'
-    ? `Another member has this piece. ${advice.lender}`
+  if (role !== 'lender' || status !== 'accepted') return null;
+  if (isPieceAway) return `Another member has this piece. ${advice.lender}`;
+  return isBookedEarlier
+    ? `Another member has booked this piece first. ${advice.lender}`
     : null;
 }
