@@ -2,6 +2,7 @@ import { Inject, Injectable } from '@nestjs/common';
 import { chunk } from 'es-toolkit/array';
 import pLimit from 'p-limit';
 import { afterCommit, Database } from '../ground/database/database.js';
+import { together } from '../ground/database/transaction.js';
 import { logFault } from '../ground/faults/log-fault.js';
 import { conflict, Refusal } from '../ground/faults/refusals.js';
 import { after, Clock, MINUTE_MS } from '../ground/time/clock.js';
@@ -73,11 +74,14 @@ export class PaymentsService {
 
   /** Ties authorisations to the order that `tx` places. */
   async keep(tx, authorised) {
-    const kept = await tx.rows`
-      UPDATE payments p SET status = 'authorised', "providerRef" = given."providerRef", "releaseAt" = NULL
-      FROM json_populate_recordset(NULL::payments, ${JSON.stringify(authorised)}::text::json) given
-      WHERE p.id = given.id AND p.status = 'pending' RETURNING p.id`;
-    if (kept.length < authorised.length) {
+    const kept = await together(
+      ...authorised.map(
+        ({ id, providerRef }) => tx.rows`
+          UPDATE payments SET status = 'authorised', "providerRef" = ${providerRef}, "releaseAt" = NULL
+          WHERE id = ${id}::uuid AND status = 'pending' RETURNING id`,
+      ),
+    );
+    if (kept.flat().length < authorised.length) {
       throw conflict(
         'This checkout has lapsed and nothing was charged. Try again.',
       );
