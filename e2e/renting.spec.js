@@ -132,7 +132,7 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   const club = await clubOfThree(server);
   await rentalAt('completed', { lender: club.borrower, borrower: club.lender });
   const listing = await listPiece(club.lender, { delivery: ['local'] });
-  await rentalAt('accepted', {
+  const earlier = await rentalAt('accepted', {
     lender: club.lender,
     borrower: club.admin,
     listing,
@@ -153,6 +153,7 @@ test('one rental, paid partly in credits, through a fit claim', async ({
   const [rental] = await club.borrower.readAll('/rentals');
   expect(rental.startDate).toBe(inDays(11));
   await club.lender.send(`/rentals/${rental.id}/accept`);
+  await club.admin.send(`/rentals/${earlier.id}/cancel`);
   await club.lender.send(`/rentals/${rental.id}/ship`);
 
   await borrower.press('Mark received');
